@@ -1,0 +1,48 @@
+import { getSegments, type Contour, type Segment } from './contour';
+import { createPolarPoint, type Point } from './point';
+import { computeArc, computeArcFraction } from './segment';
+
+export interface Bounds {
+  readonly minX: number;
+  readonly minY: number;
+  readonly maxX: number;
+  readonly maxY: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+const AXIS_ANGLES_RAD = [0, Math.PI / 2, Math.PI, (3 * Math.PI) / 2];
+
+/** Returns the points of `segment` at which x or y can be extreme. */
+export function findExtremePoints(segment: Segment): Point[] {
+  const arc = computeArc(segment);
+  const axisPoints = arc
+    ? AXIS_ANGLES_RAD.filter((angleRad) => computeArcFraction(arc, angleRad) <= 1).map((angleRad) =>
+        createPolarPoint(arc.center, arc.radius, angleRad),
+      )
+    : [];
+  return [segment.start, segment.end, ...axisPoints];
+}
+
+/** Returns the bounding box of `points`, or an empty box at the origin when there are none. */
+export function computePointBounds(points: readonly Point[]): Bounds {
+  let { x: minX, y: minY } = points[0] ?? { x: 0, y: 0 };
+  let maxX = minX;
+  let maxY = minY;
+  for (const { x, y } of points) {
+    minX = Math.min(minX, x);
+    minY = Math.min(minY, y);
+    maxX = Math.max(maxX, x);
+    maxY = Math.max(maxY, y);
+  }
+  return { minX, minY, maxX, maxY, width: maxX - minX, height: maxY - minY };
+}
+
+/** Returns the exact bounding box of `contours`, arcs included. */
+export function computeBounds(contours: readonly Contour[]): Bounds {
+  return computePointBounds(contours.flatMap(getSegments).flatMap(findExtremePoints));
+}
+
+export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
