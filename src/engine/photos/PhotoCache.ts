@@ -1,0 +1,22 @@
+import type { CallContext } from '../CallContext';
+import { decodePhoto } from './decodePhoto';
+import type { RgbaImage } from './RgbaImage';
+
+/** Holds the pixels of the most recent photo only, because a 12 MP photo takes 48 MB. */
+export class PhotoCache {
+  private entry: { readonly path: string; readonly image: RgbaImage } | null = null;
+
+  storeImage(path: string, image: RgbaImage): void {
+    this.entry = { path, image };
+  }
+
+  async loadImage(path: string, context: CallContext): Promise<RgbaImage> {
+    if (this.entry?.path === path) {
+      return this.entry.image;
+    }
+    this.entry = null;
+    const image = await decodePhoto(await context.readFile(path));
+    this.storeImage(path, image);
+    return image;
+  }
+}
