@@ -1,0 +1,17 @@
+import type { Base64 } from '../../core/base64';
+
+/**
+ * The files of the app's data directory, by relative path. Writes create missing parent
+ * directories, and reject with `StorageFullError` when the disk is full.
+ */
+export interface FileStore {
+  readFile(path: string): Promise<Base64>;
+  writeFile(path: string, data: Base64): Promise<void>;
+  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Deletes a file, or a directory with its content. A missing path is no error. */
+  deletePath(path: string): Promise<void>;
+  /** Returns the names of the direct children of a directory; none when it is missing. */
+  listNames(directoryPath: string): Promise<string[]>;
+  /** Returns a URI that image components can load. It is valid only until the app exits. */
+  getUri(path: string): string;
+}
