@@ -1,7 +1,12 @@
+import type { Camera } from './camera/Camera';
 import type { SqlDatabase } from './database/SqlDatabase';
 import type { EngineHost } from './engine-host/EngineHost';
 import type { FileStore } from './files/FileStore';
 import type { Haptics } from './haptics/Haptics';
+import type { PhotoConverter, PhotoLibrary } from './photos/PhotoLibrary';
+import type { TiltSensor } from './sensors/TiltSensor';
+import type { FileSharing } from './sharing/FileSharing';
+import type { SystemServices } from './system/SystemServices';
 
 /** Every outside service that the app uses. An entry point passes its own implementations. */
 export interface Platform {
@@ -10,4 +15,10 @@ export interface Platform {
   readonly createUuid: () => string;
   readonly EngineHost: EngineHost;
   readonly haptics: Haptics;
+  readonly camera: Camera;
+  readonly photoLibrary: PhotoLibrary;
+  readonly convertPhoto: PhotoConverter;
+  readonly tiltSensor: TiltSensor;
+  readonly sharing: FileSharing;
+  readonly system: SystemServices;
 }

@@ -1,0 +1,68 @@
+import type { Base64 } from '../src/core/base64';
+import type { FileStore } from '../src/platform/files/FileStore';
+import { StorageFullError } from '../src/platform/files/StorageFullError';
+
+/** Receives each written file, and null for each deleted one. It is awaited. */
+export type FileChangeListener = (path: string, data: Base64 | null) => void | Promise<void>;
+
+/** A data directory in memory. The preview and the tests use it for expo-file-system. */
+export class MemoryFileStore implements FileStore {
+  /** While true, every write and copy fails. */
+  isDiskFull = false;
+
+  private readonly files: Map<string, Base64>;
+
+  constructor(
+    initialFiles: Iterable<readonly [string, Base64]> = [],
+    private readonly onChange?: FileChangeListener,
+  ) {
+    this.files = new Map(initialFiles);
+  }
+
+  async readFile(path: string): Promise<Base64> {
+    const data = this.files.get(path);
+    if (data === undefined) {
+      throw new Error(`No file exists at path "${path}"`);
+    }
+    return data;
+  }
+
+  async writeFile(path: string, data: Base64): Promise<void> {
+    if (this.isDiskFull) {
+      throw new StorageFullError(`No space left to write path "${path}"`);
+    }
+    this.files.set(path, data);
+    await this.onChange?.(path, data);
+  }
+
+  async copyFile(sourcePath: string, destinationPath: string): Promise<void> {
+    await this.writeFile(destinationPath, await this.readFile(sourcePath));
+  }
+
+  async deletePath(path: string): Promise<void> {
+    for (const filePath of this.listPaths()) {
+      if (filePath === path || filePath.startsWith(`${path}/`)) {
+        this.files.delete(filePath);
+        await this.onChange?.(filePath, null);
+      }
+    }
+  }
+
+  async listNames(directoryPath: string): Promise<string[]> {
+    const prefix = directoryPath === '' ? '' : `${directoryPath}/`;
+    const names = this.listPaths()
+      .filter((path) => path.startsWith(prefix))
+      .map((path) => path.slice(prefix.length).split('/')[0]);
+    return [...new Set(names)];
+  }
+
+  /** Returns a data URI. Image decoders detect the format from the bytes, not from its type. */
+  getUri(path: string): string {
+    return `data:image/png;base64,${this.files.get(path) ?? ''}`;
+  }
+
+  /** Returns the path of every file, sorted. */
+  listPaths(): string[] {
+    return [...this.files.keys()].sort();
+  }
+}

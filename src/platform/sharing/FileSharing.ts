@@ -1,0 +1,18 @@
+import type { Base64 } from '../../core/base64';
+
+export interface OutgoingFile {
+  /** With its extension. */
+  readonly fileName: string;
+  readonly mimeType: string;
+  readonly data: Base64;
+}
+
+export type SharingOutcome = 'completed' | 'cancelled';
+
+/** Hands a file to the user. Both methods reject with `StorageFullError` when the disk is full. */
+export interface FileSharing {
+  /** Asks for a directory and writes the file there, without replacing a file of the same name. */
+  saveFile(file: OutgoingFile): Promise<SharingOutcome>;
+  /** Opens the share sheet. A phone does not report a dismissed sheet, so that is `completed`. */
+  shareFile(file: OutgoingFile): Promise<SharingOutcome>;
+}
