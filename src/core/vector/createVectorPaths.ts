@@ -1,0 +1,21 @@
+import type { Contour } from '../geometry/contour';
+import { computeNesting } from '../geometry/nesting';
+import type { KerfMode, VectorPath } from './vectorDocument';
+
+/** Returns the kerf side that keeps a part at size: outside for outlines and islands, inside for holes. */
+export function getDefaultKerfMode(contour: Contour, depth: number): KerfMode {
+  if (!contour.closed) {
+    return 'none';
+  }
+  return depth % 2 === 0 ? 'outside' : 'inside';
+}
+
+/** Returns one enabled path for each of `contours`, in the same order, with its default kerf side. */
+export function createVectorPaths(contours: readonly Contour[]): VectorPath[] {
+  return computeNesting(contours).map(({ depth }, index) => ({
+    id: `path-${index + 1}`,
+    contour: contours[index],
+    enabled: true,
+    kerfMode: getDefaultKerfMode(contours[index], depth),
+  }));
+}
