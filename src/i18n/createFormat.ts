@@ -1,0 +1,83 @@
+import type { I18n } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import { convertToUnit, type DrawingUnit } from '../core/units';
+import {
+  getLengthFractionDigits,
+  UNIT_SYMBOLS,
+  type LengthPrecision,
+  type MeasurementUnit,
+} from './measurementUnits';
+import type { DecimalSeparator } from './parseNumber';
+
+/** Locale-aware formatting. Every result uses Western digits and no digit grouping. */
+export interface Format {
+  readonly decimalSeparator: DecimalSeparator;
+  formatNumber(value: number, fractionDigits: number): string;
+  formatUnit(unit: MeasurementUnit): string;
+  /** Formats `value`, which is already in `unit`, followed by the unit's symbol. */
+  formatMeasurement(value: number, unit: MeasurementUnit, fractionDigits: number): string;
+  /** Converts a stored length to `unit` and formats it with the unit's symbol. */
+  formatLength(lengthMm: number, unit: DrawingUnit, precision?: LengthPrecision): string;
+  /** Like `formatLength`, without the symbol. */
+  formatLengthValue(lengthMm: number, unit: DrawingUnit, precision?: LengthPrecision): string;
+  formatPercent(fraction: number): string;
+  /** Returns "Today", "Yesterday", or the day and month, with the year when it is not `now`'s. */
+  formatDate(date: Date, now?: Date): string;
+}
+
+export function createFormat(i18n: I18n): Format {
+  // Hermes on iOS ignores the numberingSystem option, so the tag carries it.
+  const locale = `${i18n.locale.split('-u-')[0]}-u-ca-gregory-nu-latn`;
+  const decimalSeparator = new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
+  const dayFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
+  const dateFormat = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+
+  function formatNumber(value: number, fractionDigits: number): string {
+    // The second conversion drops the sign of a negative value that rounds to zero.
+    const rounded = Number(value.toFixed(fractionDigits));
+    return rounded.toFixed(fractionDigits).replace('.', decimalSeparator);
+  }
+
+  function formatUnit(unit: MeasurementUnit): string {
+    return i18n._(UNIT_SYMBOLS[unit]);
+  }
+
+  function formatMeasurement(value: number, unit: MeasurementUnit, fractionDigits: number): string {
+    const separator = unit === 'degree' ? '' : ' ';
+    return `${formatNumber(value, fractionDigits)}${separator}${formatUnit(unit)}`;
+  }
+
+  function formatDate(date: Date, now = new Date()): string {
+    const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
+    if (date.toDateString() === now.toDateString()) {
+      return i18n._(msg`Today`);
+    }
+    if (date.toDateString() === yesterday.toDateString()) {
+      return i18n._(msg`Yesterday`);
+    }
+    return (date.getFullYear() === now.getFullYear() ? dayFormat : dateFormat).format(date);
+  }
+
+  return {
+    decimalSeparator,
+    formatNumber,
+    formatUnit,
+    formatMeasurement,
+    formatLength: (lengthMm, unit, precision) =>
+      formatMeasurement(
+        convertToUnit(lengthMm, unit),
+        unit,
+        getLengthFractionDigits(unit, precision),
+      ),
+    formatLengthValue: (lengthMm, unit, precision) =>
+      formatNumber(convertToUnit(lengthMm, unit), getLengthFractionDigits(unit, precision)),
+    formatPercent: (fraction) => percentFormat.format(fraction),
+    formatDate,
+  };
+}

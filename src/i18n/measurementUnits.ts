@@ -1,0 +1,32 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import type { DrawingUnit } from '../core/units';
+
+export type MeasurementUnit = DrawingUnit | 'px2' | 'mmPerPx' | 'inPerPx' | 'degree';
+
+/** `fine` is for kerf, nodes and other values that are set in hundredths of a millimetre. */
+export type LengthPrecision = 'standard' | 'fine';
+
+export const UNIT_SYMBOLS: Readonly<Record<MeasurementUnit, MessageDescriptor>> = {
+  mm: msg({ message: 'mm', context: 'unit symbol' }),
+  in: msg({ message: 'in', context: 'unit symbol' }),
+  px: msg({ message: 'px', context: 'unit symbol' }),
+  px2: msg({ message: 'px²', context: 'unit symbol' }),
+  mmPerPx: msg({ message: 'mm/px', context: 'unit symbol' }),
+  inPerPx: msg({ message: 'in/px', context: 'unit symbol' }),
+  degree: msg({ message: '°', context: 'unit symbol' }),
+};
+
+const LENGTH_FRACTION_DIGITS: Readonly<Record<DrawingUnit, Record<LengthPrecision, number>>> = {
+  mm: { standard: 1, fine: 2 },
+  in: { standard: 3, fine: 3 },
+  px: { standard: 0, fine: 1 },
+};
+
+export function getLengthFractionDigits(
+  unit: DrawingUnit,
+  precision: LengthPrecision = 'standard',
+): number {
+  return LENGTH_FRACTION_DIGITS[unit][precision];
+}

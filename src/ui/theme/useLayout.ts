@@ -1,0 +1,42 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LARGE_TEXT_FONT_SCALE, MAX_FONT_SCALE, spacing } from './metrics';
+
+const SMALL_PHONE_WIDTH = 375;
+const SMALL_PHONE_HEIGHT = 700;
+const TABLET_WIDTH = 700;
+
+export interface Layout {
+  readonly width: number;
+  readonly height: number;
+  readonly isSmallPhone: boolean;
+  /** Also true for a phone in landscape. */
+  readonly isTablet: boolean;
+  readonly isLargeText: boolean;
+  readonly fontScale: number;
+  readonly panelPadding: number;
+  /** Distance from the bottom edge that keeps content clear of the home indicator. */
+  readonly bottomPadding: number;
+}
+
+/** Classifies the app's own frame, which can be smaller than the window. */
+export function useLayout(): Layout {
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const isTablet = width >= TABLET_WIDTH || width > height;
+  const isSmallPhone = !isTablet && (width < SMALL_PHONE_WIDTH || height < SMALL_PHONE_HEIGHT);
+  const panelPadding = isSmallPhone ? spacing.md : spacing.lg;
+
+  return {
+    width,
+    height,
+    isSmallPhone,
+    isTablet,
+    isLargeText: fontScale > LARGE_TEXT_FONT_SCALE,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+    panelPadding,
+    bottomPadding: Math.max(insets.bottom, panelPadding),
+  };
+}
