@@ -1,0 +1,124 @@
+import { type } from 'arktype';
+
+import { formatSvgPathData, parseSvgPathData } from '../core/geometry/svgPathData';
+import type { VectorDocument, VectorPath } from '../core/vector/vectorDocument';
+import type { SqlDatabase, SqlRow } from '../platform/database/SqlDatabase';
+import { calibrationSchema, imagePointSchema } from './calibrationSchema';
+import { parseStoredRecord } from './DamagedProjectError';
+import type { ProjectChange, ProjectWriter } from './ProjectWriter';
+import { createDelete, createInsert, createSelect, createUpsert } from './statements';
+
+const subjectSchema = type("'part' | 'sketch'");
+
+const correctionSchema = type.or(
+  { kind: "'keep' | 'drop'", point: imagePointSchema },
+  { kind: "'add' | 'erase'", points: imagePointSchema.array(), radiusPx: 'number > 0' },
+);
+
+const matrixRowSchema = ['number', 'number', 'number'] as const;
+
+const detailsSchema = type({
+  calibration: calibrationSchema,
+  subject: subjectSchema.or('null'),
+  corrections: correctionSchema.array(),
+  hasManualEdits: 'boolean',
+  traceSummary: {
+    imageToDrawing: [...matrixRowSchema, ...matrixRowSchema, ...matrixRowSchema],
+    threshold: 'number',
+    minAreaPx2: 'number',
+    subject: subjectSchema,
+    histogram: 'number[]',
+    uncertaintyMm: 'number | null',
+    advice: "('enterThickness' | 'stepBack' | 'usePaper' | 'holdLevel')[]",
+    touchesPhotoEdge: 'boolean',
+  },
+});
+
+const settingsRowSchema = type({
+  threshold: 'number | null',
+  smoothing: 'number',
+  min_area_px2: 'number | null',
+  kerf_mm: 'number >= 0',
+  details_json: 'string',
+});
+
+const pathRowSchema = type({
+  id: 'string',
+  svg_path_data: 'string',
+  enabled: '0 | 1',
+  kerf_mode: "'outside' | 'inside' | 'none'",
+});
+
+export class VectorDocumentRepository {
+  constructor(
+    private readonly database: SqlDatabase,
+    private readonly writer: ProjectWriter,
+  ) {}
+
+  /** Returns null when the project has not been traced yet. */
+  getDocument(projectId: string): Promise<VectorDocument | null> {
+    const filter = { project_id: projectId };
+    return this.writer.readConsistently(async () => {
+      const [settingsRow] = await this.database.queryRows(createSelect('vector_settings', filter));
+      const pathRows = await this.database.queryRows(createSelect('vector_paths', filter));
+      return settingsRow
+        ? parseStoredRecord(projectId, () => parseDocumentRows(settingsRow, pathRows))
+        : null;
+    });
+  }
+
+  createDocumentChange(projectId: string, vectorDocument: VectorDocument): ProjectChange {
+    const { paths, traceSettings, kerfMm, ...details } = vectorDocument;
+    const { threshold, smoothing, minAreaPx2, ...otherSettings } = traceSettings;
+    const settingsRow = {
+      project_id: projectId,
+      threshold,
+      smoothing,
+      min_area_px2: minAreaPx2,
+      kerf_mm: kerfMm,
+      details_json: JSON.stringify({ ...details, ...otherSettings }),
+    };
+    const pathRows = paths.map((path, index) => ({
+      project_id: projectId,
+      path_index: index,
+      id: path.id,
+      svg_path_data: formatSvgPathData(path.contour),
+      enabled: Number(path.enabled),
+      kerf_mode: path.kerfMode,
+      closed: Number(path.contour.closed),
+    }));
+    return {
+      statements: [
+        createUpsert('vector_settings', settingsRow),
+        createDelete('vector_paths', { project_id: projectId }),
+        ...pathRows.map((row) => createInsert('vector_paths', row)),
+      ],
+    };
+  }
+}
+
+function parseDocumentRows(settingsRow: SqlRow, pathRows: readonly SqlRow[]): VectorDocument {
+  const row = settingsRowSchema.assert(settingsRow);
+  const { subject, corrections, ...details } = detailsSchema.assert(JSON.parse(row.details_json));
+  return {
+    ...details,
+    paths: pathRows.map(parsePathRow),
+    traceSettings: {
+      threshold: row.threshold,
+      smoothing: row.smoothing,
+      minAreaPx2: row.min_area_px2,
+      subject,
+      corrections,
+    },
+    kerfMm: row.kerf_mm,
+  };
+}
+
+function parsePathRow(storedRow: SqlRow): VectorPath {
+  const row = pathRowSchema.assert(storedRow);
+  const contours = parseSvgPathData(row.svg_path_data);
+  if (contours.length !== 1) {
+    throw new RangeError(`svg_path_data must hold 1 contour, received ${contours.length}`);
+  }
+  return { id: row.id, contour: contours[0], enabled: row.enabled === 1, kerfMode: row.kerf_mode };
+}
