@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { ENGINE_BUILD_OPTIONS } from './esbuildOptions';
+import { ENGINE_BUILD_OPTIONS } from './engine/esbuildOptions';
 
 const [entryPath, ...entryArguments] = process.argv.slice(2);
 const buildDirectory = path.join(__dirname, '..', 'build');

@@ -1,0 +1,36 @@
+/**
+ * Large WebAssembly modules that load on demand, each in a disposable Worker. Inputs and outputs
+ * cross by structured clone. `scripts/engine/buildEngine.ts` lists the entry and binary of each.
+ */
+export interface EngineModules {
+  readonly step: { readonly input: unknown; readonly output: Uint8Array };
+}
+
+export type ModuleName = keyof EngineModules;
+
+/** Runs the module `name` once. Its Worker ends on completion, failure or cancellation. */
+export type RunModule = <Name extends ModuleName>(
+  name: Name,
+  input: EngineModules[Name]['input'],
+  onProgress?: (fraction: number) => void,
+) => Promise<EngineModules[Name]['output']>;
+
+export interface ModuleRequest<Input> {
+  readonly binary: Uint8Array<ArrayBuffer>;
+  readonly input: Input;
+}
+
+export type ModuleResponse<Output> =
+  | { readonly type: 'progress'; readonly fraction: number }
+  | { readonly type: 'result'; readonly output: Output }
+  | { readonly type: 'error'; readonly message: string };
+
+// The file stems differ because Android drops the extension of a bundled asset.
+
+export function getModuleScriptName(name: ModuleName): string {
+  return `${name}-script.txt`;
+}
+
+export function getModuleBinaryName(name: ModuleName): string {
+  return `${name}-binary.wasm`;
+}
