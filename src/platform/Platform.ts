@@ -1,5 +1,6 @@
 import type { Camera } from './camera/Camera';
 import type { SqlDatabase } from './database/SqlDatabase';
+import type { EngineAssetReader } from './engine-host/engineAssets';
 import type { EngineHost } from './engine-host/EngineHost';
 import type { FileStore } from './files/FileStore';
 import type { Haptics } from './haptics/Haptics';
@@ -14,6 +15,7 @@ export interface Platform {
   readonly files: FileStore;
   readonly createUuid: () => string;
   readonly EngineHost: EngineHost;
+  readonly readEngineAsset: EngineAssetReader;
   readonly haptics: Haptics;
   readonly camera: Camera;
   readonly photoLibrary: PhotoLibrary;

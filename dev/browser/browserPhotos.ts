@@ -1,0 +1,51 @@
+import { Asset } from 'expo-asset';
+
+import samplePhoto from '../../assets/samples/gasket.jpg';
+import type { Base64 } from '../../src/core/base64';
+import type { PhotoLibrary } from '../../src/platform/photos/PhotoLibrary';
+import type { SourcePhoto } from '../../src/platform/photos/SourcePhoto';
+import { decodeBlob, encodeBlob } from './blobs';
+
+const JPEG_QUALITY = 0.95;
+
+export async function fetchPhotoAsset(assetModule: number): Promise<SourcePhoto> {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  return { data: await encodeBlob(await response.blob()), focalLength35Mm: null };
+}
+
+function chooseFile(): Promise<File | null> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.accept = 'image/*';
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
+
+export const browserPhotoLibrary: PhotoLibrary = {
+  async pickPhoto() {
+    const file = await chooseFile();
+    return file && { data: await encodeBlob(file), focalLength35Mm: null };
+  },
+  loadSamplePhoto: () => fetchPhotoAsset(samplePhoto),
+};
+
+/** Rejects for HEIC in every browser but Safari, because they cannot decode it. */
+export async function convertPhotoOnCanvas(data: Base64, maxSidePx: number): Promise<Base64> {
+  const bitmap = await createImageBitmap(decodeBlob(data));
+  const scale = Math.min(1, maxSidePx / Math.max(bitmap.width, bitmap.height));
+  const canvas = new OffscreenCanvas(
+    Math.round(bitmap.width * scale),
+    Math.round(bitmap.height * scale),
+  );
+  const context = canvas.getContext('2d');
+  if (context === null) {
+    throw new Error(`No 2D context for a canvas of ${canvas.width} × ${canvas.height} px`);
+  }
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  bitmap.close();
+  return encodeBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }));
+}

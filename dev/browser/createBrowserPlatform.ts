@@ -1,0 +1,52 @@
+import type { Platform } from '../../src/platform/Platform';
+import type { Scenario } from '../scenario';
+import { convertPhotoOnCanvas, browserPhotoLibrary } from './browserPhotos';
+import { createDownloadSharing } from './createDownloadSharing';
+import { createEngineAssetFetcher } from './createEngineAssetFetcher';
+import { createIframeEngineHost } from './createIframeEngineHost';
+import { createSampleCamera } from './createSampleCamera';
+import { createSimulatedTiltSensor } from './createSimulatedTiltSensor';
+import { openBrowserStorage } from './openBrowserStorage';
+
+declare global {
+  interface Window {
+    /** Fills or frees the simulated disk while the app runs. */
+    setDiskFull: (isDiskFull: boolean) => void;
+  }
+}
+
+export async function createBrowserPlatform(scenario: Scenario): Promise<Platform> {
+  const { database, files } = await openBrowserStorage();
+  const { camera, grantPermission } = createSampleCamera(scenario);
+
+  window.setDiskFull = (isDiskFull) => {
+    database.isDiskFull = isDiskFull;
+    files.isDiskFull = isDiskFull;
+  };
+
+  return {
+    openDatabase: async () => database,
+    files,
+    createUuid: () => crypto.randomUUID(),
+    EngineHost: createIframeEngineHost(scenario.engine),
+    readEngineAsset: createEngineAssetFetcher(),
+    haptics: { playFeedback: () => undefined },
+    camera,
+    photoLibrary: browserPhotoLibrary,
+    convertPhoto: convertPhotoOnCanvas,
+    tiltSensor: createSimulatedTiltSensor(scenario.tilt),
+    sharing: createDownloadSharing(scenario.sharing, () => files.isDiskFull),
+    system: {
+      openSettings: async () => {
+        if (window.confirm('System settings (simulated): allow Photo CAD to use the camera?')) {
+          grantPermission();
+        }
+        // React Native Web reports this event as the app's return to the foreground.
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      getLocales: () => (scenario.locale === null ? navigator.languages : [scenario.locale]),
+      // The disk fills once the app has started, so that a first launch can create its tables.
+      hideSplashScreen: () => window.setDiskFull(scenario.storage === 'full'),
+    },
+  };
+}

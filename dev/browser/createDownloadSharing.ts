@@ -1,0 +1,37 @@
+import { StorageFullError } from '../../src/platform/files/StorageFullError';
+import type {
+  FileSharing,
+  OutgoingFile,
+  SharingOutcome,
+} from '../../src/platform/sharing/FileSharing';
+import type { Scenario } from '../scenario';
+import { decodeBlob } from './blobs';
+
+function downloadFile({ fileName, mimeType, data }: OutgoingFile): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(decodeBlob(data, mimeType));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** Both Save to files and Share become a browser download. */
+export function createDownloadSharing(
+  mode: Scenario['sharing'],
+  isDiskFull: () => boolean,
+): FileSharing {
+  async function deliverFile(file: OutgoingFile): Promise<SharingOutcome> {
+    if (isDiskFull()) {
+      throw new StorageFullError(`No space left to write "${file.fileName}"`);
+    }
+    if (mode === 'failing') {
+      throw new Error(`Simulated failure while writing "${file.fileName}"`);
+    }
+    if (mode === 'completed') {
+      downloadFile(file);
+    }
+    return mode;
+  }
+
+  return { saveFile: deliverFile, shareFile: deliverFile };
+}

@@ -1,0 +1,38 @@
+/** The conditions that the preview simulates. Each field comes from the query parameter it names. */
+export interface Scenario {
+  /** `camera`: `prompt` grants access when asked, and `prompt-denied` refuses it. */
+  readonly camera: 'granted' | 'prompt' | 'prompt-denied' | 'denied' | 'failing';
+  /** `photo`: what the camera sees first. */
+  readonly photo: 'gasket' | 'bracket' | 'paper' | 'no-reference';
+  readonly tilt: 'settling' | 'level' | 'tilted' | 'absent';
+  readonly storage: 'available' | 'full';
+  readonly engine: 'available' | 'unavailable' | 'slow';
+  /** `sharing`: the outcome of Save to files and Share. */
+  readonly sharing: 'completed' | 'cancelled' | 'failing';
+  /** `locale`: a BCP 47 tag that replaces the browser's languages. */
+  readonly locale: string | null;
+}
+
+/** Parses a query string. The first choice of each parameter is its default. */
+export function parseScenario(query: string): Scenario {
+  const parameters = new URLSearchParams(query);
+
+  function parseChoice<Choice extends string>(name: string, choices: readonly Choice[]): Choice {
+    const value = parameters.get(name) ?? choices[0];
+    const choice = choices.find((candidate) => candidate === value);
+    if (choice === undefined) {
+      throw new RangeError(`${name} must be one of ${choices.join(', ')}, received "${value}"`);
+    }
+    return choice;
+  }
+
+  return {
+    camera: parseChoice('camera', ['granted', 'prompt', 'prompt-denied', 'denied', 'failing']),
+    photo: parseChoice('photo', ['gasket', 'bracket', 'paper', 'no-reference']),
+    tilt: parseChoice('tilt', ['settling', 'level', 'tilted', 'absent']),
+    storage: parseChoice('storage', ['available', 'full']),
+    engine: parseChoice('engine', ['available', 'unavailable', 'slow']),
+    sharing: parseChoice('sharing', ['completed', 'cancelled', 'failing']),
+    locale: parameters.get('locale'),
+  };
+}

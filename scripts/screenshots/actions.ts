@@ -1,0 +1,43 @@
+import type { Page } from 'playwright-core';
+
+interface ScreenPoint {
+  readonly x: number;
+  readonly y: number;
+}
+
+const DRAG_STEP_COUNT = 6;
+
+/** Presses the button with the accessibility label `name` on the screen that is showing. */
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Presses the button that opens the gallery, and picks the file at `photoPath`. */
+export async function pickGalleryPhoto(page: Page, photoPath: string): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, /gallery/i),
+  ]);
+  await fileChooser.setFiles(photoPath);
+}
+
+/** Drags from `start` to `end` and keeps the pointer down. `page.mouse.up()` releases it. */
+export async function dragAndHold(page: Page, start: ScreenPoint, end: ScreenPoint): Promise<void> {
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: DRAG_STEP_COUNT });
+}
+
+export async function setDiskFull(page: Page, isDiskFull: boolean): Promise<void> {
+  await page.evaluate((isFull) => window.setDiskFull(isFull), isDiskFull);
+}
+
+/** From the empty Home, opens the sample photo and waits until Calibration has found its card. */
+export async function openSampleCalibration(page: Page): Promise<void> {
+  await pressButton(page, /Try a sample/);
+  await waitForText(page, 'Card found');
+}

@@ -1,0 +1,59 @@
+import type { Browser, Page } from 'playwright-core';
+
+import type { Scenario } from '../../dev/scenario';
+
+export const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://localhost:8081';
+
+export const PHONE_SIZE = { width: 390, height: 844 };
+export const SMALL_PHONE_SIZE = { width: 320, height: 568 };
+
+/** Covers Metro's first build of the bundle. */
+const LOAD_TIMEOUT_MS = 180_000;
+const ACTION_TIMEOUT_MS = 60_000;
+
+export interface PreviewOptions {
+  readonly size?: { readonly width: number; readonly height: number };
+  readonly colorScheme?: 'light' | 'dark';
+  readonly scenario?: Partial<Scenario>;
+}
+
+export interface Preview {
+  readonly page: Page;
+  /** The console errors and uncaught exceptions so far. */
+  readonly errors: readonly string[];
+}
+
+/** Opens the running preview as a fresh install. Close it with `page.context().close()`. */
+export async function openPreview(
+  browser: Browser,
+  { size = PHONE_SIZE, colorScheme = 'light', scenario = {} }: PreviewOptions = {},
+): Promise<Preview> {
+  const context = await browser.newContext({ viewport: size, deviceScaleFactor: 2, colorScheme });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // Metro's sockets stay unconnected, so that saving a source file cannot reload the page.
+  await context.routeWebSocket(/\/(hot|message)/, () => undefined);
+
+  const page = await context.newPage();
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error') {
+      errors.push(message.text());
+    }
+  });
+
+  const url = new URL(PREVIEW_URL);
+  for (const [name, value] of Object.entries({ ...scenario, frame: 'none' })) {
+    url.searchParams.set(name, String(value));
+  }
+  await page.goto(url.href, { timeout: LOAD_TIMEOUT_MS });
+  try {
+    await page
+      .locator('#root > *')
+      .first()
+      .waitFor({ timeout: LOAD_TIMEOUT_MS, state: 'attached' });
+  } catch (cause) {
+    throw new Error(`The preview did not render. Console errors:\n${errors.join('\n')}`, { cause });
+  }
+  return { page, errors };
+}

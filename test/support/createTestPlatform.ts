@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import initSqlJs from 'sql.js';
+
+import { MemoryFileStore } from '../../dev/MemoryFileStore';
+import { SqlJsDatabase } from '../../dev/SqlJsDatabase';
+import type { HapticFeedback } from '../../src/platform/haptics/Haptics';
+import type { PhotoConverter } from '../../src/platform/photos/PhotoLibrary';
+import type { SourcePhoto } from '../../src/platform/photos/SourcePhoto';
+import type { Platform } from '../../src/platform/Platform';
+import type { Tilt } from '../../src/platform/sensors/TiltSensor';
+import type { OutgoingFile, SharingOutcome } from '../../src/platform/sharing/FileSharing';
+import { FakeCamera } from './FakeCamera';
+import { readSamplePhoto } from './readPhoto';
+import { readEngineAsset, WorkerEngineHost } from './WorkerEngineHost';
+
+export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
+
+/** Returns a fresh install: the real engine, SQLite in memory, and jest mocks for the rest. */
+export async function createTestPlatform() {
+  const wasmBinary = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
+  const sqlJs = await initSqlJs({ wasmBinary: new Uint8Array(wasmBinary).buffer });
+  const database = new SqlJsDatabase(new sqlJs.Database());
+  const files = new MemoryFileStore();
+  const tiltListeners = new Set<(tilt: Tilt) => void>();
+
+  const services = {
+    openDatabase: async () => database,
+    files,
+    createUuid: (): string => randomUUID(),
+    EngineHost: WorkerEngineHost as Platform['EngineHost'],
+    readEngineAsset,
+    haptics: { playFeedback: jest.fn<void, [HapticFeedback]>() },
+    camera: new FakeCamera(),
+    photoLibrary: {
+      pickPhoto: jest.fn(async (): Promise<SourcePhoto | null> => readSamplePhoto()),
+      loadSamplePhoto: jest.fn(async () => readSamplePhoto()),
+    },
+    convertPhoto: jest.fn<ReturnType<PhotoConverter>, Parameters<PhotoConverter>>(async () => {
+      throw new Error('The test did not set a result for convertPhoto');
+    }),
+    tiltSensor: {
+      subscribeToTilt(listener: (tilt: Tilt) => void) {
+        tiltListeners.add(listener);
+        return () => void tiltListeners.delete(listener);
+      },
+    },
+    sharing: {
+      saveFile: jest.fn<Promise<SharingOutcome>, [OutgoingFile]>(async () => 'completed'),
+      shareFile: jest.fn<Promise<SharingOutcome>, [OutgoingFile]>(async () => 'completed'),
+    },
+    system: {
+      openSettings: jest.fn(async () => undefined),
+      getLocales: jest.fn((): readonly string[] => ['en-US']),
+      hideSplashScreen: jest.fn(),
+    },
+  } satisfies Platform;
+
+  return {
+    ...services,
+    database,
+    emitTilt: (tilt: Tilt) => tiltListeners.forEach((listener) => listener(tilt)),
+    setDiskFull(isDiskFull: boolean) {
+      database.isDiskFull = isDiskFull;
+      files.isDiskFull = isDiskFull;
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { render } from '@testing-library/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { EngineProvider } from '../../src/engine/client/EngineProvider';
+import { LocalizationProvider } from '../../src/i18n/LocalizationProvider';
+import { PlatformContext } from '../../src/platform/PlatformContext';
+import { openStorage, type Storage } from '../../src/storage/Storage';
+import { StorageContext } from '../../src/storage/StorageContext';
+import { ToastProvider } from '../../src/ui/components/ToastProvider';
+import { ThemeProvider } from '../../src/ui/theme';
+import { createTestPlatform, type TestPlatform } from './createTestPlatform';
+import { PhoneSafeArea } from './PhoneSafeArea';
+
+export interface TestServices {
+  readonly platform: TestPlatform;
+  readonly storage: Storage;
+}
+
+/** Returns services that a test can fill with projects before it renders. */
+export async function createTestServices(): Promise<TestServices> {
+  const platform = await createTestPlatform();
+  return { platform, storage: await openStorage(platform) };
+}
+
+/** Renders one screen or component inside the app's providers, without navigation. */
+export async function renderWithProviders(element: ReactElement, services?: TestServices) {
+  const { platform, storage } = services ?? (await createTestServices());
+
+  function Providers({ children }: { readonly children: ReactNode }) {
+    return (
+      <PlatformContext value={platform}>
+        <GestureHandlerRootView>
+          <PhoneSafeArea>
+            <LocalizationProvider>
+              <ThemeProvider>
+                <StorageContext value={storage}>
+                  <EngineProvider unsupportedNotice={null}>
+                    <ToastProvider>{children}</ToastProvider>
+                  </EngineProvider>
+                </StorageContext>
+              </ThemeProvider>
+            </LocalizationProvider>
+          </PhoneSafeArea>
+        </GestureHandlerRootView>
+      </PlatformContext>
+    );
+  }
+
+  render(element, { wrapper: Providers });
+  return { platform, storage };
+}
