@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorScheme } from '../core/rendering/colors';
+import { LocalizationProvider } from '../i18n/LocalizationProvider';
+import { useLayoutDirection } from '../i18n/useLayoutDirection';
+import { ThemeProvider, useTheme } from '../ui/theme';
+
+interface AppearanceProviderProps {
+  /** Without it, the app follows the system. */
+  readonly scheme?: ColorScheme;
+  readonly children: ReactNode;
+}
+
+/** Provides the language, the layout direction and the theme. */
+export function AppearanceProvider({ scheme, children }: AppearanceProviderProps): ReactElement {
+  return (
+    <LocalizationProvider>
+      <ThemeProvider scheme={scheme}>
+        <RootView>{children}</RootView>
+      </ThemeProvider>
+    </LocalizationProvider>
+  );
+}
+
+function RootView({ children }: { readonly children: ReactNode }): ReactElement {
+  const direction = useLayoutDirection();
+  const { colors } = useTheme();
+  return <View style={{ flex: 1, direction, backgroundColor: colors.background }}>{children}</View>;
+}

@@ -1,0 +1,27 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { useLayoutDirection } from '../../i18n/useLayoutDirection';
+import { useTheme } from '../../ui/theme';
+import { HomeRoute } from './HomeRoute';
+import type { RouteParameters } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+export function RootNavigator(): ReactElement {
+  const direction = useLayoutDirection();
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      direction={direction}
+      documentTitle={{ enabled: false }}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeRoute} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

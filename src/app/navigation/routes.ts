@@ -1,0 +1,15 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RouteParameters = {
+  Home: undefined;
+  Capture: undefined;
+  /** `capture` and `home` continue to a new editor; `editor` returns to the open one. */
+  Calibration: { projectId: string; origin: 'capture' | 'home' | 'editor' };
+  VectorEditor: { projectId: string };
+  Export: { projectId: string };
+};
+
+export type RouteProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
+  RouteParameters,
+  Name
+>;
