@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+
+import { LatestCallRunner } from './LatestCallRunner';
+
+test('only the running and the newest call complete', async () => {
+  const runner = new LatestCallRunner();
+
+  const outcomes = await Promise.allSettled(
+    [1, 2, 3].map((value) => runner.runLatest(async () => value)),
+  );
+
+  expect(outcomes).toMatchObject([{ value: 1 }, { reason: { code: 'cancelled' } }, { value: 3 }]);
+});
+
+test('a failed call does not block the next one', async () => {
+  const runner = new LatestCallRunner();
+  runner.runLatest(() => Promise.reject(new Error('failure'))).catch(() => {});
+
+  await expect(runner.runLatest(async () => 2)).resolves.toBe(2);
+});
