@@ -1,0 +1,19 @@
+/** One byte for each cell, in row-major order. A mask holds 0 and 1. */
+export interface Raster {
+  readonly width: number;
+  readonly height: number;
+  readonly values: Uint8Array;
+}
+
+/** A raster over a photo. Cell (x, y) starts at photo pixel (x, y) · `cellSizePx`. */
+export interface PhotoRaster extends Raster {
+  readonly cellSizePx: number;
+}
+
+/** Returns a raster with the cells of `grid`, filled with `value`. */
+export function createPhotoRaster(
+  { width, height, cellSizePx }: Omit<PhotoRaster, 'values'>,
+  value: number = 0,
+): PhotoRaster {
+  return { width, height, cellSizePx, values: new Uint8Array(width * height).fill(value) };
+}
