@@ -1,0 +1,29 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { MAX_FONT_SCALE, useTextStyle, useTheme, type TextVariant } from '../theme';
+import { fieldStyles } from './fieldStyles';
+
+interface InputProps extends TextInputProps {
+  readonly accessibilityLabel: string;
+  readonly variant: TextVariant;
+  readonly ref?: Ref<TextInput>;
+}
+
+/** A themed, borderless text input, for use inside a field's box. */
+export function Input({ variant, style, ...inputProps }: InputProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  const textStyle = useTextStyle(variant);
+
+  return (
+    <TextInput
+      autoCorrect={false}
+      cursorColor={colors.accent}
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      style={[fieldStyles.input, textStyle, { color: colors.text }, style]}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SettingsRowProps {
+  readonly title: string;
+  readonly detail?: string;
+  readonly icon?: IconComponent;
+  readonly value?: string;
+  /** A switch, segmented control or button at the row's end. */
+  readonly control?: ReactNode;
+  /** Makes the row a link with a chevron. */
+  readonly onPress?: () => void;
+}
+
+export function SettingsRow({
+  title,
+  detail,
+  icon,
+  value,
+  control,
+  onPress,
+}: SettingsRowProps): ReactNode {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color="textSecondary" />}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && <Text color="textSecondary">{value}</Text>}
+      {control}
+    </>
+  );
+
+  if (onPress === undefined) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      accessibilityLabel={title}
+      accessibilityHint={detail}
+      aria-valuetext={value}
+      feedback="row"
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+      <Icon icon={ChevronRight} color="textSecondary" isDirectional />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.md,
+    paddingVertical: spacing.xxs,
+  },
+  texts: { flex: 1, paddingVertical: spacing.xxs },
+});
