@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { Base64 } from '../../core/base64';
+import { deleteIfPresent, writeBase64File } from './fileOperations';
+import type { FileStore } from './FileStore';
+import { runFileWrite } from './runFileWrite';
+
+export class ExpoFileStore implements FileStore {
+  constructor(private readonly root: Directory) {}
+
+  async readFile(path: string): Promise<Base64> {
+    return new File(this.root, path).base64();
+  }
+
+  async writeFile(path: string, data: Base64): Promise<void> {
+    await writeBase64File(new File(this.root, path), data);
+  }
+
+  copyFile(sourcePath: string, destinationPath: string): Promise<void> {
+    return runFileWrite(() => {
+      const destination = new File(this.root, destinationPath);
+      destination.parentDirectory.create({ intermediates: true, idempotent: true });
+      return new File(this.root, sourcePath).copy(destination, { overwrite: true });
+    });
+  }
+
+  async deletePath(path: string): Promise<void> {
+    const uri = this.getUri(path);
+    deleteIfPresent(Paths.info(uri).isDirectory ? new Directory(uri) : new File(uri));
+  }
+
+  async listNames(directoryPath: string): Promise<string[]> {
+    const directory = new Directory(this.root, directoryPath);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  }
+
+  getUri(path: string): string {
+    return Paths.join(this.root, path);
+  }
+}

@@ -1,0 +1,41 @@
+import { Asset } from 'expo-asset';
+import { File, type Directory } from 'expo-file-system';
+
+import type { Base64 } from '../../core/base64';
+import { runFileWrite } from './runFileWrite';
+
+export function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+/** Writes `file`, and creates its missing parent directories. */
+export function writeBase64File(file: File, data: Base64): Promise<void> {
+  return runFileWrite(() => {
+    file.create({ intermediates: true, overwrite: true });
+    file.write(data, { encoding: 'base64' });
+  });
+}
+
+/** Reads the file at `uri` and deletes it, also when reading fails. */
+export async function consumeTemporaryFile(uri: string): Promise<Base64> {
+  const file = new File(uri);
+  try {
+    return await file.base64();
+  } finally {
+    deleteIfPresent(file);
+  }
+}
+
+/** Returns a bundled asset as a readable file. Android copies it into the cache directory once. */
+export async function loadAssetFile(assetModule: number): Promise<File> {
+  // In an Android release, `fromModule` marks an image as downloaded and gives a resource name as
+  // its `localUri`. A new Asset has no such mark.
+  const { name, type, hash, uri } = Asset.fromModule(assetModule);
+  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
+  if (localUri === null) {
+    throw new Error(`Asset "${name}.${type}" has no localUri after its download`);
+  }
+  return new File(localUri);
+}

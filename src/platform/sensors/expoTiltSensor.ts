@@ -1,0 +1,19 @@
+import { Accelerometer } from 'expo-sensors';
+import { Platform } from 'react-native';
+
+import { computeTilt } from './computeTilt';
+import type { TiltSensor } from './TiltSensor';
+
+const UPDATE_INTERVAL_MS = 100;
+
+export const expoTiltSensor: TiltSensor = {
+  subscribeToTilt(listener) {
+    // At rest, iOS reports gravity and Android reports the force that opposes it.
+    const upSign = Platform.OS === 'ios' ? -1 : 1;
+    Accelerometer.setUpdateInterval(UPDATE_INTERVAL_MS);
+    const subscription = Accelerometer.addListener(({ x, y, z }) =>
+      listener(computeTilt({ x: upSign * x, y: upSign * y, z: upSign * z })),
+    );
+    return () => subscription.remove();
+  },
+};

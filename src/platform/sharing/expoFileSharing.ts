@@ -1,0 +1,60 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { deleteIfPresent, writeBase64File } from '../files/fileOperations';
+import { runFileWrite } from '../files/runFileWrite';
+import { createUnusedFileName } from './createUnusedFileName';
+import type { FileSharing } from './FileSharing';
+
+/** The codes with which iOS and Android reject a dismissed directory picker. */
+const PICKER_CANCELLED_CODES: readonly unknown[] = [
+  'ERR_FILE_PICKING_CANCELLED',
+  'ERR_PICKER_CANCELLED',
+];
+
+/** With any other type, Android appends that type's usual extension to the file name. */
+const GENERIC_MIME_TYPE = 'application/octet-stream';
+
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (PICKER_CANCELLED_CODES.includes((error as { code?: unknown }).code)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** The last segment of an Android document URI is an encoded `volume:directory/name`. */
+function listFileNames(directory: Directory): string[] {
+  return directory.list().map(({ uri }) => decodeURIComponent(uri).replace(/^.*[/:]/, ''));
+}
+
+export const expoFileSharing: FileSharing = {
+  async saveFile({ fileName, data }) {
+    const directory = await pickDirectory();
+    if (directory === null) {
+      return 'cancelled';
+    }
+    const unusedName = createUnusedFileName(fileName, listFileNames(directory));
+    const file = await runFileWrite(() => directory.createFile(unusedName, GENERIC_MIME_TYPE));
+    try {
+      await runFileWrite(() => file.write(data, { encoding: 'base64' }));
+    } catch (error) {
+      deleteIfPresent(file);
+      throw error;
+    }
+    return 'completed';
+  },
+
+  async shareFile({ fileName, mimeType, data }) {
+    // The receiving app may read the file after the sheet closes, so it stays until the next share.
+    const shareDirectory = new Directory(Paths.cache, 'shared');
+    deleteIfPresent(shareDirectory);
+    const file = new File(shareDirectory, fileName);
+    await writeBase64File(file, data);
+    await shareAsync(file.uri, { mimeType });
+    return 'completed';
+  },
+};
