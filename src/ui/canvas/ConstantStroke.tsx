@@ -1,0 +1,34 @@
+import { DashPathEffect, Path, type SkPath } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import type { Viewport } from './useViewport';
+
+interface ConstantStrokeProps {
+  readonly viewport: Viewport;
+  readonly path: SkPath;
+  readonly color: string;
+  readonly widthPt: number;
+  /** Dash and gap lengths. */
+  readonly dashPt?: readonly [number, number];
+}
+
+/** Strokes a path inside a `ContentGroup` with the same width and dashes at every zoom. */
+export function ConstantStroke({
+  viewport: { transform },
+  path,
+  color,
+  widthPt,
+  dashPt,
+}: ConstantStrokeProps): ReactNode {
+  const strokeWidth = useDerivedValue(() => widthPt / transform.get().scale);
+  const intervals = useDerivedValue(() => {
+    const { scale } = transform.get();
+    return dashPt ? [dashPt[0] / scale, dashPt[1] / scale] : [];
+  });
+  return (
+    <Path path={path} style="stroke" strokeJoin="round" strokeWidth={strokeWidth} color={color}>
+      {dashPt && <DashPathEffect intervals={intervals} />}
+    </Path>
+  );
+}

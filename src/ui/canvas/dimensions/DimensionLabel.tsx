@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, Text } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+
+import {
+  LARGE_TEXT_FONT_SCALE,
+  radius,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  useTextStyle,
+  useTheme,
+} from '../../theme';
+import { VARIANT_COLOR_TOKENS, type Dimension } from './dimension';
+import type { DimensionLayouts } from './layoutDimension';
+
+/** The label is centred in a box of this width, so that positioning it needs no measurement. */
+const BOX_WIDTH = 240;
+const HIDDEN_POSITION = { x: -BOX_WIDTH, y: -BOX_WIDTH };
+
+interface DimensionLabelProps {
+  readonly dimension: Dimension;
+  readonly layouts: DerivedValue<DimensionLayouts>;
+  readonly onWidthChange: (id: string, width: number) => void;
+}
+
+/** A dimension's text. It is native text, so it has every script's glyphs and bidirectional order. */
+export function DimensionLabel({
+  dimension: { id, label, variant, onPress },
+  layouts,
+  onWidthChange,
+}: DimensionLabelProps): ReactNode {
+  const { colors } = useTheme();
+  const isDefault = variant === 'default';
+  const textStyle = useTextStyle('dimension', isDefault ? 500 : 600);
+  const solidTextColor = variant === 'selected' ? colors.onAccent : colors.surface;
+  const positionStyle = useAnimatedStyle(() => {
+    const layout = layouts.get()[id];
+    const { x, y } = layout?.labelCenter ?? HIDDEN_POSITION;
+    return {
+      transform: [
+        { translateX: x - BOX_WIDTH / 2 },
+        { translateY: y - TOUCH_TARGET_SIZE / 2 },
+        { rotate: `${(layout?.labelAngleRad ?? 0).toFixed(4)}rad` },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View style={[styles.box, positionStyle]}>
+      <Pressable
+        accessible={onPress !== undefined}
+        role={onPress && 'button'}
+        disabled={!onPress}
+        onPress={onPress}
+        hitSlop={spacing.md}
+        onLayout={({ nativeEvent }) => onWidthChange(id, nativeEvent.layout.width)}
+        style={[
+          isDefault ? styles.plainLabel : styles.solidLabel,
+          {
+            backgroundColor: isDefault ? colors.canvas : colors[VARIANT_COLOR_TOKENS[variant]],
+            pointerEvents: onPress ? 'auto' : 'none',
+          },
+        ]}
+      >
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+          style={[textStyle, { color: isDefault ? colors.text : solidTextColor }]}
+        >
+          {label}
+        </Text>
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    position: 'absolute',
+    top: 0,
+    width: BOX_WIDTH,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  plainLabel: { paddingVertical: 1, paddingHorizontal: 5, borderRadius: radius.table },
+  solidLabel: { paddingVertical: spacing.xxs, paddingHorizontal: 9, borderRadius: radius.badge },
+});

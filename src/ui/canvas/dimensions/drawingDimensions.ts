@@ -1,0 +1,126 @@
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+
+import { findExtremePoints } from '../../../core/geometry/bounds';
+import type { Circle } from '../../../core/geometry/circle';
+import { getSegments, type Contour } from '../../../core/geometry/contour';
+import type { Point } from '../../../core/geometry/point';
+import type { Viewport } from '../useViewport';
+import { mapToScreen, type ScreenPoint, type ViewTransform } from '../viewTransform';
+import type { Dimension, DimensionGeometries, DimensionGeometry } from './dimension';
+
+/** Distance between the part and its overall dimension lines. */
+export const DIMENSION_OFFSET_PT = 27;
+const RING_RADIUS_PT = 9;
+/** Room that a leader and its label need. With less on the left, the leader goes to the right. */
+const LEADER_CLEARANCE_PT = 110;
+/** Points this close to an extreme count as equally extreme, such as both ends of an edge. */
+const EXTREME_TOLERANCE_MM = 1e-3;
+
+/** The outermost point of a drawing on each side. */
+export interface Extremes {
+  readonly left: Point;
+  readonly right: Point;
+  readonly top: Point;
+  readonly bottom: Point;
+}
+
+/** What a dimension measures, in drawing space. */
+export type DimensionAnchor =
+  | { readonly kind: 'width' | 'height'; readonly extremes: Extremes }
+  | { readonly kind: 'diameter'; readonly circle: Circle; readonly hasLeader: boolean }
+  | { readonly kind: 'marker'; readonly point: Point };
+
+export interface DrawingDimension extends Dimension {
+  readonly anchor: DimensionAnchor;
+}
+
+/** Returns the point with the largest `getValue`; among equals, the largest `getTieValue`. */
+function findMaximum(
+  points: readonly Point[],
+  getValue: (point: Point) => number,
+  getTieValue: (point: Point) => number,
+): Point {
+  const maximum = points.reduce((value, point) => Math.max(value, getValue(point)), -Infinity);
+  return points
+    .filter((point) => getValue(point) >= maximum - EXTREME_TOLERANCE_MM)
+    .reduce((best, point) => (getTieValue(point) > getTieValue(best) ? point : best));
+}
+
+/** Returns the extremes nearest to the dimension lines, or null when there is no segment. */
+export function findExtremes(contours: readonly Contour[]): Extremes | null {
+  const points = contours.flatMap(getSegments).flatMap(findExtremePoints);
+  if (points.length === 0) {
+    return null;
+  }
+  const getX = ({ x }: Point): number => x;
+  const getY = ({ y }: Point): number => y;
+  return {
+    left: findMaximum(points, ({ x }) => -x, getY),
+    right: findMaximum(points, getX, getY),
+    top: findMaximum(points, getY, getX),
+    bottom: findMaximum(points, ({ y }) => -y, getX),
+  };
+}
+
+/** Returns the overall width and height, labelled by `formatLength`. */
+export function createOverallDimensions(
+  extremes: Extremes,
+  formatLength: (lengthMm: number) => string,
+): DrawingDimension[] {
+  const { left, right, top, bottom } = extremes;
+  const lengthsMm = { width: right.x - left.x, height: top.y - bottom.y };
+  return (['width', 'height'] as const).map((kind) => ({
+    id: kind,
+    label: formatLength(lengthsMm[kind]),
+    variant: 'default',
+    anchor: { kind, extremes },
+  }));
+}
+
+/** Leaders go down and to the left, away from the overall dimensions, where there is room. */
+function chooseLeaderDirection(center: ScreenPoint, radius: number): ScreenPoint {
+  'worklet';
+  return { x: center.x - radius < LEADER_CLEARANCE_PT ? 1 : -1, y: 1 };
+}
+
+function projectAnchor(anchor: DimensionAnchor, transform: ViewTransform): DimensionGeometry {
+  'worklet';
+  if (anchor.kind === 'marker') {
+    const center = mapToScreen(transform, anchor.point);
+    const direction = chooseLeaderDirection(center, RING_RADIUS_PT);
+    return { kind: 'leader', center, radius: RING_RADIUS_PT, direction, hasRing: true };
+  }
+  if (anchor.kind === 'diameter') {
+    const center = mapToScreen(transform, anchor.circle.center);
+    const radius = anchor.circle.radius * transform.scale;
+    const leaderDirection = anchor.hasLeader ? chooseLeaderDirection(center, radius) : null;
+    return { kind: 'diameter', center, radius, leaderDirection };
+  }
+  const top = mapToScreen(transform, anchor.extremes.top);
+  const right = mapToScreen(transform, anchor.extremes.right);
+  if (anchor.kind === 'width') {
+    const left = mapToScreen(transform, anchor.extremes.left);
+    const y = top.y - DIMENSION_OFFSET_PT;
+    const ends = { start: { x: left.x, y }, end: { x: right.x, y } };
+    return { kind: 'linear', ...ends, startFeature: left, endFeature: right };
+  }
+  const bottom = mapToScreen(transform, anchor.extremes.bottom);
+  const x = right.x + DIMENSION_OFFSET_PT;
+  const ends = { start: { x, y: bottom.y }, end: { x, y: top.y } };
+  return { kind: 'linear', ...ends, startFeature: bottom, endFeature: top };
+}
+
+/** Projects the anchors of `dimensions` through `viewport` on the UI thread. */
+export function useProjectedDimensions(
+  { transform }: Viewport,
+  dimensions: readonly DrawingDimension[],
+): DerivedValue<DimensionGeometries> {
+  const anchors = dimensions.map(({ id, anchor }) => ({ id, anchor }));
+  return useDerivedValue<DimensionGeometries>(() => {
+    const geometries: Record<string, DimensionGeometry> = {};
+    for (const { id, anchor } of anchors) {
+      geometries[id] = projectAnchor(anchor, transform.get());
+    }
+    return geometries;
+  });
+}

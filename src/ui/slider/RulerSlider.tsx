@@ -1,0 +1,96 @@
+import { useLingui } from '@lingui/react/macro';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { spacing } from '../theme';
+import { RulerOverlay } from './RulerOverlay';
+import { RulerTicks, type RulerAppearance } from './RulerTicks';
+import { computeTickPitch, isOutsideLimits, snapValue, type SliderRange } from './sliderScale';
+import { StepButton } from './StepButton';
+import { useRulerDrag } from './useRulerDrag';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface RulerSliderProps extends RulerAppearance {
+  readonly label: string;
+  readonly value: number;
+  /** The value with its unit, as a screen reader announces it. */
+  readonly valueText: string;
+  readonly range: SliderRange;
+  readonly onChange: (value: number) => void;
+  /** Follows the last `onChange` of a drag, a tap or a held button. */
+  readonly onChangeEnd: () => void;
+}
+
+/** Ticks that scroll under a fixed indicator. Give it a new `key` when it edits another value. */
+export function RulerSlider({
+  label,
+  value,
+  valueText,
+  range,
+  onChange,
+  onChangeEnd,
+  ...appearance
+}: RulerSliderProps): ReactNode {
+  const { t } = useLingui();
+  const pitch = computeTickPitch(range, appearance.histogram !== undefined);
+  const { gesture, position } = useRulerDrag({ value, range, pitch, onChange, onChangeEnd });
+
+  const applyStep = (direction: 1 | -1): void => {
+    const nextValue = snapValue(value + direction * range.step, range.step, range);
+    if (nextValue !== value) {
+      onChange(nextValue);
+    }
+  };
+  const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
+    applyStep(nativeEvent.actionName === 'increment' ? 1 : -1);
+    onChangeEnd();
+  };
+
+  return (
+    <View style={styles.row}>
+      <StepButton
+        icon={Minus}
+        accessibilityLabel={t`Decrease ${label}`}
+        isAtLimit={value <= range.min}
+        onStep={() => applyStep(-1)}
+        onStepEnd={onChangeEnd}
+      />
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="slider"
+          accessibilityLabel={label}
+          aria-valuetext={valueText}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+          style={styles.ruler}
+        >
+          <RulerTicks
+            range={range}
+            value={value}
+            pitch={pitch}
+            position={position}
+            {...appearance}
+          />
+          <RulerOverlay isInvalid={isOutsideLimits(value, appearance.validRange)} />
+        </View>
+      </GestureDetector>
+      <StepButton
+        icon={Plus}
+        accessibilityLabel={t`Increase ${label}`}
+        isAtLimit={value >= range.max}
+        onStep={() => applyStep(1)}
+        onStepEnd={onChangeEnd}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { direction: 'ltr', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  ruler: { flex: 1, height: 52, alignItems: 'center', overflow: 'hidden' },
+});

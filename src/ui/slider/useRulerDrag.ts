@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import { duration, useTiming } from '../theme';
+import { snapValue, type SliderRange } from './sliderScale';
+
+const MIN_HAPTIC_INTERVAL_MS = 50;
+/** Horizontal movement that starts a drag. Vertical movement is left to a scrolling panel. */
+const ACTIVATION_DISTANCE_PT = 3;
+
+interface RulerDragOptions {
+  readonly value: number;
+  readonly range: SliderRange;
+  readonly pitch: number;
+  readonly onChange: (value: number) => void;
+  readonly onChangeEnd: () => void;
+}
+
+interface RulerDrag {
+  readonly gesture: PanGesture;
+  /** The value under the indicator: it follows the finger during a drag, and `value` otherwise. */
+  readonly position: SharedValue<number>;
+}
+
+export function useRulerDrag({
+  value,
+  range,
+  pitch,
+  onChange,
+  onChangeEnd,
+}: RulerDragOptions): RulerDrag {
+  const { haptics } = usePlatform();
+  const timing = useTiming(duration.selection);
+  const [isDragging, setIsDragging] = useState(false);
+  const position = useSharedValue(value);
+  const reportedValue = useSharedValue(value);
+  const lastHapticTimeMs = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isDragging) {
+      position.set(withTiming(value, timing));
+    }
+  }, [value, isDragging, position, timing]);
+
+  const playTickFeedback = (): void => haptics.playFeedback('selection');
+  const finishDrag = (): void => {
+    haptics.playFeedback('lightImpact');
+    setIsDragging(false);
+    onChangeEnd();
+  };
+  const reportMajorTick = (previousValue: number, nextValue: number): void => {
+    'worklet';
+    const majorStep = range.tickStep * range.majorTickInterval;
+    const hasCrossed = Math.floor(previousValue / majorStep) !== Math.floor(nextValue / majorStep);
+    const timeMs = Date.now();
+    if (hasCrossed && timeMs - lastHapticTimeMs.get() >= MIN_HAPTIC_INTERVAL_MS) {
+      lastHapticTimeMs.set(timeMs);
+      scheduleOnRN(playTickFeedback);
+    }
+  };
+
+  const gesture = Gesture.Pan()
+    .withTestId('ruler-pan')
+    .activeOffsetX([-ACTIVATION_DISTANCE_PT, ACTIVATION_DISTANCE_PT])
+    .onStart(() => {
+      reportedValue.set(value);
+      scheduleOnRN(setIsDragging, true);
+    })
+    .onChange(({ changeX }) => {
+      position.set(
+        clamp(position.get() - (changeX / pitch) * range.tickStep, range.min, range.max),
+      );
+      const snappedValue = snapValue(position.get(), range.tickStep, range);
+      if (snappedValue !== reportedValue.get()) {
+        reportMajorTick(reportedValue.get(), snappedValue);
+        reportedValue.set(snappedValue);
+        scheduleOnRN(onChange, snappedValue);
+      }
+    })
+    .onEnd(() => {
+      scheduleOnRN(finishDrag);
+    });
+
+  return { gesture, position };
+}
