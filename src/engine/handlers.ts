@@ -1,11 +1,14 @@
 import type { Handlers } from './CallContext';
+import { createVectorHandlers } from './formats/vectorHandlers';
 import { PhotoCache } from './photos/PhotoCache';
+import { createPhotoHandlers } from './photos/photoHandlers';
 import type { EngineApi } from './protocol/engineApi';
 
 /** Creates one engine instance with its own caches. */
 export function createEngineHandlers(): Handlers<EngineApi> {
   const photoCache = new PhotoCache();
   return {
-    // Handler groups
+    ...createPhotoHandlers(photoCache),
+    ...createVectorHandlers(),
   };
 }

@@ -13,7 +13,8 @@ import { placeContours } from './placeContours';
 const LINES_ONLY_TOLERANCE_MM = 0.005;
 /** Keeps small holes round in a lines-only file. */
 const LINES_ONLY_MIN_CIRCLE_SEGMENT_COUNT = 32;
-const DECIMAL_COUNT = 8;
+/** A bulge's rounding error is multiplied by the chord length, so it needs more digits. */
+const BULGE_DECIMAL_COUNT = 10;
 
 /** Values of $INSUNITS and $MEASUREMENT. Inkscape scales by the second alone. */
 const UNIT_CODES: Record<DrawingUnit, { insertionUnits: number; measurement: number }> = {
@@ -29,7 +30,7 @@ export interface DxfOptions {
 }
 
 function formatGroup(code: number, value: string | number): string {
-  const text = typeof value === 'number' ? formatDecimal(value, DECIMAL_COUNT) : value;
+  const text = typeof value === 'number' ? formatDecimal(value) : value;
   return `${String(code).padStart(3)}\r\n${text}\r\n`;
 }
 
@@ -96,7 +97,9 @@ function formatEntity(contour: Contour, layer: CutLayer): string {
       (vertex) =>
         formatStart('VERTEX') +
         formatPoint(vertex) +
-        (vertex.bulge === 0 ? '' : formatGroup(42, vertex.bulge)),
+        (vertex.bulge === 0
+          ? ''
+          : formatGroup(42, formatDecimal(vertex.bulge, BULGE_DECIMAL_COUNT))),
     ),
     formatStart('SEQEND'),
   ].join('');

@@ -2,9 +2,10 @@ import exifr from 'exifr';
 
 import { readAscii } from './bytes';
 import { identifyImageFormat } from './imageFormat';
-import { readWebpChunks } from './webpContainer';
+import { findWebpPayload } from './webpContainer';
 
 const EXIF_PREFIX = 'Exif\0\0';
+const TIFF_SIGNATURES = ['II*\0', 'MM\0*'];
 
 export interface ExifTags {
   /** 1–8, where 1 is upright. */
@@ -12,14 +13,37 @@ export interface ExifTags {
   readonly focalLength35Mm: number | null;
 }
 
-/** Returns bytes that exifr can parse: it reads every supported container but WebP. */
-function findExifSource(bytes: Uint8Array): Uint8Array | undefined {
-  if (identifyImageFormat(bytes) !== 'webp') {
-    return bytes;
+/** Returns `bytes` from the first TIFF header that follows the EXIF prefix. */
+function findPrefixedTiff(bytes: Uint8Array): Uint8Array | undefined {
+  const firstByte = EXIF_PREFIX.charCodeAt(0);
+  for (
+    let index = bytes.indexOf(firstByte);
+    index >= 0;
+    index = bytes.indexOf(firstByte, index + 1)
+  ) {
+    const start = index + EXIF_PREFIX.length;
+    if (
+      readAscii(bytes, index, EXIF_PREFIX.length) === EXIF_PREFIX &&
+      TIFF_SIGNATURES.includes(readAscii(bytes, start, 4))
+    ) {
+      return bytes.subarray(start);
+    }
   }
-  const chunk = readWebpChunks(bytes).get('EXIF');
-  const hasPrefix = chunk && readAscii(chunk, 0, EXIF_PREFIX.length) === EXIF_PREFIX;
-  return hasPrefix ? chunk.subarray(EXIF_PREFIX.length) : chunk;
+  return undefined;
+}
+
+/** Returns bytes that exifr can parse. It does not read WebP, nor the HEIC of recent iPhones. */
+function findExifSource(bytes: Uint8Array): Uint8Array | undefined {
+  switch (identifyImageFormat(bytes)) {
+    case 'heic':
+      return findPrefixedTiff(bytes);
+    case 'webp': {
+      const payload = findWebpPayload(bytes, 'EXIF');
+      return payload && (findPrefixedTiff(payload) ?? payload);
+    }
+    default:
+      return bytes;
+  }
 }
 
 /** Reads the tags that affect measurement. Missing or damaged EXIF gives the defaults. */

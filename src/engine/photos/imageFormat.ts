@@ -1,7 +1,8 @@
 import { EngineError } from '../protocol/EngineError';
 import { readAscii } from './bytes';
 
-export type ImageFormat = 'jpeg' | 'png' | 'webp' | 'heic';
+export type DecodableFormat = 'jpeg' | 'png' | 'webp';
+export type ImageFormat = DecodableFormat | 'heic';
 
 const HEIC_BRANDS = ['heic', 'heix', 'heim', 'heis', 'hevc', 'hevx', 'mif1', 'msf1'];
 

@@ -1,0 +1,59 @@
+import type { CallContext } from '../CallContext';
+import { computeCutPlan } from '../contours/kerf/cutPlan';
+import { EngineError } from '../protocol/EngineError';
+import type { ExportedFile } from '../protocol/exportedFile';
+import type { CutPath, VectorExportRequest, VectorFormat } from '../protocol/vectorApi';
+import { renderDrawing } from '../rasterizer/renderDrawing';
+import { formatDxf } from './dxf';
+import { encodeJpeg, encodePng } from './imageEncoders';
+import { packageFiles, type EncodedFile } from './packageFiles';
+import { formatSvg } from './svg';
+
+const MIME_TYPES: Record<VectorFormat, string> = {
+  svg: 'image/svg+xml',
+  dxf: 'image/vnd.dxf',
+  png: 'image/png',
+  jpg: 'image/jpeg',
+};
+
+async function encodeCutPaths(
+  cutPaths: readonly CutPath[],
+  format: VectorFormat,
+  { unit, projectName, isDxfLinesOnly }: VectorExportRequest,
+): Promise<Uint8Array> {
+  switch (format) {
+    case 'svg':
+      return new TextEncoder().encode(formatSvg(cutPaths, { unit, title: projectName }));
+    case 'dxf':
+      return new TextEncoder().encode(formatDxf(cutPaths, { unit, isLinesOnly: isDxfLinesOnly }));
+    case 'png':
+    case 'jpg': {
+      const contours = cutPaths.map(({ contour }) => contour);
+      const { image, pixelsPerInch } = renderDrawing(contours, unit);
+      return (format === 'png' ? encodePng : encodeJpeg)(image, pixelsPerInch);
+    }
+  }
+}
+
+/** Rejects with `nothingToExport` when every path is disabled or collapsed. */
+export async function exportVector(
+  request: VectorExportRequest,
+  context: CallContext,
+): Promise<ExportedFile> {
+  // Kerf is a physical length, so it has no meaning in an uncalibrated drawing.
+  const kerfMm = request.unit === 'px' ? 0 : request.kerfMm;
+  const { cutPaths } = await computeCutPlan({ paths: request.paths, kerfMm });
+  if (cutPaths.length === 0) {
+    throw new EngineError(
+      'nothingToExport',
+      `None of ${request.paths.length} paths is enabled and remains at kerfMm ${kerfMm}`,
+    );
+  }
+  const files: EncodedFile[] = [];
+  for (const format of request.formats) {
+    await context.reportProgress(files.length / request.formats.length);
+    const bytes = await encodeCutPaths(cutPaths, format, request);
+    files.push({ extension: format, mimeType: MIME_TYPES[format], bytes });
+  }
+  return packageFiles(request.projectName, files, request.isZipPack);
+}

@@ -1,0 +1,60 @@
+import { EngineError } from '../protocol/EngineError';
+import {
+  MAX_PHOTO_BYTE_COUNT,
+  MAX_PHOTO_PIXEL_COUNT,
+  MAX_STORED_SIDE_PX,
+} from '../protocol/photoApi';
+import { readHeicSize } from './heicContainer';
+import { identifyImageFormat, type DecodableFormat, type ImageFormat } from './imageFormat';
+import { readJpegFrame } from './jpegContainer';
+import { readPngSize } from './pngContainer';
+import type { ImageSize } from './RgbaImage';
+import { isAnimatedWebp, readWebpSize } from './webpContainer';
+
+const CMYK_COMPONENT_COUNT = 4;
+
+const SIZE_READERS: Record<ImageFormat, (bytes: Uint8Array) => ImageSize> = {
+  jpeg: readJpegFrame,
+  png: readPngSize,
+  webp: readWebpSize,
+  heic: readHeicSize,
+};
+
+function assertWithinLimits(byteCount: number, { width, height }: ImageSize): void {
+  if (width === 0 || height === 0) {
+    throw new EngineError('imageCorrupt', `The header declares ${width} × ${height} px`);
+  }
+  if (width * height > MAX_PHOTO_PIXEL_COUNT || byteCount > MAX_PHOTO_BYTE_COUNT) {
+    throw new EngineError(
+      'imageTooLarge',
+      `Expected at most ${MAX_PHOTO_PIXEL_COUNT} px and ${MAX_PHOTO_BYTE_COUNT} bytes, received ${width} × ${height} px and ${byteCount} bytes`,
+    );
+  }
+}
+
+function assertSupportedCoding(bytes: Uint8Array, format: ImageFormat): void {
+  if (format === 'webp' && isAnimatedWebp(bytes)) {
+    throw new EngineError('imageUnsupported', 'Expected a still WebP, received an animation');
+  }
+  const frame = format === 'jpeg' ? readJpegFrame(bytes) : null;
+  if (frame && (!frame.isHuffmanDct || frame.bitDepth !== 8)) {
+    throw new EngineError(
+      'imageUnsupported',
+      `Expected an 8-bit Huffman-coded DCT JPEG, received bitDepth ${frame.bitDepth} and isHuffmanDct ${frame.isHuffmanDct}`,
+    );
+  }
+}
+
+/**
+ * Decides from the header alone how a photo is imported: returns its format when the engine can
+ * decode it, and null when the platform must convert it first. Throws an `image…` error otherwise.
+ */
+export function inspectPhoto(bytes: Uint8Array): DecodableFormat | null {
+  const format = identifyImageFormat(bytes);
+  const size = SIZE_READERS[format](bytes);
+  assertWithinLimits(bytes.length, size);
+  assertSupportedCoding(bytes, format);
+  const isCmyk = format === 'jpeg' && readJpegFrame(bytes).componentCount === CMYK_COMPONENT_COUNT;
+  const isOversized = Math.max(size.width, size.height) > MAX_STORED_SIDE_PX;
+  return format === 'heic' || isCmyk || isOversized ? null : format;
+}
