@@ -3,12 +3,14 @@ import { createVectorHandlers } from './formats/vectorHandlers';
 import { PhotoCache } from './photos/PhotoCache';
 import { createPhotoHandlers } from './photos/photoHandlers';
 import type { EngineApi } from './protocol/engineApi';
+import { createReferenceHandlers } from './vision/reference/referenceHandlers';
 
 /** Creates one engine instance with its own caches. */
 export function createEngineHandlers(): Handlers<EngineApi> {
   const photoCache = new PhotoCache();
   return {
     ...createPhotoHandlers(photoCache),
+    ...createReferenceHandlers(photoCache),
     ...createVectorHandlers(),
   };
 }

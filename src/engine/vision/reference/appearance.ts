@@ -1,0 +1,148 @@
+import type { Quadrilateral } from '../../../core/calibration/calibration';
+import type { Matrix3 } from '../../../core/geometry/matrix3';
+import type { RgbaImage } from '../../photos/RgbaImage';
+import { accumulateColor } from './edges/edgeStrip';
+import { computeMedian, computeQuantile } from '../image/statistics';
+
+/** Trial corner radii, from a sharp corner to a phone's. */
+const TRIAL_RADII_MM = Array.from({ length: 32 }, (_, index) => 0.25 + index * 0.25);
+/** The middle of a corner's arc, where arcs of different radii lie furthest apart. */
+const ARC_ANGLES_RAD = [25, 33, 41, 49, 57, 65].map((degrees) => (degrees * Math.PI) / 180);
+const ARC_STEP_MM = 0.15;
+const GRID_SIZE = 40;
+/** A step between neighbouring grid samples above this many levels is print or an object. */
+const MIN_DETAIL_LEVELS = 20;
+/** Distance of the margin and surround samples from the edge, as a fraction of the side. */
+const MARGIN_FRACTION = 0.025;
+const MARGIN_SAMPLES_PER_SIDE = 64;
+
+/** A quadrilateral of the photo, addressed by fractions of its first and last sides. */
+export interface Face {
+  readonly image: RgbaImage;
+  readonly squareToImage: Matrix3;
+}
+
+export interface MarginAppearance {
+  readonly luma: number;
+  /** The luma just outside the face. */
+  readonly surroundLuma: number;
+  /** 0 for grey, 1 for a pure hue. */
+  readonly saturation: number;
+  /** The fraction of neighbouring samples that differ visibly. */
+  readonly detail: number;
+}
+
+/** Builds the face from the homography of the unit square (Heckbert's closed form). */
+export function createFace(image: RgbaImage, [a, b, c, d]: Quadrilateral): Face {
+  const sumX = a.xPx - b.xPx + c.xPx - d.xPx;
+  const sumY = a.yPx - b.yPx + c.yPx - d.yPx;
+  const determinant = (b.xPx - c.xPx) * (d.yPx - c.yPx) - (d.xPx - c.xPx) * (b.yPx - c.yPx);
+  const g = (sumX * (d.yPx - c.yPx) - (d.xPx - c.xPx) * sumY) / determinant;
+  const h = ((b.xPx - c.xPx) * sumY - sumX * (b.yPx - c.yPx)) / determinant;
+  // prettier-ignore
+  const squareToImage: Matrix3 = [
+    b.xPx * (1 + g) - a.xPx, d.xPx * (1 + h) - a.xPx, a.xPx,
+    b.yPx * (1 + g) - a.yPx, d.yPx * (1 + h) - a.yPx, a.yPx,
+    g, h, 1,
+  ];
+  return { image, squareToImage };
+}
+
+/** Returns the RGB triples at `points`, each a pair of fractions. */
+function sampleFace({ image, squareToImage: m }: Face, points: readonly number[]): Float32Array {
+  const colors = new Float32Array((points.length / 2) * 3);
+  for (let index = 0; index < points.length / 2; index++) {
+    const u = points[index * 2];
+    const v = points[index * 2 + 1];
+    const weight = m[6] * u + m[7] * v + m[8];
+    const xPx = (m[0] * u + m[1] * v + m[2]) / weight;
+    accumulateColor(image, xPx, (m[3] * u + m[4] * v + m[5]) / weight, colors, index * 3);
+  }
+  return colors;
+}
+
+function computeColorDifference(colors: Float32Array, first: number, second: number): number {
+  return Math.max(
+    Math.abs(colors[first * 3] - colors[second * 3]),
+    Math.abs(colors[first * 3 + 1] - colors[second * 3 + 1]),
+    Math.abs(colors[first * 3 + 2] - colors[second * 3 + 2]),
+  );
+}
+
+function measureDetail(colors: Float32Array): number {
+  const sampleCount = colors.length / 3;
+  let stepCount = 0;
+  for (let index = 1; index < sampleCount; index++) {
+    stepCount += computeColorDifference(colors, index - 1, index) > MIN_DETAIL_LEVELS ? 1 : 0;
+  }
+  return stepCount / sampleCount;
+}
+
+/** Returns the fraction (0–1) of the face's interior that shows print or objects. */
+export function measureInteriorDetail(face: Face): number {
+  const points: number[] = [];
+  for (let row = 2; row < GRID_SIZE - 1; row++) {
+    for (let column = 2; column < GRID_SIZE - 1; column++) {
+      // Alternate rows run backwards, so that consecutive samples are always neighbours.
+      points.push((row % 2 === 0 ? column : GRID_SIZE - column) / GRID_SIZE, row / GRID_SIZE);
+    }
+  }
+  return measureDetail(sampleFace(face, points));
+}
+
+function sampleRing(face: Face, inset: number): Float32Array {
+  const fractions = Array.from(
+    { length: MARGIN_SAMPLES_PER_SIDE },
+    (_, index) => inset + ((1 - 2 * inset) * index) / MARGIN_SAMPLES_PER_SIDE,
+  );
+  return sampleFace(face, [
+    ...fractions.flatMap((fraction) => [fraction, inset]),
+    ...fractions.flatMap((fraction) => [1 - inset, fraction]),
+    ...fractions.flatMap((fraction) => [1 - fraction, 1 - inset]),
+    ...fractions.flatMap((fraction) => [inset, 1 - fraction]),
+  ]);
+}
+
+function computeMedianColor(colors: Float32Array): number[] {
+  return [0, 1, 2].map((channel) =>
+    computeMedian(colors.filter((_, index) => index % 3 === channel)),
+  );
+}
+
+/** Describes the band just inside the face's edge, which is blank on a sheet. */
+export function measureMargin(face: Face): MarginAppearance {
+  const colors = sampleRing(face, MARGIN_FRACTION);
+  const color = computeMedianColor(colors);
+  const computeLuma = ([red, green, blue]: number[]): number => (red + 2 * green + blue) / 4;
+  return {
+    luma: computeLuma(color),
+    surroundLuma: computeLuma(computeMedianColor(sampleRing(face, -MARGIN_FRACTION))),
+    saturation: 1 - Math.min(...color) / Math.max(1, ...color),
+    detail: measureDetail(colors),
+  };
+}
+
+/** Returns the radius of the arc along which one corner's colour changes most consistently. */
+function measureCornerRadiusMm(face: Face, sidesMm: readonly number[], corner: number): number {
+  const scores = TRIAL_RADII_MM.map((radiusMm) => {
+    const points: number[] = [];
+    for (const angleRad of ARC_ANGLES_RAD) {
+      for (const distanceMm of [radiusMm - ARC_STEP_MM, radiusMm + ARC_STEP_MM]) {
+        const u = (radiusMm - distanceMm * Math.cos(angleRad)) / sidesMm[0];
+        const v = (radiusMm - distanceMm * Math.sin(angleRad)) / sidesMm[1];
+        points.push(corner % 2 === 0 ? u : 1 - u, corner < 2 ? v : 1 - v);
+      }
+    }
+    const colors = sampleFace(face, points);
+    const steps = ARC_ANGLES_RAD.map((_, index) =>
+      computeColorDifference(colors, 2 * index, 2 * index + 1),
+    );
+    return computeQuantile(steps, 0.25);
+  });
+  return TRIAL_RADII_MM[scores.indexOf(Math.max(...scores))];
+}
+
+/** Returns the radius of each corner, for a face whose first two sides measure `sidesMm`. */
+export function measureCornerRadiiMm(face: Face, sidesMm: readonly number[]): number[] {
+  return [0, 1, 2, 3].map((corner) => measureCornerRadiusMm(face, sidesMm, corner));
+}
