@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ColorScheme } from '../core/rendering/colors';
 import { LocalizationProvider } from '../i18n/LocalizationProvider';
 import { useLayoutDirection } from '../i18n/useLayoutDirection';
+import { usePlatform } from '../platform/PlatformContext';
 import { ThemeProvider, useTheme } from '../ui/theme';
 
 interface AppearanceProviderProps {
@@ -14,8 +15,9 @@ interface AppearanceProviderProps {
 
 /** Provides the language, the layout direction and the theme. */
 export function AppearanceProvider({ scheme, children }: AppearanceProviderProps): ReactElement {
+  const { system } = usePlatform();
   return (
-    <LocalizationProvider>
+    <LocalizationProvider preferredLanguageTags={system.getLocales()}>
       <ThemeProvider scheme={scheme}>
         <RootView>{children}</RootView>
       </ThemeProvider>

@@ -2,16 +2,24 @@ import './polyfills';
 
 import { setupI18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
-import { useLocales } from 'expo-localization';
 import { useMemo, type ReactNode } from 'react';
 
 import { createFormat } from './createFormat';
 import { resolveLanguage, selectLanguageTag } from './languages';
 import { FormatContext } from './useFormat';
 
-/** Provides the messages and formats of the first of the phone's languages that has a catalog. */
-export function LocalizationProvider({ children }: { readonly children: ReactNode }): ReactNode {
-  const languageTag = selectLanguageTag(useLocales().map((locale) => locale.languageTag));
+interface LocalizationProviderProps {
+  /** BCP 47 tags, most preferred first. */
+  readonly preferredLanguageTags: readonly string[];
+  readonly children: ReactNode;
+}
+
+/** Provides the messages and formats of the first preferred language that has a catalog. */
+export function LocalizationProvider({
+  preferredLanguageTags,
+  children,
+}: LocalizationProviderProps): ReactNode {
+  const languageTag = selectLanguageTag(preferredLanguageTags);
   const i18n = useMemo(
     () =>
       setupI18n({

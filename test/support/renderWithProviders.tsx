@@ -32,7 +32,7 @@ export async function renderWithProviders(element: ReactElement, services?: Test
       <PlatformContext value={platform}>
         <GestureHandlerRootView>
           <PhoneSafeArea>
-            <LocalizationProvider>
+            <LocalizationProvider preferredLanguageTags={platform.system.getLocales()}>
               <ThemeProvider>
                 <StorageContext value={storage}>
                   <EngineProvider unsupportedNotice={null}>
