@@ -3,7 +3,9 @@ import { createVectorHandlers } from './formats/vectorHandlers';
 import { PhotoCache } from './photos/PhotoCache';
 import { createPhotoHandlers } from './photos/photoHandlers';
 import type { EngineApi } from './protocol/engineApi';
+import { createSolidHandlers } from './solids/solidHandlers';
 import { createReferenceHandlers } from './vision/reference/referenceHandlers';
+import { createTraceHandlers } from './vision/traceHandlers';
 
 /** Creates one engine instance with its own caches. */
 export function createEngineHandlers(): Handlers<EngineApi> {
@@ -11,6 +13,8 @@ export function createEngineHandlers(): Handlers<EngineApi> {
   return {
     ...createPhotoHandlers(photoCache),
     ...createReferenceHandlers(photoCache),
+    ...createTraceHandlers(photoCache),
+    ...createSolidHandlers(),
     ...createVectorHandlers(),
   };
 }

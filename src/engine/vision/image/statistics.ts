@@ -1,0 +1,13 @@
+/** Returns the value below which `fraction` (0–1) of `values` lie, or 0 when there are none. */
+export function computeQuantile(values: ArrayLike<number>, fraction: number): number {
+  const sorted = Float64Array.from(values).sort();
+  return sorted[Math.min(sorted.length - 1, Math.floor(sorted.length * fraction))] ?? 0;
+}
+
+export function computeMedian(values: ArrayLike<number>): number {
+  return computeQuantile(values, 0.5);
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
