@@ -12,7 +12,13 @@ import {
 import { ENGINE_ASSET_DIRECTORY, ENGINE_PAGE_PATH, ENGINE_WORKER_PATH } from './enginePaths';
 import { ENGINE_BUILD_OPTIONS } from './esbuildOptions';
 
-const MODULE_SOURCES: readonly { name: ModuleName; entryPath: string; binaryPath: string }[] = [];
+const MODULE_SOURCES: readonly { name: ModuleName; entryPath: string; binaryPath: string }[] = [
+  {
+    name: 'step',
+    entryPath: 'src/engine/formats/solid/step/stepEntry.ts',
+    binaryPath: require.resolve('replicad-opencascadejs/wasm'),
+  },
+];
 
 /** Blocks all network access. OpenCascade needs `unsafe-eval`. */
 const CONTENT_SECURITY_POLICY =

@@ -4,7 +4,7 @@ import type { StartWorker } from '../../src/engine/modules/startWorker';
 
 /**
  * Gives a Node thread the globals of a Web Worker, then runs the script in it. `process` is
- * shadowed so that Emscripten's loaders take the same branch as on the phone.
+ * removed so that Emscripten's loaders take the same branch as on the phone.
  */
 const WEB_WORKER_PRELUDE = `
   const { parentPort, workerData, Worker: NodeWorker } = require('node:worker_threads');
@@ -26,7 +26,8 @@ const WEB_WORKER_PRELUDE = `
       terminate() { this.thread.then((thread) => thread.terminate()); }
     },
   });
-  new Function('process', 'require', 'module', workerData.script)();
+  delete globalThis.process;
+  new Function('require', 'module', workerData.script)();
   parentPort.on('message', (data) => self.onmessage({ data }));
 `;
 

@@ -70,3 +70,15 @@ export function transformSolid(
 ): CsgNode {
   return { kind: 'transform', rotationDeg, translation, child };
 }
+
+export function countNodes(node: CsgNode): number {
+  switch (node.kind) {
+    case 'extrude':
+    case 'revolve':
+      return 1;
+    case 'transform':
+      return 1 + countNodes(node.child);
+    default:
+      return node.operands.reduce((sum, operand) => sum + countNodes(operand), 1);
+  }
+}

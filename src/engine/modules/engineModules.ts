@@ -1,9 +1,15 @@
+import type { CsgBody } from '../../core/geometry/csg';
+import type { DrawingUnit } from '../../core/units';
+
 /**
  * Large WebAssembly modules that load on demand, each in a disposable Worker. Inputs and outputs
  * cross by structured clone. `scripts/engine/buildEngine.ts` lists the entry and binary of each.
  */
 export interface EngineModules {
-  readonly step: { readonly input: unknown; readonly output: Uint8Array };
+  readonly step: {
+    readonly input: { readonly bodies: readonly CsgBody[]; readonly unit: DrawingUnit };
+    readonly output: Uint8Array;
+  };
 }
 
 export type ModuleName = keyof EngineModules;

@@ -12,6 +12,8 @@ export type EngineErrorCode =
   | 'imageCorrupt'
   | 'imageTooLarge'
   | 'referenceInvalid'
+  | 'solidInvalid'
+  | 'solidEmpty'
   | 'nothingToExport';
 
 export class EngineError extends Error {

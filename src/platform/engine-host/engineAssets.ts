@@ -1,3 +1,5 @@
+import stepBinary from '../../../assets/engine/step-binary.wasm';
+import stepScript from '../../../assets/engine/step-script.txt';
 import type { Base64 } from '../../core/base64';
 
 /** Returns up to `byteCount` bytes of the engine asset `name`; fewer only at its end. */
@@ -8,7 +10,11 @@ export type EngineAssetReader = (
 ) => Promise<Base64>;
 
 /** The files of the engine's on-demand modules by name. Metro bundles only static imports. */
-const ENGINE_ASSET_MODULES: Readonly<Partial<Record<string, number>>> = {};
+const ENGINE_ASSET_MODULES: Readonly<Partial<Record<string, number>>> = {
+  'step-script.txt': stepScript,
+  // `.wasm` imports are typed as the engine's bundler loads them; Metro gives an asset reference.
+  'step-binary.wasm': stepBinary as unknown as number,
+};
 
 export function getEngineAssetModule(name: string): number {
   const assetModule = ENGINE_ASSET_MODULES[name];

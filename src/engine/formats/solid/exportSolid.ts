@@ -1,0 +1,120 @@
+import type { CsgBody } from '../../../core/geometry/csg';
+import { convertToUnit } from '../../../core/units';
+import type { CallContext } from '../../CallContext';
+import { connectMesh } from '../../meshes/topology';
+import { mergeMeshes, scaleMesh, type NamedMesh } from '../../meshes/TriangleMesh';
+import type { EngineModules } from '../../modules/engineModules';
+import { memoizeInitializer } from '../../photos/memoizeInitializer';
+import type { RgbaImage } from '../../photos/RgbaImage';
+import type { ExportedFile } from '../../protocol/exportedFile';
+import type { SolidExportRequest, SolidFormat } from '../../protocol/solidApi';
+import { renderSolidPicture } from '../../rasterizer/solid/renderSolid';
+import { evaluateBodies } from '../../solids/evaluateCsg';
+import { buildSourceBodies } from '../../solids/solidSource';
+import { EXPORT_TESSELLATION } from '../../solids/tessellation';
+import { encodeJpeg, encodePng } from '../imageEncoders';
+import { packageFiles, type EncodedFile } from '../packageFiles';
+import { toSingleLine } from '../projectTitle';
+import { APPLICATION_NAME } from './applicationName';
+import { encodeGlb } from './glb';
+import { formatObj } from './obj';
+import { formatScad } from './scad/formatScad';
+import { encodeStl } from './stl';
+import { encode3mf } from './threeMf';
+
+const MIME_TYPES: Record<SolidFormat, string> = {
+  stl: 'model/stl',
+  '3mf': 'model/3mf',
+  step: 'model/step',
+  scad: 'application/x-openscad',
+  obj: 'model/obj',
+  glb: 'model/gltf-binary',
+  png: 'image/png',
+  jpg: 'image/jpeg',
+};
+
+/** STEP's share of the progress bar relative to another format; it starts OpenCascade. */
+const STEP_PROGRESS_WEIGHT = 8;
+
+interface SolidExport {
+  readonly request: SolidExportRequest;
+  readonly context: CallContext;
+  readonly bodies: readonly CsgBody[];
+  /** In millimetres. */
+  readonly meshes: readonly NamedMesh[];
+  readonly getPicture: () => Promise<RgbaImage>;
+}
+
+function getProgressWeight(format: SolidFormat): number {
+  return format === 'step' ? STEP_PROGRESS_WEIGHT : 1;
+}
+
+function encodeStep(
+  input: EngineModules['step']['input'],
+  { runModule }: CallContext,
+  reportProgress: CallContext['reportProgress'],
+): Promise<Uint8Array> {
+  return new Promise((resolve, reject) => {
+    runModule('step', input, (fraction) => reportProgress(fraction).catch(reject)).then(
+      resolve,
+      reject,
+    );
+  });
+}
+
+async function encodeFormat(
+  format: SolidFormat,
+  { request, context, bodies, meshes, getPicture }: SolidExport,
+  reportProgress: CallContext['reportProgress'],
+): Promise<Uint8Array> {
+  const { source, unit } = request;
+  const title = toSingleLine(request.projectName);
+  const description = `${APPLICATION_NAME} export, unit: ${unit}`;
+  const convertMeshes = (): NamedMesh[] =>
+    meshes.map(({ name, mesh }) => ({ name, mesh: scaleMesh(mesh, convertToUnit(1, unit)) }));
+  switch (format) {
+    case 'stl':
+      return encodeStl(mergeMeshes(convertMeshes().map(({ mesh }) => mesh)), description);
+    case 'obj':
+      return new TextEncoder().encode(formatObj(convertMeshes(), description));
+    case '3mf':
+      return encode3mf(convertMeshes(), { title, unit });
+    case 'glb':
+      return encodeGlb(meshes, title);
+    case 'scad':
+      return new TextEncoder().encode(formatScad(source, { title, description, unit }));
+    case 'step':
+      return encodeStep({ bodies, unit }, context, reportProgress);
+    case 'png':
+      return encodePng(await getPicture());
+    case 'jpg':
+      return encodeJpeg(await getPicture());
+  }
+}
+
+export async function exportSolid(
+  request: SolidExportRequest,
+  context: CallContext,
+): Promise<ExportedFile> {
+  const bodies = buildSourceBodies(request.source);
+  const meshes = await evaluateBodies(bodies, EXPORT_TESSELLATION);
+  const getPicture = memoizeInitializer(async () =>
+    renderSolidPicture(connectMesh(mergeMeshes(meshes.map(({ mesh }) => mesh)))),
+  );
+  const solidExport = { request, context, bodies, meshes, getPicture };
+
+  const totalWeight = request.formats.reduce((sum, format) => sum + getProgressWeight(format), 0);
+  const files: EncodedFile[] = [];
+  let completedWeight = 0;
+  for (const format of request.formats) {
+    const reportFormatProgress = (fraction: number): Promise<void> =>
+      context.reportProgress(
+        (completedWeight + fraction * getProgressWeight(format)) / totalWeight,
+      );
+    await reportFormatProgress(0);
+    const bytes = await encodeFormat(format, solidExport, reportFormatProgress);
+    files.push({ extension: format, mimeType: MIME_TYPES[format], bytes });
+    completedWeight += getProgressWeight(format);
+  }
+  return packageFiles(request.projectName, files, request.isZipPack);
+}

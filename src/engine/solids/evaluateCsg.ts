@@ -1,0 +1,93 @@
+import type { CrossSection, Manifold, ManifoldToplevel, Vec2 } from 'manifold-3d';
+
+import type { Contour } from '../../core/geometry/contour';
+import type { CsgBody, CsgNode } from '../../core/geometry/csg';
+import { connectMesh, type ConnectedMesh } from '../meshes/topology';
+import { mergeMeshes, type NamedMesh } from '../meshes/TriangleMesh';
+import { EngineError } from '../protocol/EngineError';
+import { runWithHandles, type TrackHandle } from './handleScope';
+import { loadManifold } from './manifoldModule';
+import { countCircleSegments, tessellateContour, type Tessellation } from './tessellation';
+
+/** The first simplification tolerance, relative to the profile's size: invisible on a phone. */
+const INITIAL_SIMPLIFICATION = 1e-4;
+/** A larger factor needs fewer attempts and can remove more points than necessary. */
+const SIMPLIFICATION_GROWTH = 1.6;
+
+const BOOLEAN_OPERATIONS = {
+  union: 'union',
+  subtract: 'difference',
+  intersect: 'intersection',
+} as const;
+
+interface Evaluation {
+  readonly manifold: ManifoldToplevel;
+  readonly tessellation: Tessellation;
+  readonly trackHandle: TrackHandle;
+}
+
+function buildProfile(contours: readonly Contour[], evaluation: Evaluation): CrossSection {
+  const { manifold, tessellation, trackHandle } = evaluation;
+  const polygons = contours.map((contour) =>
+    tessellateContour(contour, tessellation).map(({ x, y }): Vec2 => [x, y]),
+  );
+  let profile = trackHandle(manifold.CrossSection.evenOdd(polygons));
+  const { min, max } = profile.bounds();
+  let tolerance = Math.hypot(max[0] - min[0], max[1] - min[1]) * INITIAL_SIMPLIFICATION;
+  while (profile.numVert() > tessellation.maxProfilePointCount) {
+    profile = trackHandle(profile.simplify(tolerance));
+    tolerance *= SIMPLIFICATION_GROWTH;
+  }
+  if (profile.isEmpty()) {
+    throw new EngineError('solidEmpty', `A profile of ${contours.length} contours has no area`);
+  }
+  return profile;
+}
+
+function buildSolid(node: CsgNode, evaluation: Evaluation): Manifold {
+  const { manifold, tessellation, trackHandle } = evaluation;
+  switch (node.kind) {
+    case 'extrude':
+      return trackHandle(buildProfile(node.contours, evaluation).extrude(node.height));
+    case 'revolve': {
+      const profile = buildProfile([node.contour], evaluation);
+      const [radius] = profile.bounds().max;
+      return trackHandle(profile.revolve(countCircleSegments(radius, tessellation)));
+    }
+    case 'transform': {
+      const rotated = trackHandle(buildSolid(node.child, evaluation).rotate(node.rotationDeg));
+      return trackHandle(rotated.translate(node.translation));
+    }
+    default: {
+      const operands = node.operands.map((operand) => buildSolid(operand, evaluation));
+      return trackHandle(manifold.Manifold[BOOLEAN_OPERATIONS[node.kind]](operands));
+    }
+  }
+}
+
+/** Returns one mesh for each body. Rejects with `solidEmpty` when a body has no volume. */
+export async function evaluateBodies(
+  bodies: readonly CsgBody[],
+  tessellation: Tessellation,
+): Promise<NamedMesh[]> {
+  const manifold = await loadManifold();
+  return bodies.map(({ name, node }) =>
+    runWithHandles((trackHandle) => {
+      const solid = buildSolid(node, { manifold, tessellation, trackHandle });
+      if (solid.isEmpty()) {
+        throw new EngineError('solidEmpty', `Body ${name} has no volume`);
+      }
+      const { vertProperties, triVerts } = solid.getMesh();
+      return { name, mesh: { positions: vertProperties, indices: triVerts } };
+    }),
+  );
+}
+
+/** Returns all of `bodies` as one welded mesh. */
+export async function evaluateSolid(
+  bodies: readonly CsgBody[],
+  tessellation: Tessellation,
+): Promise<ConnectedMesh> {
+  const namedMeshes = await evaluateBodies(bodies, tessellation);
+  return connectMesh(mergeMeshes(namedMeshes.map(({ mesh }) => mesh)));
+}

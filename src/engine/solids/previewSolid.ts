@@ -1,0 +1,65 @@
+import type { CsgBody } from '../../core/geometry/csg';
+import type { EncodedDisplayMesh } from '../../core/rendering/displayMesh';
+import { encodeDisplayMesh } from '../meshes/encodeDisplayMesh';
+import { measureMesh } from '../meshes/measureMesh';
+import { measurePrintGeometry } from '../meshes/measurePrintGeometry';
+import type { ConnectedMesh } from '../meshes/topology';
+import { countTriangles } from '../meshes/TriangleMesh';
+import type { SolidPreview } from '../protocol/solidApi';
+import { evaluateSolid } from './evaluateCsg';
+import { EXPORT_TESSELLATION, type Tessellation } from './tessellation';
+
+/** Hermes decodes this much JSON in about one frame. It leaves 1 kB for the message envelope. */
+const MAX_DRAFT_JSON_LENGTH = 99_000;
+const MAX_DISPLAY_TRIANGLE_COUNT = 50_000;
+
+/** An extruded point costs up to 104 characters, so this many fill a draft with a bore to spare. */
+const DRAFT_PROFILE_POINT_COUNT = 850;
+/** An extruded point makes four triangles. */
+const DISPLAY_PROFILE_POINT_COUNT = 12_000;
+/** Below this a profile loses its shape, so the size limit gives way instead. */
+const MIN_PROFILE_POINT_COUNT = 32;
+
+/** A chord of a 48-gon is within half a point of a circle that fills a phone's screen. */
+function createDisplayTessellation(maxProfilePointCount: number): Tessellation {
+  return { tolerance: Infinity, minCircleSegmentCount: 48, maxProfilePointCount };
+}
+
+function describeMesh(mesh: ConnectedMesh): Omit<SolidPreview, 'mesh'> {
+  const metrics = measureMesh(mesh);
+  return { metrics, printGeometry: measurePrintGeometry(mesh, metrics) };
+}
+
+export async function buildDraftPreview(
+  bodies: readonly CsgBody[],
+  pointCount = DRAFT_PROFILE_POINT_COUNT,
+): Promise<SolidPreview> {
+  const mesh = await evaluateSolid(bodies, createDisplayTessellation(pointCount));
+  const preview = { mesh: encodeDisplayMesh(mesh), ...describeMesh(mesh) };
+  const isTooLarge = JSON.stringify(preview).length > MAX_DRAFT_JSON_LENGTH;
+  return isTooLarge && pointCount > MIN_PROFILE_POINT_COUNT
+    ? buildDraftPreview(bodies, pointCount / 2)
+    : preview;
+}
+
+/** Returns `exportMesh` for display, or a coarser mesh of `bodies` when it has too many triangles. */
+async function buildDisplayMesh(
+  bodies: readonly CsgBody[],
+  exportMesh: ConnectedMesh,
+): Promise<EncodedDisplayMesh> {
+  let mesh = exportMesh;
+  let pointCount = DISPLAY_PROFILE_POINT_COUNT;
+  while (
+    countTriangles(mesh) > MAX_DISPLAY_TRIANGLE_COUNT &&
+    pointCount > MIN_PROFILE_POINT_COUNT
+  ) {
+    mesh = await evaluateSolid(bodies, createDisplayTessellation(pointCount));
+    pointCount /= 2;
+  }
+  return encodeDisplayMesh(mesh);
+}
+
+export async function buildFullPreview(bodies: readonly CsgBody[]): Promise<SolidPreview> {
+  const mesh = await evaluateSolid(bodies, EXPORT_TESSELLATION);
+  return { mesh: await buildDisplayMesh(bodies, mesh), ...describeMesh(mesh) };
+}
