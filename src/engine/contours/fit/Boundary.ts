@@ -1,3 +1,4 @@
+import { computeQuantile } from '../../vision/image/statistics';
 import { countPoints, resamplePolyline, type Polyline } from '../Polyline';
 import { RangeMoments } from './RangeMoments';
 
@@ -11,6 +12,8 @@ const UNCERTAINTY_PER_NOISE = 6;
 const MIN_UNCERTAINTY_PX = 0.6;
 /** Rougher edges than this are taken to be the part's shape. */
 const MAX_UNCERTAINTY_PX = 2.5;
+/** Relative to the length. On a short polyline, noise cannot be told from shape. */
+const MAX_UNCERTAINTY_FRACTION = 0.005;
 /** The smoothing value at which the fit's tolerance equals the measurement's uncertainty. */
 const NEUTRAL_SMOOTHING = 4;
 const SMOOTHING_STEPS_PER_DOUBLING = 3;
@@ -49,13 +52,7 @@ function estimateNoise(moments: RangeMoments, sampleCount: number): number {
       moments.computeErrors(start, start + NOISE_WINDOW_PX).arcError / NOISE_WINDOW_PX,
     );
   }
-  // On a short polyline, noise cannot be told from shape.
-  if (sampleCount < 4 * NOISE_WINDOW_PX) {
-    return 0;
-  }
-  return Math.sqrt(
-    Float64Array.from(variances).sort()[Math.floor(variances.length * NOISE_QUANTILE)],
-  );
+  return Math.sqrt(computeQuantile(variances, NOISE_QUANTILE));
 }
 
 export function createBoundary(
@@ -67,10 +64,15 @@ export function createBoundary(
     samples.coordinates[offset] /= pixelSize;
   }
   const moments = new RangeMoments(samples);
-  const noisePx = estimateNoise(moments, countPoints(samples));
+  const sampleCount = countPoints(samples);
+  const noisePx = estimateNoise(moments, sampleCount);
   const uncertaintyPx = Math.max(
     isSketch ? MIN_SKETCH_UNCERTAINTY_PX : MIN_UNCERTAINTY_PX,
-    Math.min(MAX_UNCERTAINTY_PX, UNCERTAINTY_PER_NOISE * noisePx),
+    Math.min(
+      MAX_UNCERTAINTY_PX,
+      MAX_UNCERTAINTY_FRACTION * sampleCount,
+      UNCERTAINTY_PER_NOISE * noisePx,
+    ),
   );
   const toleranceFactor = 2 ** ((smoothing - NEUTRAL_SMOOTHING) / SMOOTHING_STEPS_PER_DOUBLING);
   return {

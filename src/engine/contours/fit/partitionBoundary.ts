@@ -92,6 +92,10 @@ export function partitionBoundary(boundary: Boundary): SampleRange[] {
     boundary,
     findSalientIndices(samples, candidateTolerancePx),
   );
+  if (samples.closed && breakpoints.length === 2) {
+    // Only a circle can be a closed contour of one segment.
+    breakpoints.splice(1, 0, breakpoints[1] >> 1);
+  }
   for (let index = 1; index < breakpoints.length - 1; index++) {
     const range = { start: breakpoints[index - 1], end: breakpoints[index + 1] };
     breakpoints[index] = refineBreakpoint(boundary, range, breakpoints[index]);

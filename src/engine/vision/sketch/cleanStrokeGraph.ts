@@ -5,12 +5,20 @@ import type { BranchEnd, StrokeGraph } from './StrokeGraph';
 
 /** Thinning splits a crossing into two junctions up to this many stroke widths apart. */
 const MAX_CROSSING_WIDTHS = 2.5;
+/** A loop with longer branches is drawn, like the eye of an "e". */
+const MAX_PINHOLE_WIDTHS = 1;
 /** A retraced line encloses a sliver of at most this mean width, and at least this elongation. */
 const MAX_RETRACE_WIDTHS = 2.5;
 const MIN_RETRACE_ELONGATION = 6;
 
 function isJunction({ node }: BranchEnd): boolean {
   return node.ends.length > 2;
+}
+
+/** Returns whether the branch returns to its node, alone or with one other branch. */
+function isPartOfLoop(end: BranchEnd): boolean {
+  const farNode = end.getOpposite().node;
+  return end.node.ends.some((other) => other !== end && other.getOpposite().node === farNode);
 }
 
 export function isFreeEnd({ node }: BranchEnd): boolean {
@@ -34,7 +42,8 @@ export function mergeCrossings(graph: StrokeGraph, strokeWidthPx: number): void 
   const findLink = (ends: readonly BranchEnd[]): BranchEnd | undefined =>
     ends.find(
       (end) =>
-        end.lengthPx < MAX_CROSSING_WIDTHS * strokeWidthPx &&
+        end.lengthPx <
+          (isPartOfLoop(end) ? MAX_PINHOLE_WIDTHS : MAX_CROSSING_WIDTHS) * strokeWidthPx &&
         isJunction(end) &&
         isJunction(end.getOpposite()),
     );

@@ -27,15 +27,16 @@ export function findStrokes(inkMap: PhotoRaster, threshold: number): Strokes {
   const skeleton = computeSkeleton(inkMap, threshold);
   const { strokeWidthPx } = skeleton;
   const longSidePx = Math.max(inkMap.width, inkMap.height) * inkMap.cellSizePx;
-  const maxSlipPx = Math.min(MAX_SLIP_WIDTHS * strokeWidthPx, MAX_SLIP_FRACTION * longSidePx);
+  // The skeleton lies half a stroke width inside the ink at each end of a slip.
+  const maxSlipPx =
+    strokeWidthPx + Math.min(MAX_SLIP_WIDTHS * strokeWidthPx, MAX_SLIP_FRACTION * longSidePx);
 
   const graph = buildStrokeGraph(skeleton);
   pruneSpurs(graph, MAX_SPUR_WIDTHS * strokeWidthPx);
   mergeCrossings(graph, strokeWidthPx);
   closeGaps(graph, strokeWidthPx, maxSlipPx);
   removeRetracedBranches(graph, strokeWidthPx);
-  // The skeleton of an overshoot starts in the middle of the stroke that it crosses.
-  pruneSpurs(graph, maxSlipPx + strokeWidthPx);
+  pruneSpurs(graph, maxSlipPx);
   const polylines = extractStrokes(graph, strokeWidthPx).filter(
     (polyline) => computePolylineLength(polyline) >= MIN_STROKE_WIDTHS * strokeWidthPx,
   );

@@ -5,14 +5,14 @@ import type { InkMap } from './inkMap';
 /** Paper is at least this bright (0–255), and fills at least this much of the search area. */
 const MIN_PAPER_BRIGHTNESS = 110;
 const MIN_PAPER_COVERAGE = 0.25;
-/** Relative to the photo's long side: about 2 mm in a typical photo. A wider line is a thin part. */
-const MAX_PEN_WIDTH_FRACTION = 0.006;
+/** Relative to the photo's long side: about 1.5 mm in a typical photo. A wider line is a thin part. */
+const MAX_PEN_WIDTH_FRACTION = 0.005;
 /** A stroke of this length, relative to the photo's long side, is too long for grain or a stain. */
 const MIN_LONG_STROKE_FRACTION = 0.08;
 /** The share of all stroke length that long strokes must have. */
 const MIN_LONG_STROKE_SHARE = 0.5;
-/** Solid objects may cover this many times the area of the ink. */
-const MAX_OBJECT_AREA_RATIO = 1;
+/** Solid objects may cover this fraction of the area of the ink. */
+const MAX_OBJECT_AREA_RATIO = 0.4;
 
 /** Returns whether the photo shows long, thin strokes on light paper, and no solid object. */
 export function isLineDrawing(inkMap: InkMap): boolean {

@@ -1,22 +1,43 @@
 import { createPhotoRaster, type PhotoRaster } from '../image/Raster';
 
-/** Replaces each cell with the maximum over `radius` cells on each side along one axis, in place. */
-function dilateAxis(values: Uint8Array, radius: number, stride: number, length: number): void {
-  // The window doubles in each pass, so the cost is logarithmic in the radius.
-  for (let reach = 0; reach < radius;) {
-    const step = Math.min(reach + 1, radius - reach);
-    const shift = step * stride;
-    for (let lineStart = 0; lineStart < values.length; lineStart += length * stride) {
-      const lineEnd = lineStart + length * stride;
-      for (let cell = lineStart; cell < lineEnd - shift; cell++) {
-        values[cell] = Math.max(values[cell], values[cell + shift]);
-      }
-      for (let cell = lineEnd - 1; cell >= lineStart + shift; cell--) {
-        values[cell] = Math.max(values[cell], values[cell - shift]);
+/** Math.max for small integers, without the branch that noisy pixels would mispredict. */
+function selectMaximum(first: number, second: number): number {
+  const difference = first - second;
+  return first - (difference & (difference >> 31));
+}
+
+/**
+ * Returns the maximum over `radius` cells on each side along the rows, transposed. The algorithm
+ * of van Herk, Gil and Werman takes three comparisons for each cell, whatever the radius.
+ */
+function dilateRowsTransposed(values: Uint8Array, width: number, radius: number): Uint8Array {
+  const height = values.length / width;
+  const windowSize = 2 * radius + 1;
+  const row = new Uint8Array(Math.ceil((width + 2 * radius) / windowSize) * windowSize);
+  const prefixMaxima = new Uint8Array(row.length);
+  const suffixMaxima = new Uint8Array(row.length);
+  const result = new Uint8Array(values.length);
+  for (let y = 0; y < height; y++) {
+    row.set(values.subarray(y * width, (y + 1) * width), radius);
+    for (let blockStart = 0; blockStart < row.length; blockStart += windowSize) {
+      let prefixMaximum = 0;
+      let suffixMaximum = 0;
+      for (
+        let forward = blockStart, backward = blockStart + windowSize - 1;
+        backward >= blockStart;
+        forward++, backward--
+      ) {
+        prefixMaximum = selectMaximum(prefixMaximum, row[forward]);
+        suffixMaximum = selectMaximum(suffixMaximum, row[backward]);
+        prefixMaxima[forward] = prefixMaximum;
+        suffixMaxima[backward] = suffixMaximum;
       }
     }
-    reach += step;
+    for (let x = 0; x < width; x++) {
+      result[x * height + y] = selectMaximum(suffixMaxima[x], prefixMaxima[x + 2 * radius]);
+    }
   }
+  return result;
 }
 
 function invertRaster(raster: PhotoRaster): PhotoRaster {
@@ -30,10 +51,8 @@ function invertRaster(raster: PhotoRaster): PhotoRaster {
 /** Returns the maximum over a square of `radius` cells around each cell. */
 export function dilateRaster(raster: PhotoRaster, radius: number): PhotoRaster {
   const { width, height, cellSizePx } = raster;
-  const values = raster.values.slice();
-  dilateAxis(values, radius, 1, width);
-  dilateAxis(values, radius, width, height);
-  return { width, height, cellSizePx, values };
+  const transposed = dilateRowsTransposed(raster.values, width, radius);
+  return { width, height, cellSizePx, values: dilateRowsTransposed(transposed, height, radius) };
 }
 
 /** Morphological closing: removes dark features narrower than 2 · `radius` cells and keeps steps. */
