@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useLayoutDirection } from '../../i18n/useLayoutDirection';
 import { useTheme } from '../../ui/theme';
+import { ExportRoute } from './ExportRoute';
 import { HomeRoute } from './HomeRoute';
 import type { RouteParameters } from './routes';
 
@@ -21,6 +22,11 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeRoute} />
+        <Stack.Screen
+          name="Export"
+          component={ExportRoute}
+          options={{ animation: 'slide_from_bottom' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

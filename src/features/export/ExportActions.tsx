@@ -1,0 +1,100 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../ui/components/Button';
+import { ButtonRow } from '../../ui/components/ButtonRow';
+import { InlineNotice } from '../../ui/components/InlineNotice';
+import { ProgressStatus } from '../../ui/components/ProgressStatus';
+import { useDelayedFlag } from '../../ui/components/useDelayedFlag';
+import { spacing, useLayout } from '../../ui/theme';
+import type { ExportFailure, ExportFlow } from './useExportFlow';
+
+const FAILURE_TEXTS: Readonly<
+  Record<ExportFailure, Record<'title' | 'message', MessageDescriptor>>
+> = {
+  storageFull: {
+    title: msg`Not enough storage`,
+    message: msg`Free up space and try again. Your project is as you last saved it.`,
+  },
+  create: {
+    title: msg`Couldn’t create the file`,
+    message: msg`Try again, or choose another format.`,
+  },
+  save: { title: msg`Couldn’t save the file`, message: msg`Try another folder, or use Share.` },
+  share: { title: msg`Couldn’t share the file`, message: msg`Try again, or use Save to files.` },
+};
+
+interface ExportActionsProps {
+  readonly flow: ExportFlow;
+  readonly hasFormat: boolean;
+}
+
+/** The two export buttons with their errors, or the progress of a slow export. */
+export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNode {
+  const { t } = useLingui();
+  const { isSmallPhone } = useLayout();
+  const { state } = flow;
+  const isSlow = useDelayedFlag(state.step === 'creating');
+
+  if (state.step === 'creating' && isSlow) {
+    return (
+      <ProgressStatus
+        title={t`Creating the file…`}
+        detail={t`Working on this phone`}
+        progress={state.progress}
+        onCancel={flow.cancelExport}
+      />
+    );
+  }
+
+  const failure = state.step === 'idle' ? state.failure : undefined;
+  const busyDestination =
+    state.step === 'creating' || state.step === 'delivering' ? state.destination : null;
+
+  return (
+    <View style={styles.actions}>
+      {failure !== undefined && (
+        <InlineNotice
+          tone="error"
+          icon={failure === 'storageFull' ? HardDrive : undefined}
+          title={t(FAILURE_TEXTS[failure].title)}
+          message={t(FAILURE_TEXTS[failure].message)}
+        />
+      )}
+      {!hasFormat && (
+        <InlineNotice tone="info" message={t`Choose at least one format for the ZIP pack.`} />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={FolderDown}
+          label={t`Save to files`}
+          isLoading={busyDestination === 'save'}
+          isDisabled={!hasFormat}
+          onPress={() => flow.requestExport('save')}
+          style={isSmallPhone ? styles.fittedButton : styles.equalButton}
+        />
+        <Button
+          icon={Share}
+          label={t`Share`}
+          isLoading={busyDestination === 'share'}
+          isDisabled={!hasFormat}
+          onPress={() => flow.requestExport('share')}
+          style={isSmallPhone ? styles.fittedButton : styles.equalButton}
+        />
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.md },
+  equalButton: { flex: 1 },
+  fittedButton: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,107 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Project } from '../../storage/ProjectRepository';
+import { RulerArtwork } from '../../ui/artwork/RulerArtwork';
+import { BottomPanel } from '../../ui/components/BottomPanel';
+import { ConfirmationSheet } from '../../ui/components/ConfirmationSheet';
+import { InlineNotice } from '../../ui/components/InlineNotice';
+import { MAX_CONTENT_WIDTH, radius, spacing, useLayout, useTheme } from '../../ui/theme';
+import { ExportActions } from './ExportActions';
+import { ExportFrame } from './ExportFrame';
+import { ExportOptionsForm, type ExportOptionsFormProps } from './ExportOptionsForm';
+import { useExportFlow, type FileCreator } from './useExportFlow';
+
+interface ExportScreenProps<Format extends string> extends ExportOptionsFormProps<Format> {
+  readonly project: Project;
+  /** Fills the preview card. */
+  readonly preview: ReactNode;
+  readonly notices?: ReactNode;
+  /** The formatted dimension that the accuracy reminder asks the user to check. */
+  readonly longestDimension: string;
+  readonly createFile: FileCreator;
+  readonly onCalibrate: () => void;
+  readonly onClose: () => void;
+}
+
+/** The export screen of any project type, which supplies its formats, preview and file. */
+export function ExportScreen<Format extends string>({
+  project,
+  preview,
+  notices,
+  longestDimension,
+  createFile,
+  onCalibrate,
+  onClose,
+  ...formProps
+}: ExportScreenProps<Format>): ReactNode {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const { isSmallPhone, panelPadding } = useLayout();
+  const flow = useExportFlow(project, createFile);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const isBusy = flow.state.step === 'creating' || flow.state.step === 'delivering';
+  const columnStyle = [styles.column, { paddingHorizontal: panelPadding }];
+
+  const reminder = (
+    <ConfirmationSheet
+      isOpen={flow.state.step === 'reminder'}
+      artwork={<RulerArtwork label={longestDimension} />}
+      title={t`Measure before you cut`}
+      message={t`Accuracy depends on the photo, the lighting and the camera angle. Check the dimensions against the real part before cutting or printing.`}
+      confirmLabel={t`Continue export`}
+      cancelLabel={t`Back to editor`}
+      onConfirm={flow.confirmReminder}
+      onCancel={onClose}
+      onDismiss={flow.cancelExport}
+    />
+  );
+
+  return (
+    <ExportFrame projectName={project.name} overlays={reminder} onClose={onClose}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          columnStyle,
+          styles.content,
+          { paddingBottom: panelHeight + spacing.md },
+          isBusy && styles.inert,
+        ]}
+      >
+        <View
+          style={[
+            styles.preview,
+            isSmallPhone ? styles.smallPreview : styles.flexiblePreview,
+            { backgroundColor: colors.canvas },
+          ]}
+        >
+          {preview}
+        </View>
+        {!formProps.isCalibrated && (
+          <InlineNotice
+            tone="warning"
+            message={t`No scale: exports use 1 px = 1 unit.`}
+            action={{ label: t`Calibrate`, onPress: onCalibrate }}
+          />
+        )}
+        {notices}
+        <ExportOptionsForm {...formProps} />
+      </ScrollView>
+      <BottomPanel onCoveredHeightChange={setPanelHeight}>
+        <View style={[columnStyle, { paddingTop: panelPadding }]}>
+          <ExportActions flow={flow} hasFormat={formProps.options.formats.length > 0} />
+        </View>
+      </BottomPanel>
+    </ExportFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xxs },
+  inert: { pointerEvents: 'none' },
+  preview: { overflow: 'hidden', borderRadius: radius.card },
+  smallPreview: { height: 140 },
+  flexiblePreview: { flexGrow: 1, minHeight: 200, maxHeight: 400 },
+});

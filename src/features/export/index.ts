@@ -1,0 +1,1 @@
+export { VectorExportScreen } from './vector/VectorExportScreen';

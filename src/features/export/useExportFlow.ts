@@ -1,0 +1,146 @@
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useRef, useState } from 'react';
+
+import type { CallOptions } from '../../engine/client/EngineClient';
+import type { ExportedFile } from '../../engine/protocol/exportedFile';
+import { StorageFullError } from '../../platform/files/StorageFullError';
+import { usePlatform } from '../../platform/PlatformContext';
+import type { Project } from '../../storage/ProjectRepository';
+import { useStorage } from '../../storage/StorageContext';
+import { useToast } from '../../ui/components/ToastProvider';
+
+export type ExportDestination = 'save' | 'share';
+
+export type ExportFailure = 'storageFull' | 'create' | ExportDestination;
+
+export type ExportState =
+  | { readonly step: 'idle'; readonly failure?: ExportFailure }
+  | { readonly step: 'reminder' | 'delivering'; readonly destination: ExportDestination }
+  | {
+      readonly step: 'creating';
+      readonly destination: ExportDestination;
+      readonly progress: number | null;
+    };
+
+export interface ExportFlow {
+  readonly state: ExportState;
+  /** Starts an export, or shows the accuracy reminder before the project's first one. */
+  requestExport(destination: ExportDestination): void;
+  confirmReminder(): void;
+  /** Closes the reminder, or stops the creation of the file. */
+  cancelExport(): void;
+}
+
+export type FileCreator = (options: CallOptions) => Promise<ExportedFile>;
+
+/** Takes an export of any format from the button press to the log row, one export at a time. */
+export function useExportFlow(project: Project, createFile: FileCreator): ExportFlow {
+  const { t } = useLingui();
+  const { sharing, haptics } = usePlatform();
+  const { projects, exportLog } = useStorage();
+  const showToast = useToast();
+  const [state, setState] = useState<ExportState>({ step: 'idle' });
+  const [hasSeenReminder, setHasSeenReminder] = useState(project.hasSeenAccuracyReminder);
+  // A ref, unlike state, is already set when the second press of a double tap arrives.
+  const runningExport = useRef<AbortController | null>(null);
+
+  useEffect(() => () => runningExport.current?.abort(), []);
+
+  /** Sharing a file that was just saved is the same export, so it adds no log row. */
+  function shareSavedFile(file: ExportedFile): void {
+    sharing.shareFile(file).catch((error: unknown) => {
+      console.warn(`Could not share ${file.fileName}`, error);
+      showToast({ tone: 'error', message: t`Couldn’t share the file` });
+    });
+  }
+
+  async function deliverFile(file: ExportedFile, destination: ExportDestination): Promise<void> {
+    const { fileName } = file;
+    const outcome = await (destination === 'save'
+      ? sharing.saveFile(file)
+      : sharing.shareFile(file));
+    if (outcome === 'cancelled') {
+      return;
+    }
+    // The user has the file, so a failure to log it must not be reported as a failed export.
+    await exportLog
+      .recordExport(project.id, fileName.slice(fileName.lastIndexOf('.') + 1))
+      .catch((error: unknown) => console.warn(`Could not log the export of ${fileName}`, error));
+    if (destination === 'save') {
+      haptics.playFeedback('success');
+      showToast({
+        tone: 'success',
+        message: t`Saved ${fileName}`,
+        action: { label: t`Share`, onPress: () => shareSavedFile(file) },
+      });
+    }
+  }
+
+  async function runExport(destination: ExportDestination): Promise<void> {
+    if (runningExport.current !== null) {
+      return;
+    }
+    runningExport.current = new AbortController();
+    const { signal } = runningExport.current;
+    let currentStep: ExportFailure = 'create';
+    try {
+      setState({ step: 'creating', destination, progress: null });
+      const file = await createFile({
+        signal,
+        onProgress: (progress) => setState({ step: 'creating', destination, progress }),
+      });
+      if (!signal.aborted) {
+        currentStep = destination;
+        setState({ step: 'delivering', destination });
+        await deliverFile(file, destination);
+      }
+      setState({ step: 'idle' });
+    } catch (error) {
+      setState({
+        step: 'idle',
+        failure: signal.aborted ? undefined : reportFailure(error, currentStep),
+      });
+    } finally {
+      runningExport.current = null;
+    }
+  }
+
+  function reportFailure(error: unknown, failedStep: ExportFailure): ExportFailure {
+    haptics.playFeedback('error');
+    if (error instanceof StorageFullError) {
+      return 'storageFull';
+    }
+    console.warn(`The export of project ${project.id} failed in step "${failedStep}"`, error);
+    return failedStep;
+  }
+
+  return {
+    state,
+    requestExport: (destination) => {
+      if (hasSeenReminder) {
+        void runExport(destination);
+      } else {
+        setState({ step: 'reminder', destination });
+      }
+    },
+    confirmReminder: () => {
+      if (state.step !== 'reminder') {
+        return;
+      }
+      setHasSeenReminder(true);
+      projects
+        .markAccuracyReminderSeen(project.id)
+        .catch((error: unknown) =>
+          console.warn(`Could not store the reminder of project ${project.id}`, error),
+        );
+      void runExport(state.destination);
+    },
+    cancelExport: () => {
+      if (runningExport.current === null) {
+        setState({ step: 'idle' });
+      } else {
+        runningExport.current.abort();
+      }
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { useLingui } from '@lingui/react/macro';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../ui/components/Button';
+import { EmptyState } from '../../../ui/components/EmptyState';
+import { LoadingState } from '../../../ui/components/LoadingState';
+import { ExportFrame } from '../ExportFrame';
+import { useVectorExportSource } from './useVectorExportSource';
+import { VectorExport } from './VectorExport';
+
+interface VectorExportScreenProps {
+  readonly projectId: string;
+  readonly onCalibrate: () => void;
+  readonly onClose: () => void;
+}
+
+export function VectorExportScreen({
+  projectId,
+  onCalibrate,
+  onClose,
+}: VectorExportScreenProps): ReactNode {
+  const { t } = useLingui();
+  const { data: source, isPending, refetch } = useVectorExportSource(projectId);
+
+  if (isPending) {
+    return (
+      <ExportFrame onClose={onClose}>
+        <LoadingState accessibilityLabel={t`Loading the drawing`} />
+      </ExportFrame>
+    );
+  }
+  if (source === undefined) {
+    return (
+      <ExportFrame onClose={onClose}>
+        <View style={styles.message}>
+          <EmptyState
+            icon={CircleAlert}
+            title={t`Couldn’t load the drawing`}
+            message={t`Your project is as you last saved it.`}
+            action={<Button label={t`Try again`} onPress={() => void refetch()} />}
+          />
+        </View>
+      </ExportFrame>
+    );
+  }
+  if (source.cutPlan.cutPaths.length === 0) {
+    return (
+      <ExportFrame projectName={source.project.name} onClose={onClose}>
+        <View style={styles.message}>
+          <EmptyState
+            icon={ScanLine}
+            title={t`Nothing to export`}
+            message={
+              source.cutPlan.collapsedPathIds.length > 0
+                ? t`Every contour is too small for this kerf. Lower the kerf in the editor.`
+                : t`No contour is switched on. Trace the part, or switch a contour on in the editor.`
+            }
+            action={<Button label={t`Back to editor`} onPress={onClose} />}
+          />
+        </View>
+      </ExportFrame>
+    );
+  }
+  return <VectorExport source={source} onCalibrate={onCalibrate} onClose={onClose} />;
+}
+
+const styles = StyleSheet.create({
+  // The bottom padding offsets the top bar, which centres the message on the screen.
+  message: { flex: 1, justifyContent: 'center', paddingBottom: 96 },
+});

@@ -1,0 +1,131 @@
+import { useLingui } from '@lingui/react/macro';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Project } from '../../storage/ProjectRepository';
+import { BottomSheet } from '../../ui/components/BottomSheet';
+import { Button } from '../../ui/components/Button';
+import { EmptyState } from '../../ui/components/EmptyState';
+import { LoadingState } from '../../ui/components/LoadingState';
+import { Screen } from '../../ui/components/Screen';
+import { Text } from '../../ui/components/Text';
+import { useTopPadding } from '../../ui/components/TopBar';
+import { spacing, TOUCH_TARGET_SIZE, useLayout } from '../../ui/theme';
+import { computeGridMetrics } from './computeGridMetrics';
+import { EmptyHome, type SampleAction } from './EmptyHome';
+import { ProjectDialogs } from './ProjectDialogs';
+import { ProjectGrid } from './ProjectGrid';
+import { ProjectTypeList, type CreateOption } from './ProjectTypeList';
+import { useProjectActions, type ProjectStep } from './useProjectActions';
+import { useProjectList } from './useProjectList';
+
+interface HomeScreenProps {
+  /** False while another screen covers this one. */
+  readonly isFocused: boolean;
+  /** With a single option, New starts it without asking. */
+  readonly createOptions: readonly CreateOption[];
+  readonly sample: SampleAction;
+  /** A button at the end of the title row. */
+  readonly headerAction?: ReactNode;
+  readonly onOpenProject: (project: Project, step: ProjectStep) => void;
+}
+
+export function HomeScreen({
+  isFocused,
+  createOptions,
+  sample,
+  headerAction,
+  onOpenProject,
+}: HomeScreenProps): ReactNode {
+  const { t } = useLingui();
+  const layout = useLayout();
+  const insets = useSafeAreaInsets();
+  const paddingTop = useTopPadding();
+  // The sample's project is stored before its screen opens, and must not replace the empty state.
+  const projectList = useProjectList(isFocused && !sample.isLoading);
+  const actions = useProjectActions(onOpenProject);
+  const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
+  const sideInset = Math.max(insets.left, insets.right);
+  const metrics = computeGridMetrics(layout.width - 2 * (sideInset + layout.panelPadding), layout);
+
+  function startProject(option: CreateOption): void {
+    setIsNewSheetOpen(false);
+    option.onCreate();
+  }
+
+  function renderContent(): ReactNode {
+    if (projectList.isPending) {
+      return <LoadingState accessibilityLabel={t`Loading projects`} />;
+    }
+    if (projectList.isError) {
+      return (
+        <View style={styles.failure}>
+          <EmptyState
+            icon={CircleAlert}
+            title={t`Couldn’t load your projects`}
+            message={t`They are still on this phone. Try again, or restart the app.`}
+            action={
+              <Button
+                label={t`Try again`}
+                isLoading={projectList.isFetching}
+                onPress={() => void projectList.refetch()}
+              />
+            }
+          />
+        </View>
+      );
+    }
+    if (projectList.data.length === 0) {
+      return <EmptyHome createOptions={createOptions} sample={sample} />;
+    }
+    return (
+      <ProjectGrid
+        projects={projectList.data}
+        metrics={metrics}
+        actions={actions}
+        onNewPress={() =>
+          createOptions.length === 1 ? startProject(createOptions[0]) : setIsNewSheetOpen(true)
+        }
+      />
+    );
+  }
+
+  const overlays = (
+    <>
+      <BottomSheet
+        isOpen={isNewSheetOpen}
+        title={t`New project`}
+        onClose={() => setIsNewSheetOpen(false)}
+      >
+        <ProjectTypeList options={createOptions} onSelect={startProject} />
+      </BottomSheet>
+      <ProjectDialogs actions={actions} metrics={metrics} />
+    </>
+  );
+
+  return (
+    <Screen overlays={overlays}>
+      <View style={[styles.content, { paddingTop, marginHorizontal: sideInset }]}>
+        <View style={[styles.header, { marginHorizontal: layout.panelPadding }]}>
+          <Text role="heading" variant="display" style={styles.title}>{t`Projects`}</Text>
+          {headerAction}
+        </View>
+        {renderContent()}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  header: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: spacing.md,
+  },
+  title: { flex: 1, paddingStart: spacing.xxs },
+  failure: { flex: 1, justifyContent: 'center' },
+});

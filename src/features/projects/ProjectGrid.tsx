@@ -1,0 +1,108 @@
+import { useLingui } from '@lingui/react/macro';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { BottomPanel } from '../../ui/components/BottomPanel';
+import { Button } from '../../ui/components/Button';
+import { EmptyState } from '../../ui/components/EmptyState';
+import { SearchField } from '../../ui/components/SearchField';
+import { MAX_CONTENT_WIDTH, spacing, useLayout } from '../../ui/theme';
+import { GRID_GAP, type GridMetrics } from './computeGridMetrics';
+import { filterProjects } from './filterProjects';
+import { ProjectCard } from './ProjectCard';
+import type { ProjectActions } from './useProjectActions';
+import type { ProjectEntry } from './useProjectList';
+
+/** Screens of rows kept mounted. More would hold more thumbnails; fewer shows gaps in a fast scroll. */
+const WINDOW_SCREEN_COUNT = 7;
+
+interface ProjectGridProps {
+  readonly projects: readonly ProjectEntry[];
+  readonly metrics: GridMetrics;
+  readonly actions: ProjectActions;
+  readonly onNewPress: () => void;
+}
+
+/** The projects, above a panel with the search field and the New button. */
+export function ProjectGrid({
+  projects,
+  metrics,
+  actions,
+  onNewPress,
+}: ProjectGridProps): ReactNode {
+  const { t } = useLingui();
+  const { panelPadding } = useLayout();
+  const listRef = useRef<FlatList<ProjectEntry>>(null);
+  const [query, setQuery] = useState('');
+  const [coveredHeight, setCoveredHeight] = useState(0);
+  const matches = useMemo(() => filterProjects(projects, query), [projects, query]);
+  const searchText = query.trim();
+
+  // A new or edited project becomes the first one, and new search results start at the top.
+  const firstMatchId = matches.at(0)?.id;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [firstMatchId]);
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        // FlatList cannot change numColumns while it is mounted.
+        key={metrics.columnCount}
+        numColumns={metrics.columnCount}
+        data={matches}
+        keyExtractor={(project) => project.id}
+        renderItem={({ item }) => (
+          <ProjectCard project={item} metrics={metrics} actions={actions} />
+        )}
+        initialNumToRender={5}
+        windowSize={WINDOW_SCREEN_COUNT}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        columnWrapperStyle={metrics.columnCount > 1 ? styles.row : undefined}
+        contentContainerStyle={[
+          styles.content,
+          { paddingHorizontal: panelPadding, paddingBottom: coveredHeight + spacing.lg },
+        ]}
+        ListEmptyComponent={
+          <View style={styles.noResults}>
+            <EmptyState
+              titleVariant="headline"
+              title={t`No projects match “${searchText}”`}
+              action={
+                <Button
+                  variant="text"
+                  isCompact
+                  label={t`Clear search`}
+                  onPress={() => setQuery('')}
+                />
+              }
+            />
+          </View>
+        }
+      />
+      <BottomPanel onCoveredHeightChange={setCoveredHeight}>
+        <View
+          style={[styles.controls, { paddingTop: panelPadding, paddingHorizontal: panelPadding }]}
+        >
+          <SearchField label={t`Search projects`} value={query} onChangeText={setQuery} />
+          <Button icon={Plus} label={t`New`} onPress={onNewPress} style={styles.newButton} />
+        </View>
+      </BottomPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: GRID_GAP, paddingTop: spacing.sm },
+  row: { gap: GRID_GAP },
+  noResults: { flex: 1, justifyContent: 'center' },
+  controls: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+  newButton: { minWidth: 100 },
+});
