@@ -1,7 +1,9 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { createQueryClient } from '../../src/app/createQueryClient';
 import { EngineProvider } from '../../src/engine/client/EngineProvider';
 import { LocalizationProvider } from '../../src/i18n/LocalizationProvider';
 import { PlatformContext } from '../../src/platform/PlatformContext';
@@ -26,6 +28,7 @@ export async function createTestServices(): Promise<TestServices> {
 /** Renders one screen or component inside the app's providers, without navigation. */
 export async function renderWithProviders(element: ReactElement, services?: TestServices) {
   const { platform, storage } = services ?? (await createTestServices());
+  const queryClient = createQueryClient();
 
   function Providers({ children }: { readonly children: ReactNode }) {
     return (
@@ -36,7 +39,9 @@ export async function renderWithProviders(element: ReactElement, services?: Test
               <ThemeProvider>
                 <StorageContext value={storage}>
                   <EngineProvider unsupportedNotice={null}>
-                    <ToastProvider>{children}</ToastProvider>
+                    <QueryClientProvider client={queryClient}>
+                      <ToastProvider>{children}</ToastProvider>
+                    </QueryClientProvider>
                   </EngineProvider>
                 </StorageContext>
               </ThemeProvider>
