@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   group: { flexDirection: 'row', borderRadius: radius.full },
-  center: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
+  center: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
 });

@@ -19,7 +19,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface TouchableProps extends Omit<
   PressableProps,
-  'children' | 'style' | 'onPressIn' | 'onPressOut' | 'onFocus' | 'onBlur'
+  'children' | 'style' | 'onPressIn' | 'onFocus' | 'onBlur'
 > {
   readonly accessibilityLabel: string;
   /** `shade` suits filled controls, `fade` those without a fill, and `row` full-width list rows. */
@@ -35,6 +35,7 @@ export function Touchable({
   role = 'button',
   style,
   children,
+  onPressOut,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const { colors, scheme } = useTheme();
@@ -64,7 +65,10 @@ export function Touchable({
     <AnimatedPressable
       role={role}
       onPressIn={() => pressProgress.set(withTiming(1, timing))}
-      onPressOut={() => pressProgress.set(withTiming(0, timing))}
+      onPressOut={(event) => {
+        pressProgress.set(withTiming(0, timing));
+        onPressOut?.(event);
+      }}
       onPointerDown={() => {
         isPointerDown.current = true;
       }}

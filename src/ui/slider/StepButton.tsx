@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../components/Icon';
+import { Icon, type IconComponent } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { DISABLED_OPACITY, radius, TOUCH_TARGET_SIZE, useTheme } from '../theme';
 
@@ -10,7 +9,7 @@ const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 70;
 
 interface StepButtonProps {
-  readonly icon: LucideIcon;
+  readonly icon: IconComponent;
   readonly accessibilityLabel: string;
   /** Dims the button but keeps it enabled, so that a held press still receives its release. */
   readonly isAtLimit: boolean;
