@@ -4,9 +4,12 @@ import type { ReactElement } from 'react';
 
 import { useLayoutDirection } from '../../i18n/useLayoutDirection';
 import { useTheme } from '../../ui/theme';
+import { CalibrationRoute } from './CalibrationRoute';
+import { CaptureRoute } from './CaptureRoute';
 import { ExportRoute } from './ExportRoute';
 import { HomeRoute } from './HomeRoute';
 import type { RouteParameters } from './routes';
+import { VectorEditorRoute } from './VectorEditorRoute';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
@@ -22,6 +25,18 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeRoute} />
+        <Stack.Screen
+          name="Capture"
+          component={CaptureRoute}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        {/* The back swipe would take over the drag of a corner. */}
+        <Stack.Screen
+          name="Calibration"
+          component={CalibrationRoute}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="VectorEditor" component={VectorEditorRoute} />
         <Stack.Screen
           name="Export"
           component={ExportRoute}

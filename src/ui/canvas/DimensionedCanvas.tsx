@@ -7,7 +7,11 @@ import { useTheme } from '../theme';
 import type { Dimension, DimensionGeometries } from './dimensions/dimension';
 import { DimensionLabel } from './dimensions/DimensionLabel';
 import { DimensionLine } from './dimensions/DimensionLine';
-import { layoutDimension, type DimensionLayout } from './dimensions/layoutDimension';
+import {
+  layoutDimension,
+  type DimensionLayout,
+  type DimensionLayouts,
+} from './dimensions/layoutDimension';
 
 interface DimensionedCanvasProps {
   readonly dimensions: readonly Dimension[];
@@ -25,7 +29,7 @@ export function DimensionedCanvas({
   const { colors } = useTheme();
   const [labelWidths, setLabelWidths] = useState<Readonly<Record<string, number | undefined>>>({});
   const entries = dimensions.map(({ id, variant }) => ({ id, variant, width: labelWidths[id] }));
-  const layouts = useDerivedValue(() => {
+  const layouts = useDerivedValue<DimensionLayouts>(() => {
     const layoutsById: Record<string, DimensionLayout> = {};
     for (const { id, variant, width } of entries) {
       const geometry = geometries.get()[id];

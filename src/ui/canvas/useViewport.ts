@@ -23,6 +23,8 @@ import {
 } from './viewTransform';
 
 const CAMERA_TIMING = { duration: duration.camera, easing: EASING };
+/** A frame leaves margins for dimensions, so a point this far outside it is still visible. */
+const REVEAL_MARGIN_PT = 40;
 
 export interface ViewportOptions {
   /** The content that zoom to fit shows. Memoise it, and `frame`. */
@@ -123,10 +125,16 @@ export function useViewport({ bounds, frame, yAxis, imageToContent }: ViewportOp
   return viewport;
 }
 
-/** Pans `point` to the centre of `frame` when the user has moved the view and it is outside. */
+/** Pans `point` to the centre of `frame` when the user has moved the view and it is well outside. */
 export function revealPoint(viewport: Viewport, point: Point, frame: ScreenRect): void {
   const transform = viewport.getTransform();
-  if (!viewport.isFitted.get() && !isInsideRect(frame, mapToScreen(transform, point))) {
+  const visibleRect = {
+    x: frame.x - REVEAL_MARGIN_PT,
+    y: frame.y - REVEAL_MARGIN_PT,
+    width: frame.width + 2 * REVEAL_MARGIN_PT,
+    height: frame.height + 2 * REVEAL_MARGIN_PT,
+  };
+  if (!viewport.isFitted.get() && !isInsideRect(visibleRect, mapToScreen(transform, point))) {
     viewport.animateTransform(createAnchoredTransform(transform, point, getRectCenter(frame)));
   }
 }

@@ -3,6 +3,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Haptics } from '../../platform/haptics/Haptics';
 import { usePlatform } from '../../platform/PlatformContext';
 import { duration, useTiming } from '../theme';
 import { snapValue, type SliderRange } from './sliderScale';
@@ -25,6 +26,16 @@ interface RulerDrag {
   readonly position: SharedValue<number>;
 }
 
+function createTickFeedback(haptics: Haptics): () => void {
+  let lastTimeMs = -Infinity;
+  return () => {
+    if (Date.now() - lastTimeMs >= MIN_HAPTIC_INTERVAL_MS) {
+      lastTimeMs = Date.now();
+      haptics.playFeedback('selection');
+    }
+  };
+}
+
 export function useRulerDrag({
   value,
   range,
@@ -37,7 +48,7 @@ export function useRulerDrag({
   const [isDragging, setIsDragging] = useState(false);
   const position = useSharedValue(value);
   const reportedValue = useSharedValue(value);
-  const lastHapticTimeMs = useSharedValue(0);
+  const [playTickFeedback] = useState(() => createTickFeedback(haptics));
 
   useEffect(() => {
     if (!isDragging) {
@@ -45,22 +56,12 @@ export function useRulerDrag({
     }
   }, [value, isDragging, position, timing]);
 
-  const playTickFeedback = (): void => haptics.playFeedback('selection');
   const finishDrag = (): void => {
     haptics.playFeedback('lightImpact');
     setIsDragging(false);
     onChangeEnd();
   };
-  const reportMajorTick = (previousValue: number, nextValue: number): void => {
-    'worklet';
-    const majorStep = range.tickStep * range.majorTickInterval;
-    const hasCrossed = Math.floor(previousValue / majorStep) !== Math.floor(nextValue / majorStep);
-    const timeMs = Date.now();
-    if (hasCrossed && timeMs - lastHapticTimeMs.get() >= MIN_HAPTIC_INTERVAL_MS) {
-      lastHapticTimeMs.set(timeMs);
-      scheduleOnRN(playTickFeedback);
-    }
-  };
+  const majorStep = range.tickStep * range.majorTickInterval;
 
   const gesture = Gesture.Pan()
     .withTestId('ruler-pan')
@@ -75,7 +76,9 @@ export function useRulerDrag({
       );
       const snappedValue = snapValue(position.get(), range.tickStep, range);
       if (snappedValue !== reportedValue.get()) {
-        reportMajorTick(reportedValue.get(), snappedValue);
+        if (Math.floor(snappedValue / majorStep) !== Math.floor(reportedValue.get() / majorStep)) {
+          scheduleOnRN(playTickFeedback);
+        }
         reportedValue.set(snappedValue);
         scheduleOnRN(onChange, snappedValue);
       }

@@ -1,0 +1,161 @@
+import { useLingui } from '@lingui/react/macro';
+import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
+import Layers from 'lucide-react-native/icons/layers';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Spline from 'lucide-react-native/icons/spline';
+import { useState, type ReactNode } from 'react';
+
+import type { VectorDocument } from '../../core/vector/vectorDocument';
+import { TopBarBacking } from '../../ui/canvas/TopBarBacking';
+import { usePhotoImage } from '../../ui/canvas/usePhotoImage';
+import { NumericEntry } from '../../ui/components/NumericEntry';
+import { ToolPanel, type PanelInsets } from '../../ui/components/ToolPanel';
+import { ToolTabBar } from '../../ui/components/ToolTabBar';
+import { useTopBarHeight } from '../../ui/components/TopBar';
+import { useAndroidBack } from '../../ui/components/useAndroidBack';
+import { EditorCanvas } from './canvas/EditorCanvas';
+import { useCanvasFrame } from './canvas/useCanvasFrame';
+import { useEditorViewport } from './canvas/useEditorViewport';
+import { ContoursPanel } from './panels/ContoursPanel';
+import { EditorToolbar } from './panels/EditorToolbar';
+import { InitialTracePanel } from './panels/InitialTracePanel';
+import { KerfPanel } from './panels/KerfPanel';
+import { NodesPanel } from './panels/NodesPanel';
+import type { EntryRequest } from './panels/panelProps';
+import { RegionPanel } from './panels/RegionPanel';
+import { TraceNotice } from './panels/TraceNotice';
+import { TracePanel, type TraceParameterName } from './panels/TracePanel';
+import type { EditorTab, RegionTool } from './tools';
+import type { OutlineEditorModel } from './useOutlineEditor';
+
+interface OutlineEditorProps {
+  readonly editor: OutlineEditorModel;
+  /** The tabs to offer. An outline that is extruded instead of cut omits `kerf`. */
+  readonly tabs: readonly EditorTab[];
+  readonly topBar: ReactNode;
+  /** Shown above the controls of every tab. */
+  readonly notice?: ReactNode;
+  readonly onCalibrate: () => void;
+}
+
+/** The canvas and the tool panel of outline editing. Its parent is a `Screen`. */
+export function OutlineEditor({
+  editor,
+  tabs,
+  topBar,
+  notice,
+  onCalibrate,
+}: OutlineEditorProps): ReactNode {
+  const { t } = useLingui();
+  const { vectorDocument, paths, selection } = editor;
+  const [chosenTab, setChosenTab] = useState<EditorTab>('trace');
+  const [traceParameter, setTraceParameter] = useState<TraceParameterName>('threshold');
+  const [chosenRegionTool, setRegionTool] = useState<RegionTool | null>(null);
+  const [isPhotoOn, setIsPhotoOn] = useState(false);
+  const [entry, setEntry] = useState<EntryRequest | null>(null);
+  const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
+  const { image, isUnreadable } = usePhotoImage(editor.photo.path);
+  const topBarHeight = useTopBarHeight();
+  const viewport = useEditorViewport(editor, useCanvasFrame(panelInsets));
+  // Without a contour, only the Trace tab has something to offer.
+  const tab = paths.length > 0 ? chosenTab : 'trace';
+  const regionTool = vectorDocument ? chosenRegionTool : null;
+  useAndroidBack(regionTool !== null, () => setRegionTool(null));
+
+  const tabItems = {
+    trace: { label: t`Trace`, icon: ScanLine },
+    contours: { label: t`Contours`, icon: Layers },
+    nodes: { label: t`Nodes`, icon: Spline },
+    kerf: { label: t`Kerf`, icon: CircleDotDashed },
+  };
+
+  function selectTab(nextTab: EditorTab): void {
+    setChosenTab(nextTab);
+    setRegionTool(null);
+    if (nextTab === 'contours') {
+      editor.setSelection({ pathId: selection?.pathId ?? paths[0].id, nodeIndex: null });
+    } else if (nextTab !== 'nodes') {
+      editor.setSelection(null);
+    }
+  }
+
+  function renderTabPanel(currentDocument: VectorDocument): ReactNode {
+    const props = { editor, vectorDocument: currentDocument, openEntry: setEntry, onCalibrate };
+    switch (tab) {
+      case 'contours':
+        return <ContoursPanel {...props} />;
+      case 'nodes':
+        return <NodesPanel {...props} />;
+      case 'kerf':
+        return <KerfPanel {...props} />;
+      case 'trace':
+        return (
+          <>
+            <TraceNotice {...props} isPhotoUnreadable={isUnreadable} />
+            {regionTool ? (
+              <RegionPanel {...props} tool={regionTool} onToolChange={setRegionTool} />
+            ) : (
+              <TracePanel {...props} selectedName={traceParameter} onSelect={setTraceParameter} />
+            )}
+          </>
+        );
+    }
+  }
+
+  const toggles = !isUnreadable && {
+    photoToggle: { isOn: isPhotoOn, onToggle: () => setIsPhotoOn(!isPhotoOn) },
+    regionToggle: {
+      isOn: regionTool !== null,
+      onToggle: () => setRegionTool(regionTool ? null : 'keep'),
+    },
+  };
+  const toolbar = vectorDocument && (
+    <EditorToolbar editor={editor} viewport={viewport} tab={tab} {...toggles} />
+  );
+  const tabBar = (
+    <ToolTabBar
+      tabs={tabs.map((value) => ({ value, ...tabItems[value] }))}
+      value={tab}
+      onChange={selectTab}
+      isDisabled={paths.length === 0}
+    />
+  );
+
+  return (
+    <>
+      <EditorCanvas
+        editor={editor}
+        viewport={viewport}
+        tab={tab}
+        regionTool={regionTool}
+        image={image}
+        isPhotoOn={isPhotoOn}
+        panelHeight={panelInsets?.bottom ?? 0}
+        isLocked={entry !== null}
+      />
+      <TopBarBacking topBarHeight={topBarHeight} />
+      {topBar}
+      {entry && vectorDocument ? (
+        <ToolPanel onInsetsChange={setPanelInsets}>
+          <NumericEntry
+            {...entry}
+            onApply={(value) => {
+              entry.onApply(value);
+              setEntry(null);
+            }}
+            onCancel={() => setEntry(null)}
+          />
+        </ToolPanel>
+      ) : (
+        <ToolPanel toolbar={toolbar} tabBar={tabBar} onInsetsChange={setPanelInsets}>
+          {notice}
+          {vectorDocument ? (
+            renderTabPanel(vectorDocument)
+          ) : (
+            <InitialTracePanel initialTrace={editor.initialTrace} onCalibrate={onCalibrate} />
+          )}
+        </ToolPanel>
+      )}
+    </>
+  );
+}

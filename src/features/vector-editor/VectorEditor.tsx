@@ -1,0 +1,119 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import type { Calibration } from '../../core/calibration/calibration';
+import { convertToUnit } from '../../core/units';
+import { useEngine } from '../../engine/client/EngineContext';
+import { useFormat } from '../../i18n/useFormat';
+import { useStorage } from '../../storage/StorageContext';
+import { Button } from '../../ui/components/Button';
+import { Screen } from '../../ui/components/Screen';
+import { TopBar } from '../../ui/components/TopBar';
+import { SaveFailureNotice, UnsavedChangesGuard, useAutosave, useUndoHistory } from '../editing';
+import { createDocumentSaver } from './createDocumentSaver';
+import { OutlineEditor } from './OutlineEditor';
+import { RetraceSheet } from './RetraceSheet';
+import type { EditorTab } from './tools';
+import { useOutlineEditor } from './useOutlineEditor';
+import type { VectorProject } from './useVectorProject';
+
+const TABS: readonly EditorTab[] = ['trace', 'contours', 'nodes', 'kerf'];
+const SKIPPED_CALIBRATION: Calibration = { reference: { method: 'none' }, thicknessMm: null };
+
+export interface VectorEditorNavigation {
+  readonly onBack: () => void;
+  readonly onCalibrate: () => void;
+  /** Called once the document is saved. */
+  readonly onExport: () => void;
+}
+
+interface VectorEditorProps extends VectorEditorNavigation {
+  readonly project: VectorProject;
+}
+
+/** Connects outline editing to a loaded vector project: its title, its saves and Export. */
+export function VectorEditor({
+  project,
+  onBack,
+  onCalibrate,
+  onExport,
+}: VectorEditorProps): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const saveDocument = createDocumentSaver(useStorage(), useEngine(), project.id);
+  const history = useUndoHistory(project.initialDocument);
+  const autosave = useAutosave(history.state, saveDocument);
+  const { photo, calibration, mmPerPx } = project.sourceImage;
+  const editor = useOutlineEditor({
+    photo,
+    calibration: calibration ?? SKIPPED_CALIBRATION,
+    history,
+  });
+  const { unit, vectorDocument, drawing, cut, retrace } = editor;
+  const contourCount = Math.max(0, drawing.contours.length - cut.collapsedPathIds.size);
+
+  function getSubtitle(): string {
+    if (unit === 'px' || mmPerPx === null) {
+      return t`Uncalibrated`;
+    }
+    const scale =
+      unit === 'in'
+        ? format.formatMeasurement(convertToUnit(mmPerPx, unit), 'inPerPx', 4)
+        : format.formatMeasurement(mmPerPx, 'mmPerPx', 3);
+    return vectorDocument
+      ? t`${scale} · ${plural(contourCount, { one: '# contour', other: '# contours' })}`
+      : scale;
+  }
+
+  // Both drop a pending trace, so that the outline stays as the user last saw it.
+  function openCalibration(): void {
+    retrace.discardPendingTrace();
+    onCalibrate();
+  }
+
+  async function openExport(): Promise<void> {
+    retrace.discardPendingTrace();
+    if (await autosave.flushSave()) {
+      onExport();
+    }
+  }
+
+  const topBar = (
+    <TopBar
+      title={project.name}
+      subtitle={getSubtitle()}
+      subtitleTone={unit === 'px' ? 'warning' : 'default'}
+      onSubtitlePress={openCalibration}
+      onBack={onBack}
+      action={
+        <Button
+          isCompact
+          label={t`Export`}
+          isDisabled={contourCount === 0}
+          onPress={() => void openExport()}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      background="canvas"
+      overlays={
+        <>
+          <RetraceSheet editor={editor} />
+          <UnsavedChangesGuard autosave={autosave} />
+        </>
+      }
+    >
+      <OutlineEditor
+        editor={editor}
+        tabs={TABS}
+        topBar={topBar}
+        notice={<SaveFailureNotice autosave={autosave} />}
+        onCalibrate={openCalibration}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { computePointBounds, type Bounds } from '../../../core/geometry/bounds';
+import { recognizeCircle, type Circle } from '../../../core/geometry/circle';
+import type { Contour } from '../../../core/geometry/contour';
+import { computeNesting } from '../../../core/geometry/nesting';
+import type { VectorPath } from '../../../core/vector/vectorDocument';
+import type { CutPath } from '../../../engine/protocol/vectorApi';
+import { findExtremes, type Extremes } from '../../../ui/canvas/dimensions/drawingDimensions';
+
+export interface RoundHole {
+  readonly pathId: string;
+  readonly circle: Circle;
+}
+
+/** What the canvas draws and measures for a set of contours. */
+export interface Drawing {
+  readonly cutPaths: readonly CutPath[];
+  readonly contours: readonly Contour[];
+  readonly closedContours: readonly Contour[];
+  /** Largest first. */
+  readonly roundHoles: readonly RoundHole[];
+  /** Null for an empty drawing, as is `bounds`. */
+  readonly extremes: Extremes | null;
+  readonly bounds: Bounds | null;
+}
+
+/** Returns the enabled paths with their roles, as they would be cut without kerf. */
+export function classifyPaths(paths: readonly VectorPath[]): CutPath[] {
+  const enabledPaths = paths.filter(({ enabled }) => enabled);
+  const nestings = computeNesting(enabledPaths.map(({ contour }) => contour));
+  return enabledPaths.map(({ id, contour }, index) => {
+    const closedRole = nestings[index].depth % 2 === 0 ? 'outline' : 'hole';
+    return { pathId: id, contour, role: contour.closed ? closedRole : 'open' };
+  });
+}
+
+export function createDrawing(cutPaths: readonly CutPath[]): Drawing {
+  const contours = cutPaths.map(({ contour }) => contour);
+  const extremes = findExtremes(contours);
+  const roundHoles = cutPaths
+    .flatMap(({ pathId, contour, role }) => {
+      const circle = role === 'hole' ? recognizeCircle(contour) : null;
+      return circle ? [{ pathId, circle }] : [];
+    })
+    .sort((first, second) => second.circle.radius - first.circle.radius);
+  return {
+    cutPaths,
+    contours,
+    closedContours: contours.filter(({ closed }) => closed),
+    roundHoles,
+    extremes,
+    bounds: extremes && computePointBounds(Object.values(extremes)),
+  };
+}

@@ -1,0 +1,67 @@
+import type { Contour } from '../../../core/geometry/contour';
+import { computeNesting } from '../../../core/geometry/nesting';
+import { getDefaultKerfMode } from '../../../core/vector/createVectorPaths';
+import type { KerfMode, VectorDocument, VectorPath } from '../../../core/vector/vectorDocument';
+
+/** Returns the kerf side that each enabled path gets from its nesting among the enabled paths. */
+export function computeDefaultKerfModes(paths: readonly VectorPath[]): Map<string, KerfMode> {
+  const enabledPaths = paths.filter(({ enabled }) => enabled);
+  const nestings = computeNesting(enabledPaths.map(({ contour }) => contour));
+  return new Map(
+    enabledPaths.map(({ id, contour }, index) => [
+      id,
+      getDefaultKerfMode(contour, nestings[index].depth),
+    ]),
+  );
+}
+
+/**
+ * Switches paths on or off. Kerf sides that were at their default follow the new nesting, so
+ * switching off a frame makes the part inside it an outline.
+ */
+export function setPathsEnabled(
+  paths: readonly VectorPath[],
+  pathIds: ReadonlySet<string>,
+  enabled: boolean,
+): VectorPath[] {
+  const toggledPaths = paths.map((path) => (pathIds.has(path.id) ? { ...path, enabled } : path));
+  const previousDefaults = computeDefaultKerfModes(paths);
+  const defaults = computeDefaultKerfModes(toggledPaths);
+  return toggledPaths.map((path) => {
+    const kerfMode = defaults.get(path.id) ?? path.kerfMode;
+    const wasDefault = previousDefaults.get(path.id) === path.kerfMode;
+    return wasDefault && kerfMode !== path.kerfMode ? { ...path, kerfMode } : path;
+  });
+}
+
+export function setPathEnabled(
+  vectorDocument: VectorDocument,
+  pathId: string,
+  enabled: boolean,
+): VectorDocument {
+  const paths = setPathsEnabled(vectorDocument.paths, new Set([pathId]), enabled);
+  return { ...vectorDocument, paths };
+}
+
+export function setKerfMode(
+  vectorDocument: VectorDocument,
+  pathId: string,
+  kerfMode: KerfMode,
+): VectorDocument {
+  const paths = vectorDocument.paths.map((path) =>
+    path.id === pathId ? { ...path, kerfMode } : path,
+  );
+  return { ...vectorDocument, paths };
+}
+
+/** Replaces the contour of a path, which is a manual edit. */
+export function setContour(
+  vectorDocument: VectorDocument,
+  pathId: string,
+  contour: Contour,
+): VectorDocument {
+  const paths = vectorDocument.paths.map((path) =>
+    path.id === pathId ? { ...path, contour } : path,
+  );
+  return { ...vectorDocument, paths, hasManualEdits: true };
+}

@@ -1,0 +1,41 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, type ReactNode } from 'react';
+
+import { useFormat } from '../../../i18n/useFormat';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { InlineNotice } from '../../../ui/components/InlineNotice';
+import type { OutlineEditorModel } from '../useOutlineEditor';
+
+/** Names the contours that the kerf collapsed. Render it only when there is one. */
+export function CollapseNotice({ editor }: { readonly editor: OutlineEditorModel }): ReactNode {
+  const { t } = useLingui();
+  const { haptics } = usePlatform();
+  const { formatLength } = useFormat();
+  const { paths, drawing, unit } = editor;
+  const { collapsedPathIds } = editor.cut;
+  const count = collapsedPathIds.size;
+
+  useEffect(() => haptics.playFeedback('warning'), [haptics]);
+
+  function getMessage(): string {
+    if (count > 1) {
+      return t`They are too small for this kerf. Lower the kerf to bring them back.`;
+    }
+    const hole = drawing.roundHoles.find(({ pathId }) => collapsedPathIds.has(pathId));
+    if (hole) {
+      const diameter = formatLength(2 * hole.circle.radius, unit);
+      return t`The Ø ${diameter} hole is too small for this kerf. Lower the kerf to bring it back.`;
+    }
+    const number = paths.findIndex(({ id }) => collapsedPathIds.has(id)) + 1;
+    return t`Contour ${number} is too small for this kerf. Lower the kerf to bring it back.`;
+  }
+
+  return (
+    <InlineNotice
+      tone="warning"
+      title={t`${plural(count, { one: '# contour switched off', other: '# contours switched off' })}`}
+      message={getMessage()}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useLingui } from '@lingui/react/macro';
+import Brush from 'lucide-react-native/icons/brush';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScaleBar } from '../../../ui/canvas/ScaleBar';
+import type { Viewport } from '../../../ui/canvas/useViewport';
+import { CanvasToolbar } from '../../../ui/components/CanvasToolbar';
+import { IconButton } from '../../../ui/components/IconButton';
+import { Spinner } from '../../../ui/components/Spinner';
+import { spacing, useLayout } from '../../../ui/theme';
+import type { EditorTab } from '../tools';
+import type { OutlineEditorModel } from '../useOutlineEditor';
+import { KerfLegend } from './KerfLegend';
+import { NodeStepper } from './NodeStepper';
+
+interface Toggle {
+  readonly isOn: boolean;
+  readonly onToggle: () => void;
+}
+
+interface EditorToolbarProps {
+  readonly editor: OutlineEditorModel;
+  readonly viewport: Viewport;
+  readonly tab: EditorTab;
+  /** Both toggles are absent when the photo is unreadable. */
+  readonly photoToggle?: Toggle;
+  readonly regionToggle?: Toggle;
+}
+
+export function EditorToolbar({
+  editor,
+  viewport,
+  tab,
+  photoToggle,
+  regionToggle,
+}: EditorToolbarProps): ReactNode {
+  const { t } = useLingui();
+  const { isSmallPhone } = useLayout();
+  const { history, retrace, unit, cut } = editor;
+  const hasRegionButton = tab === 'trace' && regionToggle !== undefined;
+
+  function renderCenter(): ReactNode {
+    if (retrace.pending?.status === 'running' && !retrace.isAdjusting) {
+      return <Spinner color="textSecondary" />;
+    }
+    if (tab === 'nodes') {
+      return <NodeStepper editor={editor} />;
+    }
+    if (tab === 'kerf' && cut.drawing) {
+      return <KerfLegend />;
+    }
+    const hasRoom = !(isSmallPhone && hasRegionButton);
+    return unit !== 'px' && hasRoom && <ScaleBar viewport={viewport} unit={unit} />;
+  }
+
+  return (
+    <CanvasToolbar
+      history={{
+        // A setting that is still being traced is the latest change, so Undo discards only that.
+        canUndo: history.canUndo || retrace.pending !== null,
+        canRedo: history.canRedo && retrace.pending === null,
+        onUndo: retrace.pending ? retrace.discardPendingTrace : history.undoEdit,
+        onRedo: history.redoEdit,
+      }}
+      photoToggle={photoToggle}
+      onZoomToFit={viewport.zoomToFit}
+    >
+      <View style={styles.row}>
+        <View style={styles.center}>{renderCenter()}</View>
+        {hasRegionButton && (
+          <IconButton
+            icon={Brush}
+            accessibilityLabel={t`Fix the trace`}
+            isSelected={regionToggle.isOn}
+            onPress={regionToggle.onToggle}
+          />
+        )}
+      </View>
+    </CanvasToolbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xxs,
+    pointerEvents: 'box-none',
+  },
+  center: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});

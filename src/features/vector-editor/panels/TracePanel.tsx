@@ -1,0 +1,93 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import type { MeasurementUnit } from '../../../i18n/measurementUnits';
+import { useFormat } from '../../../i18n/useFormat';
+import { NumericField } from '../../../ui/components/NumericField';
+import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
+import { RulerSlider } from '../../../ui/slider/RulerSlider';
+import type { SliderRange } from '../../../ui/slider/sliderScale';
+import type { PanelProps } from './panelProps';
+
+const PARAMETER_NAMES = ['threshold', 'smoothing', 'minAreaPx2'] as const;
+
+export type TraceParameterName = (typeof PARAMETER_NAMES)[number];
+
+const RANGES: Readonly<Record<TraceParameterName, SliderRange>> = {
+  // One tick for each of the histogram's 64 bins.
+  threshold: { min: 0, max: 255, step: 1, tickStep: 4, majorTickInterval: 16 },
+  smoothing: { min: 0, max: 10, step: 1, tickStep: 1, majorTickInterval: 1 },
+  minAreaPx2: { min: 0, max: 100_000, step: 1, tickStep: 10, majorTickInterval: 10 },
+};
+
+interface TraceParameter {
+  readonly label: string;
+  readonly value: number;
+  readonly unit?: MeasurementUnit;
+}
+
+interface TracePanelProps extends PanelProps {
+  readonly selectedName: TraceParameterName;
+  readonly onSelect: (name: TraceParameterName) => void;
+}
+
+export function TracePanel({
+  editor: { retrace },
+  vectorDocument: { traceSummary },
+  openEntry,
+  selectedName,
+  onSelect,
+}: TracePanelProps): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { threshold, smoothing, minAreaPx2 } = retrace.settings;
+  const parameters: Record<TraceParameterName, TraceParameter> = {
+    threshold: { label: t`Threshold`, value: Math.round(threshold ?? traceSummary.threshold) },
+    smoothing: { label: t`Smoothing`, value: smoothing },
+    minAreaPx2: {
+      label: t`Minimum area`,
+      value: Math.round(minAreaPx2 ?? traceSummary.minAreaPx2),
+      unit: 'px2',
+    },
+  };
+  const { label, value, unit } = parameters[selectedName];
+  const range = RANGES[selectedName];
+
+  const typeSelectedValue = (): void =>
+    openEntry({
+      label,
+      value,
+      unit,
+      fractionDigits: 0,
+      min: range.min,
+      max: range.max,
+      onApply: (typedValue) => retrace.applySettings({ [selectedName]: typedValue }),
+    });
+
+  return (
+    <>
+      <NumericFieldRow>
+        {PARAMETER_NAMES.map((name) => (
+          <NumericField
+            key={name}
+            {...parameters[name]}
+            fractionDigits={0}
+            isSelected={name === selectedName}
+            onPress={name === selectedName ? typeSelectedValue : () => onSelect(name)}
+          />
+        ))}
+      </NumericFieldRow>
+      <RulerSlider
+        key={selectedName}
+        label={label}
+        value={value}
+        valueText={unit ? format.formatMeasurement(value, unit, 0) : format.formatNumber(value, 0)}
+        range={range}
+        formatTick={(tickValue) => format.formatNumber(tickValue, 0)}
+        histogram={selectedName === 'threshold' ? traceSummary.histogram : undefined}
+        onChange={(nextValue) => retrace.adjustSettings({ [selectedName]: nextValue })}
+        onChangeEnd={retrace.finishAdjusting}
+      />
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { Calibration, Photo } from '../../core/calibration/calibration';
+import type { Contour } from '../../core/geometry/contour';
+import type { DrawingUnit } from '../../core/units';
+import type { VectorDocument, VectorPath } from '../../core/vector/vectorDocument';
+import { usePlatform } from '../../platform/PlatformContext';
+import { usePreferences } from '../../storage/StorageContext';
+import { createRecipe } from './document/createRecipe';
+import { classifyPaths, createDrawing, type Drawing } from './document/drawing';
+import { setContour } from './document/pathEdits';
+import type { Selection } from './document/selection';
+import { useCutPlan, type Cut } from './useCutPlan';
+import { useInitialTrace, type InitialTrace, type OutlineHistory } from './useInitialTrace';
+import { useRetrace, type Retrace } from './useRetrace';
+
+const NO_PATHS: readonly VectorPath[] = [];
+
+export interface OutlineEditorOptions {
+  readonly photo: Photo;
+  /** The photo's current calibration. A new identity restarts a trace that is running. */
+  readonly calibration: Calibration;
+  readonly history: OutlineHistory;
+}
+
+/** The state and the operations of outline editing. It knows neither the project nor storage. */
+export interface OutlineEditorModel {
+  readonly photo: Photo;
+  readonly history: OutlineHistory;
+  readonly unit: DrawingUnit;
+  /** Null while `initialTrace` has a state. */
+  readonly vectorDocument: VectorDocument | null;
+  readonly paths: readonly VectorPath[];
+  /** The enabled paths, without kerf. */
+  readonly drawing: Drawing;
+  readonly cut: Cut;
+  readonly initialTrace: InitialTrace;
+  readonly retrace: Retrace;
+  readonly selection: Selection | null;
+  readonly setSelection: (selection: Selection | null) => void;
+  readonly editDocument: (
+    edit: (vectorDocument: VectorDocument) => VectorDocument,
+    groupId?: symbol,
+  ) => void;
+  /** Applies a manual edit to a path as one undo entry. */
+  readonly editContour: (path: VectorPath, contour: Contour) => void;
+}
+
+export function useOutlineEditor({
+  photo,
+  calibration,
+  history,
+}: OutlineEditorOptions): OutlineEditorModel {
+  const { haptics } = usePlatform();
+  const { units } = usePreferences();
+  const initialTrace = useInitialTrace(photo, calibration, history);
+  const retrace = useRetrace(photo, history);
+  const [selection, setStoredSelection] = useState<Selection | null>(null);
+  const vectorDocument = initialTrace.state ? null : history.state;
+  const paths = vectorDocument?.paths ?? NO_PATHS;
+  const drawing = useMemo(() => createDrawing(classifyPaths(paths)), [paths]);
+  const cut = useCutPlan(paths, vectorDocument?.kerfMm ?? 0);
+  const { applyEdit } = history;
+  const { discardPendingTrace } = retrace;
+
+  const setSelection = useCallback(
+    (nextSelection: Selection | null) => {
+      if (nextSelection) {
+        haptics.playFeedback('selection');
+      }
+      setStoredSelection(nextSelection);
+    },
+    [haptics],
+  );
+
+  const editContour = useCallback(
+    (path: VectorPath, contour: Contour) => {
+      if (contour !== path.contour) {
+        // A trace that arrived after this edit would replace it without asking.
+        discardPendingTrace();
+        applyEdit(createRecipe((current) => setContour(current, path.id, contour)));
+      }
+    },
+    [applyEdit, discardPendingTrace],
+  );
+
+  return {
+    photo,
+    history,
+    unit: calibration.reference.method === 'none' ? 'px' : units,
+    vectorDocument,
+    paths,
+    drawing,
+    cut,
+    initialTrace,
+    retrace,
+    selection,
+    setSelection,
+    editDocument: (edit, groupId) => applyEdit(createRecipe(edit), groupId),
+    editContour,
+  };
+}
