@@ -3,7 +3,7 @@ import { createPortal } from 'react-dom';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-const NOTCHED_INSETS = { top: 54, bottom: 34, left: 0, right: 0 };
+const NOTCHED_INSETS = { top: 48, bottom: 34, left: 0, right: 0 };
 const HOME_BUTTON_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 /** Lower screens are those of phones with a home button. */
 const MIN_NOTCHED_HEIGHT = 700;

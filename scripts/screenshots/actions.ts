@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { FileChooser, Page } from 'playwright-core';
 
 interface ScreenPoint {
   readonly x: number;
@@ -16,13 +16,16 @@ export async function waitForText(page: Page, text: string | RegExp): Promise<vo
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
-/** Presses the button that opens the gallery, and picks the file at `photoPath`. */
-export async function pickGalleryPhoto(page: Page, photoPath: string): Promise<void> {
+/** Presses the button that opens the gallery, and picks `file`: a path or a file's content. */
+export async function pickGalleryPhoto(
+  page: Page,
+  file: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton(page, /gallery/i),
   ]);
-  await fileChooser.setFiles(photoPath);
+  await fileChooser.setFiles(file);
 }
 
 /** Drags from `start` to `end` and keeps the pointer down. `page.mouse.up()` releases it. */
@@ -40,4 +43,10 @@ export async function setDiskFull(page: Page, isDiskFull: boolean): Promise<void
 export async function openSampleCalibration(page: Page): Promise<void> {
   await pressButton(page, /Try a sample/);
   await waitForText(page, 'Card found');
+}
+
+/** From the empty Home, opens Capture for a new vector project. */
+export async function openCapture(page: Page): Promise<void> {
+  await pressButton(page, /^Vector/);
+  await waitForText(page, 'New vector');
 }

@@ -3,7 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
-  insets: { top: 54, bottom: 34, left: 0, right: 0 },
+  insets: { top: 48, bottom: 34, left: 0, right: 0 },
 };
 
 export function PhoneSafeArea({ children }: { readonly children: ReactNode }) {

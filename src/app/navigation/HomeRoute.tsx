@@ -10,8 +10,8 @@ import type { RouteProps } from './routes';
 export function HomeRoute({ navigation }: RouteProps<'Home'>): ReactElement {
   const { t } = useLingui();
   const isFocused = useIsFocused();
-  const sample = useSampleProject(({ projectId }) =>
-    navigation.navigate('Calibration', { projectId, origin: 'home' }),
+  const sample = useSampleProject(({ projectId, thicknessMm }) =>
+    navigation.navigate('Calibration', { projectId, origin: 'home', thicknessMm }),
   );
 
   const createOptions: CreateOption[] = [

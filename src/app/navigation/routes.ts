@@ -2,9 +2,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type RouteParameters = {
   Home: undefined;
-  Capture: undefined;
+  /** With `projectId`, the photo replaces that project's. */
+  Capture: { projectId: string } | undefined;
   /** `capture` and `home` continue to a new editor; `editor` returns to the open one. */
-  Calibration: { projectId: string; origin: 'capture' | 'home' | 'editor' };
+  Calibration: { projectId: string; origin: 'capture' | 'home' | 'editor'; thicknessMm?: number };
   VectorEditor: { projectId: string };
   Export: { projectId: string };
 };

@@ -1,0 +1,124 @@
+import { useLingui } from '@lingui/react/macro';
+import Move from 'lucide-react-native/icons/move';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../ui/components/Button';
+import { ButtonRow } from '../../ui/components/ButtonRow';
+import { CaptureHint } from '../../ui/components/CaptureHint';
+import { ProgressStatus } from '../../ui/components/ProgressStatus';
+import { ToolPanel, type PanelInsets } from '../../ui/components/ToolPanel';
+import type { LengthField } from './calibrationDraft';
+import { CalibrationNotice } from './CalibrationNotice';
+import { LengthEntry } from './LengthEntry';
+import { ReferenceControls } from './ReferenceControls';
+import { describeSaveFailure, selectNotice, UNREADABLE_PHOTO_NOTICE } from './selectNotice';
+import type { CalibrationModel } from './useCalibrationDraft';
+import type { CalibrationSave } from './useCalibrationSave';
+
+interface CalibrationPanelProps {
+  readonly model: CalibrationModel;
+  readonly save: CalibrationSave;
+  readonly isPhotoUnreadable: boolean;
+  /** Replaces Skip with Cancel. */
+  readonly onCancel?: () => void;
+  readonly onInsetsChange: (insets: PanelInsets) => void;
+}
+
+export function CalibrationPanel(props: CalibrationPanelProps): ReactNode {
+  const { model, save, isPhotoUnreadable, onInsetsChange } = props;
+  const { t } = useLingui();
+  const [editedField, setEditedField] = useState<LengthField | null>(null);
+
+  if (model.isSearching) {
+    return (
+      <ToolPanel onInsetsChange={onInsetsChange}>
+        <ProgressStatus
+          title={t`Looking for a card or sheet`}
+          detail={t`Its known size sets the scale.`}
+          progress={null}
+          onCancel={model.cancelDetection}
+        />
+      </ToolPanel>
+    );
+  }
+
+  if (editedField !== null) {
+    return (
+      <ToolPanel onInsetsChange={onInsetsChange}>
+        <LengthEntry
+          field={editedField}
+          lengthMm={model.draft.lengthsMm[editedField]}
+          onApply={(lengthMm) => {
+            model.dispatch({ type: 'setLength', field: editedField, lengthMm });
+            setEditedField(null);
+          }}
+          onCancel={() => setEditedField(null)}
+        />
+      </ToolPanel>
+    );
+  }
+
+  const draftNotice = isPhotoUnreadable ? UNREADABLE_PHOTO_NOTICE : selectNotice(model);
+  const notice = save.error ? describeSaveFailure(save.error) : draftNotice;
+  const { kind, placements } = model.draft;
+  const needsHint = notice === null && placements[kind].unplacedIndices.length > 0;
+  const hint =
+    kind === 'ruler' ? (
+      <CaptureHint icon={Ruler} message={t`Drag the ends onto two marks, far apart`} />
+    ) : (
+      <CaptureHint icon={Move} message={t`Drag the four corners onto the rectangle`} />
+    );
+
+  return (
+    <ToolPanel
+      onInsetsChange={onInsetsChange}
+      toolbar={needsHint && hint}
+      footer={<CalibrationButtons {...props} />}
+    >
+      {notice && <CalibrationNotice notice={notice} model={model} />}
+      <ReferenceControls model={model} onEditField={setEditedField} />
+    </ToolPanel>
+  );
+}
+
+function CalibrationButtons({
+  model: { draft, evaluation },
+  save: { saveCalibration, pendingResult },
+  onCancel,
+}: CalibrationPanelProps): ReactNode {
+  const { t } = useLingui();
+  const pendingMethod = pendingResult?.calibration.reference.method;
+
+  function skipCalibration(): void {
+    saveCalibration({
+      calibration: { reference: { method: 'none' }, thicknessMm: draft.lengthsMm.thickness },
+      mmPerPx: null,
+    });
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={onCancel ? t`Cancel` : t`Skip`}
+        isLoading={pendingMethod === 'none'}
+        onPress={onCancel ?? skipCalibration}
+        style={styles.secondaryButton}
+      />
+      <Button
+        label={t`Continue`}
+        isDisabled={evaluation.status !== 'valid'}
+        isLoading={pendingMethod !== undefined && pendingMethod !== 'none'}
+        onPress={() => evaluation.status === 'valid' && saveCalibration(evaluation)}
+        style={styles.primaryButton}
+      />
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 2.1 },
+});

@@ -1,0 +1,106 @@
+import { useLingui } from '@lingui/react/macro';
+import { useQuery } from '@tanstack/react-query';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SourceImage, ViewLabel } from '../../storage/SourceImageRepository';
+import { useStorage } from '../../storage/StorageContext';
+import { usePhotoImage } from '../../ui/canvas/usePhotoImage';
+import { Button } from '../../ui/components/Button';
+import { EmptyState } from '../../ui/components/EmptyState';
+import { Screen } from '../../ui/components/Screen';
+import { Spinner } from '../../ui/components/Spinner';
+import type { PanelInsets } from '../../ui/components/ToolPanel';
+import { TopBar } from '../../ui/components/TopBar';
+import { CalibrationBarAction } from './CalibrationBarAction';
+import { CalibrationPanel } from './CalibrationPanel';
+import { CalibrationCanvas } from './canvas/CalibrationCanvas';
+import { useCalibrationDraft } from './useCalibrationDraft';
+import { useCalibrationSave } from './useCalibrationSave';
+
+interface CalibrationScreenProps {
+  readonly projectId: string;
+  readonly viewLabel: ViewLabel;
+  /** The thickness to start from while the photo has no stored calibration. */
+  readonly initialThicknessMm?: number;
+  readonly onBack: () => void;
+  /** Without it the photo cannot be replaced, as when edits depend on it. */
+  readonly onRetake?: () => void;
+  /** Called when the calibration, or the choice to skip it, is stored. */
+  readonly onSaved: () => void;
+}
+
+/** Sets the scale of one stored photo. It needs the dark theme. */
+export function CalibrationScreen(props: CalibrationScreenProps): ReactNode {
+  const { projectId, viewLabel, onBack } = props;
+  const { t } = useLingui();
+  const { sourceImages } = useStorage();
+  const { data, isError, isFetching, refetch } = useQuery({
+    queryKey: ['calibration', projectId, viewLabel],
+    queryFn: () => sourceImages.getSourceImage(projectId, viewLabel),
+  });
+
+  if (data && !isFetching) {
+    return <CalibrationEditor {...props} sourceImage={data} />;
+  }
+  return (
+    <Screen>
+      <TopBar title={t`Set the scale`} onBack={onBack} />
+      <View style={styles.status}>
+        {isError ? (
+          <EmptyState
+            icon={ImageOff}
+            title={t`This photo can’t be opened`}
+            message={t`The project’s data couldn’t be read. Your other projects aren’t affected.`}
+            action={<Button isCompact label={t`Try again`} onPress={() => void refetch()} />}
+          />
+        ) : (
+          <Spinner />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+function CalibrationEditor({
+  projectId,
+  viewLabel,
+  sourceImage: { photo, calibration },
+  initialThicknessMm,
+  onBack,
+  onRetake,
+  onSaved,
+}: CalibrationScreenProps & { readonly sourceImage: SourceImage }): ReactNode {
+  const { t } = useLingui();
+  const { image, isUnreadable } = usePhotoImage(photo.path);
+  const model = useCalibrationDraft(
+    photo,
+    calibration ?? { reference: { method: 'none' }, thicknessMm: initialThicknessMm ?? null },
+  );
+  const save = useCalibrationSave(projectId, viewLabel, onSaved);
+  const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
+
+  return (
+    <Screen>
+      <CalibrationCanvas model={model} photo={photo} image={image} panelInsets={panelInsets} />
+      <TopBar
+        isOverPhoto
+        title={t`Set the scale`}
+        onBack={onBack}
+        action={<CalibrationBarAction model={model} onRetake={onRetake} />}
+      />
+      <CalibrationPanel
+        model={model}
+        save={save}
+        isPhotoUnreadable={isUnreadable}
+        onCancel={calibration ? onBack : undefined}
+        onInsetsChange={setPanelInsets}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,54 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '../../i18n/useFormat';
+import { Text } from '../../ui/components/Text';
+import { spacing, useLayout } from '../../ui/theme';
+
+const SCALE_FRACTION_DIGITS = 3;
+
+interface ScaleReadoutProps {
+  readonly mmPerPx: number | null;
+  /** `cell` stands beside a field. `row` takes a line of its own. */
+  readonly layout: 'cell' | 'row';
+}
+
+export function ScaleReadout({ mmPerPx, layout }: ScaleReadoutProps): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { isSmallPhone } = useLayout();
+  const isCell = layout === 'cell';
+  const valueText = mmPerPx === null ? '–' : format.formatNumber(mmPerPx, SCALE_FRACTION_DIGITS);
+  const unitText = format.formatUnit('mmPerPx');
+
+  return (
+    <View
+      accessible
+      accessibilityLabel={t`Scale`}
+      aria-valuetext={mmPerPx === null ? t`Not set` : `${valueText} ${unitText}`}
+      style={isCell ? styles.cell : styles.row}
+    >
+      <Text variant={isCell ? 'label' : 'body'} color="textSecondary">
+        {t`Scale`}
+      </Text>
+      <View style={styles.value}>
+        <Text variant={isCell && !isSmallPhone ? 'numericLarge' : 'numeric'}>{valueText}</Text>
+        <Text variant="caption" color="textSecondary">
+          {unitText}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xxs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xxs,
+  },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xxs },
+});

@@ -1,0 +1,110 @@
+import { useLingui } from '@lingui/react/macro';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import { BottomPanel } from '../../ui/components/BottomPanel';
+import { Button } from '../../ui/components/Button';
+import { InlineNotice } from '../../ui/components/InlineNotice';
+import { ProgressStatus } from '../../ui/components/ProgressStatus';
+import { MAX_CONTENT_WIDTH, spacing, useLayout } from '../../ui/theme';
+import { CameraControls } from './CameraControls';
+import { CAMERA_OBSTACLES } from './cameraObstacles';
+import { SHUTTER_SIZE } from './ShutterButton';
+import type { CameraControl } from './useCamera';
+import type { PhotoImport } from './usePhotoImport';
+
+export const MIN_PANEL_CONTENT_HEIGHT = SHUTTER_SIZE + 2 * spacing.xxs;
+
+interface CapturePanelProps {
+  readonly camera: CameraControl;
+  readonly photoImport: PhotoImport;
+  readonly isTorchOn: boolean;
+  readonly onToggleTorch: () => void;
+  readonly onHeightChange: (height: number) => void;
+}
+
+export function CapturePanel({ onHeightChange, ...actionProps }: CapturePanelProps): ReactNode {
+  const { t } = useLingui();
+  const { panelPadding } = useLayout();
+  const { state, cancelImport } = actionProps.photoImport;
+
+  return (
+    <BottomPanel onCoveredHeightChange={onHeightChange} style={{ paddingTop: panelPadding }}>
+      <View style={[styles.content, { paddingHorizontal: panelPadding }]}>
+        {state.status === 'failed' && (
+          <InlineNotice
+            tone="error"
+            title={t(state.failure.title)}
+            message={t(state.failure.message)}
+            action={state.retry && { label: t`Try again`, onPress: state.retry }}
+          />
+        )}
+        {state.status === 'importing' ? (
+          <ProgressStatus
+            title={t`Preparing the photo`}
+            detail={t`It stays on this phone.`}
+            progress={null}
+            onCancel={cancelImport}
+          />
+        ) : (
+          <CaptureActions {...actionProps} />
+        )}
+      </View>
+    </BottomPanel>
+  );
+}
+
+function CaptureActions({
+  camera,
+  photoImport: { state, startImport },
+  isTorchOn,
+  onToggleTorch,
+}: Omit<CapturePanelProps, 'onHeightChange'>): ReactNode {
+  const { t } = useLingui();
+  const { photoLibrary, haptics } = usePlatform();
+  const openGallery = (): void => startImport('file', () => photoLibrary.pickPhoto());
+
+  function capturePhoto(): void {
+    haptics.playFeedback('mediumImpact');
+    startImport('camera', camera.capturePhoto);
+  }
+
+  if (camera.obstacle === null) {
+    return (
+      <CameraControls
+        isCameraReady={camera.isReady}
+        isCapturing={state.status === 'loading' && state.origin === 'camera'}
+        isTorchOn={isTorchOn}
+        onCapture={capturePhoto}
+        onOpenGallery={openGallery}
+        onToggleTorch={onToggleTorch}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t(CAMERA_OBSTACLES[camera.obstacle].actionLabel)}
+        onPress={camera.resolveObstacle}
+      />
+      <Button
+        variant="secondary"
+        icon={Images}
+        label={t`Import from gallery`}
+        onPress={openGallery}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: MIN_PANEL_CONTENT_HEIGHT,
+    alignSelf: 'center',
+    gap: spacing.md,
+  },
+});

@@ -1,0 +1,72 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import { EngineError, type EngineErrorCode } from '../../engine/protocol/EngineError';
+import { StorageFullError } from '../../platform/files/StorageFullError';
+
+export type PhotoOrigin = 'camera' | 'file';
+
+export interface ImportFailure {
+  readonly title: MessageDescriptor;
+  readonly message: MessageDescriptor;
+  /** True when importing the same photo again can succeed. */
+  readonly isRetryable?: boolean;
+}
+
+const STORAGE_FULL: ImportFailure = {
+  title: msg`Not enough storage`,
+  message: msg`Free up some space on your phone, then try again.`,
+  isRetryable: true,
+};
+
+const PROCESSING_FAILED: ImportFailure = {
+  title: msg`The photo couldn’t be prepared`,
+  message: msg`Try again. If it keeps happening, restart the app.`,
+  isRetryable: true,
+};
+
+const LOAD_FAILURES: Readonly<Record<PhotoOrigin, ImportFailure>> = {
+  camera: {
+    title: msg`The photo wasn’t taken`,
+    message: msg`Try again, or import a photo from the gallery.`,
+  },
+  file: {
+    title: msg`This photo can’t be opened`,
+    message: msg`If it’s stored in the cloud, download it first. Or choose another photo.`,
+  },
+};
+
+const IMAGE_FAILURES: Readonly<Partial<Record<EngineErrorCode, ImportFailure>>> = {
+  imageEmpty: {
+    title: msg`This file is empty`,
+    message: msg`Choose another photo, or take a new one.`,
+  },
+  imageUnsupported: {
+    title: msg`This file type isn’t supported`,
+    message: msg`Choose a JPEG, PNG or WebP photo, or take a new one.`,
+  },
+  imageTruncated: {
+    title: msg`This photo is incomplete`,
+    message: msg`Part of the file is missing. Download it again, or choose another photo.`,
+  },
+  imageCorrupt: {
+    title: msg`This photo is damaged`,
+    message: msg`Choose another photo, or take a new one.`,
+  },
+  imageTooLarge: {
+    title: msg`This photo is too large`,
+    message: msg`Choose a smaller copy, or take a new photo.`,
+  },
+};
+
+/** Explains a failure of the camera or the picker, before there is a photo to import. */
+export function describeLoadFailure(error: unknown, origin: PhotoOrigin): ImportFailure {
+  return error instanceof StorageFullError ? STORAGE_FULL : LOAD_FAILURES[origin];
+}
+
+export function describeImportFailure(error: unknown): ImportFailure {
+  if (error instanceof StorageFullError) {
+    return STORAGE_FULL;
+  }
+  return (error instanceof EngineError && IMAGE_FAILURES[error.code]) || PROCESSING_FAILED;
+}

@@ -1,0 +1,2 @@
+export { CaptureScreen } from './CaptureScreen';
+export { useSampleProject, type SampleProject } from './useSampleProject';
