@@ -1,0 +1,128 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { unzipSync } from 'fflate';
+
+import {
+  createTestServices,
+  renderWithProviders,
+  type TestServices,
+} from '../../../../test/support/renderWithProviders';
+import { PLATE_DOCUMENT, storeVectorProject } from '../../../../test/support/storedVectorProject';
+import { createCircle } from '../../../core/geometry/contour';
+import { createVectorPaths } from '../../../core/vector/createVectorPaths';
+import type { VectorDocument } from '../../../core/vector/vectorDocument';
+import { VectorExportScreen } from './VectorExportScreen';
+
+const onCalibrate = jest.fn();
+const onClose = jest.fn();
+let services: TestServices;
+
+async function renderExport(changes: Partial<VectorDocument> = {}) {
+  const projectId = await storeVectorProject(services.storage, {
+    vectorDocument: { ...PLATE_DOCUMENT, ...changes },
+  });
+  await services.storage.projects.markAccuracyReminderSeen(projectId);
+  await renderWithProviders(
+    <VectorExportScreen projectId={projectId} onCalibrate={onCalibrate} onClose={onClose} />,
+    services,
+  );
+  await screen.findByText('Plate');
+}
+
+function pressControl(role: string, name: string) {
+  fireEvent.press(screen.getByRole(role, { name }));
+}
+
+async function saveFile() {
+  pressControl('button', 'Save to files');
+  await screen.findByText(/^Saved /);
+  const [{ fileName, data }] = services.platform.sharing.saveFile.mock.calls[0];
+  return { fileName, content: Buffer.from(data, 'base64') };
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  services = await createTestServices();
+});
+
+test('the default export is a DXF that keeps a round hole as a circle', async () => {
+  await renderExport();
+
+  const { fileName, content } = await saveFile();
+
+  expect(fileName).toMatch(/^plate\.dxf$/i);
+  expect(content.toString()).toContain('CIRCLE');
+});
+
+test('a lines-only DXF has no circle', async () => {
+  await renderExport();
+
+  pressControl('switch', 'Lines-only DXF');
+
+  expect((await saveFile()).content.toString()).not.toContain('CIRCLE');
+});
+
+test('an SVG is sized in inches when inches are chosen', async () => {
+  await renderExport();
+
+  pressControl('radio', 'SVG');
+  pressControl('radio', 'in');
+
+  expect((await saveFile()).content.toString()).toMatch(/width="[\d.]+in"/);
+});
+
+test('a ZIP pack holds each checked format', async () => {
+  await renderExport();
+
+  pressControl('switch', 'ZIP pack');
+  pressControl('checkbox', 'SVG');
+
+  const entryNames = Object.keys(unzipSync(new Uint8Array((await saveFile()).content)));
+  expect(entryNames.map((name) => name.split('.').pop()).sort()).toEqual(['dxf', 'svg']);
+});
+
+test('a ZIP pack without a format cannot be exported', async () => {
+  await renderExport();
+
+  pressControl('switch', 'ZIP pack');
+  pressControl('checkbox', 'DXF');
+
+  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+});
+
+test('the preview measures the cut path, with the kerf', async () => {
+  await renderExport({ kerfMm: 0.2 });
+
+  expect(screen.getByLabelText('Drawing, 50.2 mm wide and 50.2 mm high')).toBeOnTheScreen();
+});
+
+test('with a kerf, the user is told to cut on the line', async () => {
+  await renderExport({ kerfMm: 0.2 });
+
+  expect(screen.getByText(/0\.20 mm.*Cut on the line/)).toBeOnTheScreen();
+});
+
+test('a hole that the kerf collapses is reported', async () => {
+  const paths = createVectorPaths([
+    PLATE_DOCUMENT.paths[0].contour,
+    createCircle({ x: 25, y: 25 }, 0.5),
+  ]);
+
+  await renderExport({ paths, kerfMm: 2 });
+
+  expect(screen.getByText(/^1 contour is too small/)).toBeOnTheScreen();
+});
+
+test('an uncalibrated project offers Calibrate instead of units', async () => {
+  await renderExport({ calibration: { reference: { method: 'none' }, thicknessMm: null } });
+
+  pressControl('button', 'Calibrate');
+
+  expect(onCalibrate).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Units')).toBeNull();
+});
+
+test('a drawing without an enabled contour has nothing to export', async () => {
+  await renderExport({ paths: PLATE_DOCUMENT.paths.map((path) => ({ ...path, enabled: false })) });
+
+  expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
+});
