@@ -38,6 +38,17 @@ export function computeSideLengthsPx(corners: Quadrilateral): number[] {
   return computeSideVectors(corners).map(({ x, y }) => Math.hypot(x, y));
 }
 
+export function computeAreaPx2(corners: Quadrilateral): number {
+  const [first, second, third, fourth] = computeSideVectors(corners);
+  return Math.abs(computeCrossProduct(first, second) + computeCrossProduct(third, fourth)) / 2;
+}
+
+/** Tells whether convex `corners` run clockwise on screen. */
+export function isClockwise(corners: Quadrilateral): boolean {
+  const [first, second] = computeSideVectors(corners);
+  return computeCrossProduct(first, second) > 0;
+}
+
 /** Only a `valid` quadrilateral, which is convex and not tiny, can be the image of a rectangle. */
 export function validateQuadrilateral(corners: Quadrilateral): QuadrilateralValidity {
   const lengthsPx = computeSideLengthsPx(corners);

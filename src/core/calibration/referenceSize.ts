@@ -5,6 +5,7 @@ import {
   type PaperReference,
   type PhotoInfo,
   type RectangleReference,
+  type Reference,
 } from './calibration';
 import { getLensPrior } from './camera';
 import { rectifyQuadrilateral } from './quadrilateral';
@@ -40,4 +41,9 @@ export function getReferenceSides(
   return aspectRatio < 1
     ? [shortSideMm, longSideMm, shortSideMm, longSideMm]
     : [longSideMm, shortSideMm, longSideMm, shortSideMm];
+}
+
+/** Returns the height of the reference's measured face above the table. */
+export function getReferenceHeightMm(reference: Reference): number {
+  return reference.method === 'card' ? CARD_SIZE.thicknessMm : 0;
 }

@@ -1,7 +1,7 @@
 import type { Calibration, PhotoInfo } from './calibration';
 import { computeSideLengthsPx, validateQuadrilateral } from './quadrilateral';
-import { getReferenceSides } from './referenceSize';
-import { getReferenceHeightMm, solveCamera } from './solveCamera';
+import { getReferenceHeightMm, getReferenceSides } from './referenceSize';
+import { solveCamera } from './solveCamera';
 
 /** Returns the true length of the ruler line or the long sides, divided by their length in px. */
 function computeReferenceMmPerPx({ reference }: Calibration, photoInfo: PhotoInfo): number | null {

@@ -1,8 +1,8 @@
 import type { Quadrilateral } from '../../../core/calibration/calibration';
 import type { Matrix3 } from '../../../core/geometry/matrix3';
 import type { RgbaImage } from '../../photos/RgbaImage';
-import { accumulateColor } from './edges/edgeStrip';
 import { computeMedian, computeQuantile } from '../image/statistics';
+import { accumulateColor, computeColorDifference } from './colorSamples';
 
 /** Trial corner radii, from a sharp corner to a phone's. */
 const TRIAL_RADII_MM = Array.from({ length: 32 }, (_, index) => 0.25 + index * 0.25);
@@ -14,6 +14,8 @@ const GRID_SIZE = 40;
 const MIN_DETAIL_LEVELS = 20;
 /** Distance of the margin and surround samples from the edge, as a fraction of the side. */
 const MARGIN_FRACTION = 0.025;
+/** A step across the edge below this fraction of the typical one does not continue it. */
+const MIN_RELATIVE_MARGIN_STEP = 0.15;
 const MARGIN_SAMPLES_PER_SIDE = 64;
 
 /** A quadrilateral of the photo, addressed by fractions of its first and last sides. */
@@ -26,6 +28,8 @@ export interface MarginAppearance {
   readonly luma: number;
   /** The luma just outside the face. */
   readonly surroundLuma: number;
+  /** The fraction of the band that differs from the surround in the same direction as most of it. */
+  readonly uniformity: number;
   /** 0 for grey, 1 for a pure hue. */
   readonly saturation: number;
   /** The fraction of neighbouring samples that differ visibly. */
@@ -59,14 +63,6 @@ function sampleFace({ image, squareToImage: m }: Face, points: readonly number[]
     accumulateColor(image, xPx, (m[3] * u + m[4] * v + m[5]) / weight, colors, index * 3);
   }
   return colors;
-}
-
-function computeColorDifference(colors: Float32Array, first: number, second: number): number {
-  return Math.max(
-    Math.abs(colors[first * 3] - colors[second * 3]),
-    Math.abs(colors[first * 3 + 1] - colors[second * 3 + 1]),
-    Math.abs(colors[first * 3 + 2] - colors[second * 3 + 2]),
-  );
 }
 
 function measureDetail(colors: Float32Array): number {
@@ -112,11 +108,25 @@ function computeMedianColor(colors: Float32Array): number[] {
 /** Describes the band just inside the face's edge, which is blank on a sheet. */
 export function measureMargin(face: Face): MarginAppearance {
   const colors = sampleRing(face, MARGIN_FRACTION);
+  const surroundColors = sampleRing(face, -MARGIN_FRACTION);
   const color = computeMedianColor(colors);
+  const surroundColor = computeMedianColor(surroundColors);
   const computeLuma = ([red, green, blue]: number[]): number => (red + 2 * green + blue) / 4;
+  const direction = color.map((level, channel) => level - surroundColor[channel]);
+  const minProjection = MIN_RELATIVE_MARGIN_STEP * Math.hypot(...direction) ** 2;
+  let agreeingCount = 0;
+  for (let offset = 0; offset < colors.length; offset += 3) {
+    const projection = direction.reduce(
+      (sum, step, channel) =>
+        sum + step * (colors[offset + channel] - surroundColors[offset + channel]),
+      0,
+    );
+    agreeingCount += projection > minProjection ? 1 : 0;
+  }
   return {
     luma: computeLuma(color),
-    surroundLuma: computeLuma(computeMedianColor(sampleRing(face, -MARGIN_FRACTION))),
+    surroundLuma: computeLuma(surroundColor),
+    uniformity: agreeingCount / (colors.length / 3),
     saturation: 1 - Math.min(...color) / Math.max(1, ...color),
     detail: measureDetail(colors),
   };

@@ -6,9 +6,8 @@ import {
   type PhotoInfo,
   type Quadrilateral,
 } from '../../../core/calibration/calibration';
+import { computeAreaPx2 } from '../../../core/calibration/quadrilateral';
 import { getReferenceSides } from '../../../core/calibration/referenceSize';
-import { computeSignedArea } from '../../../core/geometry/area';
-import { createPolygon } from '../../../core/geometry/contour';
 import type { RgbaImage } from '../../photos/RgbaImage';
 import { computeMedian } from '../image/statistics';
 import {
@@ -17,11 +16,13 @@ import {
   measureInteriorDetail,
   measureMargin,
 } from './appearance';
+import { measureCardEdges } from './edges/measureEdges';
 import type { SnappedQuadrilateral } from './edges/snapQuadrilateral';
 import { computeShapeMisfit } from './shapeMisfit';
 
 /** Relative shape error of a snapped card, whose edges may still follow its shadow. */
-const CARD_SHAPE_SIGMA = 0.008;
+const SNAPPED_CARD_SHAPE_SIGMA = 0.01;
+const CARD_SHAPE_SIGMA = 0.007;
 /** Relative shape error of a sheet, which curls. A4 and Letter differ by 0.09. */
 const PAPER_SHAPE_SIGMA = 0.01;
 const PROPOSAL_SHAPE_SIGMA = 0.025;
@@ -29,8 +30,10 @@ const PROPOSAL_SHAPE_SIGMA = 0.025;
 const MAX_SHAPE_MISFIT = 16;
 /** ISO/IEC 7810 allows 0.3 mm; wear and shadows add the rest. */
 const CORNER_RADIUS_TOLERANCE_MM = 0.9;
-/** One corner can be lost to glare or to print of the background's colour, and one to a shadow. */
-const MIN_ROUNDED_CORNER_COUNT = 2;
+/** One corner can be lost to glare, or to print of the background's colour. */
+const MIN_ROUNDED_CORNER_COUNT = 3;
+/** A card that fills more of the photo leaves little room for a part: it may be a tray or a frame. */
+const MAX_TYPICAL_CARD_AREA_FRACTION = 0.25;
 /** A card without print might as well be a part, and an empty sheet has no part on it. */
 const MIN_INTERIOR_DETAIL = 0.01;
 const MIN_PAPER_AREA_FRACTION = 0.04;
@@ -38,12 +41,15 @@ const MIN_PAPER_AREA_FRACTION = 0.04;
 const MAX_PAPER_SATURATION = 0.35;
 const MIN_PAPER_LUMA = 70;
 const MAX_PAPER_MARGIN_DETAIL = 0.12;
+/** A hard shadow or an overhanging part may cover the rest of a sheet's margin. */
+const MIN_PAPER_MARGIN_UNIFORMITY = 0.6;
 /** On the scale of a sheet, a card's corners have a radius of 11 mm and a tablet's more. */
 const MAX_PAPER_CORNER_RADIUS_MM = 5;
 /** A reference may reach this fraction of the photo's size beyond its border. */
 const MAX_OVERHANG_FRACTION = 0.03;
 /** The factor by which each missing cue lowers the confidence. */
 const PLAIN_FACE_FACTOR = 0.45;
+const OVERSIZED_CARD_FACTOR = 0.5;
 const DARKER_THAN_SURROUND_FACTOR = 0.8;
 
 export interface Candidate {
@@ -53,8 +59,7 @@ export interface Candidate {
 }
 
 function computeAreaFraction(corners: Quadrilateral, { widthPx, heightPx }: PhotoInfo): number {
-  const polygon = createPolygon(corners.map(({ xPx, yPx }) => ({ x: xPx, y: yPx })));
-  return Math.abs(computeSignedArea(polygon)) / (widthPx * heightPx);
+  return computeAreaPx2(corners) / (widthPx * heightPx);
 }
 
 /** Tells whether rough `corners` are close enough to a card or a sheet to be worth snapping. */
@@ -80,11 +85,18 @@ function computeShapeConfidence(misfit: number, support: number): number {
 
 function classifyAsCard(
   image: RgbaImage,
-  { corners, support }: SnappedQuadrilateral,
+  snapped: SnappedQuadrilateral,
   photoInfo: PhotoInfo,
 ): Candidate | null {
+  if (
+    computeShapeMisfit(snapped.corners, CARD_SIZE, photoInfo, SNAPPED_CARD_SHAPE_SIGMA) >
+    MAX_SHAPE_MISFIT
+  ) {
+    return null;
+  }
+  const { corners } = measureCardEdges(image, snapped, photoInfo);
   const misfit = computeShapeMisfit(corners, CARD_SIZE, photoInfo, CARD_SHAPE_SIGMA);
-  if (misfit > MAX_SHAPE_MISFIT) {
+  if (!(misfit < MAX_SHAPE_MISFIT)) {
     return null;
   }
   const reference: CardReference = { method: 'card', corners };
@@ -99,8 +111,11 @@ function classifyAsCard(
     return null;
   }
   const confidence =
-    computeShapeConfidence(misfit, support) *
+    computeShapeConfidence(misfit, snapped.support) *
     Math.sqrt(roundedCornerCount / 4) *
+    (computeAreaFraction(corners, photoInfo) > MAX_TYPICAL_CARD_AREA_FRACTION
+      ? OVERSIZED_CARD_FACTOR
+      : 1) *
     (measureInteriorDetail(face) > MIN_INTERIOR_DETAIL ? 1 : PLAIN_FACE_FACTOR);
   return { reference, confidence };
 }
@@ -134,6 +149,7 @@ function classifyAsPaper(
   if (
     margin.saturation > MAX_PAPER_SATURATION ||
     margin.luma < MIN_PAPER_LUMA ||
+    margin.uniformity < MIN_PAPER_MARGIN_UNIFORMITY ||
     margin.detail > MAX_PAPER_MARGIN_DETAIL ||
     radiusMm > MAX_PAPER_CORNER_RADIUS_MM
   ) {
@@ -141,6 +157,7 @@ function classifyAsPaper(
   }
   const confidence =
     computeShapeConfidence(misfit, support) *
+    margin.uniformity *
     (margin.luma > margin.surroundLuma ? 1 : DARKER_THAN_SURROUND_FACTOR) *
     (measureInteriorDetail(face) > MIN_INTERIOR_DETAIL ? 1 : PLAIN_FACE_FACTOR);
   return { reference, confidence };

@@ -1,11 +1,14 @@
-import type { PhotoInfo } from '../../../core/calibration/calibration';
-import { computeSideLengthsPx } from '../../../core/calibration/quadrilateral';
+import type { PhotoInfo, Quadrilateral } from '../../../core/calibration/calibration';
+import { computeAreaPx2, computeSideLengthsPx } from '../../../core/calibration/quadrilateral';
 import { solveCamera } from '../../../core/calibration/solveCamera';
-import { areCornersClose } from './candidates/proposeQuadrilaterals';
+import type { ImagePoint } from '../../../core/geometry/point';
 import type { Candidate } from './classifyQuadrilateral';
+import { createEdgeCurves, measureOffsetPx } from './edges/edgeCurve';
 
-/** Candidates whose corners differ by less than this fraction of the short side are one object. */
-const DUPLICATE_DISTANCE_FRACTION = 0.15;
+/** A corner this close to a side, as a fraction of the short side, lies on the same edge. */
+const SHARED_EDGE_DISTANCE_FRACTION = 0.03;
+/** A card has a thirteenth of a sheet's area. Rivals for one object differ far less. */
+const MAX_DUPLICATE_AREA_RATIO = 4;
 /** The user confirms a best candidate below this confidence. */
 const MIN_CLEAR_CONFIDENCE = 0.55;
 /** A rival with at least this fraction of the best confidence makes the result ambiguous. */
@@ -18,9 +21,24 @@ export interface Ranking {
   readonly isAmbiguous: boolean;
 }
 
+/** Returns the distance of `point` inside each side of clockwise `corners`; negative outside. */
+function measureInsets(corners: Quadrilateral, point: ImagePoint): number[] {
+  return createEdgeCurves(corners).map((side) => -measureOffsetPx(side, point));
+}
+
+/** Tells whether two candidates overlap and share an edge, as two readings of one object do. */
 function isSameObject({ reference: first }: Candidate, { reference: second }: Candidate): boolean {
-  const shortSidePx = Math.min(...computeSideLengthsPx(first.corners));
-  return areCornersClose(first.corners, second.corners, shortSidePx * DUPLICATE_DISTANCE_FRACTION);
+  const [smaller, larger] = [first.corners, second.corners].sort(
+    (one, other) => computeAreaPx2(one) - computeAreaPx2(other),
+  );
+  const tolerancePx = Math.min(...computeSideLengthsPx(smaller)) * SHARED_EDGE_DISTANCE_FRACTION;
+  const insets = smaller.map((corner) => measureInsets(larger, corner));
+  const sideInsets = [0, 1, 2, 3].map((side) => insets.map((inset) => inset[side]));
+  return (
+    computeAreaPx2(larger) < MAX_DUPLICATE_AREA_RATIO * computeAreaPx2(smaller) &&
+    sideInsets.every((values) => Math.max(...values) > tolerancePx) &&
+    sideInsets.some((values) => values.filter((value) => value < tolerancePx).length >= 2)
+  );
 }
 
 function agreeOnScale(first: Candidate, second: Candidate, photoInfo: PhotoInfo): boolean {

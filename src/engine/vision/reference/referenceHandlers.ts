@@ -12,7 +12,7 @@ export function createReferenceHandlers(photoCache: PhotoCache): Handlers<Refere
     },
 
     async refineCorners({ photo, corners }, context) {
-      return refineCorners(await photoCache.loadImage(photo.path, context), corners);
+      return refineCorners(await photoCache.loadImage(photo.path, context), corners, photo);
     },
   };
 }

@@ -3,10 +3,12 @@ import { getLensPrior } from '../../../core/calibration/camera';
 import { rectifyQuadrilateral } from '../../../core/calibration/quadrilateral';
 import type { ReferenceSize } from '../../../core/calibration/referenceSize';
 
-/** Trial focal lengths, in standard deviations from the prior. */
-const FOCAL_LENGTH_DEVIATIONS = Array.from({ length: 25 }, (_, index) => (index - 12) / 4);
-/** A plane seen at a steeper angle than about 55° gives no usable measurement. */
-const MAX_TILT_TANGENT = 1.43;
+/** Trial focal lengths lie this many standard deviations from the prior at most. */
+const MAX_FOCAL_LENGTH_DEVIATION = 3;
+/** Trial focal lengths lie this many shape errors apart, which resolves a tilt of 35°. */
+const FOCAL_LENGTH_STEP_RATIO = 4;
+/** Spread of the tangent of the camera's tilt. A steep view makes a rectangle of any shape. */
+const TILT_TANGENT_SIGMA = 0.45;
 
 /**
  * Returns how far `corners` are from any view of a rectangle of `size`, as a chi-square value.
@@ -20,13 +22,18 @@ export function computeShapeMisfit(
 ): number {
   const { lens, focalLengthRelativeSigma } = getLensPrior(photoInfo);
   const expectedLogRatio = Math.log(size.longSideMm / size.shortSideMm);
-  const misfits = FOCAL_LENGTH_DEVIATIONS.map((deviation) => {
+  const step = (FOCAL_LENGTH_STEP_RATIO * relativeSigma) / focalLengthRelativeSigma;
+  const stepCount = Math.floor(MAX_FOCAL_LENGTH_DEVIATION / step);
+  const misfits = Array.from({ length: 2 * stepCount + 1 }, (_, index) => {
+    const deviation = (index - stepCount) * step;
     const focalLengthPx = lens.focalLengthPx * Math.exp(deviation * focalLengthRelativeSigma);
     const shape = rectifyQuadrilateral(corners, { ...lens, focalLengthPx });
     const aspectError = Math.abs(Math.log(shape.aspectRatio)) - expectedLogRatio;
-    return Math.hypot(shape.nadir.x, shape.nadir.y) < MAX_TILT_TANGENT
-      ? (aspectError ** 2 + shape.cornerCosine ** 2) / relativeSigma ** 2 + deviation ** 2
-      : Infinity;
+    return (
+      (aspectError ** 2 + shape.cornerCosine ** 2) / relativeSigma ** 2 +
+      (shape.nadir.x ** 2 + shape.nadir.y ** 2) / TILT_TANGENT_SIGMA ** 2 +
+      deviation ** 2
+    );
   });
   return Math.min(...misfits);
 }

@@ -122,7 +122,7 @@ function createProposal(sides: readonly LineSegment[]): QuadrilateralProposal | 
       return null;
     }
     coverageSum += side.salience > 0 ? coverage : 0;
-    support += (coverage * Math.sqrt(side.salience)) / 4;
+    support += (coverage * side.salience) / 4;
   }
   if (coverageSum / 4 < MIN_MEAN_COVERAGE) {
     return null;

@@ -1,4 +1,7 @@
-import type { EdgeMap } from './edgeMap';
+import type { RgbaImage } from '../../../photos/RgbaImage';
+import { clampValue, computeMedian } from '../../image/statistics';
+import { accumulateColor, computeColorDifference } from '../colorSamples';
+import { createEdgeMap, type EdgeMap } from './edgeMap';
 import { RunningLineFit } from './RunningLineFit';
 
 /** A larger distance follows curled paper further, and strays into neighbouring texture sooner. */
@@ -13,8 +16,17 @@ const MIN_GAP_PX = 2;
 const MIN_POINT_COUNT = 14;
 /** Contrast above this makes a segment no more likely to bound a reference. */
 const SATURATING_CONTRAST = 40;
+/** Every segment has several points, so it is enough to seed from one point in this many. */
+const SEED_INTERVAL = 3;
+/** Fainter seeds than these lie in texture that would hide their edge anyway. */
+const MAX_SEED_COUNT = 8000;
+/** Colours this far from a segment tell the boundary of a surface from a thin line on one. */
+const FLANK_DISTANCE_PX = 3;
+const FLANK_SAMPLE_COUNT = 7;
+/** A thin line keeps this share of its contrast, since a pale card may show only by its shadow. */
+const THIN_LINE_WEIGHT = 0.1;
 /** Bounds the time on grids and wood grain. The weakest segments are dropped. */
-const MAX_SEGMENT_COUNT = 400;
+const MAX_SEGMENT_COUNT = 300;
 
 export interface LineSegment {
   readonly startX: number;
@@ -52,7 +64,10 @@ class SegmentGrower {
   private memberCount = 0;
   private contrastSum = 0;
 
-  constructor(private readonly edges: EdgeMap) {
+  constructor(
+    private readonly image: RgbaImage,
+    private readonly edges: EdgeMap,
+  ) {
     this.isUsed = new Uint8Array(edges.pointCount);
     this.isTried = new Uint8Array(edges.pointCount);
     this.members = new Int32Array(2 * (edges.width + edges.height));
@@ -77,14 +92,37 @@ class SegmentGrower {
       this.isUsed[this.members[index]] = 1;
     }
     const startPosition = line.projectPoint(edges.x[start], edges.y[start]);
+    const endPosition = line.projectPoint(edges.x[end], edges.y[end]);
+    const lineContrast = this.contrastSum / this.memberCount;
+    const flankContrast = this.measureFlankContrast(startPosition, endPosition);
+    const contrast = clampValue(flankContrast, lineContrast * THIN_LINE_WEIGHT, lineContrast);
     return {
       startX: line.centerX + startPosition * line.directionX,
       startY: line.centerY + startPosition * line.directionY,
       directionX: line.directionX,
       directionY: line.directionY,
-      length: line.projectPoint(edges.x[end], edges.y[end]) - startPosition,
-      salience: Math.sqrt(Math.min(1, this.contrastSum / this.memberCount / SATURATING_CONTRAST)),
+      length: endPosition - startPosition,
+      salience: Math.sqrt(Math.min(1, contrast / SATURATING_CONTRAST)),
     };
+  }
+
+  /** Returns the median colour difference between the two sides of the line. */
+  private measureFlankContrast(startPosition: number, endPosition: number): number {
+    const { centerX, centerY, directionX, directionY } = this.line;
+    const colors = new Float32Array(FLANK_SAMPLE_COUNT * 6);
+    const differences: number[] = [];
+    for (let index = 0; index < FLANK_SAMPLE_COUNT; index++) {
+      const position =
+        startPosition + ((endPosition - startPosition) * (index + 0.5)) / FLANK_SAMPLE_COUNT;
+      const x = centerX + directionX * position;
+      const y = centerY + directionY * position;
+      const offsetX = directionY * FLANK_DISTANCE_PX;
+      const offsetY = -directionX * FLANK_DISTANCE_PX;
+      accumulateColor(this.image, x + offsetX, y + offsetY, colors, index * 6);
+      accumulateColor(this.image, x - offsetX, y - offsetY, colors, index * 6 + 3);
+      differences.push(computeColorDifference(colors, 2 * index, 2 * index + 1));
+    }
+    return computeMedian(differences);
   }
 
   private addMember(point: number): void {
@@ -155,11 +193,13 @@ class SegmentGrower {
 }
 
 /** Returns the most distinct straight edges, each grown from its strongest point. */
-export function detectSegments(edges: EdgeMap): LineSegment[] {
-  const grower = new SegmentGrower(edges);
+export function detectSegments(image: RgbaImage): LineSegment[] {
+  const edges = createEdgeMap(image);
+  const grower = new SegmentGrower(image, edges);
   const segments: LineSegment[] = [];
   const seeds = sortPointsByContrast(edges);
-  for (let index = 0; index < seeds.length; index++) {
+  const endIndex = Math.min(seeds.length, MAX_SEED_COUNT * SEED_INTERVAL);
+  for (let index = 0; index < endIndex; index += SEED_INTERVAL) {
     const segment = grower.growSegment(seeds[index]);
     if (segment) {
       segments.push(segment);

@@ -3,7 +3,6 @@ import { createQuadrilateral } from '../../../../core/calibration/quadrilateral'
 import type { ReducedImage } from '../../image/reduceImage';
 import { assembleQuadrilaterals } from './assembleQuadrilaterals';
 import { detectSegments } from './detectSegments';
-import { createEdgeMap } from './edgeMap';
 
 /** Proposals whose corners lie this close, in cells, snap to the same edges. */
 const DUPLICATE_DISTANCE_CELLS = 2.5;
@@ -28,7 +27,7 @@ export function proposeQuadrilaterals(
 ): Quadrilateral[] {
   const { cellSizePx } = image;
   const accepted: Quadrilateral[] = [];
-  for (const proposal of assembleQuadrilaterals(detectSegments(createEdgeMap(image)))) {
+  for (const proposal of assembleQuadrilaterals(detectSegments(image))) {
     const corners = createQuadrilateral((index) => ({
       xPx: proposal.corners[index].xPx * cellSizePx,
       yPx: proposal.corners[index].yPx * cellSizePx,

@@ -35,6 +35,12 @@ export function computeOutwardNormal(curve: EdgeCurve): ImagePoint {
   return { xPx: (end.yPx - start.yPx) / lengthPx, yPx: (start.xPx - end.xPx) / lengthPx };
 }
 
+/** Returns the offset of `point` from the least squares line of `curve`. */
+export function measureOffsetPx(curve: EdgeCurve, { xPx, yPx }: ImagePoint): number {
+  const normal = computeOutwardNormal(curve);
+  return (xPx - curve.start.xPx) * normal.xPx + (yPx - curve.start.yPx) * normal.yPx;
+}
+
 export function shiftCurve(curve: EdgeCurve, [offsetPx, slopePx, bowPx]: CurveShift): EdgeCurve {
   const normal = computeOutwardNormal(curve);
   const movePoint = ({ xPx, yPx }: ImagePoint, distancePx: number): ImagePoint => ({
@@ -53,10 +59,8 @@ export function intersectCurves(curves: readonly EdgeCurve[]): Quadrilateral {
   return createQuadrilateral((index) => {
     const { start, end } = curves[index];
     const previous = curves[(index + 3) % 4];
-    const normal = computeOutwardNormal(previous);
-    const measureOffset = ({ xPx, yPx }: ImagePoint): number =>
-      (xPx - previous.end.xPx) * normal.xPx + (yPx - previous.end.yPx) * normal.yPx;
-    const fraction = measureOffset(start) / (measureOffset(start) - measureOffset(end));
+    const startOffsetPx = measureOffsetPx(previous, start);
+    const fraction = startOffsetPx / (startOffsetPx - measureOffsetPx(previous, end));
     return {
       xPx: start.xPx + (end.xPx - start.xPx) * fraction,
       yPx: start.yPx + (end.yPx - start.yPx) * fraction,

@@ -1,8 +1,15 @@
 import type { RgbaImage } from '../../../photos/RgbaImage';
+import { computeMedian } from '../../image/statistics';
+import { accumulateColor } from '../colorSamples';
 import { computeCurveBasis, computeOutwardNormal, type EdgeCurve } from './edgeCurve';
 
+/** The exponent that turns 8-bit levels into linear light, near enough for every phone's tone curve. */
+export const DISPLAY_GAMMA = 2.2;
 /** The sampled part of a side. It ends before a card's rounded corners, which start at 0.88. */
 const MAX_POSITION = 0.86;
+/** An atypical level differs from the median by this much, plus a multiple of the median deviation. */
+const MIN_ATYPICAL_LEVELS = 12;
+const ATYPICAL_DEVIATION_RATIO = 3;
 
 export interface StripLayout {
   /** Number of profiles across the edge. */
@@ -21,31 +28,6 @@ export interface EdgeProfile {
   readonly luma: Float32Array;
   readonly blueChroma: Float32Array;
   readonly redChroma: Float32Array;
-}
-
-/** Adds the bilinear RGB sample at (`xPx`, `yPx`) to `sums`, from `index` on. Clamps at the border. */
-export function accumulateColor(
-  { width, height, data }: RgbaImage,
-  xPx: number,
-  yPx: number,
-  sums: Float32Array,
-  index: number,
-): void {
-  const x = Math.max(0, Math.min(width - 1.001, xPx - 0.5));
-  const y = Math.max(0, Math.min(height - 1.001, yPx - 0.5));
-  const column = x | 0;
-  const row = y | 0;
-  const weightX = x - column;
-  const weightY = y - row;
-  const top = (row * width + column) * 4;
-  const bottom = top + width * 4;
-  for (let channel = 0; channel < 3; channel++) {
-    const topLeft = data[top + channel];
-    const bottomLeft = data[bottom + channel];
-    const upper = topLeft + (data[top + channel + 4] - topLeft) * weightX;
-    const lower = bottomLeft + (data[bottom + channel + 4] - bottomLeft) * weightX;
-    sums[index + channel] += upper + (lower - upper) * weightY;
-  }
 }
 
 /** Resamples the photo across `curve`. */
@@ -106,8 +88,44 @@ export function computeStepHeights(profile: EdgeProfile, reach: number): number[
   return heights;
 }
 
+/**
+ * Returns the profiles whose end colours are typical of the side. Where a stripe or a grid line
+ * meets the edge, the steepest step belongs to another feature, and would bend the fit.
+ */
+export function selectTypicalProfiles(profiles: readonly EdgeProfile[]): EdgeProfile[] {
+  const endLevels = [
+    profiles.map(({ luma }) => luma[0]),
+    profiles.map(({ luma }) => luma[luma.length - 1]),
+  ];
+  const areTypical = endLevels.map((levels) => {
+    const medianLevel = computeMedian(levels);
+    const deviations = levels.map((level) => Math.abs(level - medianLevel));
+    const limit = MIN_ATYPICAL_LEVELS + ATYPICAL_DEVIATION_RATIO * computeMedian(deviations);
+    return deviations.map((deviation) => deviation < limit);
+  });
+  return profiles.filter((_, index) => areTypical[0][index] && areTypical[1][index]);
+}
+
 /** Returns the sub-sample index of the local maximum at `index`, by parabolic interpolation. */
 export function interpolatePeak(values: readonly number[], index: number): number {
   const curvature = 2 * values[index] - values[index - 1] - values[index + 1];
   return curvature > 0 ? index + (values[index + 1] - values[index - 1]) / (2 * curvature) : index;
+}
+
+/** Averages at least one profile, with luma in linear light. */
+export function averageProfiles(profiles: readonly EdgeProfile[]): EdgeProfile {
+  const averageSamples = (
+    getSample: (profile: EdgeProfile, index: number) => number,
+  ): Float32Array =>
+    profiles[0].luma.map(
+      (_, index) =>
+        profiles.reduce((sum, profile) => sum + getSample(profile, index), 0) / profiles.length,
+    );
+  const light = averageSamples(({ luma }, index) => luma[index] ** DISPLAY_GAMMA);
+  return {
+    position: 0,
+    luma: light.map((value) => value ** (1 / DISPLAY_GAMMA)),
+    blueChroma: averageSamples(({ blueChroma }, index) => blueChroma[index]),
+    redChroma: averageSamples(({ redChroma }, index) => redChroma[index]),
+  };
 }

@@ -10,6 +10,7 @@ const MIN_SIDE_SUPPORT = 0.45;
 const MIN_MEAN_SUPPORT = 0.7;
 /** A finer step resolves nothing more in a photo. */
 const MIN_STEP_PX = 1;
+const MAX_LINE_COUNT = 96;
 
 export interface SnappedQuadrilateral {
   readonly corners: Quadrilateral;
@@ -25,12 +26,13 @@ export function snapQuadrilateral(
   radiusPx: number,
 ): SnappedQuadrilateral | null {
   const stepPx = Math.max(MIN_STEP_PX, radiusPx / SEARCH_STEP_COUNT);
+  const options = { stepPx, maxLineCount: MAX_LINE_COUNT };
   const curves: EdgeCurve[] = [];
   let meanSupport = 0;
   for (const side of createEdgeCurves(corners)) {
     // The first pass finds most of a curled sheet's bow, and the second reaches its ends.
-    const firstPass = trackEdge(image, searchEdge(image, side, radiusPx), stepPx);
-    const { curve, support } = trackEdge(image, firstPass.curve, stepPx);
+    const firstPass = trackEdge(image, searchEdge(image, side, radiusPx), options);
+    const { curve, support } = trackEdge(image, firstPass.curve, options);
     if (support < MIN_SIDE_SUPPORT) {
       return null;
     }

@@ -1,16 +1,32 @@
 import type { RgbaImage } from '../../../photos/RgbaImage';
-import { shiftCurve, type CurveShift, type EdgeCurve } from './edgeCurve';
-import { computeStepHeights, interpolatePeak, sampleStrip, type EdgeProfile } from './edgeStrip';
+import { computeMedian } from '../../image/statistics';
+import { computeCurveLengthPx, shiftCurve, type CurveShift, type EdgeCurve } from './edgeCurve';
+import {
+  computeStepHeights,
+  DISPLAY_GAMMA,
+  interpolatePeak,
+  sampleStrip,
+  selectTypicalProfiles,
+  type EdgeProfile,
+} from './edgeStrip';
 import { fitCurveShift, type EdgePoint } from './fitCurveShift';
 
 const PROFILE_COUNT = 32;
-const LINES_PER_PROFILE = 4;
-const PROFILE_RADIUS = 6;
+const PROFILE_RADIUS = 5;
 /** Standard deviation, in samples, of the window that prefers the step nearest to the curve. */
 const WINDOW_SIGMA = 2.5;
 /** A point further from the fitted curve, in samples, does not support it. */
 const MAX_INLIER_RESIDUAL = 0.8;
 const MIN_STEP_LEVELS = 1;
+/** A step below this fraction of the side's median step is texture. */
+const MIN_RELATIVE_STEP = 0.1;
+
+export interface TrackOptions {
+  /** Sample spacing across the edge. The edge is found within three times this distance. */
+  readonly stepPx: number;
+  /** The most scan lines to read along the edge. More lines average out more noise. */
+  readonly maxLineCount: number;
+}
 
 export interface TrackedEdge {
   readonly curve: EdgeCurve;
@@ -19,7 +35,23 @@ export interface TrackedEdge {
   readonly support: number;
 }
 
-function findEdgePoint(profile: EdgeProfile, stepPx: number): EdgePoint[] {
+interface EdgeStep extends EdgePoint {
+  readonly height: number;
+}
+
+/**
+ * Makes the luma proportional to light, in place, and keeps its slope at the middle level.
+ * A lens blurs in linear light, so in encoded levels an edge seems to lie on its darker side.
+ */
+function linearizeLuma({ luma }: EdgeProfile): void {
+  const middleLevel = (luma[0] + luma[luma.length - 1]) / 2 + 1;
+  for (let index = 0; index < luma.length; index++) {
+    luma[index] = ((luma[index] / middleLevel) ** DISPLAY_GAMMA * middleLevel) / DISPLAY_GAMMA;
+  }
+}
+
+function findEdgeStep(profile: EdgeProfile, stepPx: number): EdgeStep[] {
+  linearizeLuma(profile);
   const heights = computeStepHeights(profile, 1);
   let best = { index: -1, score: 0 };
   for (let index = 2; index < heights.length - 2; index++) {
@@ -33,17 +65,26 @@ function findEdgePoint(profile: EdgeProfile, stepPx: number): EdgePoint[] {
     return [];
   }
   const offsetPx = (interpolatePeak(heights, best.index) - PROFILE_RADIUS) * stepPx;
-  return [{ position: profile.position, offsetPx }];
+  return [{ position: profile.position, offsetPx, height: heights[best.index] }];
 }
 
-/** Fits `curve` to the steepest colour steps within about three times `stepPx` of it. */
-export function trackEdge(image: RgbaImage, curve: EdgeCurve, stepPx: number): TrackedEdge {
-  const points = sampleStrip(image, curve, {
+/** Fits `curve` to the steepest colour steps near it. */
+export function trackEdge(
+  image: RgbaImage,
+  curve: EdgeCurve,
+  { stepPx, maxLineCount }: TrackOptions,
+): TrackedEdge {
+  const lineCount = Math.min(maxLineCount, computeCurveLengthPx(curve));
+  const profiles = sampleStrip(image, curve, {
     profileCount: PROFILE_COUNT,
-    linesPerProfile: LINES_PER_PROFILE,
+    linesPerProfile: Math.ceil(lineCount / PROFILE_COUNT),
     radius: PROFILE_RADIUS,
     stepPx,
-  }).flatMap((profile) => findEdgePoint(profile, stepPx));
+  });
+  const typicalProfiles = selectTypicalProfiles(profiles);
+  const steps = typicalProfiles.flatMap((profile) => findEdgeStep(profile, stepPx));
+  const minHeight = MIN_RELATIVE_STEP * computeMedian(steps.map(({ height }) => height));
+  const points = steps.filter(({ height }) => height > minHeight);
   if (points.length < PROFILE_COUNT / 4) {
     return { curve, sigmas: [stepPx, stepPx, stepPx], support: 0 };
   }
@@ -51,5 +92,9 @@ export function trackEdge(image: RgbaImage, curve: EdgeCurve, stepPx: number): T
   const inliers = residualsPx.filter(
     (residual) => Math.abs(residual) < MAX_INLIER_RESIDUAL * stepPx,
   );
-  return { curve: shiftCurve(curve, shift), sigmas, support: inliers.length / PROFILE_COUNT };
+  return {
+    curve: shiftCurve(curve, shift),
+    sigmas,
+    support: inliers.length / typicalProfiles.length,
+  };
 }
