@@ -5,7 +5,7 @@ import { RangeMoments } from './RangeMoments';
 /** Longer than the correlation of edge noise, and shorter than most features. */
 const NOISE_WINDOW_PX = 24;
 /** A quantile below the median ignores the windows that contain a corner, even on a gear. */
-const NOISE_QUANTILE = 0.35;
+const NOISE_QUANTILE = 0.25;
 /** Peak error for each unit of the window RMS, which misses the noise's long wavelengths. */
 const UNCERTAINTY_PER_NOISE = 6;
 /** Even a clean edge is displaced this far by lighting and lens distortion. */
@@ -17,14 +17,16 @@ const MAX_UNCERTAINTY_FRACTION = 0.005;
 /** The smoothing value at which the fit's tolerance equals the measurement's uncertainty. */
 const NEUTRAL_SMOOTHING = 4;
 const SMOOTHING_STEPS_PER_DOUBLING = 3;
+/** The tolerance without smoothing, at which serrations that resemble noise are kept. */
+const MIN_TOLERANCE_PX = 0.3;
 /** How far blur moves the tip of a right angle. A larger value sharpens small real fillets. */
 const EDGE_CORNER_BLUR_PX = 2.2;
 /** A pen rounds corners more than a lens does, and a hand adds tremor. */
 const SKETCH_CORNER_BLUR_PX = 3.5;
-const MIN_SKETCH_UNCERTAINTY_PX = 1.2;
+const MIN_SKETCH_UNCERTAINTY_PX = 0.9;
 
 export interface FitOptions {
-  /** 0–10. Scales the tolerance from 0.4 to 4 times the measurement's uncertainty. */
+  /** 0–10. Sets the tolerance from 0.3 px up to 4 times the measurement's uncertainty. */
   readonly smoothing: number;
   /** The size of one photo pixel in the polylines' unit. */
   readonly pixelSize: number;
@@ -55,6 +57,12 @@ function estimateNoise(moments: RangeMoments, sampleCount: number): number {
   return Math.sqrt(computeQuantile(variances, NOISE_QUANTILE));
 }
 
+function computeTolerance(smoothing: number, uncertaintyPx: number): number {
+  return smoothing < NEUTRAL_SMOOTHING
+    ? MIN_TOLERANCE_PX * (uncertaintyPx / MIN_TOLERANCE_PX) ** (smoothing / NEUTRAL_SMOOTHING)
+    : uncertaintyPx * 2 ** ((smoothing - NEUTRAL_SMOOTHING) / SMOOTHING_STEPS_PER_DOUBLING);
+}
+
 export function createBoundary(
   polyline: Polyline,
   { smoothing, pixelSize, isSketch = false }: FitOptions,
@@ -74,12 +82,12 @@ export function createBoundary(
       UNCERTAINTY_PER_NOISE * noisePx,
     ),
   );
-  const toleranceFactor = 2 ** ((smoothing - NEUTRAL_SMOOTHING) / SMOOTHING_STEPS_PER_DOUBLING);
+
   return {
     samples,
     moments,
     uncertaintyPx,
-    tolerancePx: uncertaintyPx * toleranceFactor,
+    tolerancePx: computeTolerance(smoothing, uncertaintyPx),
     cornerBlurPx: isSketch ? SKETCH_CORNER_BLUR_PX : EDGE_CORNER_BLUR_PX,
   };
 }

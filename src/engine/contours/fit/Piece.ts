@@ -10,10 +10,31 @@ const MAX_LINE_SWEEP_RAD = 0.45;
 const DISTORTION_SAGITTA_FRACTION = 0.0008;
 /** The samples that blur displaces beside a corner, in multiples of the corner blur. */
 const CORNER_MARGIN_FACTOR = 1.5;
+/** Limits of the tolerance on a rough edge. Larger values would flatten fine serrations. */
+const MAX_ROUGHNESS_FACTOR = 3.5;
+const MAX_ROUGH_TOLERANCE_PX = 3;
 
 /** A range of samples with the line or arc that fits it. */
 export interface Piece extends SampleRange {
   readonly curve: Curve;
+  /** How many ranges of the partition this piece replaces. Many mean that the edge is rough here. */
+  readonly rangeCount: number;
+}
+
+/** Returns the tolerance for a piece that replaces `rangeCount` ranges: the more it saves, the wider. */
+export function getPieceTolerance(
+  { tolerancePx, uncertaintyPx }: Boundary,
+  rangeCount: number,
+): number {
+  const roughness = Math.min(MAX_ROUGHNESS_FACTOR, Math.sqrt(Math.max(1, rangeCount - 1)));
+  const roughUncertaintyPx = Math.min(MAX_ROUGH_TOLERANCE_PX, roughness * uncertaintyPx);
+  return Math.max(tolerancePx, roughUncertaintyPx * Math.min(1, tolerancePx / uncertaintyPx));
+}
+
+/** Returns the range that consecutive `pieces` cover. */
+export function joinRanges(pieces: readonly Piece[]): SampleRange {
+  const { start } = pieces[0];
+  return { start, end: pieces.reduce((end, piece) => end + getRangeLength(piece), start) };
 }
 
 export function getRangeLength({ start, end }: SampleRange): number {
@@ -36,17 +57,19 @@ export function trimRange({ cornerBlurPx }: Boundary, range: SampleRange): Sampl
 }
 
 /** Fits an arc to `range`, or a line when the arc's sagitta is within the tolerance. */
-export function fitPiece(boundary: Boundary, range: SampleRange): Piece {
-  const { samples, tolerancePx, uncertaintyPx } = boundary;
+export function fitPiece(boundary: Boundary, range: SampleRange, rangeCount: number = 1): Piece {
+  const { samples, uncertaintyPx } = boundary;
+  const tolerancePx = getPieceTolerance(boundary, rangeCount);
   const fitRange = trimRange(boundary, range);
   const arc = fitCurve(samples, fitRange, 'arc', tolerancePx);
   const lengthPx = getRangeLength(range);
   const sweepRad = Math.abs(arc.curvature) * lengthPx;
   const maxSagittaPx =
-    Math.min(tolerancePx, 2 * uncertaintyPx) + DISTORTION_SAGITTA_FRACTION * lengthPx;
+    Math.min(tolerancePx, MAX_ROUGHNESS_FACTOR * uncertaintyPx) +
+    DISTORTION_SAGITTA_FRACTION * lengthPx;
   const isStraight = sweepRad < MAX_LINE_SWEEP_RAD && (sweepRad * lengthPx) / 8 < maxSagittaPx;
   const curve = isStraight ? fitCurve(samples, fitRange, 'line', tolerancePx) : arc;
-  return { start: range.start, end: range.end, curve };
+  return { start: range.start, end: range.end, curve, rangeCount };
 }
 
 /** Returns the index in `range` of the sample nearest to `point`. */

@@ -18,8 +18,8 @@ import {
   computeTangentAngle,
 } from '../../../core/geometry/segment';
 import { createPolyline, getPoints, type Polyline } from '../Polyline';
-import { findCrossings } from './crossings';
 import { wrapAngle } from './curve';
+import { findCrossings } from './findCrossings';
 import { fitContours } from './fitContours';
 
 const PIXEL_SIZE_MM = 0.1;
@@ -127,6 +127,30 @@ describe('primitives', () => {
     );
 
     expect(fitMeasured([createPolygon(corners)])[0].vertices).toHaveLength(6);
+  });
+
+  test('a hole with a 0.5 mm flat keeps the flat', () => {
+    const vertices = [
+      { x: 2, y: 1.5, bulge: 3 },
+      { x: 2, y: -1.5, bulge: 0 },
+    ];
+
+    const [fitted] = fitMeasured([{ vertices, closed: true }]);
+
+    expect(fitted.vertices.filter(({ bulge }) => bulge === 0)).toHaveLength(1);
+  });
+
+  test('one rough side of a rectangle is still one line', () => {
+    const getRandom = createRandomSource(1);
+    const roughSide = Array.from({ length: 78 }, (_, index) => ({
+      x: 0.5 * (index + 1),
+      y: 0.3 * (getRandom() - 0.5),
+    }));
+    const [first, ...others] = createRoundedRectangle(40, 20, 0).vertices;
+
+    expect(fitMeasured([createPolygon([first, ...roughSide, ...others])])[0].vertices).toHaveLength(
+      4,
+    );
   });
 
   test('an open polyline stays open and keeps its ends', () => {
@@ -264,6 +288,14 @@ describe('bad input', () => {
         expect(findCrossings(fitted, 0.05)).toEqual([]);
       }),
     );
+  });
+
+  test('an outline whose sides cross at a thin neck keeps both of its halves', () => {
+    const bowTie = [ORIGIN, { x: 200, y: 40 }, { x: 200, y: 0 }, { x: 0, y: 40 }];
+
+    const [fitted] = fitContours([createPolyline(bowTie, true)], { smoothing: 4, pixelSize: 1 });
+
+    expect(Math.abs(computeSignedArea(fitted)) / (2 * 2000)).toBeCloseTo(1, 1);
   });
 
   test('the fit of a ragged outline stays near its points', () => {

@@ -1,20 +1,56 @@
-import type { Contour } from '../../../core/geometry/contour';
-import { computePolylineLength, getPoints, type Polyline } from '../Polyline';
+import { computeSignedArea } from '../../../core/geometry/area';
+import { createPolygon, type Contour } from '../../../core/geometry/contour';
+import type { Point } from '../../../core/geometry/point';
+import {
+  computePolylineLength,
+  findSalientIndices,
+  getPoint,
+  getPoints,
+  type Polyline,
+} from '../Polyline';
 import { createBoundary, type Boundary, type FitOptions } from './Boundary';
 import { buildContour } from './buildContour';
+import { fitWholeCircle } from './mergePieces';
 import { partitionBoundary } from './partitionBoundary';
-import { fitWholeCircle, simplifyPieces } from './simplifyPieces';
+import { getRangeLength } from './Piece';
+import type { Chain } from './Primitive';
+import { removeCrossings } from './removeCrossings';
+import { simplifyPieces } from './simplifyPieces';
 import { solveChains, type PiecewiseBoundary } from './solveChains';
 
 /** A shorter polyline has too few samples for a fit, and is returned as it is. */
 const MIN_FIT_LENGTH_PX = 6;
+/** A closed fit with less area has collapsed, and a polygon of this tolerance replaces it. */
+const MIN_AREA_PX2 = 1;
+const POLYGON_TOLERANCE_PX = 0.2;
 
 function divideIntoPieces(boundary: Boundary): PiecewiseBoundary {
-  const circle = fitWholeCircle(boundary);
-  return {
-    boundary,
-    pieces: circle ? [circle] : simplifyPieces(boundary, partitionBoundary(boundary)),
-  };
+  const circle = fitWholeCircle(boundary, 1);
+  if (circle) {
+    return { boundary, pieces: [circle] };
+  }
+  const ranges = partitionBoundary(boundary);
+  const pieces = simplifyPieces(boundary, ranges);
+  // One arc around most of the boundary rules out a polygon, so the rest may be a rough stretch.
+  const hasDominantArc = pieces.some(
+    (piece) => Math.abs(piece.curve.curvature) * getRangeLength(piece) > Math.PI,
+  );
+  const roughCircle = hasDominantArc ? fitWholeCircle(boundary, ranges.length) : null;
+  return { boundary, pieces: roughCircle ? [roughCircle] : pieces };
+}
+
+/** Returns the contour of a part's `chain`: without crossings, and never collapsed to a line. */
+function buildSimpleContour(chain: Chain): Contour {
+  const { samples } = chain.boundary;
+  const contour = removeCrossings(buildContour(chain));
+  if (contour && !(samples.closed && Math.abs(computeSignedArea(contour)) < MIN_AREA_PX2)) {
+    return contour;
+  }
+  const points = findSalientIndices(samples, POLYGON_TOLERANCE_PX).map((index) =>
+    getPoint(samples, index),
+  );
+  const polygon = connectPoints(samples.closed ? points.slice(0, -1) : points, samples.closed);
+  return removeCrossings(polygon) ?? polygon;
 }
 
 function scaleContour({ vertices, closed }: Contour, factor: number): Contour {
@@ -24,11 +60,8 @@ function scaleContour({ vertices, closed }: Contour, factor: number): Contour {
   };
 }
 
-function connectPoints(polyline: Polyline): Contour {
-  return {
-    vertices: getPoints(polyline).map(({ x, y }) => ({ x, y, bulge: 0 })),
-    closed: polyline.closed,
-  };
+function connectPoints(points: readonly Point[], closed: boolean): Contour {
+  return { ...createPolygon(points), closed };
 }
 
 /**
@@ -48,11 +81,11 @@ export function fitContours(polylines: readonly Polyline[], options: FitOptions)
   const chains = solveChains(
     fittable.map((polyline) => divideIntoPieces(createBoundary(polyline, options))),
   );
+  const contours = chains.map(isSketch ? buildContour : buildSimpleContour);
   const fitted = new Map(
-    chains.map((chain, index) => [
-      fittable[index],
-      scaleContour(buildContour(chain, isSketch), pixelSize),
-    ]),
+    fittable.map((polyline, index) => [polyline, scaleContour(contours[index], pixelSize)]),
   );
-  return polylines.map((polyline) => fitted.get(polyline) ?? connectPoints(polyline));
+  return polylines.map(
+    (polyline) => fitted.get(polyline) ?? connectPoints(getPoints(polyline), polyline.closed),
+  );
 }

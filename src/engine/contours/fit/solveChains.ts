@@ -55,7 +55,7 @@ function computeMeanDeviation(boundary: Boundary, piece: Piece): number {
 }
 
 function isDistorted({ boundary, range, curve }: Primitive, original: Piece): boolean {
-  const deviationPx = computeMeanDeviation(boundary, { ...range, curve });
+  const deviationPx = computeMeanDeviation(boundary, { ...original, ...range, curve });
   const allowancePx = MAX_ADDED_DEVIATION * boundary.uncertaintyPx;
   return !(
     deviationPx <= allowancePx ||
