@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
   'arktype',
   'arkregex',
   'birpc',
+  'immer',
 ];
 
 function createProject(preset, testMatch) {

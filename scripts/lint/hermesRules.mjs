@@ -2,8 +2,7 @@ const MISSING_IN_HERMES = 'Hermes does not implement this API.';
 
 const MISSING_PROPERTIES = [
   { property: 'toSorted' },
-  { property: 'fromBase64' },
-  { property: 'toBase64' },
+  { object: 'Uint8Array', property: 'fromBase64' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },

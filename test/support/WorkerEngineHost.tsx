@@ -1,10 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { open } from 'node:fs/promises';
-import path from 'node:path';
 
 import { useEffect } from 'react';
 
-import { ENGINE_ASSET_DIRECTORY, ENGINE_WORKER_PATH } from '../../scripts/engine/enginePaths';
+import { ENGINE_WORKER_PATH } from '../../scripts/engine/enginePaths';
 import { startNodeWorker } from '../../scripts/engine/startNodeWorker';
 import type { EngineHostProps } from '../../src/platform/engine-host/EngineHost';
 
@@ -17,11 +15,4 @@ export function WorkerEngineHost({ onConnect, onMessage, onTerminate }: EngineHo
     return worker.terminate;
   }, [onConnect, onMessage, onTerminate]);
   return null;
-}
-
-export async function readEngineAsset(name: string, offset: number, byteCount: number) {
-  const file = await open(path.join(ENGINE_ASSET_DIRECTORY, name));
-  const { buffer, bytesRead } = await file.read(Buffer.alloc(byteCount), 0, byteCount, offset);
-  await file.close();
-  return buffer.toString('base64', 0, bytesRead);
 }

@@ -8,12 +8,13 @@ import { SqlJsDatabase } from '../../dev/SqlJsDatabase';
 import type { HapticFeedback } from '../../src/platform/haptics/Haptics';
 import type { PhotoConverter } from '../../src/platform/photos/PhotoLibrary';
 import type { SourcePhoto } from '../../src/platform/photos/SourcePhoto';
+import { readEngineAsset } from '../../scripts/engine/readEngineAsset';
 import type { Platform } from '../../src/platform/Platform';
 import type { Tilt } from '../../src/platform/sensors/TiltSensor';
 import type { OutgoingFile, SharingOutcome } from '../../src/platform/sharing/FileSharing';
 import { FakeCamera } from './FakeCamera';
 import { readSamplePhoto } from './readPhoto';
-import { readEngineAsset, WorkerEngineHost } from './WorkerEngineHost';
+import { WorkerEngineHost } from './WorkerEngineHost';
 
 export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
 

@@ -1,0 +1,51 @@
+import { computeBounds } from '../../../src/core/geometry/bounds';
+import { createModel } from '../../../src/core/presets/parametricModel';
+import { createVectorPaths } from '../../../src/core/vector/createVectorPaths';
+import { DEFAULT_TRACE_SETTINGS } from '../../../src/core/vector/traceSettings';
+import { decodeBase64 } from '../../../src/engine/base64';
+import type { EngineClient } from '../../../src/engine/client/EngineClient';
+import type { ExportedFile } from '../../../src/engine/protocol/exportedFile';
+import { unzipSync } from 'fflate';
+
+/** Uses each WebAssembly module of the engine. Returns figures that every JavaScript engine must agree on. */
+export async function runEngineScenario(engine: EngineClient, photoData: string): Promise<object> {
+  const path = 'sample.photo';
+  const prepared = await engine.call('preparePhoto', {
+    data: photoData,
+    path,
+    focalLength35Mm: null,
+  });
+  if (prepared.status !== 'ready') {
+    throw new Error(`preparePhoto must accept the sample, received status ${prepared.status}`);
+  }
+  const photo = { ...prepared.info, path };
+  const { candidates } = await engine.call('detectReferences', { photo });
+  const { contours } = await engine.call('traceOutlines', {
+    photo,
+    calibration: { reference: candidates[0], thicknessMm: null },
+    settings: DEFAULT_TRACE_SETTINGS,
+  });
+  const packOptions = { projectName: 'Part', isZipPack: true, unit: 'mm' } as const;
+  const vectorPack = await engine.call('exportVector', {
+    ...packOptions,
+    paths: createVectorPaths(contours),
+    kerfMm: 0.2,
+    formats: ['dxf', 'svg', 'png', 'jpg'],
+    isDxfLinesOnly: false,
+  });
+  const solidPack = await engine.call('exportSolid', {
+    ...packOptions,
+    source: { kind: 'preset', model: createModel('flange') },
+    formats: ['stl', 'obj', 'glb', '3mf', 'step', 'scad', 'png', 'jpg'],
+  });
+  const { width, height } = computeBounds(contours);
+  return {
+    contourCount: contours.length,
+    sizeMm: [width.toFixed(1), height.toFixed(1)],
+    fileNames: [vectorPack, solidPack].flatMap(listPackedFileNames),
+  };
+}
+
+function listPackedFileNames({ data }: ExportedFile): string[] {
+  return Object.keys(unzipSync(decodeBase64(data)));
+}
