@@ -10,7 +10,9 @@ const MAX_STROKE_RADIUS_FRACTION = 0.02;
 /** Ink is at least this much darker than the paper's own grain, on the map's scale. */
 const MIN_INK_CONTRAST = 14;
 /** Position of the threshold between paper and typical ink. Lower keeps faint passages connected. */
-const THRESHOLD_FRACTION = 0.35;
+const THRESHOLD_FRACTION = 1 / 3;
+/** The smallest drawing has this many ink cells for each cell of the long side. */
+const MIN_DRAWING_SIZE_FRACTION = 0.4;
 
 /** How much darker each cell is than the paper around it: 0 for paper and 255 for black. */
 export interface InkMap extends PhotoRaster {
@@ -31,12 +33,15 @@ function findQuantileLevel(histogram: Uint32Array, minLevel: number, fraction: n
   );
 }
 
-function computeAutomaticThreshold(histogram: Uint32Array): number {
+function computeAutomaticThreshold(histogram: Uint32Array, minDrawingCellCount: number): number {
   // Strokes cover little of the paper, so the lower quantiles describe its grain.
   const paperLevel = findQuantileLevel(histogram, 0, 0.5);
   const grainLevel = findQuantileLevel(histogram, 0, 0.8);
   const minThreshold = Math.min(254, paperLevel + 4 * (grainLevel - paperLevel) + MIN_INK_CONTRAST);
-  const inkLevel = findQuantileLevel(histogram, minThreshold, 0.6);
+  // The darkest marks define the ink, however many cells a fainter ruling or grid covers.
+  const markCellCount = histogram.subarray(minThreshold).reduce((sum, count) => sum + count, 0);
+  const inkFraction = Math.min(0.5, minDrawingCellCount / markCellCount);
+  const inkLevel = findQuantileLevel(histogram, minThreshold, 1 - inkFraction);
   return Math.max(
     minThreshold,
     Math.round(paperLevel + THRESHOLD_FRACTION * (inkLevel - paperLevel)),
@@ -53,7 +58,8 @@ export function createInkMap(image: ReducedImage, searchArea: SearchArea): InkMa
   for (let cell = 0; cell < brightness.values.length; cell++) {
     brightness.values[cell] = getBrightness(image, cell, usesAlpha);
   }
-  const radius = Math.ceil(MAX_STROKE_RADIUS_FRACTION * Math.max(image.width, image.height));
+  const longSide = Math.max(image.width, image.height);
+  const radius = Math.ceil(MAX_STROKE_RADIUS_FRACTION * longSide);
   const background = closeRaster(brightness, radius);
   const { mask, ...paper } = findPaper(background, rasterizeSearchArea(image, searchArea));
 
@@ -65,5 +71,9 @@ export function createInkMap(image: ReducedImage, searchArea: SearchArea): InkMa
       histogram[ink.values[cell]]++;
     }
   }
-  return { ...ink, automaticThreshold: computeAutomaticThreshold(histogram), paper };
+  const automaticThreshold = computeAutomaticThreshold(
+    histogram,
+    MIN_DRAWING_SIZE_FRACTION * longSide,
+  );
+  return { ...ink, automaticThreshold, paper };
 }

@@ -106,6 +106,12 @@ test('a faint stroke is followed into a shadow', () => {
   ]);
 });
 
+test('the ruling of the paper is not traced', () => {
+  const getPaperLevel = (xPx: number): number => (xPx % 24 < 2 ? 180 : 220);
+
+  expect(getClosedFlags(drawStrokes([SQUARE], { getPaperLevel }))).toEqual([true]);
+});
+
 test('a white stroke on a transparent background is traced from its alpha', () => {
   const image = drawStrokes([SQUARE], { inkOpacity: 1, getPaperLevel: () => 255 });
   const data = image.data.map((_, offset) =>
