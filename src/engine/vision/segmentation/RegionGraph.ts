@@ -1,5 +1,9 @@
 import { UnionFind } from '../image/UnionFind';
+import type { EdgeMaps } from './edgeMaps';
 import type { Superpixels } from './superpixels';
+
+/** Share of two superpixels' lightness difference that counts as a step, however gradual. */
+const COLOR_STEP_SHARE = 0.1;
 
 /** The region adjacency graph: one edge for each pair of regions that share a boundary. */
 export class RegionGraph {
@@ -57,24 +61,39 @@ export interface Regions {
 }
 
 export function buildRegionGraph(
-  { count, labels }: Superpixels,
-  steps: Float32Array,
+  { count, labels, colors }: Superpixels,
+  { horizontalSteps, verticalSteps }: EdgeMaps,
   width: number,
 ): RegionGraph {
   const graph = new RegionGraph(count);
+  const minSteps = new Float32Array(count).fill(Infinity);
   for (let cell = width; cell < labels.length; cell++) {
     const label = labels[cell];
     if (label < 0) {
       continue;
     }
+    minSteps[label] = Math.min(minSteps[label], horizontalSteps[cell] + verticalSteps[cell]);
     const left = labels[cell - 1];
     if (left !== label && left >= 0) {
-      graph.addBoundary(label, left, 1, Math.max(steps[cell], steps[cell - 1]));
+      graph.addBoundary(label, left, 1, Math.max(horizontalSteps[cell], horizontalSteps[cell - 1]));
     }
     const above = labels[cell - width];
     if (above !== label && above >= 0) {
-      graph.addBoundary(label, above, 1, Math.max(steps[cell], steps[cell - width]));
+      graph.addBoundary(
+        label,
+        above,
+        1,
+        Math.max(verticalSteps[cell], verticalSteps[cell - width]),
+      );
     }
+  }
+  // A superpixel that lies wholly on an edge would otherwise join its two sides along that edge.
+  for (let edge = 0; edge < graph.edgeCount; edge++) {
+    const first = graph.firstNodes[edge];
+    const second = graph.secondNodes[edge];
+    const colorStep = COLOR_STEP_SHARE * Math.abs(colors[first * 3] - colors[second * 3]);
+    const minStep = Math.max(minSteps[first], minSteps[second], colorStep);
+    graph.stepSums[edge] = Math.max(graph.stepSums[edge], minStep * graph.lengths[edge]);
   }
   return graph;
 }

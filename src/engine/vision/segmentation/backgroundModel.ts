@@ -1,15 +1,17 @@
 import { createCluster, drawSamples, fitColorMixture, type ColorCluster } from './colorMixture';
-import type { Illumination } from './illumination';
+import type { Scene } from './describeScene';
+import { dimColor, type Color } from './logColor';
 
 /** Enough for a base colour, its grain, and the lines or chips of a pattern. */
 const CLUSTER_COUNT = 4;
 const SAMPLE_COUNT = 3000;
-/** Drops of log lightness, and how common each is. A drop of 1 leaves about 7% of the light. */
-const SHADOW_DEPTHS = [
-  { depth: 0.12, weight: 0.35 },
-  { depth: 0.32, weight: 0.3 },
-  { depth: 0.55, weight: 0.2 },
-  { depth: 0.8, weight: 0.1 },
+/** Factors on the sRGB levels, and how common each is. The deepest leaves about 8% of the light. */
+const SHADOW_LEVELS = [
+  { factor: 0.88, weight: 0.35 },
+  { factor: 0.7, weight: 0.3 },
+  { factor: 0.54, weight: 0.2 },
+  { factor: 0.42, weight: 0.1 },
+  { factor: 0.32, weight: 0.02 },
 ];
 /** Half the spacing of the depths, so that they blend into one range. */
 const SHADOW_DEPTH_SIGMA = 0.1;
@@ -28,13 +30,17 @@ function createShadowClusters(
   { weight, mean, covariance }: ColorCluster,
   backgroundColor: readonly number[],
 ): ColorCluster[] {
-  return SHADOW_DEPTHS.map(({ depth, weight: depthWeight }) => {
+  const [lightness, redness, yellowness] = backgroundColor;
+  const litColor: Color = [lightness + mean[0], redness + mean[1], yellowness + mean[2]];
+  return SHADOW_LEVELS.map(({ factor, weight: depthWeight }) => {
+    const color = dimColor(litColor, factor);
+    const depth = -Math.log(factor);
     const tintVariance = (SHADOW_TINT_SIGMA * depth) ** 2;
-    const redShift = SHADOW_SATURATION_SIGMA * depth * (backgroundColor[1] + mean[1]);
-    const yellowShift = SHADOW_SATURATION_SIGMA * depth * (backgroundColor[2] + mean[2]);
+    const redShift = SHADOW_SATURATION_SIGMA * depth * color[1];
+    const yellowShift = SHADOW_SATURATION_SIGMA * depth * color[2];
     return createCluster(
       weight * depthWeight,
-      [mean[0] - depth, mean[1], mean[2]],
+      [color[0] - lightness, color[1] - redness, color[2] - yellowness],
       [
         covariance[0] + SHADOW_DEPTH_SIGMA ** 2,
         covariance[1] + tintVariance + redShift ** 2,
@@ -48,8 +54,8 @@ function createShadowClusters(
 }
 
 /** Learns the background's colours, and predicts how they look in shadow. */
-export function fitBackgroundModel(illumination: Illumination): BackgroundModel {
-  const { relativeColors, backgroundWeights, backgroundColor } = illumination;
+export function fitBackgroundModel(scene: Scene): BackgroundModel {
+  const { relativeColors, backgroundWeights, backgroundColor } = scene;
   const samples = drawSamples(backgroundWeights, SAMPLE_COUNT);
   const litClusters = fitColorMixture(relativeColors, samples, CLUSTER_COUNT);
   const shadowClusters = litClusters.flatMap((cluster) =>

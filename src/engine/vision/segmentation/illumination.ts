@@ -1,36 +1,32 @@
 import { Matrix, solve } from 'ml-matrix';
 
-import type { Raster } from '../image/Raster';
 import { computeMedian } from '../image/statistics';
-import type { LogColorImage } from './logColor';
-import type { Superpixels } from './superpixels';
+import { createTileMask, getTileIndex, TILES_PER_SIDE, type Tile, type TileGrid } from './tiles';
 
-/** Tiles along the longer side. A tile averages out grain, and is smaller than most parts. */
-const TILES_PER_SIDE = 48;
-const FIT_ITERATION_COUNT = 5;
+/** The first iterations fit the outer tiles only, and the rest extend the fit inwards. */
+const OUTER_ITERATION_COUNT = 2;
+const ITERATION_COUNT = 5;
 /** Tiles beyond this many standard deviations from the fit hold a part or a shadow. */
 const MAX_DEVIATION = 3;
-/** Misfit of a quadratic to real lighting, for each channel. */
-const MIN_SIGMAS = [0.02, 0.008, 0.01];
+/** Misfit of a quadratic to a real, empty background, for each tile feature. */
+const MIN_SIGMAS = [0.02, 0.008, 0.01, 0.2];
 const SIGMA_PER_MEDIAN_DEVIATION = 1.4826;
 /** Reach of the local correction to the quadratic, in tiles. */
 const LOCAL_RADIUS = 4;
+/** Weight of the quadratic against the tiles. It fades the correction out where tiles are few. */
+const QUADRATIC_WEIGHT = 0.5;
+const TERM_COUNT = 6;
 
-interface Tile {
-  readonly column: number;
-  readonly row: number;
-  /** The terms of a quadratic at the tile's centre. */
-  readonly terms: readonly number[];
-  readonly color: readonly number[];
-}
+/** The coefficients of 1, x, y, x², xy and y². */
+type Quadratic = readonly number[];
 
 export interface Illumination {
-  /** Each superpixel's log colour, less the background's colour at its position. */
-  readonly relativeColors: Float32Array;
-  /** Area of each superpixel that is certainly background, and 0 for the others. */
-  readonly backgroundWeights: Float32Array;
-  /** Typical log colour of the background. */
-  readonly backgroundColor: readonly number[];
+  /** The log colour that the lit background has, or would have, in each tile; three values each. */
+  readonly field: Float32Array;
+  /** Tiles that certainly show lit background. */
+  readonly backgroundTiles: readonly Tile[];
+  /** Tiles that differ from the background: parts, shadows and stains. */
+  readonly outlierTiles: readonly Tile[];
 }
 
 function computeTerms(column: number, row: number): number[] {
@@ -39,36 +35,15 @@ function computeTerms(column: number, row: number): number[] {
   return [1, x, y, x * x, x * y, y * y];
 }
 
-function getTileKey(column: number, row: number): number {
-  return (row + LOCAL_RADIUS) * (TILES_PER_SIDE + 2 * LOCAL_RADIUS + 2) + column + LOCAL_RADIUS;
+function evaluateQuadratic(quadratic: Quadratic, column: number, row: number): number {
+  const x = column / TILES_PER_SIDE - 0.5;
+  const y = row / TILES_PER_SIDE - 0.5;
+  const xFactor = quadratic[1] + quadratic[3] * x + quadratic[4] * y;
+  return quadratic[0] + x * xFactor + y * (quadratic[2] + quadratic[5] * y);
 }
 
-/** Returns the tiles that lie mostly in `searchArea`, with their mean colours. */
-function measureTiles(image: LogColorImage, searchArea: Raster, tileSide: number): Tile[] {
-  const { width, height, colors } = image;
-  const tiles: Tile[] = [];
-  for (let row = 0; row * tileSide < height; row++) {
-    for (let column = 0; column * tileSide < width; column++) {
-      const sums = [0, 0, 0];
-      let count = 0;
-      for (let y = row * tileSide; y < Math.min(height, (row + 1) * tileSide); y++) {
-        for (let x = column * tileSide; x < Math.min(width, (column + 1) * tileSide); x++) {
-          const cell = y * width + x;
-          if (searchArea.values[cell]) {
-            sums[0] += colors[cell * 3];
-            sums[1] += colors[cell * 3 + 1];
-            sums[2] += colors[cell * 3 + 2];
-            count++;
-          }
-        }
-      }
-      if (count * 2 > tileSide * tileSide) {
-        const color = sums.map((sum) => sum / count);
-        tiles.push({ column, row, terms: computeTerms(column, row), color });
-      }
-    }
-  }
-  return tiles;
+function computeResidual(quadratics: readonly Quadratic[], tile: Tile, feature: number): number {
+  return tile.features[feature] - evaluateQuadratic(quadratics[feature], tile.column, tile.row);
 }
 
 /** Returns the first and last tile of each row and column. A part rarely covers half of them. */
@@ -82,116 +57,89 @@ function selectOuterTiles(tiles: readonly Tile[]): Tile[] {
   return [...lines.values()].flat();
 }
 
-/** Returns the least-squares coefficients of a quadratic for each channel, with a weak ridge. */
-function fitQuadratics(tiles: readonly Tile[]): number[][] {
-  const design = new Matrix(tiles.map(({ terms }) => [...terms]));
-  const transposed = design.transpose();
-  const ridge = Matrix.diag([0, 1, 1, 1, 1, 1]).mul(1e-4 * tiles.length);
-  const targets = transposed.mmul(new Matrix(tiles.map(({ color }) => [...color])));
-  return solve(transposed.mmul(design).add(ridge), targets).transpose().to2DArray();
-}
-
-function evaluateQuadratic(coefficients: readonly number[], terms: readonly number[]): number {
-  let sum = 0;
-  for (let index = 0; index < terms.length; index++) {
-    sum += coefficients[index] * terms[index];
+/** Fits one quadratic to each feature by least squares, with a weak ridge on the slopes. */
+function fitQuadratics(tiles: readonly Tile[]): Quadratic[] {
+  const normalRows = Matrix.diag([0, 1, 1, 1, 1, 1])
+    .mul(1e-4 * tiles.length)
+    .to2DArray();
+  const targetRows = Matrix.zeros(TERM_COUNT, MIN_SIGMAS.length).to2DArray();
+  for (const { column, row, features } of tiles) {
+    const terms = computeTerms(column, row);
+    for (let term = 0; term < TERM_COUNT; term++) {
+      for (let other = 0; other < TERM_COUNT; other++) {
+        normalRows[term][other] += terms[term] * terms[other];
+      }
+      for (let feature = 0; feature < features.length; feature++) {
+        targetRows[term][feature] += terms[term] * features[feature];
+      }
+    }
   }
-  return sum;
+  return solve(new Matrix(normalRows), new Matrix(targetRows)).transpose().to2DArray();
 }
 
 /** Grows the set of background tiles inwards from the outer ones, by trimmed least squares. */
-function fitBackground(tiles: readonly Tile[]): { quadratics: number[][]; inliers: Tile[] } {
+function fitBackground(tiles: readonly Tile[]): { quadratics: Quadratic[]; inliers: Tile[] } {
   let inliers = selectOuterTiles(tiles);
-  let quadratics = MIN_SIGMAS.map((_, channel) => [
-    computeMedian(inliers.map(({ color }) => color[channel])),
-    ...[0, 0, 0, 0, 0],
-  ]);
-  for (let iteration = 0; iteration < FIT_ITERATION_COUNT; iteration++) {
-    const getDeviation = ({ color, terms }: Tile, channel: number): number =>
-      Math.abs(color[channel] - evaluateQuadratic(quadratics[channel], terms));
-    const limits = MIN_SIGMAS.map((minSigma, channel) => {
-      const deviation = computeMedian(inliers.map((tile) => getDeviation(tile, channel)));
+  let quadratics: Quadratic[] = MIN_SIGMAS.map((_, feature) => {
+    const median = computeMedian(inliers.map(({ features }) => features[feature]));
+    return [median, 0, 0, 0, 0, 0];
+  });
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    const getDeviation = (tile: Tile, feature: number): number =>
+      Math.abs(computeResidual(quadratics, tile, feature));
+    const limits = MIN_SIGMAS.map((minSigma, feature) => {
+      const deviation = computeMedian(inliers.map((tile) => getDeviation(tile, feature)));
       return MAX_DEVIATION * Math.max(minSigma, SIGMA_PER_MEDIAN_DEVIATION * deviation);
     });
-    inliers = (iteration < 2 ? inliers : tiles).filter((tile) =>
-      limits.every((limit, channel) => getDeviation(tile, channel) <= limit),
+    inliers = (iteration < OUTER_ITERATION_COUNT ? inliers : tiles).filter((tile) =>
+      limits.every((limit, feature) => getDeviation(tile, feature) <= limit),
     );
     quadratics = inliers.length > 0 ? fitQuadratics(inliers) : quadratics;
   }
   return { quadratics, inliers };
 }
 
-/** Drops the tiles next to a part or a shadow, unless too few would remain. */
-function erodeTiles(inliers: readonly Tile[], tiles: readonly Tile[]): readonly Tile[] {
-  const outlierKeys = new Set(tiles.map(({ column, row }) => getTileKey(column, row)));
-  inliers.forEach(({ column, row }) => outlierKeys.delete(getTileKey(column, row)));
-  const offsets = [-1, 0, 1];
-  const innerTiles = inliers.filter(({ column, row }) =>
-    offsets.every((y) => offsets.every((x) => !outlierKeys.has(getTileKey(column + x, row + y)))),
-  );
-  return innerTiles.length * 4 > inliers.length ? innerTiles : inliers;
-}
-
-/** Returns the background colour at each tile key: the quadratic plus its smoothed residuals. */
-function computeField(quadratics: readonly number[][], tiles: readonly Tile[]): Float32Array {
-  const keyCount = getTileKey(0, TILES_PER_SIDE + LOCAL_RADIUS + 2);
-  const field = new Float32Array(keyCount * 3);
-  // The initial weight fades the correction out where few background tiles are near.
-  const weights = new Float32Array(keyCount).fill(0.5);
-  for (const { column, row, terms, color } of tiles) {
-    const residuals = color.map(
-      (value, channel) => value - evaluateQuadratic(quadratics[channel], terms),
-    );
-    for (let y = -LOCAL_RADIUS; y <= LOCAL_RADIUS; y++) {
-      for (let x = -LOCAL_RADIUS; x <= LOCAL_RADIUS; x++) {
-        const key = getTileKey(column + x, row + y);
-        const weight = Math.max(0, 1 - (x * x + y * y) / (LOCAL_RADIUS + 0.5) ** 2);
-        weights[key] += weight;
-        field[key * 3] += weight * residuals[0];
-        field[key * 3 + 1] += weight * residuals[1];
-        field[key * 3 + 2] += weight * residuals[2];
+/** Returns the quadratics plus the smoothed residuals of `tiles` (normalised convolution). */
+function computeField(
+  { columnCount, rowCount }: TileGrid,
+  quadratics: readonly Quadratic[],
+  tiles: readonly Tile[],
+): Float32Array {
+  const field = new Float32Array(columnCount * rowCount * 3);
+  const weights = new Float32Array(columnCount * rowCount).fill(QUADRATIC_WEIGHT);
+  for (const tile of tiles) {
+    const { column, row } = tile;
+    const residuals = [0, 1, 2].map((channel) => computeResidual(quadratics, tile, channel));
+    const maxRow = Math.min(rowCount - 1, row + LOCAL_RADIUS);
+    const maxColumn = Math.min(columnCount - 1, column + LOCAL_RADIUS);
+    for (let y = Math.max(0, row - LOCAL_RADIUS); y <= maxRow; y++) {
+      for (let x = Math.max(0, column - LOCAL_RADIUS); x <= maxColumn; x++) {
+        const index = y * columnCount + x;
+        const squaredDistance = (x - column) * (x - column) + (y - row) * (y - row);
+        const weight = Math.max(0, 1 - squaredDistance / (LOCAL_RADIUS * (LOCAL_RADIUS + 1)));
+        weights[index] += weight;
+        field[index * 3] += weight * residuals[0];
+        field[index * 3 + 1] += weight * residuals[1];
+        field[index * 3 + 2] += weight * residuals[2];
       }
     }
   }
-  for (let row = 0; row <= TILES_PER_SIDE; row++) {
-    for (let column = 0; column <= TILES_PER_SIDE; column++) {
-      const key = getTileKey(column, row);
-      const terms = computeTerms(column, row);
-      quadratics.forEach((coefficients, channel) => {
-        field[key * 3 + channel] =
-          field[key * 3 + channel] / weights[key] + evaluateQuadratic(coefficients, terms);
-      });
-    }
-  }
-  return field;
+  return field.map((sum, offset) => {
+    const index = Math.floor(offset / 3);
+    const row = Math.floor(index / columnCount);
+    return (
+      sum / weights[index] + evaluateQuadratic(quadratics[offset % 3], index % columnCount, row)
+    );
+  });
 }
 
 /** Estimates the background's colour everywhere, which removes uneven light and vignetting. */
-export function estimateIllumination(
-  image: LogColorImage,
-  searchArea: Raster,
-  { count, colors, centers, cellCounts }: Superpixels,
-): Illumination {
-  const tileSide = Math.ceil(Math.max(image.width, image.height) / TILES_PER_SIDE);
-  const tiles = measureTiles(image, searchArea, tileSide);
-  const { quadratics, inliers } = fitBackground(tiles);
-  const backgroundTiles = erodeTiles(inliers, tiles);
-  const backgroundKeys = new Set(backgroundTiles.map(({ column, row }) => getTileKey(column, row)));
-  const field = computeField(quadratics, backgroundTiles);
-  const relativeColors = new Float32Array(count * 3);
-  const backgroundWeights = new Float32Array(count);
-  for (let label = 0; label < count; label++) {
-    const key = getTileKey(
-      Math.floor(centers[label * 2] / tileSide),
-      Math.floor(centers[label * 2 + 1] / tileSide),
-    );
-    for (let channel = 0; channel < 3; channel++) {
-      relativeColors[label * 3 + channel] = colors[label * 3 + channel] - field[key * 3 + channel];
-    }
-    backgroundWeights[label] = backgroundKeys.has(key) ? cellCounts[label] : 0;
-  }
-  const backgroundColor = MIN_SIGMAS.map((_, channel) =>
-    computeMedian(backgroundTiles.map(({ color }) => color[channel])),
-  );
-  return { relativeColors, backgroundWeights, backgroundColor };
+export function estimateIllumination(grid: TileGrid): Illumination {
+  const { quadratics, inliers } = fitBackground(grid.tiles);
+  const inlierSet = new Set(inliers);
+  const outlierTiles = grid.tiles.filter((tile) => !inlierSet.has(tile));
+  const nearOutliers = createTileMask(grid, outlierTiles, 1);
+  const isolatedTiles = inliers.filter((tile) => !nearOutliers.values[getTileIndex(grid, tile)]);
+  const backgroundTiles = isolatedTiles.length * 4 > inliers.length ? isolatedTiles : inliers;
+  return { field: computeField(grid, quadratics, backgroundTiles), backgroundTiles, outlierTiles };
 }

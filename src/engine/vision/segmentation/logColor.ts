@@ -3,9 +3,7 @@ import type { RgbaImage } from '../../photos/RgbaImage';
 /** Added to each sRGB value. A larger offset hides more noise in the darks, and more contrast. */
 const BLACK_OFFSET = 16;
 
-export const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) =>
-  Math.log(level + BLACK_OFFSET),
-);
+const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + BLACK_OFFSET));
 
 /**
  * Three values for each cell: log lightness, red − green and yellow − blue. A change of
@@ -28,4 +26,16 @@ export function convertToLogColor({ width, height, data }: RgbaImage): LogColorI
     colors[target + 2] = (red + green) / 2 - blue;
   }
   return { width, height, colors };
+}
+
+export type Color = readonly [number, number, number];
+
+/** Returns the log colour of a surface of log colour `color` whose sRGB levels are scaled by `factor`. */
+export function dimColor([lightness, redness, yellowness]: Color, factor: number): Color {
+  const [red, green, blue] = [
+    lightness + yellowness / 3 + redness / 2,
+    lightness + yellowness / 3 - redness / 2,
+    lightness - (2 * yellowness) / 3,
+  ].map((value) => Math.log(Math.max(0, Math.exp(value) - BLACK_OFFSET) * factor + BLACK_OFFSET));
+  return [(red + green + blue) / 3, red - green, (red + green) / 2 - blue];
 }

@@ -2,6 +2,8 @@ import type { RegionGraph } from './RegionGraph';
 
 /** Residual capacities below this are rounding error. */
 const MIN_CAPACITY = 1e-4;
+/** Bounds the time on a noisy photo. The labelling is then approximate in a few regions. */
+const MAX_SWEEP_COUNT = 60;
 
 /** Arcs 2·edge and 2·edge + 1 are the two directions of one edge. */
 interface FlowNetwork {
@@ -9,7 +11,7 @@ interface FlowNetwork {
   readonly nextArcs: Int32Array;
   readonly arcTargets: Int32Array;
   readonly capacities: Float64Array;
-  /** Remaining capacity from the source (positive) or to the sink (negative) at each node. */
+  /** Flow that waits at each node (positive), or that the node can still absorb (negative). */
   readonly excesses: Float64Array;
 }
 
@@ -30,58 +32,52 @@ function createNetwork(graph: RegionGraph, gains: Float64Array, costs: Float64Ar
 }
 
 /**
- * Searches breadth first from the nodes with excess, and stops at each node with a deficit.
- * Returns the visited nodes in order, and the arc into each (−1 at a start, −2 when unvisited).
+ * Sets `distances` to each node's residual distance to a node that can absorb flow, or −1, by
+ * breadth-first search. Writes the reached nodes to `order`, nearest first, and returns their count.
  */
-function searchFromExcess(network: FlowNetwork): { order: number[]; parentArcs: Int32Array } {
+function measureDistances(network: FlowNetwork, distances: Int32Array, order: Int32Array): number {
   const { firstArcs, nextArcs, arcTargets, capacities, excesses } = network;
-  const parentArcs = new Int32Array(excesses.length).fill(-2);
-  const order: number[] = [];
+  let count = 0;
   for (let node = 0; node < excesses.length; node++) {
-    if (excesses[node] > MIN_CAPACITY) {
-      parentArcs[node] = -1;
-      order.push(node);
+    distances[node] = excesses[node] < -MIN_CAPACITY ? 0 : -1;
+    if (distances[node] === 0) {
+      order[count++] = node;
     }
   }
-  for (let index = 0; index < order.length; index++) {
+  for (let index = 0; index < count; index++) {
     const node = order[index];
-    if (excesses[node] < -MIN_CAPACITY) {
-      continue;
-    }
     for (let arc = firstArcs[node]; arc >= 0; arc = nextArcs[arc]) {
-      if (capacities[arc] > MIN_CAPACITY && parentArcs[arcTargets[arc]] === -2) {
-        parentArcs[arcTargets[arc]] = arc;
-        order.push(arcTargets[arc]);
+      const neighbor = arcTargets[arc];
+      if (distances[neighbor] < 0 && capacities[arc ^ 1] > MIN_CAPACITY) {
+        distances[neighbor] = distances[node] + 1;
+        order[count++] = neighbor;
       }
     }
   }
-  return { order, parentArcs };
+  return count;
 }
 
-/** Sends as much flow as fits along the search tree's path into `sinkNode`. */
-function augmentPath(network: FlowNetwork, parentArcs: Int32Array, sinkNode: number): void {
-  const { arcTargets, capacities, excesses } = network;
-  let flow = -excesses[sinkNode];
-  let sourceNode = sinkNode;
-  while (parentArcs[sourceNode] >= 0) {
-    flow = Math.min(flow, capacities[parentArcs[sourceNode]]);
-    sourceNode = arcTargets[parentArcs[sourceNode] ^ 1];
+/** Pushes the excess of `node` to its nearer neighbours. Returns whether any flow moved. */
+function pushExcess(network: FlowNetwork, distances: Int32Array, node: number): boolean {
+  const { firstArcs, nextArcs, arcTargets, capacities, excesses } = network;
+  let hasMoved = false;
+  for (let arc = firstArcs[node]; arc >= 0 && excesses[node] > MIN_CAPACITY; arc = nextArcs[arc]) {
+    const neighbor = arcTargets[arc];
+    if (capacities[arc] > MIN_CAPACITY && distances[neighbor] === distances[node] - 1) {
+      const flow = Math.min(excesses[node], capacities[arc]);
+      capacities[arc] -= flow;
+      capacities[arc ^ 1] += flow;
+      excesses[node] -= flow;
+      excesses[neighbor] += flow;
+      hasMoved = true;
+    }
   }
-  flow = Math.min(flow, excesses[sourceNode]);
-  for (let node = sinkNode; node !== sourceNode; node = arcTargets[parentArcs[node] ^ 1]) {
-    capacities[parentArcs[node]] -= flow;
-    capacities[parentArcs[node] ^ 1] += flow;
-  }
-  excesses[sourceNode] -= flow;
-  excesses[sinkNode] += flow;
+  return hasMoved;
 }
-
-/** Bounds the time on a noisy photo. The labelling is then approximate in a few regions. */
-const MAX_SEARCH_COUNT = 200;
 
 /**
  * Returns the mask of nodes that maximises the sum of their `gains`, less the `costs` of the edges
- * that leave them (minimum cut by shortest augmenting paths, many for each search).
+ * that leave them (minimum cut by push–relabel, with a global relabelling before each sweep).
  */
 export function solveMinimumCut(
   graph: RegionGraph,
@@ -89,18 +85,17 @@ export function solveMinimumCut(
   costs: Float64Array,
 ): Uint8Array {
   const network = createNetwork(graph, gains, costs);
-  for (let searchCount = 1; ; searchCount++) {
-    const { order, parentArcs } = searchFromExcess(network);
-    const sinkNodes = order.filter((node) => network.excesses[node] < -MIN_CAPACITY);
-    if (sinkNodes.length === 0 || searchCount === MAX_SEARCH_COUNT) {
-      const selection = new Uint8Array(graph.nodeCount);
-      for (const node of order) {
-        selection[node] = network.excesses[node] < -MIN_CAPACITY ? 0 : 1;
+  const distances = new Int32Array(graph.nodeCount);
+  const order = new Int32Array(graph.nodeCount);
+  let hasMoved = true;
+  for (let sweep = 0; sweep < MAX_SWEEP_COUNT && hasMoved; sweep++) {
+    hasMoved = false;
+    for (let index = measureDistances(network, distances, order) - 1; index >= 0; index--) {
+      const node = order[index];
+      if (distances[node] > 0 && pushExcess(network, distances, node)) {
+        hasMoved = true;
       }
-      return selection;
-    }
-    for (const node of sinkNodes) {
-      augmentPath(network, parentArcs, node);
     }
   }
+  return Uint8Array.from(distances, (distance) => (distance < 0 ? 1 : 0));
 }

@@ -13,6 +13,8 @@ export interface Superpixels {
   /** The superpixel of each cell, or −1 outside the search area. */
   readonly labels: Int32Array;
   readonly cellCounts: Float32Array;
+  /** Number of cells that border on the outside of the area. */
+  readonly borderLengths: Float32Array;
   /** Mean log colour, three values each. */
   readonly colors: Float32Array;
   /** Centroid in cells, two values each. */
@@ -78,6 +80,7 @@ export function findSuperpixels(
     }
   }
   const cellCounts = new Float32Array(count);
+  const borderLengths = new Float32Array(count);
   const weights = new Float32Array(count);
   const colors = new Float32Array(count * 3);
   const centers = new Float32Array(count * 2);
@@ -88,6 +91,12 @@ export function findSuperpixels(
         // Cells on an edge mix two colours, so they count less.
         const weight = 1 / (1 + gradients[cell] * 100);
         cellCounts[label]++;
+        if (
+          (labels[cell - 1] | labels[cell + 1] | labels[cell - width] | labels[cell + width]) <
+          0
+        ) {
+          borderLengths[label]++;
+        }
         weights[label] += weight;
         colors[label * 3] += weight * image.colors[cell * 3];
         colors[label * 3 + 1] += weight * image.colors[cell * 3 + 1];
@@ -104,5 +113,5 @@ export function findSuperpixels(
     centers[label * 2] /= cellCounts[label];
     centers[label * 2 + 1] /= cellCounts[label];
   }
-  return { count, labels, cellCounts, colors, centers };
+  return { count, labels, cellCounts, borderLengths, colors, centers };
 }

@@ -1,0 +1,94 @@
+import { labelComponents, paintComponent } from '../image/labelComponents';
+import { createPhotoRaster, type PhotoRaster } from '../image/Raster';
+import type { ReducedImage } from '../image/reduceImage';
+import { computeMedian } from '../image/statistics';
+import { computeEdgeMaps } from './edgeMaps';
+import { estimateIllumination, type Illumination } from './illumination';
+import { convertToLogColor } from './logColor';
+import { buildRegionGraph, type RegionGraph } from './RegionGraph';
+import { findSuperpixels, type Superpixels } from './superpixels';
+import { createTileMask, getTileIndex, measureTiles, type TileGrid } from './tiles';
+
+/** Tiles of background around each outlier that are examined with it, and that teach its colours. */
+const CONTEXT_RADIUS = 3;
+/** The same for a group of outliers too small for a typical part, such as a stain. */
+const SPECK_CONTEXT_RADIUS = 1;
+const MAX_SPECK_TILE_COUNT = 3;
+
+/** The superpixels of the parts of a photo that differ from its background, with their surroundings. */
+export interface Scene {
+  readonly superpixels: Superpixels;
+  readonly graph: RegionGraph;
+  /** Each superpixel's log colour, less the background's colour at its position. */
+  readonly relativeColors: Float32Array;
+  /** Area of each superpixel that is certainly background, and 0 for the others. */
+  readonly backgroundWeights: Float32Array;
+  /** Typical log colour of the background. */
+  readonly backgroundColor: readonly number[];
+}
+
+/** Returns the cells of `searchArea` near or between the outlier tiles. The rest is background. */
+function findActiveArea(
+  searchArea: PhotoRaster,
+  grid: TileGrid,
+  { outlierTiles }: Illumination,
+): PhotoRaster {
+  const largeGroups = createTileMask(grid, outlierTiles, 0);
+  const groups = labelComponents(largeGroups).filter(({ value }) => value);
+  const specks = groups.filter(({ cellCount }) => cellCount <= MAX_SPECK_TILE_COUNT);
+  for (const speck of specks.length < groups.length ? specks : []) {
+    paintComponent(largeGroups, speck, 0);
+  }
+  const largeTiles = outlierTiles.filter((tile) => largeGroups.values[getTileIndex(grid, tile)]);
+  const activeTiles = createTileMask(grid, largeTiles, CONTEXT_RADIUS);
+  createTileMask(grid, outlierTiles, SPECK_CONTEXT_RADIUS).values.forEach((value, index) => {
+    activeTiles.values[index] |= value;
+  });
+  const { width, height } = searchArea;
+  const activeArea = createPhotoRaster(searchArea);
+  for (let y = 0; y < height; y++) {
+    const tileRow = Math.floor(y / grid.tileSide) * grid.columnCount;
+    for (let column = 0; column < grid.columnCount; column++) {
+      const end = y * width + Math.min(width, (column + 1) * grid.tileSide);
+      for (
+        let cell = y * width + column * grid.tileSide;
+        activeTiles.values[tileRow + column] && cell < end;
+        cell++
+      ) {
+        activeArea.values[cell] = searchArea.values[cell];
+      }
+    }
+  }
+  return activeArea;
+}
+
+export function describeScene(reducedImage: ReducedImage, searchArea: PhotoRaster): Scene {
+  const image = convertToLogColor(reducedImage);
+  const grid = measureTiles(image, searchArea);
+  const illumination = estimateIllumination(grid);
+  const { field, backgroundTiles } = illumination;
+  const activeArea = findActiveArea(searchArea, grid, illumination);
+  const edgeMaps = computeEdgeMaps(image, activeArea);
+  const superpixels = findSuperpixels(image, edgeMaps.gradients, activeArea);
+  const { count, colors, centers, cellCounts } = superpixels;
+  const backgroundMask = createTileMask(grid, backgroundTiles, 0);
+  const relativeColors = new Float32Array(count * 3);
+  const backgroundWeights = new Float32Array(count);
+  for (let label = 0; label < count; label++) {
+    const column = Math.floor(centers[label * 2] / grid.tileSide);
+    const tile = Math.floor(centers[label * 2 + 1] / grid.tileSide) * grid.columnCount + column;
+    for (let channel = 0; channel < 3; channel++) {
+      relativeColors[label * 3 + channel] = colors[label * 3 + channel] - field[tile * 3 + channel];
+    }
+    backgroundWeights[label] = backgroundMask.values[tile] * cellCounts[label];
+  }
+  return {
+    superpixels,
+    graph: buildRegionGraph(superpixels, edgeMaps, image.width),
+    relativeColors,
+    backgroundWeights,
+    backgroundColor: [0, 1, 2].map((channel) =>
+      computeMedian(backgroundTiles.map(({ features }) => features[channel])),
+    ),
+  };
+}
