@@ -1,3 +1,4 @@
+import './browser/disableReactPerformanceTracks';
 import '@expo/metro-runtime';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';

@@ -19,7 +19,7 @@ export function PhoneScreen({ children }: { readonly children: ReactNode }): Rea
         {children}
         {createPortal(
           <div aria-hidden style={systemBarsStyle}>
-            <div style={{ ...statusBarStyle, height: insets.top }}>
+            <div style={{ ...statusBarStyle, height: insets.top, paddingTop: insets.top / 8 }}>
               10:24
               <StatusIcons />
             </div>
@@ -56,10 +56,11 @@ const systemBarsStyle: CSSProperties = {
 };
 
 const statusBarStyle: CSSProperties = {
+  boxSizing: 'border-box',
   display: 'flex',
   alignItems: 'center',
   justifyContent: 'space-between',
-  padding: '0 28px 0 38px',
+  paddingInline: '38px 28px',
   font: '600 15px system-ui, sans-serif',
 };
 

@@ -23,6 +23,11 @@ export interface Preview {
   readonly errors: readonly string[];
 }
 
+async function loadApp(page: Page, url: string): Promise<void> {
+  await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
+  await page.locator('#root > *').first().waitFor({ timeout: LOAD_TIMEOUT_MS, state: 'attached' });
+}
+
 /** Opens the running preview as a fresh install. Close it with `page.context().close()`. */
 export async function openPreview(
   browser: Browser,
@@ -46,14 +51,7 @@ export async function openPreview(
   for (const [name, value] of Object.entries({ ...scenario, frame: 'none' })) {
     url.searchParams.set(name, String(value));
   }
-  await page.goto(url.href, { timeout: LOAD_TIMEOUT_MS });
-  try {
-    await page
-      .locator('#root > *')
-      .first()
-      .waitFor({ timeout: LOAD_TIMEOUT_MS, state: 'attached' });
-  } catch (cause) {
-    throw new Error(`The preview did not render. Console errors:\n${errors.join('\n')}`, { cause });
-  }
+  const startFailure = new Promise<never>((_resolve, reject) => page.once('pageerror', reject));
+  await Promise.race([loadApp(page, url.href), startFailure]);
   return { page, errors };
 }

@@ -26,7 +26,7 @@ export function Viewfinder({ isDimmed, children }: ViewfinderProps): ReactNode {
 
   return (
     <View style={[styles.viewfinder, { marginHorizontal: panelPadding + spacing.xs }]}>
-      <View aria-hidden style={styles.brackets}>
+      <View aria-hidden style={[styles.brackets, { direction: 'ltr' }]}>
         {CORNERS.map((corner, index) => (
           <View key={index} style={[styles.bracket, corner]}>
             <Svg width={BRACKET_SIZE} height={BRACKET_SIZE} fill="none" strokeLinecap="round">
@@ -48,6 +48,6 @@ export function Viewfinder({ isDimmed, children }: ViewfinderProps): ReactNode {
 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, justifyContent: 'center', marginVertical: 14, pointerEvents: 'box-none' },
-  brackets: { position: 'absolute', inset: 0, direction: 'ltr', pointerEvents: 'none' },
+  brackets: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bracket: { position: 'absolute' },
 });

@@ -84,7 +84,10 @@ export function CalibrationCanvas({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[styles.canvas, !panelInsets && styles.unmeasured]}>
+      <View
+        collapsable={false}
+        style={[styles.canvas, { direction: 'ltr' }, !panelInsets && styles.unmeasured]}
+      >
         <DimensionedCanvas dimensions={dimensions} geometries={geometries}>
           {photoLayer}
           <OutlineLayer path={alternativeOutlines} color={colors.text} isDashed />
@@ -106,6 +109,6 @@ export function CalibrationCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: 'absolute', inset: 0, direction: 'ltr' },
+  canvas: { position: 'absolute', inset: 0 },
   unmeasured: { opacity: 0 },
 });
