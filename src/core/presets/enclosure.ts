@@ -1,6 +1,7 @@
 import { createCircle } from '../geometry/contour';
 import {
   extrudeContours,
+  intersectSolids,
   subtractSolids,
   transformSolid,
   uniteSolids,
@@ -13,6 +14,7 @@ import {
   CHAMFER_CONSTRAINT,
   fitsWithin,
   isAtMost,
+  MIN_FEATURE_MM,
   WALL_CONSTRAINT,
 } from './constraints';
 import {
@@ -65,21 +67,37 @@ function computeLipSize(
   };
 }
 
-/** Returns the four prisms that cut the chamfers of the bottom edges. */
-function buildBottomChamfers({ widthMm, depthMm, chamferMm }: EnclosureParams): CsgNode[] {
+/** Returns a prism whose 45° sides are the bottom chamfers of two opposite walls, `spanMm` apart. */
+function buildChamferPrism(params: EnclosureParams, spanMm: number): CsgNode {
+  const { widthMm, depthMm, heightMm, chamferMm } = params;
   const lengthMm = Math.max(widthMm, depthMm) + 2 * OVERSHOOT_MM;
-  return [widthMm, depthMm, widthMm, depthMm].map((spanMm, sideIndex) => {
-    const triangle = createProfile([
-      [spanMm / 2 - chamferMm - OVERSHOOT_MM, -OVERSHOOT_MM],
-      [spanMm / 2 + OVERSHOOT_MM, -OVERSHOOT_MM],
-      [spanMm / 2 + OVERSHOOT_MM, chamferMm + OVERSHOOT_MM],
-    ]);
-    const prism = transformSolid(extrudeContours([triangle], lengthMm), {
-      rotationDeg: UPRIGHT_ROTATION_DEG,
-      translation: [0, lengthMm / 2, 0],
-    });
-    return transformSolid(prism, { rotationDeg: [0, 0, 90 * sideIndex] });
+  const bottomX = spanMm / 2 - chamferMm;
+  // The flat bottom can be as narrow as MIN_FEATURE_MM, and the two sides must not cross below it.
+  const lowZ = -MIN_FEATURE_MM / 4;
+  const highZ = heightMm + OVERSHOOT_MM;
+  const trapezoid = createProfile([
+    [-bottomX - lowZ, lowZ],
+    [bottomX + lowZ, lowZ],
+    [bottomX + highZ, highZ],
+    [-bottomX - highZ, highZ],
+  ]);
+  return transformSolid(extrudeContours([trapezoid], lengthMm), {
+    rotationDeg: UPRIGHT_ROTATION_DEG,
+    translation: [0, lengthMm / 2, 0],
   });
+}
+
+function buildBlock(params: EnclosureParams): CsgNode {
+  const { widthMm, depthMm, heightMm, chamferMm } = params;
+  const block = extrudeContours([createRectangle(widthMm, depthMm, chamferMm)], heightMm);
+  if (chamferMm === 0) {
+    return block;
+  }
+  return intersectSolids([
+    block,
+    buildChamferPrism(params, widthMm),
+    transformSolid(buildChamferPrism(params, depthMm), { rotationDeg: [0, 0, 90] }),
+  ]);
 }
 
 function buildCableHole(params: EnclosureParams): CsgNode {
@@ -90,10 +108,9 @@ function buildCableHole(params: EnclosureParams): CsgNode {
 }
 
 function buildBase(params: EnclosureParams): CsgNode {
-  const { widthMm, depthMm, heightMm, wallMm, boreMm, chamferMm } = params;
+  const { widthMm, depthMm, heightMm, wallMm, boreMm } = params;
   const cavity = createRectangle(widthMm - 2 * wallMm, depthMm - 2 * wallMm);
-  return subtractSolids(extrudeContours([createRectangle(widthMm, depthMm, chamferMm)], heightMm), [
-    ...(chamferMm > 0 ? buildBottomChamfers(params) : []),
+  return subtractSolids(buildBlock(params), [
     transformSolid(extrudeContours([cavity], heightMm), { translation: [0, 0, wallMm] }),
     ...(boreMm > 0 ? [buildCableHole(params)] : []),
   ]);

@@ -8,10 +8,6 @@ const FILAMENT_CROSS_SECTION_MM2 = Math.PI * (1.75 / 2) ** 2;
 
 /** Extrusion width relative to the nozzle diameter: the usual 0.45 mm from a 0.4 mm nozzle. */
 export const EXTRUSION_WIDTH_RATIO = 1.125;
-/** Mean of the solid top and bottom thickness: five and four layers of 0.2 mm. */
-const SKIN_THICKNESS_MM = 0.9;
-/** Thick layers still need this many solid ones to close a surface. */
-const MIN_SKIN_LAYER_COUNT = 3;
 
 /** Allows for travel, retraction and acceleration. */
 const OVERHEAD_FACTOR = 1.3;
@@ -34,6 +30,14 @@ export function computeFilamentLengthMetres(massGrams: number, densityGcm3: numb
   return ((massGrams / densityGcm3) * MM3_PER_CM3) / FILAMENT_CROSS_SECTION_MM2 / MM_PER_METRE;
 }
 
+/** Returns the solid layers of common slicer profiles: about 1 mm on top and 0.8 mm below. */
+export function countSolidLayers(layerMm: number): { top: number; bottom: number } {
+  return {
+    top: Math.max(4, Math.round(1 / layerMm)),
+    bottom: Math.max(3, Math.round(0.8 / layerMm)),
+  };
+}
+
 /** Returns the mean depth of a shell of `thicknessMm`, which stops at the middle of a thin feature. */
 function computeShellDepth({ thicknessSamplesMm }: ShellSurface, thicknessMm: number): number {
   const sumMm = thicknessSamplesMm.reduce(
@@ -50,7 +54,8 @@ export function computeShellVolume(geometry: PrintGeometry, settings: PrintSetti
   // An extrusion has rounded sides, so adjacent ones are closer than their width.
   const wallSpacingMm = nozzleMm * EXTRUSION_WIDTH_RATIO - layerMm * (1 - Math.PI / 4);
   const wallDepthMm = computeShellDepth(sides, walls * wallSpacingMm);
-  const skinMm = Math.max(SKIN_THICKNESS_MM, MIN_SKIN_LAYER_COUNT * layerMm);
+  const { top, bottom } = countSolidLayers(layerMm);
+  const skinMm = ((top + bottom) / 2) * layerMm;
   const skinDepthMm = computeShellDepth(skins, skinMm);
   const wallVolumeMm3 = sides.areaMm2 * wallDepthMm;
   const skinVolumeMm3 = skins.areaMm2 * skinDepthMm;

@@ -1,3 +1,5 @@
+import { gatherVectors } from '../../core/rendering/displayMesh';
+
 /** Counter-clockwise triangles in model space, at the precision of a mesh file. */
 export interface TriangleMesh {
   /** Packed x, y, z triples. */
@@ -45,4 +47,16 @@ export function mergeMeshes(meshes: readonly TriangleMesh[]): TriangleMesh {
 
 export function scaleMesh({ positions, indices }: TriangleMesh, factor: number): TriangleMesh {
   return { positions: positions.map((coordinate) => coordinate * factor), indices };
+}
+
+export function removeUnusedVertices(mesh: TriangleMesh): TriangleMesh {
+  const usedIndices: number[] = [];
+  const newIndices = new Int32Array(countVertices(mesh)).fill(-1);
+  const indices = mesh.indices.map((index) => {
+    if (newIndices[index] < 0) {
+      newIndices[index] = usedIndices.push(index) - 1;
+    }
+    return newIndices[index];
+  });
+  return { positions: gatherVectors(mesh.positions, usedIndices), indices };
 }

@@ -3,8 +3,10 @@ import type { CrossSection, Manifold, ManifoldToplevel, Vec2 } from 'manifold-3d
 import type { Contour } from '../../core/geometry/contour';
 import type { CsgBody, CsgNode } from '../../core/geometry/csg';
 import { connectMesh, type ConnectedMesh } from '../meshes/topology';
-import { mergeMeshes, type NamedMesh } from '../meshes/TriangleMesh';
+import { mergeMeshes, type NamedMesh, type TriangleMesh } from '../meshes/TriangleMesh';
 import { EngineError } from '../protocol/EngineError';
+import { drillThroughHoles, type DrillTool } from './drilling/drillThroughHoles';
+import { createToolFrame, MODEL_FRAME } from './drilling/toolFrame';
 import { runWithHandles, type TrackHandle } from './handleScope';
 import { loadManifold } from './manifoldModule';
 import { countCircleSegments, tessellateContour, type Tessellation } from './tessellation';
@@ -65,22 +67,54 @@ function buildSolid(node: CsgNode, evaluation: Evaluation): Manifold {
   }
 }
 
+function readMesh(solid: Manifold): TriangleMesh {
+  if (solid.isEmpty()) {
+    throw new EngineError('solidEmpty', 'A body has no volume');
+  }
+  const { vertProperties, triVerts } = solid.getMesh();
+  return { positions: vertProperties, indices: triVerts };
+}
+
+/** Returns `node` as a drill when it is an extrusion under at most one transform. */
+function createDrillTool(node: CsgNode, evaluation: Evaluation): DrillTool | null {
+  const extrusion = node.kind === 'transform' ? node.child : node;
+  if (extrusion.kind !== 'extrude') {
+    return null;
+  }
+  return {
+    polygons: buildProfile(extrusion.contours, evaluation)
+      .toPolygons()
+      .map((polygon) => polygon.map(([x, y]) => ({ x, y }))),
+    height: extrusion.height,
+    frame: node.kind === 'transform' ? createToolFrame(node) : MODEL_FRAME,
+  };
+}
+
+/** When the last operation cuts through holes, drilling them is several times faster than a boolean. */
+function buildMesh(node: CsgNode, evaluation: Evaluation): TriangleMesh {
+  if (node.kind !== 'subtract' || node.operands.length === 1) {
+    return readMesh(buildSolid(node, evaluation));
+  }
+  const blank = buildSolid({ ...node, operands: node.operands.slice(0, -1) }, evaluation);
+  const lastOperand = node.operands[node.operands.length - 1];
+  const tool = createDrillTool(lastOperand, evaluation);
+  const drilledMesh = tool && drillThroughHoles(blank.getMesh64(), tool, evaluation.manifold);
+  return (
+    drilledMesh ??
+    readMesh(evaluation.trackHandle(blank.subtract(buildSolid(lastOperand, evaluation))))
+  );
+}
+
 /** Returns one mesh for each body. Rejects with `solidEmpty` when a body has no volume. */
 export async function evaluateBodies(
   bodies: readonly CsgBody[],
   tessellation: Tessellation,
 ): Promise<NamedMesh[]> {
   const manifold = await loadManifold();
-  return bodies.map(({ name, node }) =>
-    runWithHandles((trackHandle) => {
-      const solid = buildSolid(node, { manifold, tessellation, trackHandle });
-      if (solid.isEmpty()) {
-        throw new EngineError('solidEmpty', `Body ${name} has no volume`);
-      }
-      const { vertProperties, triVerts } = solid.getMesh();
-      return { name, mesh: { positions: vertProperties, indices: triVerts } };
-    }),
-  );
+  return bodies.map(({ name, node }) => ({
+    name,
+    mesh: runWithHandles((trackHandle) => buildMesh(node, { manifold, tessellation, trackHandle })),
+  }));
 }
 
 /** Returns all of `bodies` as one welded mesh. */
