@@ -6,9 +6,9 @@ export async function openProjectMenu(projectName: string) {
   const card = await screen.findByRole('button', { name: projectName });
   // React Native's mock of this method never calls back.
   jest
-    .mocked(View.prototype.measureInWindow)
+    .mocked(View.prototype.measure)
     .mockImplementationOnce((callback: (...frame: number[]) => void) =>
-      callback(16, 120, 173, 190),
+      callback(0, 0, 173, 190, 16, 120),
     );
   fireEvent(card, 'longPress');
 }

@@ -38,7 +38,7 @@ interface ExportActionsProps {
 /** The two export buttons with their errors, or the progress of a slow export. */
 export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNode {
   const { t } = useLingui();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, isLargeText } = useLayout();
   const { state } = flow;
   const isSlow = useDelayedFlag(state.step === 'creating');
 
@@ -53,6 +53,7 @@ export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNod
     );
   }
 
+  const buttonStyle = isSmallPhone || isLargeText ? styles.fittedButton : styles.equalButton;
   const failure = state.step === 'idle' ? state.failure : undefined;
   const busyDestination =
     state.step === 'creating' || state.step === 'delivering' ? state.destination : null;
@@ -78,7 +79,7 @@ export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNod
           isLoading={busyDestination === 'save'}
           isDisabled={!hasFormat}
           onPress={() => flow.requestExport('save')}
-          style={isSmallPhone ? styles.fittedButton : styles.equalButton}
+          style={buttonStyle}
         />
         <Button
           icon={Share}
@@ -86,7 +87,7 @@ export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNod
           isLoading={busyDestination === 'share'}
           isDisabled={!hasFormat}
           onPress={() => flow.requestExport('share')}
-          style={isSmallPhone ? styles.fittedButton : styles.equalButton}
+          style={buttonStyle}
         />
       </ButtonRow>
     </View>

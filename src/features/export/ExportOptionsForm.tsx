@@ -27,7 +27,7 @@ export interface ExportOptionsFormProps<Format extends string> {
   readonly options: ExportOptions<Format>;
   /** An uncalibrated project has no unit to choose. */
   readonly isCalibrated: boolean;
-  /** A further `SettingsRow` for the selected formats. */
+  /** A further `SettingsRow` with an option of one format. */
   readonly formatRow?: ReactNode;
 }
 

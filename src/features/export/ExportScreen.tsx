@@ -5,8 +5,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Project } from '../../storage/ProjectRepository';
 import { RulerArtwork } from '../../ui/artwork/RulerArtwork';
 import { BottomPanel } from '../../ui/components/BottomPanel';
+import { BUTTON_HEIGHT } from '../../ui/components/Button';
 import { ConfirmationSheet } from '../../ui/components/ConfirmationSheet';
 import { InlineNotice } from '../../ui/components/InlineNotice';
+import { useTopBarHeight } from '../../ui/components/TopBar';
 import { MAX_CONTENT_WIDTH, radius, spacing, useLayout, useTheme } from '../../ui/theme';
 import { ExportActions } from './ExportActions';
 import { ExportFrame } from './ExportFrame';
@@ -38,10 +40,13 @@ export function ExportScreen<Format extends string>({
 }: ExportScreenProps<Format>): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { isSmallPhone, panelPadding } = useLayout();
+  const { height, isSmallPhone, panelPadding, bottomPadding } = useLayout();
   const flow = useExportFlow(project, createFile);
   const [panelHeight, setPanelHeight] = useState(0);
   const isBusy = flow.state.step === 'creating' || flow.state.step === 'delivering';
+  // The preview fills the room above the panel at rest, so that an error or progress moves nothing.
+  const restingPanelHeight = panelPadding + BUTTON_HEIGHT + bottomPadding;
+  const contentHeight = height - useTopBarHeight() - restingPanelHeight - spacing.md;
   const columnStyle = [styles.column, { paddingHorizontal: panelPadding }];
 
   const reminder = (
@@ -62,31 +67,35 @@ export function ExportScreen<Format extends string>({
     <ExportFrame projectName={project.name} overlays={reminder} onClose={onClose}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[
-          columnStyle,
-          styles.content,
-          { paddingBottom: panelHeight + spacing.md },
-          isBusy && styles.inert,
-        ]}
+        contentContainerStyle={{ paddingBottom: panelHeight + spacing.md }}
       >
         <View
           style={[
-            styles.preview,
-            isSmallPhone ? styles.smallPreview : styles.flexiblePreview,
-            { backgroundColor: colors.canvas },
+            columnStyle,
+            styles.content,
+            { minHeight: contentHeight },
+            isBusy && styles.inert,
           ]}
         >
-          {preview}
+          <View
+            style={[
+              styles.preview,
+              isSmallPhone ? styles.smallPreview : styles.flexiblePreview,
+              { backgroundColor: colors.canvas },
+            ]}
+          >
+            {preview}
+          </View>
+          {!formProps.isCalibrated && (
+            <InlineNotice
+              tone="warning"
+              message={t`No scale: exports use 1 px = 1 unit.`}
+              action={{ label: t`Calibrate`, onPress: onCalibrate }}
+            />
+          )}
+          {notices}
+          <ExportOptionsForm {...formProps} />
         </View>
-        {!formProps.isCalibrated && (
-          <InlineNotice
-            tone="warning"
-            message={t`No scale: exports use 1 px = 1 unit.`}
-            action={{ label: t`Calibrate`, onPress: onCalibrate }}
-          />
-        )}
-        {notices}
-        <ExportOptionsForm {...formProps} />
       </ScrollView>
       <BottomPanel onCoveredHeightChange={setPanelHeight}>
         <View style={[columnStyle, { paddingTop: panelPadding }]}>
@@ -99,7 +108,7 @@ export function ExportScreen<Format extends string>({
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xxs },
+  content: { gap: spacing.md, paddingTop: spacing.xxs },
   inert: { pointerEvents: 'none' },
   preview: { overflow: 'hidden', borderRadius: radius.card },
   smallPreview: { height: 140 },

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.md,
   },
-  artwork: { flexGrow: 1, minHeight: 200, maxHeight: 350 },
+  artwork: { flexGrow: 1, minHeight: 200, maxHeight: 380 },
 });

@@ -34,7 +34,7 @@ export function ProjectCard({ project, metrics, actions }: ProjectCardProps): Re
   const availableActions = listAvailableActions(project);
 
   function openMenu(): void {
-    cardRef.current?.measureInWindow((x, y, width, height) =>
+    cardRef.current?.measure((_localX, _localY, width, height, x, y) =>
       actions.openMenu(project, { x, y, width, height }),
     );
   }
@@ -73,7 +73,9 @@ export function ProjectCardContent({ project, metrics }: ProjectCardContentProps
   return (
     <>
       <ThumbnailFrame cardHeight={metrics.thumbnailHeight}>
-        <ProjectThumbnail project={project} />
+        <View style={[styles.picture, status !== null && styles.pictureBelowBadge]}>
+          <ProjectThumbnail project={project} />
+        </View>
         {status !== null && (
           <View style={styles.badge}>
             <Badge
@@ -111,6 +113,8 @@ function useProjectDescription(project: ProjectEntry): { detail: string; status:
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, userSelect: 'none' },
+  picture: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  pictureBelowBadge: { top: spacing.xl },
   badge: {
     position: 'absolute',
     top: spacing.sm,

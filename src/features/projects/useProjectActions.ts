@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import type { LayoutRectangle } from 'react-native';
+import { Keyboard, type LayoutRectangle } from 'react-native';
 
 import { StorageFullError } from '../../platform/files/StorageFullError';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -45,6 +45,7 @@ export function useProjectActions(
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function openDialog(nextDialog: ProjectDialog): void {
+    Keyboard.dismiss();
     setDialog(nextDialog);
     setIsDialogOpen(true);
   }

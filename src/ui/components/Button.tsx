@@ -8,6 +8,8 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export const BUTTON_HEIGHT = 52;
+
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'destructive';
 
 const VARIANT_COLORS: Readonly<Record<ButtonVariant, { fill?: ColorToken; content: ColorToken }>> =
@@ -78,7 +80,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -13,7 +13,8 @@ interface InputProps extends TextInputProps {
 /** A themed, borderless text input, for use inside a field's box. */
 export function Input({ variant, style, ...inputProps }: InputProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const textStyle = useTextStyle(variant);
+  // iOS draws a single-line input off centre when it has a line height.
+  const textStyle = { ...useTextStyle(variant), lineHeight: undefined };
 
   return (
     <TextInput

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useTheme } from '../theme';
 import { useOverlayRegistration } from './Screen';
+import { useToastDismissal } from './ToastProvider';
 import { useAndroidBack } from './useAndroidBack';
 
 interface OverlayProps {
@@ -19,6 +20,7 @@ export function Overlay({ isOpen, progress, onClose, children }: OverlayProps): 
   const { colors } = useTheme();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useOverlayRegistration(isOpen);
+  useToastDismissal(isOpen);
   useAndroidBack(isOpen, onClose);
 
   return (

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { duration } from '../theme';
+import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { useToast } from './ToastProvider';
 
@@ -44,4 +45,16 @@ test('a toast that replaces another gets the full visible time', () => {
   advanceTime(duration.panel - 1);
 
   expect(screen.getByText('second')).toBeOnTheScreen();
+});
+
+test('a toast gives way to a sheet that opens', () => {
+  screen.rerender(
+    <BottomSheet isOpen title="Sheet" onClose={jest.fn()}>
+      {null}
+    </BottomSheet>,
+  );
+
+  advanceTime(duration.panel);
+
+  expect(screen.queryByText('first')).toBeNull();
 });

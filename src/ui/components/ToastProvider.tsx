@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
+import { use, useCallback, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
 
 import { createRequiredContext } from '../../platform/createRequiredContext';
 import { duration } from '../theme';
@@ -6,6 +6,7 @@ import { Toast, type ToastContent } from './Toast';
 
 interface ToastController {
   showToast(content: ToastContent): void;
+  hideToast(): void;
   /** Sets the height that a bottom panel covers; null removes the panel. */
   setPanelHeight(panelId: string, height: number | null): void;
 }
@@ -25,6 +26,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
         setContent({ ...nextContent });
         setIsOpen(true);
       },
+      hideToast,
       setPanelHeight: (panelId, height) =>
         setPanelHeights((heights) => {
           const nextHeights = new Map(heights);
@@ -36,7 +38,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
           return nextHeights;
         }),
     }),
-    [],
+    [hideToast],
   );
 
   useEffect(() => {
@@ -74,4 +76,15 @@ export function useToastClearance(height: number): void {
 
   useEffect(() => setPanelHeight(panelId, height), [height, panelId, setPanelHeight]);
   useEffect(() => () => setPanelHeight(panelId, null), [panelId, setPanelHeight]);
+}
+
+/** Hides the current toast when the calling overlay opens, because a toast is drawn above it. */
+export function useToastDismissal(isOverlayOpen: boolean): void {
+  const controller = use(ToastContext);
+
+  useEffect(() => {
+    if (isOverlayOpen) {
+      controller?.hideToast();
+    }
+  }, [controller, isOverlayOpen]);
 }

@@ -68,14 +68,16 @@ export function VectorExport({ source, onCalibrate, onClose }: VectorExportProps
     </>
   );
 
-  const linesOnlyRow = formats.includes('dxf') && (
+  const hasDxf = formats.includes('dxf');
+  const linesOnlyRow = (
     <SettingsRow
       title={t`Lines-only DXF`}
       detail={t`For programs that drop arcs`}
       control={
         <Switch
           accessibilityLabel={t`Lines-only DXF`}
-          isOn={isDxfLinesOnly}
+          isOn={isDxfLinesOnly && hasDxf}
+          isDisabled={!hasDxf}
           onChange={setIsDxfLinesOnly}
         />
       }
