@@ -1,6 +1,7 @@
 import { computeSignedArea } from './area';
-import { computeBounds, type Bounds } from './bounds';
-import { countSegments, getSegment, type Contour, type Segment } from './contour';
+import { computeBounds, computePointBounds, findExtremePoints, type Bounds } from './bounds';
+import { BoundsGrid } from './BoundsGrid';
+import { countSegments, getSegment, getSegments, type Contour, type Segment } from './contour';
 import { computeDistance, type Point } from './point';
 import { computeArc, computeSegmentPoint } from './segment';
 
@@ -8,6 +9,8 @@ import { computeArc, computeSegmentPoint } from './segment';
 const SAMPLE_COUNT = 5;
 /** Not 0.5, because symmetric shapes touch each other at midpoints. */
 const SAMPLE_FRACTION = 0.37;
+/** Fewer segments in a row make a containment test faster and its index larger. */
+const SEGMENTS_PER_ROW = 8;
 
 export interface Nesting {
   /** Index of the smallest closed contour that surrounds this one. */
@@ -36,14 +39,29 @@ function hasOddCrossingCount(segment: Segment, point: Point): boolean {
   return crossesChord !== isBetweenChordAndArc;
 }
 
+function isEnclosedBy(segments: readonly Segment[], point: Point): boolean {
+  return segments.reduce(
+    (isInside, segment) => isInside !== hasOddCrossingCount(segment, point),
+    false,
+  );
+}
+
 /** Even-odd containment, exact for arcs and for either winding. An open contour contains nothing. */
 export function containsPoint(contour: Contour, point: Point): boolean {
-  const segmentCount = contour.closed ? countSegments(contour) : 0;
-  let isInside = false;
-  for (let index = 0; index < segmentCount; index++) {
-    isInside = isInside !== hasOddCrossingCount(getSegment(contour, index), point);
+  return contour.closed && isEnclosedBy(getSegments(contour), point);
+}
+
+/** Indexes the segments of `contour` by y, so that a containment test visits only one row of them. */
+function createSegmentRows(contour: Contour, bounds: Bounds): BoundsGrid<Segment> {
+  const rows = new BoundsGrid<Segment>(
+    bounds,
+    1,
+    Math.ceil(countSegments(contour) / SEGMENTS_PER_ROW),
+  );
+  for (const segment of getSegments(contour)) {
+    rows.insertEntry(segment, computePointBounds(findExtremePoints(segment)));
   }
-  return isInside;
+  return rows;
 }
 
 function sampleContour(contour: Contour): Point[] {
@@ -54,77 +72,40 @@ function sampleContour(contour: Contour): Point[] {
   });
 }
 
-function containsMajority(contour: Contour, points: readonly Point[]): boolean {
-  return points.filter((point) => containsPoint(contour, point)).length > points.length / 2;
-}
-
-interface NestingEntry {
+interface Container {
   readonly index: number;
-  readonly bounds: Bounds;
   readonly area: number;
+  readonly segmentRows: BoundsGrid<Segment>;
 }
 
-/** A uniform grid whose cells list the entries with bounds that overlap them, in insertion order. */
-class BoundsGrid {
-  private readonly cells: NestingEntry[][];
-
-  constructor(
-    private readonly bounds: Bounds,
-    private readonly sideCellCount: number,
-  ) {
-    this.cells = Array.from({ length: sideCellCount ** 2 }, () => []);
-  }
-
-  insertEntry(entry: NestingEntry): void {
-    const { minX, minY, maxX, maxY } = entry.bounds;
-    for (let row = this.computeRow(minY); row <= this.computeRow(maxY); row++) {
-      for (let column = this.computeColumn(minX); column <= this.computeColumn(maxX); column++) {
-        this.cells[row * this.sideCellCount + column].push(entry);
-      }
-    }
-  }
-
-  findEntries({ x, y }: Point): NestingEntry[] {
-    return this.cells[this.computeRow(y) * this.sideCellCount + this.computeColumn(x)].filter(
-      ({ bounds }) => x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY,
-    );
-  }
-
-  private computeColumn(x: number): number {
-    return this.computeCellIndex((x - this.bounds.minX) / this.bounds.width);
-  }
-
-  private computeRow(y: number): number {
-    return this.computeCellIndex((y - this.bounds.minY) / this.bounds.height);
-  }
-
-  private computeCellIndex(fraction: number): number {
-    const index = Math.floor((fraction || 0) * this.sideCellCount);
-    return Math.max(0, Math.min(this.sideCellCount - 1, index));
-  }
+function containsMajority({ segmentRows }: Container, points: readonly Point[]): boolean {
+  const innerPoints = points.filter((point) => isEnclosedBy(segmentRows.getEntries(point), point));
+  return innerPoints.length > points.length / 2;
 }
 
 /** Returns the nesting of each of `contours`, whatever their winding. An open contour is never a parent. */
 export function computeNesting(contours: readonly Contour[]): Nesting[] {
   const largestFirst = contours
     .map((contour, index) => ({
+      contour,
       index,
-      bounds: computeBounds([contour]),
       area: contour.closed ? Math.abs(computeSignedArea(contour)) : 0,
     }))
     .sort((first, second) => second.area - first.area);
-  const grid = new BoundsGrid(computeBounds(contours), Math.ceil(Math.sqrt(contours.length)));
+  const sideCellCount = Math.ceil(Math.sqrt(contours.length));
+  const grid = new BoundsGrid<Container>(computeBounds(contours), sideCellCount, sideCellCount);
   const nestings = new Array<Nesting>(contours.length);
-  for (const entry of largestFirst) {
-    const samples = sampleContour(contours[entry.index]);
-    const parent = [...new Set(samples.flatMap((point) => grid.findEntries(point)))]
+  for (const { contour, index, area } of largestFirst) {
+    const samples = sampleContour(contour);
+    const parent = [...new Set(samples.flatMap((point) => grid.getEntries(point)))]
       .sort((first, second) => first.area - second.area)
-      .find(({ index, area }) => area > entry.area && containsMajority(contours[index], samples));
-    nestings[entry.index] = parent
+      .find((container) => container.area > area && containsMajority(container, samples));
+    nestings[index] = parent
       ? { parentIndex: parent.index, depth: nestings[parent.index].depth + 1 }
       : { parentIndex: null, depth: 0 };
-    if (entry.area > 0) {
-      grid.insertEntry(entry);
+    if (area > 0) {
+      const bounds = computeBounds([contour]);
+      grid.insertEntry({ index, area, segmentRows: createSegmentRows(contour, bounds) }, bounds);
     }
   }
   return nestings;

@@ -88,6 +88,10 @@ function createContour(segments: readonly Segment[], end: Point, closed: boolean
   return { vertices: repeatsStart ? vertices : [...vertices, { ...end, bulge: 0 }], closed };
 }
 
+function hasFiniteValues({ vertices }: Contour): boolean {
+  return vertices.every(({ x, y, bulge }) => Number.isFinite(x + y + bulge));
+}
+
 /**
  * Parses the commands M, L, H, V, A (circular) and Z, absolute or relative, to one contour for each
  * subpath. Throws a SyntaxError that names the offset of anything else.
@@ -124,5 +128,11 @@ export function parseSvgPathData(text: string): Contour[] {
       current = segment.end;
     } while (scanner.isAtNumber());
   }
-  return segments ? [...contours, createContour(segments, current, false)] : contours;
+  if (segments) {
+    contours.push(createContour(segments, current, false));
+  }
+  if (!contours.every(hasFiniteValues)) {
+    throw scanner.createError('coordinates and arcs within the range of a double');
+  }
+  return contours;
 }
