@@ -1,5 +1,8 @@
 import jpegDecoderWasm from '@jsquash/jpeg/codec/dec/mozjpeg_dec.wasm';
-import decodeJpegPixels, { init as initJpegDecoder } from '@jsquash/jpeg/decode.js';
+import decodeJpegPixels, {
+  dispose as disposeJpegDecoder,
+  init as initJpegDecoder,
+} from '@jsquash/jpeg/decode.js';
 import pngCodecWasm from '@jsquash/png/codec/pkg/squoosh_png_bg.wasm';
 import { decode as decodePngPixels, init as initPngCodec } from '@jsquash/png/decode.js';
 import webpDecoderWasm from '@jsquash/webp/codec/dec/webp_dec.wasm';
@@ -40,9 +43,11 @@ function throwCorruptionError(cause: unknown): never {
 
 async function decodeJpeg(buffer: ArrayBuffer): Promise<RgbaImage> {
   const messages = await loadJpegDecoder();
-  const image = await decodeJpegPixels(buffer).catch((error: unknown) =>
-    throwCorruptionError(messages.splice(0).join(' ') || error),
-  );
+  const image = await decodeJpegPixels(buffer).catch((error: unknown) => {
+    // A fatal error exits without unwinding the instance's stack. The next call gets a new instance.
+    disposeJpegDecoder();
+    return throwCorruptionError(messages.splice(0).join(' ') || error);
+  });
   const warning = messages.splice(0).join(' ');
   if (MISSING_DATA_PATTERN.test(warning)) {
     throw new EngineError('imageTruncated', warning);
