@@ -2,7 +2,7 @@ import type { CrossSection, Vec2 } from 'manifold-3d';
 
 import { createPolygon, type Contour } from '../../../core/geometry/contour';
 import { flattenContour } from '../../../core/geometry/flatten';
-import { loadManifold } from './loadManifold';
+import { loadManifold } from '../../solids/manifoldModule';
 
 /** Chord error of the input and of the round joins. Smaller values give more vertices. */
 const CHORD_TOLERANCE_MM = 0.002;

@@ -1,3 +1,5 @@
+import type { Polyline } from 'cavalier-contours-js';
+
 import { computeSignedArea, orientCounterClockwise } from '../../../core/geometry/area';
 import { recognizeCircle } from '../../../core/geometry/circle';
 import { createCircle, type Contour } from '../../../core/geometry/contour';
@@ -10,20 +12,24 @@ const MIN_LOOP_AREA_MM2 = 1e-4;
 /** Joins at almost tangent nodes are shorter than this, and would only stall a controller. */
 const MIN_SEGMENT_LENGTH_MM = 0.0005;
 
-/** Returns the offset of counter-clockwise `source` with its arcs, or null if it cannot be verified. */
-function offsetWithArcs(source: Contour, distanceMm: number): Contour[] | null {
+/** Leaves `polyline` unchanged if merging its short segments would make it cross itself. */
+function removeShortSegments(polyline: Polyline): Polyline {
+  const merged = polyline.removeRepeatPos(MIN_SEGMENT_LENGTH_MM);
+  return merged && !merged.scanForSelfIntersect() ? merged : polyline;
+}
+
+/** Returns the offset of counter-clockwise `contour` with its arcs, or null if it cannot be verified. */
+function offsetWithArcs(contour: Contour, distanceMm: number): Contour[] | null {
   try {
-    const polyline = convertToPolyline(source);
+    const polyline = removeShortSegments(convertToPolyline(contour));
     if (polyline.scanForSelfIntersect()) {
       return null;
     }
     // The library's positive direction is inwards.
-    const polylines = polyline
-      .parallelOffset(-distanceMm)
-      .map((result) => result.removeRepeatPos(MIN_SEGMENT_LENGTH_MM) ?? result);
+    const polylines = polyline.parallelOffset(-distanceMm).map(removeShortSegments);
     const results = polylines.map(convertToContour);
     const isValid =
-      isValidOffset(source, distanceMm, results) &&
+      isValidOffset(convertToContour(polyline), distanceMm, results) &&
       !polylines.some((result) => result.scanForSelfIntersect());
     return isValid ? results : null;
   } catch {
