@@ -51,7 +51,7 @@ export function createRange(samples: Polyline, start: number, length: number): S
 /** Returns `range` without the samples at its ends, which a blurred corner may have displaced. */
 export function trimRange({ cornerBlurPx }: Boundary, range: SampleRange): SampleRange {
   const margin = Math.floor(
-    Math.min(CORNER_MARGIN_FACTOR * cornerBlurPx, getRangeLength(range) / 6),
+    Math.min(CORNER_MARGIN_FACTOR * cornerBlurPx, getRangeLength(range) / 4),
   );
   return { start: range.start + margin, end: range.end - margin };
 }
@@ -67,7 +67,8 @@ export function fitPiece(boundary: Boundary, range: SampleRange, rangeCount: num
   const maxSagittaPx =
     Math.min(tolerancePx, MAX_ROUGHNESS_FACTOR * uncertaintyPx) +
     DISTORTION_SAGITTA_FRACTION * lengthPx;
-  const isStraight = sweepRad < MAX_LINE_SWEEP_RAD && (sweepRad * lengthPx) / 8 < maxSagittaPx;
+  const sagittaPx = (Math.abs(arc.curvature) * getRangeLength(fitRange) ** 2) / 8;
+  const isStraight = sweepRad < MAX_LINE_SWEEP_RAD && sagittaPx < maxSagittaPx;
   const curve = isStraight ? fitCurve(samples, fitRange, 'line', tolerancePx) : arc;
   return { start: range.start, end: range.end, curve, rangeCount };
 }

@@ -46,11 +46,18 @@ function createInnerVertices({ boundary, range }: Primitive): Vertex[] {
     .map((index) => ({ ...points[index], bulge: 0 }));
 }
 
+/** Adds the circumference that `lengthPx` lacks when an end lies over half a turn from the anchor. */
+function unwrapArcLength({ curve, range }: Primitive, lengthPx: number): number {
+  const circumferencePx = (2 * Math.PI) / Math.abs(curve.curvature);
+  const isWrapped = lengthPx < 0 && getRangeLength(range) > circumferencePx / 2;
+  return isWrapped ? lengthPx + circumferencePx : lengthPx;
+}
+
 /** Returns the vertices of `primitive` from `start` up to but without `end`. */
 function createVertices(primitive: Primitive, start: Vertex, end: Point): Vertex[] {
   const { curve } = primitive;
   const startPosition = computeArcPosition(curve, start);
-  const lengthPx = computeArcPosition(curve, end) - startPosition;
+  const lengthPx = unwrapArcLength(primitive, computeArcPosition(curve, end) - startPosition);
   const sweepRad = curve.curvature * lengthPx;
   if (Math.abs(sweepRad) > MAX_SWEEP_RAD && lengthPx > 0) {
     const { x, y } = advanceAnchor(curve, startPosition + lengthPx / 2);

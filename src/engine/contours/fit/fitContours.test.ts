@@ -129,6 +129,22 @@ describe('primitives', () => {
     expect(fitMeasured([createPolygon(corners)])[0].vertices).toHaveLength(6);
   });
 
+  test('a bore with a narrow keyway keeps the keyway', () => {
+    const halfChordRad = Math.asin(1 / 8);
+    const rimX = 8 * Math.cos(halfChordRad);
+    const vertices = [
+      { x: rimX, y: 1, bulge: Math.tan((Math.PI - halfChordRad) / 2) },
+      { x: rimX, y: -1, bulge: 0 },
+      { x: 9.5, y: -1, bulge: 0 },
+      { x: 9.5, y: 1, bulge: 0 },
+    ];
+
+    const [fitted] = fitMeasured([{ vertices, closed: true }]);
+
+    expect(fitted.vertices.filter(({ bulge }) => bulge === 0)).toHaveLength(3);
+    expect(computeSignedArea(fitted)).toBeCloseTo(computeSignedArea({ vertices, closed: true }), 0);
+  });
+
   test('a hole with a 0.5 mm flat keeps the flat', () => {
     const vertices = [
       { x: 2, y: 1.5, bulge: 3 },

@@ -10,9 +10,8 @@ import {
 } from '../Polyline';
 import { createBoundary, type Boundary, type FitOptions } from './Boundary';
 import { buildContour } from './buildContour';
-import { fitWholeCircle } from './mergePieces';
+import { fitCleanCircle, fitRoughCircle } from './fitCircle';
 import { partitionBoundary } from './partitionBoundary';
-import { getRangeLength } from './Piece';
 import type { Chain } from './Primitive';
 import { removeCrossings } from './removeCrossings';
 import { simplifyPieces } from './simplifyPieces';
@@ -25,17 +24,12 @@ const MIN_AREA_PX2 = 1;
 const POLYGON_TOLERANCE_PX = 0.2;
 
 function divideIntoPieces(boundary: Boundary): PiecewiseBoundary {
-  const circle = fitWholeCircle(boundary, 1);
-  if (circle) {
-    return { boundary, pieces: [circle] };
+  const cleanCircle = fitCleanCircle(boundary);
+  if (cleanCircle) {
+    return { boundary, pieces: [cleanCircle] };
   }
-  const ranges = partitionBoundary(boundary);
-  const pieces = simplifyPieces(boundary, ranges);
-  // One arc around most of the boundary rules out a polygon, so the rest may be a rough stretch.
-  const hasDominantArc = pieces.some(
-    (piece) => Math.abs(piece.curve.curvature) * getRangeLength(piece) > Math.PI,
-  );
-  const roughCircle = hasDominantArc ? fitWholeCircle(boundary, ranges.length) : null;
+  const pieces = simplifyPieces(boundary, partitionBoundary(boundary));
+  const roughCircle = fitRoughCircle(boundary, pieces);
   return { boundary, pieces: roughCircle ? [roughCircle] : pieces };
 }
 

@@ -1,7 +1,7 @@
-import { countPoints, getPoint } from '../Polyline';
+import { getPoint } from '../Polyline';
 import type { Boundary } from './Boundary';
 import { computeTurnAngle } from './curve';
-import { computeDeviations, fitCurve } from './fitCurve';
+import { computeDeviations } from './fitCurve';
 import {
   fitPiece,
   getPieceTolerance,
@@ -24,13 +24,6 @@ export const MIN_CORNER_TURN_RAD = 0.4;
 const MIN_CORNER_SIDE_PX = 9;
 /** A speck turns this much back and forth, which a fillet, a chamfer or a tooth's tip does not. */
 const MIN_SPECK_OSCILLATION_RAD = 0.8;
-/** Side walls and shadows distort holes, so a whole circle gets more tolerance than an arc. */
-const CIRCLE_TOLERANCE_FACTOR = 2;
-/** Less than the 7% by which a hexagon deviates from its circle. */
-const MAX_CIRCLE_DEVIATION_FRACTION = 0.045;
-
-/** A sliver fits a large circle too, but covers less than this fraction of it. */
-const MIN_CIRCLE_COVERAGE = 0.7;
 
 /** Returns how far a speck, a burr or a segmentation error may stand out from an edge. */
 export function getMaxOutlierDepth({ tolerancePx }: Boundary): number {
@@ -38,7 +31,7 @@ export function getMaxOutlierDepth({ tolerancePx }: Boundary): number {
 }
 
 /** Returns whether `deviations` are within `tolerancePx`, apart from short and shallow runs. */
-function isWithinTolerance(
+export function isWithinTolerance(
   boundary: Boundary,
   deviations: Float64Array,
   tolerancePx: number,
@@ -112,28 +105,5 @@ export function mergePieces(boundary: Boundary, pieces: readonly Piece[]): Piece
     Math.max(tolerancePx, 2 * Math.min(boundary.tolerancePx, uncertaintyPx)) &&
     isWithinTolerance(boundary, deviations, tolerancePx)
     ? [merged]
-    : null;
-}
-
-/** Returns the one piece that covers a closed `boundary` when it is a circle, and otherwise null. */
-export function fitWholeCircle(boundary: Boundary, rangeCount: number): Piece | null {
-  const { samples, moments, tolerancePx, uncertaintyPx } = boundary;
-  const range = { start: 0, end: countPoints(samples) };
-  const radiusPx = range.end / (2 * Math.PI);
-  const circleTolerancePx = Math.min(
-    Math.max(CIRCLE_TOLERANCE_FACTOR * tolerancePx, getPieceTolerance(boundary, rangeCount)),
-    Math.max(Math.min(tolerancePx, uncertaintyPx), MAX_CIRCLE_DEVIATION_FRACTION * radiusPx),
-  );
-  if (
-    !samples.closed ||
-    moments.computeErrors(0, range.end).arcError > range.end * circleTolerancePx ** 2
-  ) {
-    return null;
-  }
-  const curve = fitCurve(samples, range, 'arc', tolerancePx);
-  const isFullTurn = Math.abs(curve.curvature) * radiusPx > MIN_CIRCLE_COVERAGE;
-  return isFullTurn &&
-    isWithinTolerance(boundary, computeDeviations(samples, range, curve), circleTolerancePx)
-    ? { ...range, curve, rangeCount }
     : null;
 }

@@ -32,8 +32,13 @@ function computeArrivalDirection({ points }: BranchEnd, strokeWidthPx: number): 
   return computeUnitVector(innerPoint ?? points[points.length - 1], points[0]);
 }
 
-/** Bridges pairs of free ends that face each other within `maxGapPx`, nearest first. */
-function bridgeFreeEnds(graph: StrokeGraph, strokeWidthPx: number, maxGapPx: number): void {
+/** Bridges pairs of free ends that face each other within `maxGapPx`, nearest first, if `canBridge`. */
+export function bridgeFreeEnds(
+  graph: StrokeGraph,
+  strokeWidthPx: number,
+  maxGapPx: number,
+  canBridge: (start: Point, end: Point) => boolean = () => true,
+): void {
   const freeEnds = graph
     .getEnds()
     .filter(isFreeEnd)
@@ -53,7 +58,7 @@ function bridgeFreeEnds(graph: StrokeGraph, strokeWidthPx: number, maxGapPx: num
       const facingSum =
         computeDotProduct(computeArrivalDirection(first, strokeWidthPx), direction) -
         computeDotProduct(computeArrivalDirection(second, strokeWidthPx), direction);
-      if (facingSum >= MIN_FACING_SUM) {
+      if (facingSum >= MIN_FACING_SUM && canBridge(start, second.node.point)) {
         gaps.push({ first, second, lengthPx });
       }
     }
@@ -102,9 +107,8 @@ function extendToStroke(
   }
 }
 
-/** Closes gaps of up to `maxGapPx`: between two ends, and between an end and the side of a stroke. */
-export function closeGaps(graph: StrokeGraph, strokeWidthPx: number, maxGapPx: number): void {
-  bridgeFreeEnds(graph, strokeWidthPx, maxGapPx);
+/** Closes gaps of up to `maxGapPx` between a free end and the side of a stroke. */
+export function extendFreeEnds(graph: StrokeGraph, strokeWidthPx: number, maxGapPx: number): void {
   for (const node of graph.getNodes()) {
     // The direction of a shorter branch is noise.
     if (node.ends.length === 1 && node.ends[0].lengthPx > 2 * maxGapPx) {

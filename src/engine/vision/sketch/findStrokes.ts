@@ -1,7 +1,8 @@
+import { computeDistance, interpolatePoints, type Point } from '../../../core/geometry/point';
 import { computePolylineLength, type Polyline } from '../../contours/Polyline';
 import type { PhotoRaster } from '../image/Raster';
 import { mergeCrossings, pruneSpurs, removeRetracedBranches } from './cleanStrokeGraph';
-import { closeGaps, extractStrokes } from './connectStrokes';
+import { bridgeFreeEnds, extendFreeEnds, extractStrokes } from './connectStrokes';
 import { computeSkeleton } from './skeleton';
 import { buildStrokeGraph } from './StrokeGraph';
 
@@ -13,6 +14,10 @@ const MAX_SPUR_WIDTHS = 1.5;
  */
 const MAX_SLIP_WIDTHS = 5;
 const MAX_SLIP_FRACTION = 0.01;
+/** A gap of up to this many slips is closed when ink above this fraction of the threshold spans it. */
+const MAX_FAINT_PASSAGE_SLIPS = 6;
+const FAINT_THRESHOLD_FRACTION = 0.5;
+const MIN_FAINT_COVERAGE = 0.8;
 /** An open mark shorter than this many stroke widths is a dot. */
 const MIN_STROKE_WIDTHS = 2;
 
@@ -20,6 +25,25 @@ export interface Strokes {
   /** Skeleton lines in photo pixels, accurate to about one cell of the ink map. */
   readonly polylines: readonly Polyline[];
   readonly strokeWidthPx: number;
+}
+
+/** Returns whether ink above `threshold` lies on or beside most of the line from `start` to `end`. */
+function hasInkAlong(
+  { width, cellSizePx, values }: PhotoRaster,
+  start: Point,
+  end: Point,
+  threshold: number,
+): boolean {
+  const stepCount = Math.ceil(computeDistance(start, end) / cellSizePx);
+  let inkCount = 0;
+  for (let step = 0; step < stepCount; step++) {
+    const { x, y } = interpolatePoints(start, end, step / stepCount);
+    const cell = Math.floor(y / cellSizePx) * width + Math.floor(x / cellSizePx);
+    inkCount += [0, -1, 1, -width, width].some((offset) => values[cell + offset] > threshold)
+      ? 1
+      : 0;
+  }
+  return inkCount >= MIN_FAINT_COVERAGE * stepCount;
 }
 
 /** Reduces the ink above `threshold` to one line for each pen stroke. */
@@ -34,7 +58,11 @@ export function findStrokes(inkMap: PhotoRaster, threshold: number): Strokes {
   const graph = buildStrokeGraph(skeleton);
   pruneSpurs(graph, MAX_SPUR_WIDTHS * strokeWidthPx);
   mergeCrossings(graph, strokeWidthPx);
-  closeGaps(graph, strokeWidthPx, maxSlipPx);
+  bridgeFreeEnds(graph, strokeWidthPx, maxSlipPx);
+  bridgeFreeEnds(graph, strokeWidthPx, MAX_FAINT_PASSAGE_SLIPS * maxSlipPx, (start, end) =>
+    hasInkAlong(inkMap, start, end, FAINT_THRESHOLD_FRACTION * threshold),
+  );
+  extendFreeEnds(graph, strokeWidthPx, maxSlipPx);
   removeRetracedBranches(graph, strokeWidthPx);
   pruneSpurs(graph, maxSlipPx);
   const polylines = extractStrokes(graph, strokeWidthPx).filter(

@@ -83,6 +83,16 @@ test('a wide opening stays open', () => {
   expect(getClosedFlags(drawStrokes([stroke]))).toEqual([false]);
 });
 
+test('a passage that is fainter than the threshold still closes the outline', () => {
+  const dark = drawStrokes([
+    createStroke(370, 200, 500, 200, 500, 500, 200, 500, 200, 200, 330, 200),
+  ]);
+  const faint = drawStrokes([SQUARE], { inkOpacity: 0.2 });
+  const data = dark.data.map((level, offset) => Math.min(level, faint.data[offset]));
+
+  expect(getClosedFlags({ ...dark, data })).toEqual([true]);
+});
+
 test('two crossing lines stay two whole strokes', () => {
   const image = drawStrokes([createStroke(100, 400, 700, 400), createStroke(250, 200, 550, 600)]);
 
