@@ -40,9 +40,11 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
           isSketch
             ? traceCenterlines(image, map, { threshold, minAreaPx2 })
             : traceTopFace(
-                image,
-                thresholdMap(map, threshold),
-                computeTopToBottom(camera, heightMm),
+                {
+                  image,
+                  mask: thresholdMap(map, threshold),
+                  topToBottom: computeTopToBottom(camera, heightMm),
+                },
                 minAreaPx2,
               ),
       );

@@ -17,3 +17,10 @@ export function createPhotoRaster(
 ): PhotoRaster {
   return { width, height, cellSizePx, values: new Uint8Array(width * height).fill(value) };
 }
+
+/** Returns the index of the cell at a position in photo pixels, or of the nearest cell. */
+export function findCell(raster: Omit<PhotoRaster, 'values'>, xPx: number, yPx: number): number {
+  const x = Math.min(raster.width - 1, Math.max(0, Math.floor(xPx / raster.cellSizePx)));
+  const y = Math.min(raster.height - 1, Math.max(0, Math.floor(yPx / raster.cellSizePx)));
+  return y * raster.width + x;
+}

@@ -1,4 +1,5 @@
 import { resamplePolyline } from '../../contours/Polyline';
+import type { SampleLine } from './edgeProfile';
 
 /** A closed boundary in photo pixels, with a unit normal at each point that leaves the part. */
 export interface EdgePath {
@@ -48,4 +49,24 @@ export function createEdgePath(boundary: Float64Array, spacingPx: number): EdgeP
     normals[offset + 1] = -tangentX / norm;
   }
   return { pointCount: length / 2, coordinates, normals };
+}
+
+/** Returns `count` positions along the normal of point `index`, centred `shiftPx` outside it. */
+export function getNormalLine(
+  { coordinates, normals }: EdgePath,
+  index: number,
+  count: number,
+  stepPx: number,
+  shiftPx: number = 0,
+): SampleLine {
+  const normalX = normals[index * 2];
+  const normalY = normals[index * 2 + 1];
+  const startPx = shiftPx - (stepPx * (count - 1)) / 2;
+  return {
+    xPx: coordinates[index * 2] + startPx * normalX,
+    yPx: coordinates[index * 2 + 1] + startPx * normalY,
+    stepX: stepPx * normalX,
+    stepY: stepPx * normalY,
+    count,
+  };
 }

@@ -6,33 +6,43 @@ export const Q = {
   change: 0.25,
   dist: 0.03,
   minor: 0.4,
-  wchange: 0.6,
-  prior: 0.25,
+  wchange: 8,
+  prior: 0.6,
   wall: 0.4,
   thin: 3,
   topv: 0.5,
+  support: 0.5,
+  lin: 1,
+  reach: 2,
   ...(globalThis as { Q?: object }).Q,
 };
 
 /** Linear light for each sRGB level. The extra entry allows interpolation at level 255. */
-const LINEAR_LEVELS = Float32Array.from({ length: 257 }, (_, level) =>
-  level <= 10 ? level / 255 / 12.92 : ((level / 255 + 0.055) / 1.055) ** 2.4,
+const LINEAR_LEVELS = Float32Array.from(
+  { length: 257 },
+  (_, level) =>
+    (level <= 10 ? level / 255 / 12.92 : ((level / 255 + 0.055) / 1.055) ** 2.4) ** Q.lin,
 );
+
+/** Equally spaced positions in photo pixels. */
+export interface SampleLine {
+  readonly xPx: number;
+  readonly yPx: number;
+  readonly stepX: number;
+  readonly stepY: number;
+  readonly count: number;
+}
 
 export function convertToLinear(level: number): number {
   const index = level | 0;
   return LINEAR_LEVELS[index] + (LINEAR_LEVELS[index + 1] - LINEAR_LEVELS[index]) * (level - index);
 }
 
-/** Writes `count` bilinear RGB samples from (`xPx`, `yPx`) in steps of (`stepX`, `stepY`). */
-export function sampleLine(
+/** Writes the bilinear RGB samples along `line` to `target`, from `targetOffset` on. */
+export function sampleColors(
   { width, height, data }: RgbaImage,
-  xPx: number,
-  yPx: number,
-  stepX: number,
-  stepY: number,
-  count: number,
-  target: Float32Array,
+  { xPx, yPx, stepX, stepY, count }: SampleLine,
+  target: Float32Array | Float64Array,
   targetOffset: number,
 ): void {
   for (let index = 0; index < count; index++) {
@@ -52,34 +62,41 @@ export function sampleLine(
   }
 }
 
-/** Returns the colour difference between the two neighbours of the sample at `offset`. */
-export function computeContrast(profiles: Float32Array, offset: number): number {
-  const red = profiles[offset + 3] - profiles[offset - 3];
-  const green = profiles[offset + 4] - profiles[offset - 2];
-  const blue = profiles[offset + 5] - profiles[offset - 1];
+/** Returns the RMS of three channel differences. */
+export function combineChannels(red: number, green: number, blue: number): number {
   return Math.sqrt((red * red + green * green + blue * blue) / 3);
 }
 
+/** Returns the colour difference between the two neighbours of the sample at `offset`. */
+export function computeContrast(colors: Float32Array, offset: number): number {
+  return combineChannels(
+    colors[offset + 3] - colors[offset - 3],
+    colors[offset + 4] - colors[offset - 2],
+    colors[offset + 5] - colors[offset - 1],
+  );
+}
+
+/** The score saturates, so that two faint edges in the right positions outweigh one strong edge. */
 export function scoreContrast(contrast: number): number {
   return Math.log(1 + contrast / Q.noise);
 }
 
-export function locateStep(profiles: Float32Array, offset: number, reach: number): number {
+/**
+ * Returns where the colour is halfway between its values `reach` samples before and after `offset`,
+ * in samples from `offset`. It works in linear light, in which a lens blurs symmetrically.
+ */
+export function locateStep(colors: Float32Array, offset: number, reach: number): number {
   const inner = offset - reach * 3;
   const outer = offset + reach * 3;
-  let r = profiles[outer] - profiles[inner],
-    g = profiles[outer + 1] - profiles[inner + 1],
-    b = profiles[outer + 2] - profiles[inner + 2];
-  const project = (o: number): number =>
-    r * convertToLinear(profiles[o]) +
-    g * convertToLinear(profiles[o + 1]) +
-    b * convertToLinear(profiles[o + 2]);
-  const middle = (project(inner) + project(outer)) / 2;
-  const center = project(offset);
-  const direction = center < middle ? 1 : -1;
-  let previous = center;
+  const projectColor = (position: number): number =>
+    (colors[outer] - colors[inner]) * convertToLinear(colors[position]) +
+    (colors[outer + 1] - colors[inner + 1]) * convertToLinear(colors[position + 1]) +
+    (colors[outer + 2] - colors[inner + 2]) * convertToLinear(colors[position + 2]);
+  const middle = (projectColor(inner) + projectColor(outer)) / 2;
+  let previous = projectColor(offset);
+  const direction = previous < middle ? 1 : -1;
   for (let step = 1; step <= reach; step++) {
-    const value = project(offset + direction * step * 3);
+    const value = projectColor(offset + direction * step * 3);
     if ((value - middle) * direction > 0) {
       return direction * (step - 1 + (middle - previous) / (value - previous));
     }

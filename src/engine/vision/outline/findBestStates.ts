@@ -3,12 +3,13 @@ const OVERLAP_COUNT = 16;
 
 /**
  * Returns the state of each point of a closed path that maximises the sum of `scores`
- * (`stateCount` for each point) less `changeCost` for each unit of change (Viterbi algorithm).
+ * (`stateCount` for each point) less the point's `changeCosts` entry for each unit by which its
+ * state differs from the previous point's (Viterbi algorithm).
  */
 export function findBestStates(
   scores: Float32Array,
   stateCount: number,
-  changeCost: number,
+  changeCosts: Float64Array,
 ): Int32Array {
   const pointCount = scores.length / stateCount;
   const stepCount = pointCount + 2 * OVERLAP_COUNT;
@@ -18,6 +19,7 @@ export function findBestStates(
   const origins = new Uint16Array(stepCount * stateCount);
   for (let step = 0; step < stepCount; step++) {
     const row = step * stateCount;
+    const changeCost = changeCosts[getPointIndex(step)];
     for (let state = 0; state < stateCount; state++) {
       origins[row + state] = state;
       if (state > 0 && totals[state - 1] - changeCost > totals[state]) {

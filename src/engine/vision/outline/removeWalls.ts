@@ -1,145 +1,144 @@
-import type { Matrix3 } from '../../../core/geometry/matrix3';
-import type { RgbaImage } from '../../photos/RgbaImage';
 import { paintStroke } from '../image/paintRaster';
-import type { PhotoRaster } from '../image/Raster';
+import { findCell, type PhotoRaster } from '../image/Raster';
 import { clampValue } from '../image/statistics';
 import { smoothCyclic, type EdgePath } from './EdgePath';
-import { computeContrast, convertToLinear, Q, sampleLine, scoreContrast } from './edgeProfile';
+import { combineChannels, Q, sampleColors, scoreContrast } from './edgeProfile';
 import { findBestStates } from './findBestStates';
-import { computeWalls } from './wallGeometry';
+import { computeWalls, type PartView, type Walls } from './wallGeometry';
 
-export function computeBottomShares(
-  image: RgbaImage,
-  path: EdgePath,
-  reachPx: number,
+/** Edge refinement reaches across a narrower wall by itself. */
+const MIN_WALL_WIDTH_PX = 2;
+/** The two edges of a wall are fully distinct at this width. */
+const RESOLVED_WALL_WIDTH_PX = 4;
+/** Spacing of the samples down a wall, and distance of each sample pair from the edge. */
+const SAMPLE_SPACING_PX = 1.5;
+/** Bounds the time on a very thick part. */
+const MAX_STEP_COUNT = 24;
+/** Extra samples beyond both edges, for the error of the mask. */
+const MARGIN_COUNT = 2;
+/** Averaging along the boundary cancels grain, which changes sign, and keeps edges. */
+const AVERAGING_PASS_COUNT = 2;
+/** Radius of the stroke that erases a wall, in cells. Neighbouring strokes overlap. */
+const ERASER_RADIUS = 0.6;
+
+/**
+ * Returns the colour differences across the boundary's direction, for each point at the positions
+ * from one wall's length inside it to one outside it, with `stepCount` steps for each length.
+ */
+function sampleDifferences(
+  { image, mask }: PartView,
+  { pointCount, coordinates, normals }: EdgePath,
+  { vectors, widthsPx }: Walls,
+  stepCount: number,
 ): Float64Array {
-  const { pointCount, coordinates: c, normals: n } = path;
-  const colors = new Float32Array(6);
-  const shares = new Float64Array(pointCount);
-  for (let i = 0; i < pointCount; i++) {
-    sampleLine(
-      image,
-      c[2 * i] - reachPx * n[2 * i],
-      c[2 * i + 1] - reachPx * n[2 * i + 1],
-      2 * reachPx * n[2 * i],
-      2 * reachPx * n[2 * i + 1],
-      2,
-      colors,
-      0,
-    );
-    let product = 0,
-      norm = 1e-9;
-    for (let k = 0; k < 3; k++) {
-      const top = convertToLinear(colors[k]),
-        outside = convertToLinear(colors[3 + k]);
-      product += (Q.wall * top - outside) * (top - outside);
-      norm += (top - outside) ** 2;
+  const center = stepCount + MARGIN_COUNT;
+  const count = 2 * center + 1;
+  const differences = new Float64Array(pointCount * count * 3);
+  const sides = new Float32Array(2 * count * 3);
+  for (let index = 0; index < pointCount; index++) {
+    if (widthsPx[index] <= 0) {
+      continue;
     }
-    shares[i] = clampValue(product / norm, 0, 1);
-  }
-  return smoothCyclic(shares, 1, 8);
-}
-
-export function measureWallFractions(
-  image: RgbaImage,
-  path: EdgePath,
-  topToBottom: Matrix3,
-  cellSizePx: number,
-) {
-  const { pointCount, coordinates: c, normals: n } = path;
-  const walls = computeWalls(path, topToBottom);
-  const { vectors: w, widthsPx } = walls;
-  const maxWidth = widthsPx.reduce((a, b) => Math.max(a, b), 0);
-  const fractions = new Float64Array(pointCount);
-  if (maxWidth < 2) return { fractions, walls };
-  const stepPx = Math.max(1, cellSizePx / 2);
-  const steps = Math.min(24, Math.ceil(maxWidth / stepPx));
-  const margin = 2;
-  const stateCount = steps + 1 + 2 * margin;
-  const count = 2 * steps + 3 + 2 * margin;
-  const shares = computeBottomShares(image, path, cellSizePx + 1);
-  const contrasts = new Float64Array(pointCount * count);
-  const profile = new Float32Array(9);
-  const deltas = new Float64Array(pointCount * count * 3);
-  const a = new Float32Array(count * 3),
-    b = new Float32Array(count * 3);
-  for (let i = 0; i < pointCount; i++) {
-    if (widthsPx[i] <= 0) continue;
-    const sx = w[2 * i] / steps,
-      sy = w[2 * i + 1] / steps,
-      k = steps + margin + 1;
-    sampleLine(
+    const stepX = vectors[index * 2] / stepCount;
+    const stepY = vectors[index * 2 + 1] / stepCount;
+    const startX = coordinates[index * 2] - center * stepX;
+    const startY = coordinates[index * 2 + 1] - center * stepY;
+    const sideX = 0.75 * SAMPLE_SPACING_PX * normals[index * 2];
+    const sideY = 0.75 * SAMPLE_SPACING_PX * normals[index * 2 + 1];
+    sampleColors(
       image,
-      c[2 * i] - k * sx - stepPx * 0.75 * n[2 * i],
-      c[2 * i + 1] - k * sy - stepPx * 0.75 * n[2 * i + 1],
-      sx,
-      sy,
-      count,
-      a,
+      { xPx: startX - sideX, yPx: startY - sideY, stepX, stepY, count },
+      sides,
       0,
     );
-    sampleLine(
+    sampleColors(
       image,
-      c[2 * i] - k * sx + stepPx * 0.75 * n[2 * i],
-      c[2 * i + 1] - k * sy + stepPx * 0.75 * n[2 * i + 1],
-      sx,
-      sy,
-      count,
-      b,
-      0,
+      { xPx: startX + sideX, yPx: startY + sideY, stepX, stepY, count },
+      sides,
+      count * 3,
     );
-    for (let j = 0; j < count * 3; j++) deltas[i * count * 3 + j] = b[j] - a[j];
-  }
-  const d = smoothCyclic(deltas, count * 3, 2);
-  const scores = new Float32Array(pointCount * stateCount);
-  const E = (o: number) =>
-    scoreContrast(Math.sqrt((d[o * 3] ** 2 + d[o * 3 + 1] ** 2 + d[o * 3 + 2] ** 2) / 3));
-  for (let i = 0; i < pointCount; i++) {
-    if (widthsPx[i] <= 0) continue;
-    const weight = clampValue((widthsPx[i] - 1) / 3, 0, 1);
-    for (let s = 0; s < stateCount; s++) {
-      // s - margin steps inward
-      const top = i * count + steps + margin + 1 - (s - margin);
-      const fraction = clampValue((s - margin) / steps, 0, 1);
-      scores[i * stateCount + s] =
-        weight * (E(top) + E(top + steps)) + Q.prior * (2 * shares[i] - 1) * fraction;
+    for (let sample = 0; sample < count; sample++) {
+      // The far side of a narrow gap hides the rest of the wall, and its edge is not this wall's.
+      const aheadX = startX + sample * stepX + 3 * sideX;
+      const aheadY = startY + sample * stepY + 3 * sideY;
+      if (sample > center + MARGIN_COUNT && mask.values[findCell(mask, aheadX, aheadY)]) {
+        break;
+      }
+      for (let offset = sample * 3; offset < sample * 3 + 3; offset++) {
+        differences[index * count * 3 + offset] = sides[count * 3 + offset] - sides[offset];
+      }
     }
   }
-  const states = findBestStates(scores, stateCount, (Q.wchange * 4) / steps);
-  for (let i = 0; i < pointCount; i++)
-    fractions[i] = widthsPx[i] > 0 ? clampValue((states[i] - margin) / steps, 0, 1) : 0;
-  return { fractions, walls };
+  return smoothCyclic(differences, count * 3, AVERAGING_PASS_COUNT);
 }
 
-export function removeWalls(
-  image: RgbaImage,
-  mask: PhotoRaster,
-  paths: readonly EdgePath[],
-  topToBottom: Matrix3,
-): void {
-  const { width, height, cellSizePx, values } = mask;
+/**
+ * Returns the fraction (0–1) of the wall that the mask includes at each point: the position at
+ * which the photo shows two parallel edges one wall's length apart.
+ */
+function measureIncludedFractions(view: PartView, path: EdgePath, walls: Walls): Float64Array {
+  const { widthsPx, bottomShares } = walls;
+  const maxWidthPx = widthsPx.reduce((max, widthPx) => Math.max(max, widthPx), 0);
+  if (maxWidthPx < MIN_WALL_WIDTH_PX) {
+    return new Float64Array(path.pointCount);
+  }
+  const stepCount = Math.min(MAX_STEP_COUNT, Math.ceil(maxWidthPx / SAMPLE_SPACING_PX));
+  const center = stepCount + MARGIN_COUNT;
+  const stateCount = stepCount + 1 + 2 * MARGIN_COUNT;
+  const differences = sampleDifferences(view, path, walls, stepCount);
+  const scoreSample = (sample: number): number =>
+    scoreContrast(
+      combineChannels(
+        differences[sample * 3],
+        differences[sample * 3 + 1],
+        differences[sample * 3 + 2],
+      ),
+    );
+  const getFraction = (state: number): number =>
+    clampValue((state - MARGIN_COUNT) / stepCount, 0, 1);
+  const scores = new Float32Array(path.pointCount * stateCount);
+  for (let index = 0; index < path.pointCount; index++) {
+    const resolution = clampValue(widthsPx[index] / RESOLVED_WALL_WIDTH_PX, 0, 1);
+    const prior = Q.prior * (2 * bottomShares[index] - 1);
+    for (let state = 0; state < stateCount && widthsPx[index] > 0; state++) {
+      const top = index * (2 * center + 1) + center + MARGIN_COUNT - state;
+      scores[index * stateCount + state] =
+        resolution * (scoreSample(top) + scoreSample(top + stepCount)) + prior * getFraction(state);
+    }
+  }
+  // The fraction changes freely where the mask steps along the wall, since the width is 0 there.
+  const changeCosts = widthsPx.map(
+    (widthPx) => (Q.wchange * (Math.max(0, widthPx) / maxWidthPx) ** 2) / stepCount + 0.02,
+  );
+  const states = findBestStates(scores, stateCount, changeCosts);
+  return widthsPx.map((widthPx, index) => (widthPx > 0 ? getFraction(states[index]) : 0));
+}
+
+/**
+ * Returns the mask of the top face. The camera sees the walls that face it, so there a silhouette
+ * follows the bottom edge: on the near side of an outline, and on the far side of a hole.
+ */
+export function removeWalls(view: PartView, paths: readonly EdgePath[]): PhotoRaster {
+  const topMask = { ...view.mask, values: view.mask.values.slice() };
+  const radiusPx = ERASER_RADIUS * topMask.cellSizePx;
   for (const path of paths) {
-    const { fractions, walls } = measureWallFractions(image, path, topToBottom, cellSizePx);
-    const c = path.coordinates,
-      w = walls.vectors;
-    for (let i = 0; i < path.pointCount; i++) {
-      if (fractions[i] <= 0) continue;
-      const len = Math.hypot(w[2 * i], w[2 * i + 1]);
-      const r = 0.6 * cellSizePx;
-      const depth = fractions[i] * len;
-      if (depth < r) continue;
-      const k = (depth - r) / len;
-      const ox = path.normals[2 * i] * r * 0.5,
-        oy = path.normals[2 * i + 1] * r * 0.5;
-      paintStroke(
-        mask,
-        [
-          { xPx: c[2 * i] + ox, yPx: c[2 * i + 1] + oy },
-          { xPx: c[2 * i] - k * w[2 * i], yPx: c[2 * i + 1] - k * w[2 * i + 1] },
-        ],
-        r,
-        0,
-      );
-    }
+    const { coordinates, normals } = path;
+    const walls = computeWalls(view, path);
+    measureIncludedFractions(view, path, walls).forEach((fraction, index) => {
+      const wallX = walls.vectors[index * 2];
+      const wallY = walls.vectors[index * 2 + 1];
+      const reach = fraction - radiusPx / Math.sqrt(wallX * wallX + wallY * wallY);
+      if (reach > 0) {
+        const xPx = coordinates[index * 2];
+        const yPx = coordinates[index * 2 + 1];
+        const start = {
+          xPx: xPx + (normals[index * 2] * radiusPx) / 2,
+          yPx: yPx + (normals[index * 2 + 1] * radiusPx) / 2,
+        };
+        const end = { xPx: xPx - reach * wallX, yPx: yPx - reach * wallY };
+        paintStroke(topMask, [start, end], radiusPx, 0);
+      }
+    });
   }
+  return topMask;
 }

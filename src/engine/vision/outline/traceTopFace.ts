@@ -1,30 +1,31 @@
-import type { Matrix3 } from '../../../core/geometry/matrix3';
 import type { Polyline } from '../../contours/Polyline';
-import type { RgbaImage } from '../../photos/RgbaImage';
-import type { PhotoRaster } from '../image/Raster';
 import { traceBoundary } from '../image/traceBoundary';
+import { bridgeDetours } from './bridgeDetours';
 import { createEdgePath } from './EdgePath';
-import { refineBoundary } from './refineEdges';
 import { removeWalls } from './removeWalls';
 import { removeSmallRegions } from './selectRegions';
+import { snapToEdges } from './snapToEdges';
+import type { PartView } from './wallGeometry';
 
-export function traceTopFace(
-  image: RgbaImage,
-  mask: PhotoRaster,
-  topToBottom: Matrix3,
-  minAreaPx2: number,
-): Polyline[] {
-  const paths = removeSmallRegions(mask, minAreaPx2).map((component) =>
-    createEdgePath(traceBoundary(mask, component), mask.cellSizePx * 0.8),
+function refineBoundary(view: PartView, boundary: Float64Array): Polyline {
+  const { cellSizePx } = view.mask;
+  const coarse = snapToEdges(
+    view,
+    createEdgePath(boundary, Math.max(2, cellSizePx)),
+    cellSizePx + 2,
   );
-  removeWalls(image, mask, paths, topToBottom);
-  return removeSmallRegions(mask, minAreaPx2).map((component) => ({
+  return {
     closed: true,
-    coordinates: refineBoundary(
-      image,
-      traceBoundary(mask, component),
-      topToBottom,
-      mask.cellSizePx,
-    ),
-  }));
+    coordinates: snapToEdges(view, createEdgePath(bridgeDetours(view, coarse), 2), 2),
+  };
+}
+
+export function traceTopFace(view: PartView, minAreaPx2: number): Polyline[] {
+  const paths = removeSmallRegions(view.mask, minAreaPx2).map((component) =>
+    createEdgePath(traceBoundary(view.mask, component), view.mask.cellSizePx * 0.8),
+  );
+  const mask = removeWalls(view, paths);
+  return removeSmallRegions(mask, minAreaPx2).map((component) =>
+    refineBoundary({ ...view, mask }, traceBoundary(mask, component)),
+  );
 }

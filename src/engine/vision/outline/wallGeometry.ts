@@ -6,9 +6,37 @@ import {
   transformPoint,
   type Matrix3,
 } from '../../../core/geometry/matrix3';
-import type { EdgePath } from './EdgePath';
+import type { RgbaImage } from '../../photos/RgbaImage';
+import type { PhotoRaster } from '../image/Raster';
+import { clampValue } from '../image/statistics';
+import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
+import { convertToLinear, Q, sampleColors } from './edgeProfile';
 
-/** Returns the homography that moves a pixel of the top face to the pixel of the table below it. */
+/** Distance from the boundary at which the colours of its two sides are read. */
+const SIDE_DISTANCE_PX = 4;
+const SHARE_PASS_COUNT = 8;
+
+/** A photo of an extruded part, with the cells that the part covers. */
+export interface PartView {
+  readonly image: RgbaImage;
+  readonly mask: PhotoRaster;
+  /** Moves a pixel of the top face to the pixel of the table below it. */
+  readonly topToBottom: Matrix3;
+}
+
+/** The side wall below each point of a path. */
+export interface Walls {
+  /** From the top edge to the bottom edge in px: x0, y0, x1, y1, … */
+  readonly vectors: Float64Array;
+  /** Width along the path's normal in px. Negative where the part hides its wall. */
+  readonly widthsPx: Float64Array;
+  /**
+   * The expected share (0–1) of the contrast between part and background that lies at the bottom
+   * edge. A dark part's wall looks like its top, and a light part's wall like a dark background.
+   */
+  readonly bottomShares: Float64Array;
+}
+
 export function computeTopToBottom(camera: Camera | null, thicknessMm: number): Matrix3 {
   return camera
     ? multiplyMatrices(
@@ -18,15 +46,25 @@ export function computeTopToBottom(camera: Camera | null, thicknessMm: number): 
     : IDENTITY_MATRIX;
 }
 
-/** The side wall below each point of a path. */
-export interface Walls {
-  /** From the top edge to the bottom edge in px: x0, y0, x1, y1, … */
-  readonly vectors: Float64Array;
-  /** Visible width along the path's normal in px. Negative where the part hides its wall. */
-  readonly widthsPx: Float64Array;
+function computeBottomShares(image: RgbaImage, path: EdgePath): Float64Array {
+  const colors = new Float32Array(6);
+  const shares = new Float64Array(path.pointCount);
+  for (let index = 0; index < path.pointCount; index++) {
+    sampleColors(image, getNormalLine(path, index, 2, 2 * SIDE_DISTANCE_PX), colors, 0);
+    let product = 0;
+    let squaredContrast = Number.EPSILON;
+    for (let channel = 0; channel < 3; channel++) {
+      const top = convertToLinear(colors[channel]);
+      const outside = convertToLinear(colors[3 + channel]);
+      product += (Q.wall * top - outside) * (top - outside);
+      squaredContrast += (top - outside) * (top - outside);
+    }
+    shares[index] = clampValue(product / squaredContrast, 0, 1);
+  }
+  return smoothCyclic(shares, 1, SHARE_PASS_COUNT);
 }
 
-export function computeWalls(path: EdgePath, topToBottom: Matrix3): Walls {
+export function computeWalls({ image, topToBottom }: PartView, path: EdgePath): Walls {
   const { pointCount, coordinates, normals } = path;
   const vectors = new Float64Array(pointCount * 2);
   const widthsPx = new Float64Array(pointCount);
@@ -38,5 +76,5 @@ export function computeWalls(path: EdgePath, topToBottom: Matrix3): Walls {
     widthsPx[index] =
       vectors[index * 2] * normals[index * 2] + vectors[index * 2 + 1] * normals[index * 2 + 1];
   }
-  return { vectors, widthsPx };
+  return { vectors, widthsPx, bottomShares: computeBottomShares(image, path) };
 }

@@ -188,6 +188,7 @@ export function classifyRegions(scene: Scene) {
       (a, b) => b.weight - a.weight,
     );
     const main = clusters[0];
+    if (!main) break;
     const isMain = (c: typeof main) =>
       Math.abs(c.mean[0] - main.mean[0]) < 0.3 &&
       Math.hypot(c.mean[1] - main.mean[1], c.mean[2] - main.mean[2]) < 0.55;

@@ -1,0 +1,104 @@
+import { findCell } from '../image/Raster';
+import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
+import { computeContrast, locateStep, Q, sampleColors, scoreContrast } from './edgeProfile';
+import { findBestStates } from './findBestStates';
+import { computeWalls, type PartView, type Walls } from './wallGeometry';
+
+/** An edge's blur ends within this many pixels on each side. */
+const BLUR_REACH_PX = Q.reach;
+/** A bottom edge is visible when the top face is at least this far beyond it. */
+const CLEARANCE_PX = 3;
+const PREFERENCE_PASS_COUNT = 4;
+
+/** Colours along each point's normal, one pixel apart: across the top edge and the bottom edge. */
+interface Profiles {
+  readonly sampleCount: number;
+  readonly topColors: Float32Array;
+  /** Zero where the bottom edge is hidden, or blurred into the top edge. */
+  readonly bottomColors: Float32Array;
+}
+
+function sampleProfiles(view: PartView, path: EdgePath, walls: Walls, radiusPx: number): Profiles {
+  const { image, mask } = view;
+  const sampleCount = 2 * (radiusPx + BLUR_REACH_PX) + 1;
+  const topColors = new Float32Array(path.pointCount * sampleCount * 3);
+  const bottomColors = new Float32Array(topColors.length);
+  for (let index = 0; index < path.pointCount; index++) {
+    const widthPx = Math.max(0, walls.widthsPx[index]);
+    const isResolved = widthPx >= Q.thin;
+    // The two edges of a narrow wall blur into one, which lies between them.
+    const shiftPx = isResolved ? 0 : walls.bottomShares[index] * widthPx;
+    const line = getNormalLine(path, index, sampleCount, 1, shiftPx);
+    sampleColors(image, line, topColors, index * sampleCount * 3);
+    if (isResolved) {
+      const { stepX, stepY } = line;
+      const xPx = line.xPx + walls.vectors[index * 2];
+      const yPx = line.yPx + walls.vectors[index * 2 + 1];
+      const ahead = radiusPx + BLUR_REACH_PX + CLEARANCE_PX;
+      if (!mask.values[findCell(mask, xPx + ahead * stepX, yPx + ahead * stepY)]) {
+        const bottomLine = { xPx, yPx, stepX, stepY, count: sampleCount };
+        sampleColors(image, bottomLine, bottomColors, index * sampleCount * 3);
+      }
+    }
+  }
+  return { sampleCount, topColors, bottomColors };
+}
+
+/** Returns the offset into the profiles of each point's edge, along the best continuous path. */
+function findEdgeOffsets(profiles: Profiles, walls: Walls, radiusPx: number): Int32Array {
+  const { sampleCount, topColors, bottomColors } = profiles;
+  const pointCount = walls.widthsPx.length;
+  const stateCount = 2 * radiusPx + 1;
+  const getOffset = (index: number, state: number): number =>
+    (index * sampleCount + BLUR_REACH_PX + state) * 3;
+  const scores = new Float32Array(pointCount * stateCount);
+  for (let index = 0; index < pointCount; index++) {
+    const isResolved = walls.widthsPx[index] >= Q.thin;
+    const bottomWeight = isResolved ? Q.minor + (1 - Q.minor) * walls.bottomShares[index] : 0;
+    const topWeight = Math.min(1, 1 + Q.minor - bottomWeight);
+    for (let state = 0; state < stateCount; state++) {
+      const offset = getOffset(index, state);
+      scores[index * stateCount + state] =
+        topWeight * scoreContrast(computeContrast(topColors, offset)) +
+        (isResolved ? bottomWeight * scoreContrast(computeContrast(bottomColors, offset)) : 0) -
+        Q.dist * Math.abs(state - radiusPx);
+    }
+  }
+  const changeCosts = new Float64Array(pointCount).fill(Q.change);
+  return findBestStates(scores, stateCount, changeCosts).map((state, index) =>
+    getOffset(index, state),
+  );
+}
+
+/**
+ * Moves each point of `path` by up to `radiusPx` (an integer) along its normal onto the top edge of
+ * the part, with sub-pixel accuracy. Where the bottom edge is clearer, the top edge follows from it.
+ */
+export function snapToEdges(view: PartView, path: EdgePath, radiusPx: number): Float64Array {
+  const walls = computeWalls(view, path);
+  const profiles = sampleProfiles(view, path, walls, radiusPx);
+  const { sampleCount, topColors, bottomColors } = profiles;
+  const offsets = findEdgeOffsets(profiles, walls, radiusPx);
+  const bottomContrasts = walls.widthsPx.map((_, index) =>
+    computeContrast(bottomColors, offsets[index]),
+  );
+  const bottomPreferences = smoothCyclic(
+    bottomContrasts.map(
+      (contrast, index) =>
+        Q.topv * contrast * (0.3 + walls.bottomShares[index]) -
+        computeContrast(topColors, offsets[index]),
+    ),
+    1,
+    PREFERENCE_PASS_COUNT,
+  );
+  const coordinates = path.coordinates.slice();
+  offsets.forEach((offset, index) => {
+    const usesBottom = bottomContrasts[index] > 0 && bottomPreferences[index] > 0;
+    const sample =
+      offset / 3 + locateStep(usesBottom ? bottomColors : topColors, offset, BLUR_REACH_PX);
+    const shiftPx = sample - index * sampleCount - (sampleCount - 1) / 2;
+    coordinates[index * 2] += shiftPx * path.normals[index * 2];
+    coordinates[index * 2 + 1] += shiftPx * path.normals[index * 2 + 1];
+  });
+  return coordinates;
+}
