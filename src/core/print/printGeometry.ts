@@ -15,4 +15,6 @@ export interface PrintGeometry {
   readonly skins: ShellSurface;
   /** Length of the convex edges between sides and skins, where the two shells overlap. */
   readonly rimLengthMm: number;
+  /** The fraction of the volume in each of several bands of equal height, from the bed up. */
+  readonly bandVolumeFractions: readonly number[];
 }

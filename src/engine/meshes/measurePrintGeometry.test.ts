@@ -34,3 +34,11 @@ test('a thin fin gets a share of the samples equal to its share of the side area
   const thinCount = thicknessSamplesMm.filter((thicknessMm) => thicknessMm < 1).length;
   expect(thinCount / thicknessSamplesMm.length).toBeCloseTo(800 / 1620, 1);
 });
+
+test('the bands of a stepped part follow its cross-section', async () => {
+  const node = uniteSolids([createBox([30, 10, 8]), createBox([10, 10, 8], [0, 0, 8])]);
+
+  const { bandVolumeFractions } = await measureNode(node);
+
+  expect([bandVolumeFractions[0], bandVolumeFractions[15]]).toEqual([3 / 32, 1 / 32]);
+});

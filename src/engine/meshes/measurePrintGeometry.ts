@@ -4,6 +4,7 @@ import {
   normalizeVector3,
   offsetPoint3,
   subtractVectors3,
+  type Bounds3,
   type Vector3,
 } from '../../core/geometry/vector3';
 import type { PrintGeometry, ShellSurface } from '../../core/print/printGeometry';
@@ -17,6 +18,8 @@ import { getNextHalfEdge, getTriangleIndex } from './TriangleMesh';
 const THICKNESS_SAMPLE_COUNT = 47;
 /** Two walls of the thickest print settings fit in this, so larger thicknesses are equivalent. */
 const MAX_THICKNESS_MM = 25;
+/** More bands locate a change of cross-section better, and lengthen each preview. */
+const BAND_COUNT = 16;
 /** Steps of the R2 low-discrepancy sequence, which spreads the samples inside their triangles. */
 const R2_STEPS = [0.7548776662, 0.569840291];
 
@@ -82,6 +85,24 @@ function measureRimLength(mesh: ConnectedMesh): number {
   return lengthMm;
 }
 
+/** Sums the signed prism under each face, with the face's height taken at its centroid. */
+function measureBandVolumeFractions(mesh: ConnectedMesh, { min, max }: Bounds3): number[] {
+  const { positions, indices, faces } = mesh;
+  const volumes = new Array<number>(BAND_COUNT).fill(0);
+  faces.areas.forEach((area, triangle) => {
+    const [a, b, c] = getVector3(indices, triangle);
+    const centroidZ = (positions[3 * a + 2] + positions[3 * b + 2] + positions[3 * c + 2]) / 3;
+    const heightInBands = (BAND_COUNT * (centroidZ - min[2])) / (max[2] - min[2]);
+    for (let band = 0; band < Math.min(BAND_COUNT, heightInBands); band++) {
+      volumes[band] += area * faces.normals[3 * triangle + 2] * Math.min(1, heightInBands - band);
+    }
+  });
+  // The centroid approximation can leave a band under an overhang slightly negative.
+  const clampedVolumes = volumes.map((volume) => Math.max(0, volume));
+  const totalVolume = clampedVolumes.reduce((sum, volume) => sum + volume, 0);
+  return clampedVolumes.map((volume) => (totalVolume > 0 ? volume / totalVolume : 0));
+}
+
 export function measurePrintGeometry(mesh: ConnectedMesh, metrics: SolidMetrics): PrintGeometry {
   return {
     volumeMm3: metrics.volumeMm3,
@@ -89,5 +110,6 @@ export function measurePrintGeometry(mesh: ConnectedMesh, metrics: SolidMetrics)
     sides: measureShellSurface(mesh, HORIZONTAL_AXES),
     skins: measureShellSurface(mesh, VERTICAL_AXIS),
     rimLengthMm: measureRimLength(mesh),
+    bandVolumeFractions: measureBandVolumeFractions(mesh, metrics.bounds),
   };
 }
