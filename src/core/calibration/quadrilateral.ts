@@ -26,6 +26,10 @@ export function createQuadrilateral(createCorner: (index: number) => ImagePoint)
   return [createCorner(0), createCorner(1), createCorner(2), createCorner(3)];
 }
 
+export function reverseCorners(corners: Quadrilateral): Quadrilateral {
+  return createQuadrilateral((index) => corners[3 - index]);
+}
+
 /** Returns the vector of each side in px. Side `index` runs from corner `index` to the next. */
 export function computeSideVectors(corners: Quadrilateral): Point[] {
   return corners.map(({ xPx, yPx }, index) => {

@@ -1,29 +1,59 @@
-import type { PhotoInfo } from '../../../core/calibration/calibration';
+import type { PhotoInfo, Quadrilateral } from '../../../core/calibration/calibration';
 import type { RgbaImage } from '../../photos/RgbaImage';
 import type { ReferenceDetection } from '../../protocol/referenceApi';
 import { reduceImage, type ReducedImage } from '../image/reduceImage';
 import { proposeQuadrilaterals } from './candidates/proposeQuadrilaterals';
-import { classifyQuadrilateral, isEligibleProposal, type Candidate } from './classifyQuadrilateral';
-import { snapQuadrilateral } from './edges/snapQuadrilateral';
+import type { Candidate } from './classification/Candidate';
+import { classifyQuadrilateral, isEligibleProposal } from './classification/classifyQuadrilateral';
+import { computeSnapRadiusPx, snapQuadrilateral } from './edges/snapQuadrilateral';
 import { isBlankImage } from './isBlankImage';
-import { rankCandidates } from './rankCandidates';
+import { areCornersClose, isSameObject } from './overlap';
+import { rankCandidates } from './classification/rankCandidates';
 
 /** The first search runs at this size, which finds a card down to a twelfth of the photo's length. */
 const COARSE_SIDE_CELLS = 700;
-/** The error of a proposal's sides. */
-const SNAP_RADIUS_CELLS = 2.5;
+/** Proposals whose corners lie this close, in cells, snap to the same edges. */
+const DUPLICATE_DISTANCE_CELLS = 1.5;
+/** Bounds the time on clutter: each proposal costs about a millisecond at full resolution. */
+const MAX_SNAP_COUNT = 24;
+/** Above this confidence, other readings of the same object are not worth snapping. */
+const CONCLUSIVE_CONFIDENCE = 0.85;
+/** After a conclusive candidate, a rival needs at least this much support from the segments. */
+const MIN_RIVAL_SUPPORT = 0.5;
 
 function findCandidates(
   image: RgbaImage,
   reduced: ReducedImage,
   photoInfo: PhotoInfo,
 ): Candidate[] {
-  return proposeQuadrilaterals(reduced, (corners) =>
-    isEligibleProposal(corners, photoInfo),
-  ).flatMap((corners) => {
-    const snapped = snapQuadrilateral(image, corners, SNAP_RADIUS_CELLS * reduced.cellSizePx);
-    return (snapped && classifyQuadrilateral(image, snapped, photoInfo)) ?? [];
-  });
+  const { cellSizePx } = reduced;
+  const candidates: Candidate[] = [];
+  const tried: Quadrilateral[] = [];
+  const conclusive: Quadrilateral[] = [];
+  for (const { corners, support } of proposeQuadrilaterals(reduced)) {
+    if (tried.length === MAX_SNAP_COUNT || (conclusive.length > 0 && support < MIN_RIVAL_SUPPORT)) {
+      break;
+    }
+    if (
+      tried.some((other) =>
+        areCornersClose(corners, other, DUPLICATE_DISTANCE_CELLS * cellSizePx),
+      ) ||
+      conclusive.some((other) => isSameObject(corners, other)) ||
+      !isEligibleProposal(corners, cellSizePx, photoInfo)
+    ) {
+      continue;
+    }
+    tried.push(corners);
+    const snapped = snapQuadrilateral(image, corners, computeSnapRadiusPx(image, corners));
+    const candidate = snapped && classifyQuadrilateral(image, snapped, photoInfo);
+    if (candidate) {
+      candidates.push(candidate);
+      if (candidate.confidence > CONCLUSIVE_CONFIDENCE) {
+        conclusive.push(candidate.reference.corners);
+      }
+    }
+  }
+  return candidates;
 }
 
 /** Finds the cards and sheets in `image`. `reduced` is its low-resolution copy. */

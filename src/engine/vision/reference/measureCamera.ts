@@ -3,9 +3,9 @@ import type { CameraModel } from '../../../core/calibration/camera';
 import { computeSideLengthsPx } from '../../../core/calibration/quadrilateral';
 import { solveCamera } from '../../../core/calibration/solveCamera';
 import type { RgbaImage } from '../../photos/RgbaImage';
-import { areCornersClose } from './candidates/proposeQuadrilaterals';
 import { measureCardEdges, measureSheetEdges } from './edges/measureEdges';
-import { snapPlacedCorners } from './refineCorners';
+import { computeSnapRadiusPx, snapQuadrilateral } from './edges/snapQuadrilateral';
+import { areCornersClose } from './overlap';
 
 /** Corners further than this from the measured ones were placed there on purpose. */
 const AGREEMENT_PX = 2;
@@ -23,7 +23,11 @@ export function measureCamera(
   if (reference.method === 'none' || reference.method === 'ruler') {
     return solveCamera(reference, photoInfo);
   }
-  const snapped = snapPlacedCorners(image, reference.corners);
+  const snapped = snapQuadrilateral(
+    image,
+    reference.corners,
+    computeSnapRadiusPx(image, reference.corners),
+  );
   if (!snapped) {
     return solveCamera(reference, photoInfo);
   }

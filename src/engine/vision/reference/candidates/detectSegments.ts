@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../../photos/RgbaImage';
-import { clampValue, computeMedian } from '../../image/statistics';
+import { computeMedian } from '../../image/statistics';
 import { accumulateColor, computeColorDifference } from '../colorSamples';
 import { createEdgeMap, type EdgeMap } from './edgeMap';
 import { RunningLineFit } from './RunningLineFit';
@@ -19,12 +19,12 @@ const SATURATING_CONTRAST = 40;
 /** Every segment has several points, so it is enough to seed from one point in this many. */
 const SEED_INTERVAL = 3;
 /** Fainter seeds than these lie in texture that would hide their edge anyway. */
-const MAX_SEED_COUNT = 8000;
+const MAX_SEED_COUNT = 12000;
 /** Colours this far from a segment tell the boundary of a surface from a thin line on one. */
 const FLANK_DISTANCE_PX = 3;
 const FLANK_SAMPLE_COUNT = 7;
-/** A thin line keeps this share of its contrast, since a pale card may show only by its shadow. */
-const THIN_LINE_WEIGHT = 0.1;
+/** A thin line still counts with this contrast, since a pale card may show only by its shadow. */
+const THIN_LINE_CONTRAST = 5;
 /** Bounds the time on grids and wood grain. The weakest segments are dropped. */
 const MAX_SEGMENT_COUNT = 300;
 
@@ -95,7 +95,7 @@ class SegmentGrower {
     const endPosition = line.projectPoint(edges.x[end], edges.y[end]);
     const lineContrast = this.contrastSum / this.memberCount;
     const flankContrast = this.measureFlankContrast(startPosition, endPosition);
-    const contrast = clampValue(flankContrast, lineContrast * THIN_LINE_WEIGHT, lineContrast);
+    const contrast = Math.min(lineContrast, Math.max(flankContrast, THIN_LINE_CONTRAST));
     return {
       startX: line.centerX + startPosition * line.directionX,
       startY: line.centerY + startPosition * line.directionY,
@@ -192,6 +192,11 @@ class SegmentGrower {
   }
 }
 
+/** Length counts less than salience, because a mat's grid lines are longer than any card. */
+function computeStrength({ length, salience }: LineSegment): number {
+  return Math.sqrt(length) * salience ** 2;
+}
+
 /** Returns the most distinct straight edges, each grown from its strongest point. */
 export function detectSegments(image: RgbaImage): LineSegment[] {
   const edges = createEdgeMap(image);
@@ -206,6 +211,6 @@ export function detectSegments(image: RgbaImage): LineSegment[] {
     }
   }
   return segments
-    .sort((first, second) => second.length * second.salience - first.length * first.salience)
+    .sort((first, second) => computeStrength(second) - computeStrength(first))
     .slice(0, MAX_SEGMENT_COUNT);
 }

@@ -10,7 +10,8 @@ const MIN_HUE_CONTRAST = 0.12;
 const EDGE_ROUNDING_MM = 0.06;
 /** A dark band is a shadow, and no sharpening halo, when it is darkest this many blur widths before the step. */
 const MIN_SHADOW_BLUR_WIDTHS = 1.6;
-const MIN_SHADOW_DEPTH_LEVELS = 8;
+/** A band that is darker than the card by a smaller fraction is print, or the card's own shading. */
+const MIN_RELATIVE_SHADOW_DEPTH = 0.2;
 /** The top face ends where the luma has fallen this far into the shadow. */
 const SHADOW_ONSET_FRACTION = 0.8;
 /** A second step of this relative height beyond the steepest one is the wall's lower edge. */
@@ -18,7 +19,7 @@ const MIN_WALL_STEP_RATIO = 0.3;
 /** Error of a clean step, and of an edge that was read inside a shadow. */
 const CLEAN_STEP_SIGMA_PX = 0.15;
 const SHADOWED_EDGE_SIGMA_PX = 0.7;
-/** The share of a visible wall's width, and of a step's excess width, that is uncertain. */
+/** The share of a visible wall's width that is uncertain. */
 const UNCERTAIN_WIDTH_FRACTION = 0.4;
 const MAX_WALL_SIGMA_PX = 0.8;
 /** Shading shifts a step of this height, in levels, by a pixel. */
@@ -142,12 +143,20 @@ function findShadowOnset(
   const middle = (luma.length - 1) / 2;
   const levels = Array.from(luma.subarray(0, middle));
   const cardLevel = computeMean(levels.slice(0, END_SAMPLE_COUNT));
-  const darkestLevel = Math.min(...levels);
-  const depth = cardLevel - darkestLevel;
-  const widthPx = (middle - levels.indexOf(darkestLevel)) * stepPx - wallWidthPx;
-  return depth > MIN_SHADOW_DEPTH_LEVELS && widthPx > MIN_SHADOW_BLUR_WIDTHS * blurWidthPx
-    ? findCrossing(levels, cardLevel - SHADOW_ONSET_FRACTION * depth, 0, 1)
-    : null;
+  let darkest = levels.length - 1;
+  while (darkest > 0 && levels[darkest - 1] < levels[darkest]) {
+    darkest--;
+  }
+  const depth = cardLevel - levels[darkest];
+  const widthPx = (middle - darkest) * stepPx - wallWidthPx;
+  if (
+    depth < MIN_RELATIVE_SHADOW_DEPTH * cardLevel ||
+    widthPx < MIN_SHADOW_BLUR_WIDTHS * blurWidthPx
+  ) {
+    return null;
+  }
+  const depths = levels.map((level) => cardLevel - level);
+  return findCrossing(depths, SHADOW_ONSET_FRACTION * depth, darkest, -1);
 }
 
 /** Reads the steepest step as the top edge, or as the lower edge of a wall that is dark like the card. */
@@ -167,7 +176,7 @@ function locateByStep(profile: EdgeProfile, geometry: CardEdgeGeometry): EdgeLoc
     sigmaPx: Math.hypot(
       CLEAN_STEP_SIGMA_PX,
       Math.min(MAX_WALL_SIGMA_PX, UNCERTAIN_WIDTH_FRACTION * wallWidthPx),
-      Math.min(SHADOWED_EDGE_SIGMA_PX, measureStepWidthPx(profile, stepPx) - blurWidthPx),
+      measureStepWidthPx(profile, stepPx) - blurWidthPx,
       SHADING_LEVELS / (SHADING_LEVELS + stepHeight),
     ),
   };

@@ -1,5 +1,10 @@
 import type { Quadrilateral } from '../../../../core/calibration/calibration';
-import { validateQuadrilateral } from '../../../../core/calibration/quadrilateral';
+import {
+  computeSideLengthsPx,
+  isClockwise,
+  reverseCorners,
+  validateQuadrilateral,
+} from '../../../../core/calibration/quadrilateral';
 import type { RgbaImage } from '../../../photos/RgbaImage';
 import { createEdgeCurves, intersectCurves, joinCurves, type EdgeCurve } from './edgeCurve';
 import { SEARCH_STEP_COUNT, searchEdge } from './searchEdge';
@@ -11,6 +16,10 @@ const MIN_MEAN_SUPPORT = 0.7;
 /** A finer step resolves nothing more in a photo. */
 const MIN_STEP_PX = 1;
 const MAX_LINE_COUNT = 96;
+/** The error of a side that was found at low resolution. */
+const RADIUS_PER_PHOTO_SIDE = 0.005;
+/** Spans a card's shadow (1.3 mm), and stops short of a printed border. */
+const RADIUS_PER_SHORT_SIDE = 0.025;
 
 export interface SnappedQuadrilateral {
   readonly corners: Quadrilateral;
@@ -19,17 +28,32 @@ export interface SnappedQuadrilateral {
   readonly support: number;
 }
 
-/** Moves the sides of clockwise `corners` to the edges within `radiusPx`, or returns null without such edges. */
+/** Returns the search radius for `corners` that were detected in the photo, and not placed by hand. */
+export function computeSnapRadiusPx({ width, height }: RgbaImage, corners: Quadrilateral): number {
+  const shortSidePx = Math.min(...computeSideLengthsPx(corners));
+  return Math.min(
+    RADIUS_PER_PHOTO_SIDE * Math.max(width, height),
+    RADIUS_PER_SHORT_SIDE * shortSidePx,
+  );
+}
+
+/**
+ * Moves the sides of `corners`, in either direction, to the edges within `radiusPx`.
+ * The result is clockwise. Returns null without such edges, and for invalid corners.
+ */
 export function snapQuadrilateral(
   image: RgbaImage,
   corners: Quadrilateral,
   radiusPx: number,
 ): SnappedQuadrilateral | null {
+  if (validateQuadrilateral(corners) !== 'valid') {
+    return null;
+  }
   const stepPx = Math.max(MIN_STEP_PX, radiusPx / SEARCH_STEP_COUNT);
   const options = { stepPx, maxLineCount: MAX_LINE_COUNT };
   const curves: EdgeCurve[] = [];
   let meanSupport = 0;
-  for (const side of createEdgeCurves(corners)) {
+  for (const side of createEdgeCurves(isClockwise(corners) ? corners : reverseCorners(corners))) {
     // The first pass finds most of a curled sheet's bow, and the second reaches its ends.
     const firstPass = trackEdge(image, searchEdge(image, side, radiusPx), options);
     const { curve, support } = trackEdge(image, firstPass.curve, options);

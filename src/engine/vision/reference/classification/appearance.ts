@@ -1,14 +1,19 @@
-import type { Quadrilateral } from '../../../core/calibration/calibration';
-import type { Matrix3 } from '../../../core/geometry/matrix3';
-import type { RgbaImage } from '../../photos/RgbaImage';
-import { computeMedian, computeQuantile } from '../image/statistics';
-import { accumulateColor, computeColorDifference } from './colorSamples';
+import type { Quadrilateral } from '../../../../core/calibration/calibration';
+import { computeAreaPx2 } from '../../../../core/calibration/quadrilateral';
+import type { Matrix3 } from '../../../../core/geometry/matrix3';
+import type { RgbaImage } from '../../../photos/RgbaImage';
+import { computeMedian, computeQuantile } from '../../image/statistics';
+import { accumulateColor, computeColorDifference } from '../colorSamples';
 
 /** Trial corner radii, from a sharp corner to a phone's. */
-const TRIAL_RADII_MM = Array.from({ length: 32 }, (_, index) => 0.25 + index * 0.25);
+const TRIAL_RADII_MM = [
+  0.4, 0.8, 1.2, 1.6, 2, 2.4, 2.8, 3.2, 3.6, 4, 4.5, 5, 5.5, 6, 6.5, 7, 7.5, 8, 9, 10, 11, 12,
+];
 /** The middle of a corner's arc, where arcs of different radii lie furthest apart. */
 const ARC_ANGLES_RAD = [25, 33, 41, 49, 57, 65].map((degrees) => (degrees * Math.PI) / 180);
-const ARC_STEP_MM = 0.15;
+/** Colours are compared this far on each side of an arc. */
+const MIN_ARC_REACH_MM = 0.15;
+const MIN_ARC_REACH_PX = 1;
 const GRID_SIZE = 40;
 /** A step between neighbouring grid samples above this many levels is print or an object. */
 const MIN_DETAIL_LEVELS = 20;
@@ -22,6 +27,7 @@ const MARGIN_SAMPLES_PER_SIDE = 64;
 export interface Face {
   readonly image: RgbaImage;
   readonly squareToImage: Matrix3;
+  readonly areaPx2: number;
 }
 
 export interface MarginAppearance {
@@ -49,7 +55,7 @@ export function createFace(image: RgbaImage, [a, b, c, d]: Quadrilateral): Face 
     b.yPx * (1 + g) - a.yPx, d.yPx * (1 + h) - a.yPx, a.yPx,
     g, h, 1,
   ];
-  return { image, squareToImage };
+  return { image, squareToImage, areaPx2: computeAreaPx2([a, b, c, d]) };
 }
 
 /** Returns the RGB triples at `points`, each a pair of fractions. */
@@ -132,12 +138,16 @@ export function measureMargin(face: Face): MarginAppearance {
   };
 }
 
-/** Returns the radius of the arc along which one corner's colour changes most consistently. */
-function measureCornerRadiusMm(face: Face, sidesMm: readonly number[], corner: number): number {
-  const scores = TRIAL_RADII_MM.map((radiusMm) => {
+/** Returns, for each trial radius, how consistently the colour changes across that arc of one corner. */
+function scoreCornerArcs(face: Face, sidesMm: readonly number[], corner: number): number[] {
+  const reachMm = Math.max(
+    MIN_ARC_REACH_MM,
+    MIN_ARC_REACH_PX * Math.sqrt((sidesMm[0] * sidesMm[1]) / face.areaPx2),
+  );
+  return TRIAL_RADII_MM.map((radiusMm) => {
     const points: number[] = [];
     for (const angleRad of ARC_ANGLES_RAD) {
-      for (const distanceMm of [radiusMm - ARC_STEP_MM, radiusMm + ARC_STEP_MM]) {
+      for (const distanceMm of [radiusMm - reachMm, radiusMm + reachMm]) {
         const u = (radiusMm - distanceMm * Math.cos(angleRad)) / sidesMm[0];
         const v = (radiusMm - distanceMm * Math.sin(angleRad)) / sidesMm[1];
         points.push(corner % 2 === 0 ? u : 1 - u, corner < 2 ? v : 1 - v);
@@ -149,10 +159,22 @@ function measureCornerRadiusMm(face: Face, sidesMm: readonly number[], corner: n
     );
     return computeQuantile(steps, 0.25);
   });
-  return TRIAL_RADII_MM[scores.indexOf(Math.max(...scores))];
 }
 
-/** Returns the radius of each corner, for a face whose first two sides measure `sidesMm`. */
-export function measureCornerRadiiMm(face: Face, sidesMm: readonly number[]): number[] {
-  return [0, 1, 2, 3].map((corner) => measureCornerRadiusMm(face, sidesMm, corner));
+/**
+ * Returns, for each corner, the evidence for a radius within `minRadiusMm`–`maxRadiusMm`, relative to
+ * that of the best radius: 1 when the best lies in the range. The face's first two sides measure `sidesMm`.
+ */
+export function measureCornerMatches(
+  face: Face,
+  sidesMm: readonly number[],
+  [minRadiusMm, maxRadiusMm]: readonly [number, number],
+): number[] {
+  return [0, 1, 2, 3].map((corner) => {
+    const scores = scoreCornerArcs(face, sidesMm, corner);
+    const scoresInRange = scores.filter(
+      (_, index) => TRIAL_RADII_MM[index] >= minRadiusMm && TRIAL_RADII_MM[index] <= maxRadiusMm,
+    );
+    return Math.max(...scoresInRange) / Math.max(1, ...scores);
+  });
 }

@@ -1,0 +1,107 @@
+import {
+  CARD_SIZE,
+  type CardReference,
+  type PhotoInfo,
+  type Quadrilateral,
+} from '../../../../core/calibration/calibration';
+import { fitRectangle } from '../../../../core/calibration/fitRectangle';
+import { computeAreaPx2 } from '../../../../core/calibration/quadrilateral';
+import { getReferenceSides } from '../../../../core/calibration/referenceSize';
+import type { RgbaImage } from '../../../photos/RgbaImage';
+import { measureCardEdges, type MeasuredEdges } from '../edges/measureEdges';
+import type { SnappedQuadrilateral } from '../edges/snapQuadrilateral';
+import { createFace, measureCornerMatches, measureInteriorDetail } from './appearance';
+import type { Candidate } from './Candidate';
+import { computeShapeConfidence, computeShapeMisfit, MAX_SHAPE_MISFIT } from './shapeMisfit';
+
+/** A smaller card lies a metre away, or has corners too coarse to tell it from a chip or a key. */
+const MIN_AREA_FRACTION = 0.004;
+const MIN_AREA_PX2 = 100 * 63;
+/** The sides of a snapped card may still follow its shadow. */
+const SNAPPED_TOLERANCE = { relativeSigma: 0.01, cornerSigmaPx: 0.5 };
+const RELATIVE_SHAPE_SIGMA = 0.006;
+const MIN_CORNER_SIGMA_PX = 0.2;
+/** How far a worn or bent card's edges miss the camera fit. */
+const EXCESS_SIGMA_MM = 0.04;
+/** ISO/IEC 7810 allows 2.88–3.48 mm; wear and shadows add the rest. */
+const CORNER_RADIUS_RANGE_MM = [2.25, 4] as const;
+/** Allows one corner to be lost to glare. Grid lines and ribs reach about 0.65 by chance. */
+const MIN_MEAN_CORNER_MATCH = 0.78;
+/** With less print than this, the card might as well be a part. */
+const MIN_INTERIOR_DETAIL = 0.01;
+const PLAIN_FACE_FACTOR = 0.45;
+/** A card that fills more of the photo leaves little room for a part: it may be a tray or a frame. */
+const MAX_TYPICAL_AREA_FRACTION = 0.3;
+const OVERSIZED_FACTOR = 0.5;
+
+export function hasCardArea(corners: Quadrilateral, { widthPx, heightPx }: PhotoInfo): boolean {
+  return computeAreaPx2(corners) > Math.max(MIN_AREA_PX2, MIN_AREA_FRACTION * widthPx * heightPx);
+}
+
+/** Returns the mean evidence (0–1) that the corners have a card's radius. */
+function measureRoundness(
+  image: RgbaImage,
+  outlines: readonly Quadrilateral[],
+  sidesMm: readonly number[],
+): number {
+  const matches = outlines.map((corners) =>
+    measureCornerMatches(createFace(image, corners), sidesMm, CORNER_RADIUS_RANGE_MM),
+  );
+  return (
+    [0, 1, 2, 3].reduce(
+      (sum, corner) => sum + Math.max(...matches.map((match) => match[corner])),
+      0,
+    ) / 4
+  );
+}
+
+function computeCardMisfit({ corners, edges }: MeasuredEdges, photoInfo: PhotoInfo): number {
+  const cornerSigmaPx = Math.max(
+    MIN_CORNER_SIGMA_PX,
+    ...edges.map(({ slopeSigmaPx }) => slopeSigmaPx),
+  );
+  const tolerance = { relativeSigma: RELATIVE_SHAPE_SIGMA, cornerSigmaPx };
+  const { excessSigmaMm } = fitRectangle({ method: 'card', corners }, photoInfo, edges);
+  return Math.max(
+    computeShapeMisfit(corners, CARD_SIZE, photoInfo, tolerance),
+    (excessSigmaMm / EXCESS_SIGMA_MM) ** 2,
+  );
+}
+
+/** Reads `snapped` as an ID-1 card by its rectified shape, its corner radius and its print, or returns null. */
+export function classifyCard(
+  image: RgbaImage,
+  snapped: SnappedQuadrilateral,
+  photoInfo: PhotoInfo,
+): Candidate | null {
+  if (
+    !hasCardArea(snapped.corners, photoInfo) ||
+    computeShapeMisfit(snapped.corners, CARD_SIZE, photoInfo, SNAPPED_TOLERANCE) > MAX_SHAPE_MISFIT
+  ) {
+    return null;
+  }
+  const measured = measureCardEdges(image, snapped, photoInfo);
+  const { corners } = measured;
+  const reference: CardReference = { method: 'card', corners };
+  // A dark card's corner may show only in the outline of its shadow, which the snapped sides follow.
+  const roundness = measureRoundness(
+    image,
+    [corners, snapped.corners],
+    getReferenceSides(reference, photoInfo),
+  );
+  const misfit =
+    roundness > MIN_MEAN_CORNER_MATCH ? computeCardMisfit(measured, photoInfo) : Infinity;
+  if (!(misfit < MAX_SHAPE_MISFIT)) {
+    return null;
+  }
+  const areaFraction = computeAreaPx2(corners) / (photoInfo.widthPx * photoInfo.heightPx);
+  const confidence =
+    snapped.support *
+    computeShapeConfidence(misfit) *
+    roundness ** 2 *
+    (areaFraction > MAX_TYPICAL_AREA_FRACTION ? OVERSIZED_FACTOR : 1) *
+    (measureInteriorDetail(createFace(image, corners)) > MIN_INTERIOR_DETAIL
+      ? 1
+      : PLAIN_FACE_FACTOR);
+  return { reference, confidence };
+}
