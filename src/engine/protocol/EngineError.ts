@@ -14,6 +14,12 @@ export type EngineErrorCode =
   | 'referenceInvalid'
   | 'solidInvalid'
   | 'solidEmpty'
+  | 'meshEmpty'
+  | 'meshUnsupported'
+  | 'meshTruncated'
+  | 'meshCorrupt'
+  | 'meshTooLarge'
+  | 'meshTooLargeForStep'
   | 'nothingToExport';
 
 export class EngineError extends Error {

@@ -1,19 +1,38 @@
+import type { Contour } from '../../core/geometry/contour';
 import type { CsgBody } from '../../core/geometry/csg';
 import type { Bounds3 } from '../../core/geometry/vector3';
 import type { ParametricModel } from '../../core/presets/parametricModel';
 import type { PrintGeometry } from '../../core/print/printGeometry';
 import type { EncodedDisplayMesh } from '../../core/rendering/displayMesh';
 import type { Thumbnails } from '../../core/rendering/thumbnail';
-import type { DrawingUnit } from '../../core/units';
+import type { DrawingUnit, LengthUnit } from '../../core/units';
 import type { ExportedFile } from './exportedFile';
 
 export const SOLID_FORMATS = ['stl', '3mf', 'step', 'scad', 'obj', 'glb', 'png', 'jpg'] as const;
 export type SolidFormat = (typeof SOLID_FORMATS)[number];
 
+/** The closed ones of `contours`, from z = 0 up. They may cross and touch each other or themselves. */
+export interface ExtrusionSource {
+  readonly kind: 'extrusion';
+  readonly contours: readonly Contour[];
+  readonly depthMm: number;
+}
+
+/** A stored STL file, which never changes. Repair is deterministic, so a flag records it. */
+export interface ImportedSource {
+  readonly kind: 'imported';
+  readonly path: string;
+  /** The unit of the file's coordinates. */
+  readonly unit: LengthUnit;
+  readonly isRepaired: boolean;
+}
+
 /** An invalid preset model rejects with `solidInvalid`, and an empty solid with `solidEmpty`. */
 export type SolidSource =
   | { readonly kind: 'preset'; readonly model: ParametricModel }
-  | { readonly kind: 'csg'; readonly bodies: readonly CsgBody[] };
+  | { readonly kind: 'csg'; readonly bodies: readonly CsgBody[] }
+  | ExtrusionSource
+  | ImportedSource;
 
 /** `draft` is for a drag: at most 100 kB as JSON. `full` has at most 50,000 triangles. */
 export type PreviewQuality = 'draft' | 'full';
