@@ -47,11 +47,12 @@ export function OutlineEditor({
   onCalibrate,
 }: OutlineEditorProps): ReactNode {
   const { t } = useLingui();
-  const { vectorDocument, paths, selection } = editor;
+  const { vectorDocument, paths, selection, retrace } = editor;
   const [chosenTab, setChosenTab] = useState<EditorTab>('trace');
   const [traceParameter, setTraceParameter] = useState<TraceParameterName>('threshold');
   const [chosenRegionTool, setRegionTool] = useState<RegionTool | null>(null);
   const [isPhotoOn, setIsPhotoOn] = useState(false);
+  const [isAdviceDismissed, setIsAdviceDismissed] = useState(false);
   const [entry, setEntry] = useState<EntryRequest | null>(null);
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
   const { image, isUnreadable } = usePhotoImage(editor.photo.path);
@@ -72,6 +73,9 @@ export function OutlineEditor({
   function selectTab(nextTab: EditorTab): void {
     setChosenTab(nextTab);
     setRegionTool(null);
+    if (retrace.pending?.status === 'failed') {
+      retrace.discardPendingTrace();
+    }
     if (nextTab === 'contours') {
       editor.setSelection({ pathId: selection?.pathId ?? paths[0].id, nodeIndex: null });
     } else if (nextTab !== 'nodes') {
@@ -91,7 +95,12 @@ export function OutlineEditor({
       case 'trace':
         return (
           <>
-            <TraceNotice {...props} isPhotoUnreadable={isUnreadable} />
+            <TraceNotice
+              {...props}
+              isPhotoUnreadable={isUnreadable}
+              showsAdvice={!isAdviceDismissed && !regionTool}
+              onDismissAdvice={() => setIsAdviceDismissed(true)}
+            />
             {regionTool ? (
               <RegionPanel {...props} tool={regionTool} onToolChange={setRegionTool} />
             ) : (

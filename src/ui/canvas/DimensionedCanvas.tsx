@@ -43,7 +43,7 @@ export function DimensionedCanvas({
     setLabelWidths((widths) => (widths[id] === width ? widths : { ...widths, [id]: width }));
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { direction: 'ltr' }]}>
       <Canvas style={styles.canvas}>
         {children}
         {dimensions.map((dimension) => (
@@ -71,7 +71,6 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     inset: 0,
-    direction: 'ltr',
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },

@@ -18,7 +18,7 @@ import { useViewport } from './useViewport';
 import type { ScreenRect } from './viewTransform';
 
 /** The top and side margins hold the dimension lines. */
-const MARGINS = { top: 48, side: 52, bottom: 18 };
+const MARGINS = { top: 56, side: 56, bottom: 18 };
 
 interface DimensionedDrawingProps {
   readonly contours: readonly Contour[];

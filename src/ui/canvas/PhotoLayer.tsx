@@ -56,7 +56,15 @@ export function PhotoLayer({
     <ContentGroup viewport={viewport}>
       <Group clip={clip}>
         <Group matrix={matrix} opacity={opacity}>
-          <Image image={image} fit="fill" width={widthPx} height={heightPx} sampling={SAMPLING}>
+          <Image
+            image={image}
+            fit="fill"
+            x={0}
+            y={0}
+            width={widthPx}
+            height={heightPx}
+            sampling={SAMPLING}
+          >
             {isGreyscale && <ColorMatrix matrix={GREYSCALE_MATRIX} />}
           </Image>
         </Group>

@@ -4,6 +4,7 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '../theme';
 
+const OPAQUE_FRACTION = 0.01;
 const FADE_FRACTION = 0.14;
 /** A 2.5 × 34 needle under a triangular head. */
 const INDICATOR_PATH_DATA = 'M0 0H11L6.75 6.5V32.75a1.25 1.25 0 0 1-2.5 0V6.5Z';
@@ -17,10 +18,10 @@ export function RulerOverlay({ isInvalid }: { readonly isInvalid: boolean }): Re
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-            <Stop offset={0} stopColor={colors.surface} />
+            <Stop offset={OPAQUE_FRACTION} stopColor={colors.surface} />
             <Stop offset={FADE_FRACTION} stopColor={colors.surface} stopOpacity={0} />
             <Stop offset={1 - FADE_FRACTION} stopColor={colors.surface} stopOpacity={0} />
-            <Stop offset={1} stopColor={colors.surface} />
+            <Stop offset={1 - OPAQUE_FRACTION} stopColor={colors.surface} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

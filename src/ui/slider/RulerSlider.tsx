@@ -51,7 +51,7 @@ export function RulerSlider({
   };
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { direction: 'ltr' }]}>
       <StepButton
         icon={Minus}
         accessibilityLabel={t`Decrease ${label}`}
@@ -91,6 +91,6 @@ export function RulerSlider({
 }
 
 const styles = StyleSheet.create({
-  row: { direction: 'ltr', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   ruler: { flex: 1, height: 52, alignItems: 'center', overflow: 'hidden' },
 });

@@ -47,13 +47,13 @@ function createRulerTick(index: number, { range, validRange }: RulerTicksProps):
   };
 }
 
-/** Bar heights are a cube root, because the background outnumbers the part many times over. */
+/** Bar heights are logarithmic, because the background outnumbers the part many times over. */
 function createHistogramBar(
   index: number,
   { range, value, histogram = [] }: RulerTicksProps,
 ): Tick {
   const count = histogram[index - Math.round(range.min / range.tickStep)] ?? 0;
-  const fraction = Math.cbrt(count / Math.max(1, ...histogram));
+  const fraction = Math.log1p(count) / Math.log1p(Math.max(1, ...histogram));
   return {
     height: BAR_HEIGHTS.min + fraction * (BAR_HEIGHTS.max - BAR_HEIGHTS.min),
     color: index * range.tickStep > value ? 'accent' : 'borderStrong',

@@ -25,7 +25,7 @@ const SELECTED_NODE_SIZE = 12;
 const NODE_RADIUS = 2;
 const BEND_HANDLE_RADIUS = 5;
 /** Denser nodes would hide the outline, so they appear as the user zooms in. */
-const MIN_NODE_SPACING_PT = 12;
+const MIN_NODE_SPACING_PT = 9;
 /** Bounds the work of one frame. */
 const MAX_VISIBLE_NODE_COUNT = 600;
 

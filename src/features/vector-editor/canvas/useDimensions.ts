@@ -45,19 +45,16 @@ export function useDimensions(editor: OutlineEditorModel, tab: EditorTab): Drawi
   }
 
   function createHoleDimensions(): DrawingDimension[] {
-    const selectedHoles = roundHoles.filter(
-      ({ pathId }) =>
-        pathId === selection?.pathId && (tab !== 'nodes' || selection.nodeIndex === null),
+    const selectedPathId = selection?.nodeIndex === null ? selection.pathId : null;
+    const labelCount = tab === 'trace' || tab === 'kerf' ? MAX_HOLE_LABEL_COUNT : 0;
+    const holes = roundHoles.filter(
+      ({ pathId }, index) => index < labelCount || pathId === selectedPathId,
     );
-    const holes =
-      tab === 'contours' || tab === 'nodes'
-        ? selectedHoles
-        : roundHoles.slice(0, MAX_HOLE_LABEL_COUNT);
     return holes.map(({ pathId, circle }, index) => ({
       id: `diameter-${index}`,
       label: formatDiameter(circle.radius),
-      variant: tab !== 'nodes' && selection?.pathId === pathId ? 'selected' : 'default',
-      anchor: { kind: 'diameter', circle, hasLeader: index === 0 || selection?.pathId === pathId },
+      variant: tab !== 'nodes' && pathId === selectedPathId ? 'selected' : 'default',
+      anchor: { kind: 'diameter', circle, hasLeader: index === 0 || pathId === selectedPathId },
     }));
   }
 

@@ -42,7 +42,11 @@ export function EditorToolbar({
 
   function renderCenter(): ReactNode {
     if (retrace.pending?.status === 'running' && !retrace.isAdjusting) {
-      return <Spinner color="textSecondary" />;
+      return (
+        <View accessible role="progressbar" accessibilityLabel={t`Tracing again`}>
+          <Spinner color="textSecondary" />
+        </View>
+      );
     }
     if (tab === 'nodes') {
       return <NodeStepper editor={editor} />;

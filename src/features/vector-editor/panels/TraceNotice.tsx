@@ -13,12 +13,14 @@ import { TraceFailureNotice } from './TraceFailureNotice';
 const ADVICE_MESSAGES: Readonly<Record<AccuracyAdvice, MessageDescriptor>> = {
   enterThickness: msg`For a more exact size, enter the part’s thickness.`,
   stepBack: msg`For a more exact size, take the photo from further away.`,
-  usePaper: msg`For a more exact size, photograph the part on a sheet of A4 or Letter paper.`,
+  usePaper: msg`For a more exact size, put the part on A4 or Letter paper.`,
   holdLevel: msg`For a more exact size, hold the phone level above the part.`,
 };
 
 interface TraceNoticeProps extends PanelProps {
   readonly isPhotoUnreadable: boolean;
+  readonly showsAdvice: boolean;
+  readonly onDismissAdvice: () => void;
 }
 
 /** The most important thing to know about the current trace, if there is one. */
@@ -26,6 +28,8 @@ export function TraceNotice({
   editor: { retrace, unit },
   vectorDocument: { paths, traceSummary },
   isPhotoUnreadable,
+  showsAdvice,
+  onDismissAdvice,
   onCalibrate,
 }: TraceNoticeProps): ReactNode {
   const { t } = useLingui();
@@ -68,8 +72,11 @@ export function TraceNotice({
     const message = t`No scale: exports use 1 px = 1 unit.`;
     return <InlineNotice tone="warning" message={message} action={calibrateAction} />;
   }
-  if (advice) {
-    const action = advice === 'enterThickness' ? calibrateAction : undefined;
+  if (advice && showsAdvice) {
+    const action =
+      advice === 'enterThickness'
+        ? calibrateAction
+        : { label: t`Got it`, onPress: onDismissAdvice };
     return <InlineNotice tone="info" message={t(ADVICE_MESSAGES[advice])} action={action} />;
   }
   return null;

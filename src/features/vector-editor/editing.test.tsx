@@ -1,0 +1,175 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/support/renderWithProviders';
+import { PLATE_DOCUMENT, storeVectorProject } from '../../../test/support/storedVectorProject';
+import {
+  dragOnCanvas,
+  findOutlineSize,
+  getFieldValue,
+  openPlateProject,
+  pressButton,
+  selectTab,
+  tapCanvas,
+  typeValue,
+} from '../../../test/support/vectorEditorActions';
+import { createCircle } from '../../core/geometry/contour';
+import type { LengthUnit } from '../../core/units';
+import { setContour } from './document/pathEdits';
+
+async function openPlate({ vectorDocument = PLATE_DOCUMENT, units = 'mm' as LengthUnit } = {}) {
+  const services = await createTestServices();
+  const projectId = await storeVectorProject(services.storage, { vectorDocument });
+  await services.storage.preferences.updatePreferences({ units });
+  await openPlateProject(services);
+  await findOutlineSize();
+  const readSavedDocument = () => services.storage.vectorDocuments.getDocument(projectId);
+  return { ...services, readSavedDocument };
+}
+
+describe('the canvas', () => {
+  test('shows the overall dimensions with their uncertainty', async () => {
+    await openPlate();
+
+    expect(screen.getAllByText('50.0 ± 0.3 mm')).toHaveLength(2);
+  });
+
+  test('shows hole diameters in the preferred unit', async () => {
+    await openPlate({ units: 'in' });
+
+    expect(screen.getByText('Ø 0.394')).toBeOnTheScreen();
+  });
+
+  test('keeps the outline when the photo is unreadable', async () => {
+    await openPlate();
+
+    expect(await screen.findByText(/The photo is missing/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Contours tab', () => {
+  test('selects the contour under a tap', async () => {
+    await openPlate();
+    selectTab('Contours');
+
+    await tapCanvas({ x: 25, y: 25 });
+
+    expect(screen.getByText('Contour 2 · hole')).toBeOnTheScreen();
+  });
+
+  test('measures only the enabled contours', async () => {
+    await openPlate();
+    selectTab('Contours');
+
+    fireEvent.press(screen.getByRole('switch'));
+
+    expect(await findOutlineSize()).toEqual({ width: 10, height: 10 });
+  });
+});
+
+describe('the Nodes tab', () => {
+  test('moves a node to a typed coordinate', async () => {
+    await openPlate();
+    selectTab('Nodes');
+    pressButton('Next node');
+
+    typeValue('X', '-2,5');
+
+    expect(await findOutlineSize()).toEqual({ width: 52.5, height: 50 });
+  });
+
+  test('adds a node in the middle of the next segment', async () => {
+    await openPlate();
+    selectTab('Nodes');
+    pressButton('Next node');
+
+    pressButton('Add node');
+
+    expect(getFieldValue('X')).toBe('25.00 mm');
+  });
+
+  test('undoes a drag in one step', async () => {
+    await openPlate();
+    selectTab('Nodes');
+    await dragOnCanvas([50, 55, 60].map((x) => ({ x, y: 50 })));
+    expect(getFieldValue('X')).toBe('60.00 mm');
+
+    pressButton('Undo');
+
+    expect(getFieldValue('X')).toBe('50.00 mm');
+  });
+});
+
+describe('the Kerf tab', () => {
+  const PINHOLE_DOCUMENT = {
+    ...setContour(PLATE_DOCUMENT, 'path-2', createCircle({ x: 25, y: 25 }, 0.8)),
+    kerfMm: 1.8,
+  };
+
+  test('measures the cut path', async () => {
+    await openPlate();
+    selectTab('Kerf');
+
+    typeValue('Kerf width', '٠٫٢');
+
+    expect(await screen.findByText('Ø 9.8')).toBeOnTheScreen();
+  });
+
+  test('names a hole that the kerf collapses', async () => {
+    await openPlate({ vectorDocument: PINHOLE_DOCUMENT });
+
+    selectTab('Kerf');
+
+    expect(await screen.findByText(/^The Ø 1.6 mm hole is too small/)).toBeOnTheScreen();
+  });
+
+  test('brings a collapsed hole back when the kerf is reduced', async () => {
+    await openPlate({ vectorDocument: PINHOLE_DOCUMENT });
+    selectTab('Kerf');
+    await screen.findByText('1 contour switched off');
+
+    typeValue('Kerf width', '0.2');
+
+    expect(await screen.findByText(/· 2 contours$/)).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  async function editWithFullDisk() {
+    const context = await openPlate();
+    context.platform.setDiskFull(true);
+    selectTab('Kerf');
+    typeValue('Kerf width', '0.2');
+    await screen.findByText('Not enough storage');
+    return context;
+  }
+
+  test('leaving saves the last edit', async () => {
+    const { readSavedDocument } = await openPlate();
+    selectTab('Kerf');
+    typeValue('Kerf width', '0.2');
+
+    pressButton('Back');
+
+    await waitFor(() => expect(screen.queryByRole('tab')).not.toBeOnTheScreen());
+    expect((await readSavedDocument())?.kerfMm).toBe(0.2);
+  });
+
+  test('Retry saves the edits that a full disk refused', async () => {
+    const { platform, readSavedDocument } = await editWithFullDisk();
+    platform.setDiskFull(false);
+
+    pressButton('Retry');
+
+    await waitFor(() => expect(screen.queryByText('Not enough storage')).not.toBeOnTheScreen());
+    expect((await readSavedDocument())?.kerfMm).toBe(0.2);
+  });
+
+  test('leaving after a failed save needs a confirmation', async () => {
+    await editWithFullDisk();
+
+    pressButton('Back');
+    fireEvent.press(await screen.findByRole('button', { name: 'Discard changes' }));
+
+    expect(await screen.findByRole('button', { name: /^Plate/ })).toBeOnTheScreen();
+  });
+});

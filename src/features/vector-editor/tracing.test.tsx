@@ -1,0 +1,163 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { readPhoto } from '../../../test/support/readPhoto';
+import { createTestServices } from '../../../test/support/renderWithProviders';
+import { RULER_CALIBRATION } from '../../../test/support/storedVectorProject';
+import {
+  findOutlineSize,
+  getFieldValue,
+  openPlateProject,
+  pressButton,
+  selectTab,
+  tapCanvas,
+  typeValue,
+} from '../../../test/support/vectorEditorActions';
+import type { Calibration } from '../../core/calibration/calibration';
+
+const PHOTO_DATA = readPhoto('test/fixtures/photos/square-100mm.jpg').data;
+const SKIPPED: Calibration = { reference: { method: 'none' }, thicknessMm: null };
+
+/** Stores a calibrated photo that has not been traced. */
+async function storePhotoProject(calibration = RULER_CALIBRATION) {
+  const services = await createTestServices();
+  const { projects, sourceImages, writer } = services.storage;
+  const id = writer.createUuid();
+  const path = sourceImages.createPhotoPath(id);
+  const photo = { path, widthPx: 1200, heightPx: 900, focalLength35Mm: 26 };
+  await projects.createProject(
+    { id, name: 'Plate', type: 'vector' },
+    sourceImages.createPhotoChange(id, 'single', photo, PHOTO_DATA),
+    sourceImages.createCalibrationChange(id, 'single', calibration, 0.1),
+  );
+  return { ...services, photoPath: path };
+}
+
+async function openTracedProject(calibration?: Calibration) {
+  await openPlateProject(await storePhotoProject(calibration));
+  return findOutlineSize();
+}
+
+async function openEditedProject() {
+  const tracedSize = await openTracedProject();
+  selectTab('Nodes');
+  pressButton('Next node');
+  typeValue('X', '-500');
+  selectTab('Trace');
+  return { tracedSize, editedSize: await findOutlineSize() };
+}
+
+function waitForTrace() {
+  return waitFor(() => expect(screen.queryByLabelText('Tracing again')).not.toBeOnTheScreen());
+}
+
+test('a cancelled first trace can be started again', async () => {
+  await openPlateProject(await storePhotoProject());
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+  pressButton('Trace outlines');
+
+  expect((await findOutlineSize()).width).toBeGreaterThan(0);
+});
+
+test('Retry traces a photo that could not be read at first', async () => {
+  const services = await storePhotoProject();
+  await services.platform.files.deletePath(services.photoPath);
+  await openPlateProject(services);
+  await screen.findByText('The photo can’t be opened');
+  await services.platform.files.writeFile(services.photoPath, PHOTO_DATA);
+
+  pressButton('Retry');
+
+  expect((await findOutlineSize()).width).toBeGreaterThan(0);
+});
+
+test('an uncalibrated project offers Calibrate instead of kerf', async () => {
+  await openTracedProject(SKIPPED);
+
+  selectTab('Kerf');
+
+  expect(screen.getByRole('button', { name: 'Calibrate' })).toBeOnTheScreen();
+});
+
+test('a threshold that excludes everything says so and disables Export', async () => {
+  await openTracedProject();
+
+  typeValue('Threshold', '255');
+
+  await screen.findByText('No outline found');
+  expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+});
+
+test('the old outline stays until the new one is ready', async () => {
+  await openTracedProject();
+
+  typeValue('Threshold', '255');
+
+  expect(screen.getByLabelText(/^Outline, /)).toBeOnTheScreen();
+});
+
+test('dropping a region removes its contour', async () => {
+  await openTracedProject();
+  selectTab('Nodes');
+  const readNextNode = () => {
+    pressButton('Next node');
+    return { x: parseFloat(getFieldValue('X')), y: parseFloat(getFieldValue('Y')) };
+  };
+  const [corner, , oppositeCorner] = [readNextNode(), readNextNode(), readNextNode()];
+  const subtitle = screen.getByText(/ contours?$/).props.children;
+  selectTab('Trace');
+  pressButton('Fix the trace');
+  fireEvent.press(screen.getByRole('radio', { name: 'Drop' }));
+
+  await tapCanvas({ x: (corner.x + oppositeCorner.x) / 2, y: (corner.y + oppositeCorner.y) / 2 });
+
+  await waitForTrace();
+  expect(screen.queryByText(subtitle)).not.toBeOnTheScreen();
+});
+
+describe('over manual edits', () => {
+  test('declining the re-trace restores the setting', async () => {
+    await openEditedProject();
+    const threshold = getFieldValue('Threshold');
+    pressButton('Increase Threshold');
+
+    pressButton('Keep my edits');
+
+    expect(getFieldValue('Threshold')).toBe(threshold);
+  });
+
+  test('a confirmed re-trace replaces them', async () => {
+    const { tracedSize } = await openEditedProject();
+    pressButton('Increase Threshold');
+
+    pressButton('Trace again');
+
+    await waitForTrace();
+    expect((await findOutlineSize()).width).toBeCloseTo(tracedSize.width, 0);
+  });
+
+  test('one undo brings them back', async () => {
+    const { editedSize } = await openEditedProject();
+    pressButton('Increase Threshold');
+    pressButton('Trace again');
+    await waitForTrace();
+
+    pressButton('Undo');
+
+    expect(await findOutlineSize()).toEqual(editedSize);
+  });
+});
+
+test('recalibrating converts the outline and clears the history', async () => {
+  await openTracedProject(SKIPPED);
+  selectTab('Contours');
+  fireEvent.press(screen.getByRole('switch'));
+  pressButton(/Uncalibrated/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Card' }));
+  await screen.findByText('Card found');
+
+  pressButton('Continue');
+
+  await screen.findByText(/mm\/px · /);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
