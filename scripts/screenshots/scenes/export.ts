@@ -59,4 +59,18 @@ export const scenes: Scene[] = [
       await saveScreenshot('formats');
     },
   },
+  {
+    name: 'slow',
+    scenario: { engine: 'slow', sharing: 'failing' },
+    async run({ page, saveScreenshot }) {
+      await openEditor(page, 'Continue');
+      await pressButton(page, 'Export');
+      await saveScreenshot('loading');
+      await pressButton(page, 'Share');
+      await pressButton(page, 'Continue export');
+      await saveScreenshot('progress');
+      await waitForText(page, 'Couldn’t share the file');
+      await saveScreenshot('share-failed');
+    },
+  },
 ];

@@ -151,7 +151,7 @@ describe('after the reminder was seen', () => {
 
     await pressButton('Save to files');
 
-    expect(screen.getByText('Saved plate.dxf')).toBeOnTheScreen();
+    expect(screen.getByText('Saved “plate.dxf”')).toBeOnTheScreen();
   });
 
   describe('during a slow export', () => {

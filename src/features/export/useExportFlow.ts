@@ -70,7 +70,7 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
       haptics.playFeedback('success');
       showToast({
         tone: 'success',
-        message: t`Saved ${fileName}`,
+        message: t`Saved “${fileName}”`,
         action: { label: t`Share`, onPress: () => shareSavedFile(file) },
       });
     }

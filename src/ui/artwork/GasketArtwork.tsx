@@ -120,7 +120,7 @@ function GasketDimensions(): ReactNode {
       </SvgText>
       <Path d="M76 32h13.5l19.8 19.8" {...lineStyle} />
       <Path d="M109.3 51.8l-8.1 -4.7l3.4 -3.4Z" fill={colors.textSecondary} />
-      <SvgText x={71} y={36.5} textAnchor="end" {...labelStyle}>
+      <SvgText x={55} y={36.5} textAnchor="middle" {...labelStyle}>
         {`Ø ${format.formatLengthValue(BOLT_HOLE_DIAMETER_MM, 'mm')}`}
       </SvgText>
     </>
