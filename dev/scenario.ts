@@ -3,7 +3,7 @@ export interface Scenario {
   /** `camera`: `prompt` grants access when asked, and `prompt-denied` refuses it. */
   readonly camera: 'granted' | 'prompt' | 'prompt-denied' | 'denied' | 'failing';
   /** `photo`: what the camera sees first. */
-  readonly photo: 'gasket' | 'bracket' | 'paper' | 'no-reference';
+  readonly photo: 'bracket' | 'gasket' | 'paper' | 'no-reference';
   readonly tilt: 'settling' | 'level' | 'tilted' | 'absent';
   readonly storage: 'available' | 'full';
   readonly engine: 'available' | 'unavailable' | 'slow';
@@ -28,7 +28,7 @@ export function parseScenario(query: string): Scenario {
 
   return {
     camera: parseChoice('camera', ['granted', 'prompt', 'prompt-denied', 'denied', 'failing']),
-    photo: parseChoice('photo', ['gasket', 'bracket', 'paper', 'no-reference']),
+    photo: parseChoice('photo', ['bracket', 'gasket', 'paper', 'no-reference']),
     tilt: parseChoice('tilt', ['settling', 'level', 'tilted', 'absent']),
     storage: parseChoice('storage', ['available', 'full']),
     engine: parseChoice('engine', ['available', 'unavailable', 'slow']),

@@ -14,8 +14,8 @@ import type { Scenario } from '../scenario';
 import { fetchPhotoAsset } from './browserPhotos';
 
 const PHOTOS: readonly { name: Scenario['photo']; assetModule: number }[] = [
-  { name: 'gasket', assetModule: gasketPhoto },
   { name: 'bracket', assetModule: bracketPhoto },
+  { name: 'gasket', assetModule: gasketPhoto },
   { name: 'paper', assetModule: paperPhoto },
   { name: 'no-reference', assetModule: noReferencePhoto },
 ];

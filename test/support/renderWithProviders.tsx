@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -53,5 +53,7 @@ export async function renderWithProviders(element: ReactElement, services?: Test
   }
 
   render(element, { wrapper: Providers });
+  // Lets the effects that read a service on mount finish inside act.
+  await act(async () => undefined);
   return { platform, storage };
 }

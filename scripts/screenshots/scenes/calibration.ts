@@ -4,6 +4,7 @@ import {
   dragAndHold,
   openCapture,
   openSampleCalibration,
+  pickGalleryPhoto,
   pressButton,
   setDiskFull,
   waitForText,
@@ -46,7 +47,7 @@ async function showCardStates({ page, saveScreenshot }: SceneContext): Promise<v
   await openSampleCalibration(page);
   await saveScreenshot('found');
 
-  await pressButton(page, 'Part thickness (optional)');
+  await pressButton(page, /^Part thickness/);
   await saveScreenshot('thickness');
   await pressButton(page, 'Paper-thin');
 
@@ -95,6 +96,21 @@ async function showManualStates({ page, saveScreenshot }: SceneContext): Promise
   await saveScreenshot('ruler');
 }
 
+async function showGalleryStates({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openCapture(page);
+  await pickGalleryPhoto(page, 'test/fixtures/photos/blank.jpg');
+  await waitForText(page, 'This photo is blank');
+  await saveScreenshot('blank');
+
+  await pressButton(page, 'Retake');
+  await pickGalleryPhoto(page, 'test/fixtures/photos/two-cards.jpg');
+  await waitForText(page, 'Card found');
+  await saveScreenshot('two-cards');
+
+  await page.mouse.click(270, 470);
+  await saveScreenshot('other-card');
+}
+
 const PHONE_SCENES: Scene[] = [
   { name: 'card', run: showCardStates },
   { name: 'paper', scenario: { photo: 'paper' }, run: showPaperStates },
@@ -103,6 +119,7 @@ const PHONE_SCENES: Scene[] = [
 
 export const scenes: Scene[] = [
   ...PHONE_SCENES,
+  { name: 'gallery', run: showGalleryStates },
   ...PHONE_SCENES.map((scene) => ({
     ...scene,
     name: `small-${scene.name}`,

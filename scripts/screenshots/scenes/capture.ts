@@ -55,7 +55,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'slow',
-    scenario: { engine: 'slow', tilt: 'tilted', photo: 'bracket' },
+    scenario: { engine: 'slow', tilt: 'tilted' },
     async run({ page, saveScreenshot }) {
       await openCapture(page);
       await saveScreenshot('tilted');

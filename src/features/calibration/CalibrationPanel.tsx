@@ -63,7 +63,8 @@ export function CalibrationPanel(props: CalibrationPanelProps): ReactNode {
   const draftNotice = isPhotoUnreadable ? UNREADABLE_PHOTO_NOTICE : selectNotice(model);
   const notice = save.error ? describeSaveFailure(save.error) : draftNotice;
   const { kind, placements } = model.draft;
-  const needsHint = notice === null && placements[kind].unplacedIndices.length > 0;
+  const needsHint =
+    notice === null && (kind === 'ruler' || placements[kind].unplacedIndices.length > 0);
   const hint =
     kind === 'ruler' ? (
       <CaptureHint icon={Ruler} message={t`Drag the ends onto two marks, far apart`} />

@@ -9,10 +9,11 @@ import { useStorage } from '../../storage/StorageContext';
 import { usePhotoImage } from '../../ui/canvas/usePhotoImage';
 import { Button } from '../../ui/components/Button';
 import { EmptyState } from '../../ui/components/EmptyState';
+import { LoadingState } from '../../ui/components/LoadingState';
 import { Screen } from '../../ui/components/Screen';
-import { Spinner } from '../../ui/components/Spinner';
 import type { PanelInsets } from '../../ui/components/ToolPanel';
 import { TopBar } from '../../ui/components/TopBar';
+import { useTheme } from '../../ui/theme';
 import { CalibrationBarAction } from './CalibrationBarAction';
 import { CalibrationPanel } from './CalibrationPanel';
 import { CalibrationCanvas } from './canvas/CalibrationCanvas';
@@ -56,7 +57,7 @@ export function CalibrationScreen(props: CalibrationScreenProps): ReactNode {
             action={<Button isCompact label={t`Try again`} onPress={() => void refetch()} />}
           />
         ) : (
-          <Spinner />
+          <LoadingState accessibilityLabel={t`Opening the photo`} />
         )}
       </View>
     </Screen>
@@ -73,6 +74,7 @@ function CalibrationEditor({
   onSaved,
 }: CalibrationScreenProps & { readonly sourceImage: SourceImage }): ReactNode {
   const { t } = useLingui();
+  const { colors } = useTheme();
   const { image, isUnreadable } = usePhotoImage(photo.path);
   const model = useCalibrationDraft(
     photo,
@@ -84,12 +86,14 @@ function CalibrationEditor({
   return (
     <Screen>
       <CalibrationCanvas model={model} photo={photo} image={image} panelInsets={panelInsets} />
-      <TopBar
-        isOverPhoto
-        title={t`Set the scale`}
-        onBack={onBack}
-        action={<CalibrationBarAction model={model} onRetake={onRetake} />}
-      />
+      {/* Opaque, because the photo's edge would show through a translucent bar as a stripe. */}
+      <View style={{ backgroundColor: colors.background }}>
+        <TopBar
+          title={t`Set the scale`}
+          onBack={onBack}
+          action={<CalibrationBarAction model={model} onRetake={onRetake} />}
+        />
+      </View>
       <CalibrationPanel
         model={model}
         save={save}

@@ -10,7 +10,7 @@ import { Button } from '../../ui/components/Button';
 import { NumericEntry } from '../../ui/components/NumericEntry';
 import { spacing, useLayout } from '../../ui/theme';
 import type { LengthField } from './calibrationDraft';
-import { countNeededDecimals, LENGTH_FIELDS } from './lengthFields';
+import { countNeededDecimals, getFieldLabel, LENGTH_FIELDS } from './lengthFields';
 
 /** Office paper. */
 const PAPER_THICKNESS_MM = 0.1;
@@ -31,14 +31,15 @@ interface LengthEntryProps {
 export function LengthEntry({ field, lengthMm, onApply, onCancel }: LengthEntryProps): ReactNode {
   const { t } = useLingui();
   const { units } = usePreferences();
-  const { label, minMm, maxMm } = LENGTH_FIELDS[field];
+  const { isSmallPhone } = useLayout();
+  const { minMm, maxMm } = LENGTH_FIELDS[field];
   const isThickness = field === 'thickness';
 
   return (
     <>
       {isThickness && <ThicknessChoices unit={units} onChoose={onApply} />}
       <NumericEntry
-        label={t(label)}
+        label={t(getFieldLabel(field, isSmallPhone))}
         value={lengthMm === null ? null : convertToUnit(lengthMm, units)}
         unit={units}
         fractionDigits={getLengthFractionDigits(units, 'fine')}

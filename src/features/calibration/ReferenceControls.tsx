@@ -9,8 +9,9 @@ import { usePreferences } from '../../storage/StorageContext';
 import { NumericField } from '../../ui/components/NumericField';
 import { NumericFieldRow } from '../../ui/components/NumericFieldRow';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
+import { useLayout } from '../../ui/theme';
 import type { LengthField } from './calibrationDraft';
-import { countNeededDecimals, LENGTH_FIELDS } from './lengthFields';
+import { countNeededDecimals, getFieldLabel } from './lengthFields';
 import { ScaleReadout } from './ScaleReadout';
 import type { CalibrationModel } from './useCalibrationDraft';
 
@@ -23,6 +24,7 @@ interface ReferenceControlsProps {
 export function ReferenceControls({ model, onEditField }: ReferenceControlsProps): ReactNode {
   const { t } = useLingui();
   const { units } = usePreferences();
+  const { isSmallPhone } = useLayout();
   const { draft, evaluation, dispatch } = model;
   const mmPerPx = evaluation.status === 'valid' ? evaluation.mmPerPx : null;
 
@@ -31,7 +33,7 @@ export function ReferenceControls({ model, onEditField }: ReferenceControlsProps
     const length = lengthMm === null ? null : convertToUnit(lengthMm, units);
     return (
       <NumericField
-        label={t(LENGTH_FIELDS[field].label)}
+        label={t(getFieldLabel(field, isSmallPhone))}
         value={length}
         unit={units}
         fractionDigits={countNeededDecimals(length ?? 0, units)}

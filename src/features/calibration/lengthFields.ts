@@ -7,6 +7,8 @@ import type { LengthField } from './calibrationDraft';
 
 interface LengthFieldRules {
   readonly label: MessageDescriptor;
+  /** Replaces a label that would wrap on a small phone. */
+  readonly shortLabel?: MessageDescriptor;
   readonly minMm: number;
   readonly maxMm: number;
 }
@@ -17,8 +19,18 @@ export const LENGTH_FIELDS: Readonly<Record<LengthField, LengthFieldRules>> = {
   lineLength: { label: msg`Line length`, ...REFERENCE_LIMITS },
   width: { label: msg`Width`, ...REFERENCE_LIMITS },
   height: { label: msg`Height`, ...REFERENCE_LIMITS },
-  thickness: { label: msg`Part thickness (optional)`, minMm: 0, maxMm: 200 },
+  thickness: {
+    label: msg`Part thickness (optional)`,
+    shortLabel: msg`Part thickness`,
+    minMm: 0,
+    maxMm: 200,
+  },
 };
+
+export function getFieldLabel(field: LengthField, isSmallPhone: boolean): MessageDescriptor {
+  const { label, shortLabel = label } = LENGTH_FIELDS[field];
+  return isSmallPhone ? shortLabel : label;
+}
 
 /** Returns the fewest decimals that show `length` at the unit's fine precision: 120, 1.5, 0.76. */
 export function countNeededDecimals(length: number, unit: LengthUnit): number {

@@ -58,7 +58,7 @@ const IMPLAUSIBLE_SHAPE_NOTICES = {
   card: {
     tone: 'warning',
     title: msg`This isn’t the shape of a card`,
-    message: msg`Put each handle where two straight edges would meet.`,
+    message: msg`Put each handle where two edges would meet.`,
   },
   paper: {
     tone: 'warning',
@@ -87,7 +87,7 @@ function selectPlacementNotice({ draft, detection }: CalibrationModel): Notice |
     return {
       tone: 'error',
       title: msg`This photo is blank`,
-      message: msg`Retake it in good light, with the part and the card in view.`,
+      message: msg`Retake it in good light, with the part in view.`,
     };
   }
   if (draft.kind === 'ruler') {

@@ -16,6 +16,7 @@ import { useTheme } from '../../../ui/theme';
 import { convertToPoint, findCandidateAt } from '../outlines';
 import { isUnplaced } from '../placement';
 import type { CalibrationModel } from '../useCalibrationDraft';
+import { DimensionHalo } from './DimensionHalo';
 import { HandleList } from './HandleList';
 import { Magnifier } from './Magnifier';
 import { formatOutline, OutlineLayer } from './OutlineLayer';
@@ -90,6 +91,7 @@ export function CalibrationCanvas({
       >
         <DimensionedCanvas dimensions={dimensions} geometries={geometries}>
           {photoLayer}
+          <DimensionHalo geometries={geometries} />
           <OutlineLayer path={alternativeOutlines} color={colors.text} isDashed />
           <OutlineLayer path={outline} color={color} isDashed={isUnplaced(placement)} />
         </DimensionedCanvas>

@@ -29,9 +29,10 @@ interface OutlineLayerProps {
 export function OutlineLayer({ path, color, isDashed = false }: OutlineLayerProps): ReactNode {
   return (
     <Group style="stroke" strokeJoin="round">
-      {isDashed && <DashPathEffect intervals={DASH_INTERVALS} />}
       <Path path={path} strokeWidth={4} color={HALO_COLOR} />
-      <Path path={path} strokeWidth={2} color={color} />
+      <Path path={path} strokeWidth={2} color={color}>
+        {isDashed && <DashPathEffect intervals={DASH_INTERVALS} />}
+      </Path>
     </Group>
   );
 }

@@ -51,7 +51,7 @@ export function useHandleDrag({
   const dragProgress = useSharedValue(0);
   const grabOffset = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
   const pointBeforeDrag = useSharedValue<Point>({ x: 0, y: 0 });
-  const { transform, getTransform } = viewport;
+  const { transform, getTransform, fitTransform, isFitted } = viewport;
   const screenPoints = useDerivedValue<readonly ScreenPoint[]>(() =>
     livePoints.get().map((point) => mapToScreen(transform.get(), point)),
   );
@@ -78,6 +78,9 @@ export function useHandleDrag({
         if (index < 0 || distances[index] > GRAB_RADIUS) {
           return false;
         }
+        // A view that the user has not moved keeps following the panel, which a notice can raise.
+        const [current, fit] = [getTransform(), fitTransform.get()];
+        isFitted.set(current.offsetX === fit.offsetX && current.offsetY === fit.offsetY);
         activeIndex.set(index);
         grabOffset.set(offsets[index]);
         pointBeforeDrag.set(livePoints.get()[index]);
@@ -107,10 +110,12 @@ export function useHandleDrag({
   }, [
     activeIndex,
     dragProgress,
+    fitTransform,
     getTransform,
     grabOffset,
     haptics,
     heightPx,
+    isFitted,
     livePoints,
     onMove,
     pointBeforeDrag,

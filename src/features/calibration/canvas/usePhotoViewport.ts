@@ -8,7 +8,6 @@ import { useTopBarHeight } from '../../../ui/components/TopBar';
 import { useLayout } from '../../../ui/theme';
 import type { CalibrationDraft } from '../calibrationDraft';
 import { convertToPoint } from '../outlines';
-import { isUnplaced } from '../placement';
 import { computeVisibleBounds } from './computeVisibleBounds';
 
 /** With the keyboard open on a small phone, the uncovered height can reach zero. */
@@ -33,17 +32,10 @@ export function usePhotoViewport(
     [width, height, top, left, right, bottom],
   );
 
-  const placement = placements[kind];
+  const { points } = placements[kind];
   const bounds = useMemo(
-    // An unplaced reference may be anywhere in the photo, so none of it is cropped.
-    () =>
-      computeVisibleBounds(
-        photo,
-        frame,
-        placement.points.map(convertToPoint),
-        !isUnplaced(placement),
-      ),
-    [photo, frame, placement],
+    () => computeVisibleBounds(photo, frame, points.map(convertToPoint)),
+    [photo, frame, points],
   );
   const viewport = useViewport({ bounds, frame: panelInsets && frame, yAxis: 'down' });
 

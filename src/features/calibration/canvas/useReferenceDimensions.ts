@@ -1,6 +1,6 @@
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
-import type { PhotoInfo } from '../../../core/calibration/calibration';
+import { CARD_SIZE, type PhotoInfo } from '../../../core/calibration/calibration';
 import { getReferenceSides } from '../../../core/calibration/referenceSize';
 import { convertToUnit } from '../../../core/units';
 import { useFormat } from '../../../i18n/useFormat';
@@ -16,7 +16,7 @@ import { countNeededDecimals } from '../lengthFields';
 import { computeCentroid, computeImageDistancePx } from '../outlines';
 
 /** Distance between a side and its dimension line. A sheet fills the view, so it has no room. */
-const LINE_OFFSETS = { card: 30, paper: 0, rectangle: 0, ruler: 44 };
+const LINE_OFFSETS = { card: 34, paper: 0, rectangle: 0, ruler: 44 };
 
 interface LabelledSide {
   /** The side runs from this handle to the next. */
@@ -76,14 +76,22 @@ export function useReferenceDimensions(
   const sides = reference ? selectLabelledSides(reference, photo) : [];
   const offset = reference ? LINE_OFFSETS[reference.method] : 0;
 
-  const dimensions = sides.map(({ index, lengthMm }): Dimension => {
-    const length = convertToUnit(lengthMm, units);
-    const label =
-      reference?.method === 'card'
-        ? format.formatLength(lengthMm, units, 'fine')
-        : format.formatMeasurement(length, units, countNeededDecimals(length, units));
-    return { id: String(index), label, variant: 'selected' };
-  });
+  function formatLabel(lengthMm: number): string {
+    if (reference?.method !== 'card') {
+      const length = convertToUnit(lengthMm, units);
+      return format.formatMeasurement(length, units, countNeededDecimals(length, units));
+    }
+    // With its unit, the short side's label would cover the card's edge.
+    return lengthMm === CARD_SIZE.shortSideMm
+      ? format.formatLengthValue(lengthMm, units, 'fine')
+      : format.formatLength(lengthMm, units, 'fine');
+  }
+
+  const dimensions = sides.map(({ index, lengthMm }): Dimension => ({
+    id: String(index),
+    label: formatLabel(lengthMm),
+    variant: 'selected',
+  }));
 
   const geometries = useDerivedValue<DimensionGeometries>(() => {
     const points = screenPoints.get();

@@ -1,0 +1,242 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { dragThroughScreenPoints, tapScreenPoint } from '../../../test/support/canvasGestures';
+import { readPhoto } from '../../../test/support/readPhoto';
+import { createTestServices, renderWithProviders } from '../../../test/support/renderWithProviders';
+import type { Calibration } from '../../core/calibration/calibration';
+import { CalibrationScreen } from './CalibrationScreen';
+
+// No layout runs under jest, so the canvas maps one photo pixel to one screen point.
+
+const PROJECT_ID = 'project';
+/** Two cards of 342 × 216 px, whose top left corners are at (100, 200) and (450, 800). */
+const TWO_CARDS = { file: 'test/fixtures/photos/two-cards.jpg', widthPx: 900, heightPx: 1200 };
+const BLANK = { file: 'test/fixtures/photos/blank.jpg', widthPx: 600, heightPx: 800 };
+const PAPER = { file: 'dev/photos/paper.jpg', widthPx: 1512, heightPx: 2016 };
+const NO_REFERENCE = { file: 'dev/photos/no-reference.jpg', widthPx: 1512, heightPx: 2016 };
+
+const STORED_RULER: Calibration = {
+  reference: {
+    method: 'ruler',
+    lengthMm: 100,
+    endpoints: [
+      { xPx: 100, yPx: 100 },
+      { xPx: 500, yPx: 100 },
+    ],
+  },
+  thicknessMm: null,
+};
+
+/** The upper card, with its first corner misplaced and the others a few pixels off. */
+const STORED_ROUGH_CARD: Calibration = {
+  reference: {
+    method: 'card',
+    corners: [
+      { xPx: 30, yPx: 120 },
+      { xPx: 446, yPx: 203 },
+      { xPx: 439, yPx: 420 },
+      { xPx: 103, yPx: 412 },
+    ],
+  },
+  thicknessMm: null,
+};
+
+async function renderCalibration({ file, ...size }: typeof TWO_CARDS, stored?: Calibration) {
+  const services = await createTestServices();
+  const { projects, sourceImages } = services.storage;
+  const photo = { ...size, focalLength35Mm: 27, path: sourceImages.createPhotoPath(PROJECT_ID) };
+  await projects.createProject(
+    { id: PROJECT_ID, name: 'Part', type: 'vector' },
+    sourceImages.createPhotoChange(PROJECT_ID, 'single', photo, readPhoto(file).data),
+    ...(stored ? [sourceImages.createCalibrationChange(PROJECT_ID, 'single', stored, 1)] : []),
+  );
+  const onSaved = jest.fn();
+  await renderWithProviders(
+    <CalibrationScreen
+      projectId={PROJECT_ID}
+      viewLabel="single"
+      onBack={jest.fn()}
+      onRetake={jest.fn()}
+      onSaved={onSaved}
+    />,
+    services,
+  );
+  await screen.findByRole('button', { name: 'Continue' });
+
+  async function saveWith(buttonName: string) {
+    pressButton(buttonName);
+    await waitFor(() => expect(onSaved).toHaveBeenCalled());
+    return sourceImages.getSourceImage(PROJECT_ID, 'single');
+  }
+
+  return { ...services, saveWith };
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function selectSegment(name: string) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+}
+
+function typeLength(fieldName: string, text: string) {
+  pressButton(fieldName);
+  fireEvent.changeText(screen.getByLabelText(fieldName), text);
+  pressButton('Apply');
+}
+
+function getCorners(calibration: Calibration | null) {
+  return calibration && 'corners' in calibration.reference ? calibration.reference.corners : [];
+}
+
+describe('detection', () => {
+  test('a card sets the scale', async () => {
+    const { saveWith } = await renderCalibration(TWO_CARDS);
+
+    expect((await saveWith('Continue')).mmPerPx).toBeCloseTo(85.6 / 342, 3);
+  });
+
+  test('a sheet selects Paper and its size', async () => {
+    await renderCalibration(PAPER);
+
+    expect(screen.getByRole('radio', { name: 'A4' })).toBeChecked();
+  });
+
+  test.each([
+    [{ x: 270, y: 300 }, 200],
+    [{ x: 620, y: 900 }, 800],
+  ])('a tap at %o selects the card whose top edge is at %d px', async (point, expectedTopPx) => {
+    const { saveWith } = await renderCalibration(TWO_CARDS);
+
+    await tapScreenPoint(point);
+
+    const corners = getCorners((await saveWith('Continue')).calibration);
+    expect(Math.min(...corners.map(({ yPx }) => yPx))).toBeCloseTo(expectedTopPx, -1);
+  });
+
+  test('a photo without a reference explains it and disables Continue', async () => {
+    await renderCalibration(NO_REFERENCE);
+
+    expect(screen.getByText('Card not found')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('a blank photo is reported as blank', async () => {
+    await renderCalibration(BLANK);
+
+    expect(screen.getByText('This photo is blank')).toBeOnTheScreen();
+  });
+});
+
+describe('handles', () => {
+  test('a rough corner snaps to the edges of the card', async () => {
+    const { saveWith } = await renderCalibration(TWO_CARDS, STORED_ROUGH_CARD);
+
+    await dragThroughScreenPoints([
+      { x: 30, y: 120 },
+      { x: 96, y: 205 },
+    ]);
+    await screen.findByText('Card found');
+
+    expect(getCorners((await saveWith('Continue')).calibration)).toContainEqual({
+      xPx: expect.closeTo(100, 0),
+      yPx: expect.closeTo(200, 0),
+    });
+  });
+
+  test('crossed corners are explained and disable Continue', async () => {
+    await renderCalibration(TWO_CARDS, STORED_ROUGH_CARD);
+
+    await dragThroughScreenPoints([
+      { x: 30, y: 120 },
+      { x: 600, y: 330 },
+    ]);
+
+    expect(screen.getByText('The corners are crossed')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('a handle keeps its distance from the finger', async () => {
+    const { saveWith } = await renderCalibration(BLANK, STORED_RULER);
+
+    await dragThroughScreenPoints([
+      { x: 510, y: 110 },
+      { x: 310, y: 110 },
+    ]);
+
+    expect((await saveWith('Continue')).mmPerPx).toBe(100 / 200);
+  });
+
+  test('an accessibility action moves a handle without a drag', async () => {
+    const { saveWith } = await renderCalibration(BLANK, STORED_RULER);
+
+    fireEvent(screen.getByLabelText('Line end 2'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveRight' },
+    });
+
+    expect((await saveWith('Continue')).mmPerPx).toBe(100 / 404);
+  });
+});
+
+describe('typed lengths', () => {
+  test('a stored calibration is the starting point', async () => {
+    await renderCalibration(TWO_CARDS, STORED_RULER);
+
+    expect(screen.getByLabelText('Scale')).toHaveAccessibilityValue({ text: '0.250 mm/px' });
+  });
+
+  test.each(['0,5', '2001'])('a line length of %s mm is refused', async (text) => {
+    await renderCalibration(BLANK, STORED_RULER);
+
+    typeLength('Line length', text);
+
+    expect(screen.getByText('Enter a value from 1 mm to 2000 mm.')).toBeOnTheScreen();
+  });
+
+  test('a typed rectangle is stored with its size', async () => {
+    const { saveWith } = await renderCalibration(PAPER);
+
+    selectSegment('Other size');
+    typeLength('Width', '105');
+    typeLength('Height', '148,5');
+
+    expect((await saveWith('Continue')).calibration?.reference).toMatchObject({
+      method: 'rectangle',
+      widthMm: 105,
+      heightMm: 148.5,
+    });
+  });
+
+  test('Paper-thin stores a thickness of 0.1 mm', async () => {
+    const { saveWith } = await renderCalibration(BLANK, STORED_RULER);
+
+    pressButton('Part thickness (optional)');
+    pressButton('Paper-thin');
+
+    expect((await saveWith('Continue')).calibration?.thicknessMm).toBe(0.1);
+  });
+});
+
+describe('saving', () => {
+  test('Skip stores a calibration without a scale', async () => {
+    const { saveWith } = await renderCalibration(TWO_CARDS);
+
+    expect(await saveWith('Skip')).toMatchObject({
+      calibration: { reference: { method: 'none' } },
+      mmPerPx: null,
+    });
+  });
+
+  test('a full disk is shown, and the same calibration saves afterwards', async () => {
+    const { platform, saveWith } = await renderCalibration(BLANK, STORED_RULER);
+    typeLength('Line length', '80');
+    platform.setDiskFull(true);
+    pressButton('Continue');
+    await screen.findByText('Not enough storage');
+
+    platform.setDiskFull(false);
+
+    expect((await saveWith('Continue')).mmPerPx).toBe(80 / 400);
+  });
+});

@@ -1,0 +1,216 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { changeAppState } from '../../../test/support/changeAppState';
+import type { TestPlatform } from '../../../test/support/createTestPlatform';
+import { readPhoto } from '../../../test/support/readPhoto';
+import { createTestServices, renderWithProviders } from '../../../test/support/renderWithProviders';
+import { CaptureScreen } from './CaptureScreen';
+
+const PHOTO = readPhoto('test/fixtures/photo-formats/baseline.jpg');
+const HEIC_PHOTO = readPhoto('test/fixtures/photo-formats/tagged.heic');
+
+async function renderCapture(preparePlatform?: (platform: TestPlatform) => void) {
+  const services = await createTestServices();
+  services.platform.camera.capturePhoto.mockResolvedValue(PHOTO);
+  preparePlatform?.(services.platform);
+  const props = { onClose: jest.fn(), onImported: jest.fn() };
+  await renderWithProviders(<CaptureScreen {...props} isFocused />, services);
+
+  async function waitForImport(): Promise<string> {
+    await waitFor(() => expect(props.onImported).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Gallery' });
+    return props.onImported.mock.lastCall[0];
+  }
+
+  return { ...services, props, waitForImport };
+}
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+}
+
+describe('camera', () => {
+  test('starts after the user grants the prompt', async () => {
+    await renderCapture(({ camera }) => (camera.permission = 'requestable'));
+
+    expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  test('offers the prompt again after the user dismissed it', async () => {
+    await renderCapture(({ camera }) => {
+      camera.permission = 'requestable';
+      camera.promptAnswer = 'requestable';
+    });
+
+    expect(screen.getByRole('button', { name: 'Use the camera' })).toBeOnTheScreen();
+  });
+
+  test('starts when the app returns from the settings with the permission', async () => {
+    const { platform } = await renderCapture(({ camera }) => (camera.permission = 'denied'));
+
+    platform.camera.permission = 'granted';
+    await changeAppState('active');
+
+    expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  test('stops in the background', async () => {
+    await renderCapture();
+
+    await changeAppState('background');
+
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
+  });
+
+  test('stops while another screen has the focus', async () => {
+    const { props } = await renderCapture();
+
+    screen.rerender(<CaptureScreen {...props} isFocused={false} />);
+
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
+  });
+
+  test('restarts after a failure when the user tries again', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const { platform } = await renderCapture(
+      ({ camera }) => (camera.startError = new Error('busy')),
+    );
+
+    platform.camera.startError = null;
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  test('turns the torch on', async () => {
+    const { platform } = await renderCapture();
+
+    await pressButton('Torch');
+
+    expect(platform.camera.isTorchOn).toBe(true);
+  });
+});
+
+describe('level guide', () => {
+  test('shows the badge only when the phone is level', async () => {
+    const { platform } = await renderCapture();
+
+    act(() => platform.emitTilt({ rollDeg: 3, pitchDeg: 0 }));
+    expect(screen.queryByText('Level')).toBeNull();
+
+    act(() => platform.emitTilt({ rollDeg: 0, pitchDeg: 0 }));
+    expect(screen.getByText('Level')).toBeOnTheScreen();
+  });
+
+  test('plays one haptic while the phone stays level', async () => {
+    const { platform } = await renderCapture();
+
+    act(() => [0, 1, 0.5].forEach((rollDeg) => platform.emitTilt({ rollDeg, pitchDeg: 0 })));
+
+    expect(platform.haptics.playFeedback.mock.calls).toEqual([['lightImpact']]);
+  });
+});
+
+describe('import', () => {
+  test('stores the focal length that the camera reported', async () => {
+    const { storage, waitForImport } = await renderCapture(({ camera }) =>
+      camera.capturePhoto.mockResolvedValue({ ...PHOTO, focalLength35Mm: 24 }),
+    );
+
+    await pressButton('Take photo');
+
+    const { photo } = await storage.sourceImages.getSourceImage(await waitForImport(), 'single');
+    expect(photo.focalLength35Mm).toBe(24);
+  });
+
+  test('gives a new project the first unused name', async () => {
+    const { storage, waitForImport } = await renderCapture();
+    await storage.projects.createProject({ id: 'first', name: 'Part 1', type: 'vector' });
+
+    await pressButton('Take photo');
+
+    expect((await storage.projects.getProject(await waitForImport())).name).toBe('Part 2');
+  });
+
+  test('converts a HEIC photo and keeps its focal length', async () => {
+    const { storage, waitForImport } = await renderCapture((platform) => {
+      platform.photoLibrary.pickPhoto.mockResolvedValue(HEIC_PHOTO);
+      platform.convertPhoto.mockResolvedValue(PHOTO.data);
+    });
+
+    await pressButton('Gallery');
+
+    const { photo } = await storage.sourceImages.getSourceImage(await waitForImport(), 'single');
+    expect(photo.focalLength35Mm).toBeGreaterThan(0);
+  });
+
+  test('reports a photo that the converter returns unchanged as unsupported', async () => {
+    await renderCapture((platform) => {
+      platform.photoLibrary.pickPhoto.mockResolvedValue(HEIC_PHOTO);
+      platform.convertPhoto.mockResolvedValue(HEIC_PHOTO.data);
+    });
+
+    await pressButton('Gallery');
+
+    expect(await screen.findByText('This file type isn’t supported')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['This file is empty', ''],
+    ['This file type isn’t supported', readPhoto('package.json').data],
+    [
+      'This photo is incomplete',
+      readPhoto('test/fixtures/photos/two-cards.jpg').data.slice(0, 8000),
+    ],
+  ])('shows "%s" and stores nothing', async (expectedTitle, data) => {
+    const { storage } = await renderCapture(({ photoLibrary }) =>
+      photoLibrary.pickPhoto.mockResolvedValue({ data, focalLength35Mm: null }),
+    );
+
+    await pressButton('Gallery');
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    expect(await storage.projects.listProjects()).toEqual([]);
+  });
+
+  test('explains a file that the picker cannot read', async () => {
+    await renderCapture(({ photoLibrary }) =>
+      photoLibrary.pickPhoto.mockRejectedValue(new Error('EIO')),
+    );
+
+    await pressButton('Gallery');
+
+    expect(await screen.findByText('This photo can’t be opened')).toBeOnTheScreen();
+  });
+
+  test('shows no error after a cancelled picker', async () => {
+    await renderCapture(({ photoLibrary }) => photoLibrary.pickPhoto.mockResolvedValue(null));
+
+    await pressButton('Gallery');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('keeps the photo after a full disk, and saves it on the next try', async () => {
+    const { platform, waitForImport } = await renderCapture(({ setDiskFull }) => setDiskFull(true));
+    await pressButton('Take photo');
+    await screen.findByText('Not enough storage');
+
+    platform.setDiskFull(false);
+    await pressButton('Try again');
+    await waitForImport();
+
+    expect(platform.camera.capturePhoto).toHaveBeenCalledTimes(1);
+  });
+
+  test('takes one photo when the shutter is pressed twice', async () => {
+    const { platform, waitForImport } = await renderCapture();
+    const shutter = screen.getByRole('button', { name: 'Take photo' });
+
+    await act(async () => [shutter, shutter].forEach((button) => fireEvent.press(button)));
+    await waitForImport();
+
+    expect(platform.camera.capturePhoto).toHaveBeenCalledTimes(1);
+  });
+});

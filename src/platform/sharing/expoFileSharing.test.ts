@@ -1,0 +1,45 @@
+import { Directory } from 'expo-file-system';
+
+import { StorageFullError } from '../files/StorageFullError';
+import { expoFileSharing } from './expoFileSharing';
+
+const FILE = { fileName: 'part.dxf', mimeType: 'image/vnd.dxf', data: 'AAAA' };
+const ANDROID_URI = 'content://documents/tree/primary%3ACuts/document/primary%3ACuts%2Fpart.dxf';
+
+function stubPickedDirectory(uris: readonly string[] = []) {
+  const createdFile = { exists: true, write: jest.fn(), delete: jest.fn() };
+  const directory = {
+    list: () => uris.map((uri) => ({ uri })),
+    createFile: jest.fn(() => createdFile),
+  };
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory as unknown as Directory);
+  return { directory, createdFile };
+}
+
+test.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
+  'a picker that rejects with %s is a cancellation',
+  async (code) => {
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue({ code });
+
+    expect(await expoFileSharing.saveFile(FILE)).toBe('cancelled');
+  },
+);
+
+test('a file of the same name in an Android directory is kept', async () => {
+  const { directory } = stubPickedDirectory([ANDROID_URI]);
+
+  await expoFileSharing.saveFile(FILE);
+
+  expect(directory.createFile).toHaveBeenCalledWith('part (2).dxf', expect.any(String));
+});
+
+test('a full disk leaves no partial file', async () => {
+  const { createdFile } = stubPickedDirectory();
+  createdFile.write.mockImplementation(() => {
+    throw new Error('write failed: ENOSPC (No space left on device)');
+  });
+
+  await expect(expoFileSharing.saveFile(FILE)).rejects.toThrow(StorageFullError);
+
+  expect(createdFile.delete).toHaveBeenCalled();
+});
