@@ -11,7 +11,7 @@ import { SMALL_PHONE_SIZE } from '../openPreview';
 import type { Scene, SceneContext } from '../Scene';
 
 /** Where the Nodes tab of a 390 × 844 screen centres a selected node that was out of view. */
-const FRAME_CENTER = { x: 185, y: 352 };
+const FRAME_CENTER = { x: 185, y: 356 };
 const CAMERA_DURATION_MS = 600;
 
 async function openEditor(page: Page, calibrationButton = 'Continue'): Promise<void> {
@@ -140,9 +140,30 @@ async function showProgress({ page, saveScreenshot }: SceneContext): Promise<voi
   await openSampleCalibration(page);
   await pressButton(page, 'Continue');
   await waitForText(page, 'Tracing outlines…');
-  await saveScreenshot('tracing');
   await pressButton(page, 'Cancel');
   await saveScreenshot('cancelled');
+  await pressButton(page, 'Trace outlines');
+  await saveScreenshot('tracing');
+}
+
+/** Shrinks the sample's smallest hole by moving one of its two nodes, so that a kerf collapses it. */
+async function showCollapse({ page, saveScreenshot }: SceneContext): Promise<void> {
+  const readField = async (label: string): Promise<number> => {
+    const field = page.getByRole('button', { name: label, exact: true });
+    return parseFloat((await field.getAttribute('aria-valuetext')) ?? '');
+  };
+  await openEditor(page);
+  await selectTab(page, 'Nodes');
+  await pressButton(page, 'Next node');
+  await pressButton(page, 'Previous node');
+  const [x, y] = [await readField('X'), await readField('Y')];
+  await pressButton(page, 'Previous node');
+  await typeValue(page, 'X', (x + 1.6).toFixed(2));
+  await typeValue(page, 'Y', y.toFixed(2));
+  await selectTab(page, 'Kerf');
+  await typeValue(page, 'Kerf width', '1.8');
+  await waitForText(page, '1 contour switched off');
+  await saveScreenshot('kerf');
 }
 
 export const scenes: Scene[] = [
@@ -152,5 +173,6 @@ export const scenes: Scene[] = [
   { name: 'gestures', run: showNodeGestures },
   { name: 'tools', run: showTraceTools },
   { name: 'warnings', colorScheme: 'dark', run: showWarnings },
+  { name: 'collapse', colorScheme: 'dark', run: showCollapse },
   { name: 'progress', colorScheme: 'dark', scenario: { engine: 'slow' }, run: showProgress },
 ];

@@ -57,7 +57,8 @@ export function OutlineEditor({
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
   const { image, isUnreadable } = usePhotoImage(editor.photo.path);
   const topBarHeight = useTopBarHeight();
-  const viewport = useEditorViewport(editor, useCanvasFrame(panelInsets));
+  const frame = useCanvasFrame(panelInsets, editor.drawing.bounds !== null);
+  const viewport = useEditorViewport(editor, frame);
   // Without a contour, only the Trace tab has something to offer.
   const tab = paths.length > 0 ? chosenTab : 'trace';
   const regionTool = vectorDocument ? chosenRegionTool : null;

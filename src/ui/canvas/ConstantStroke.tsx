@@ -22,13 +22,19 @@ export function ConstantStroke({
   dashPt,
 }: ConstantStrokeProps): ReactNode {
   const strokeWidth = useDerivedValue(() => widthPt / transform.get().scale);
-  const intervals = useDerivedValue(() => {
-    const { scale } = transform.get();
-    return dashPt ? [dashPt[0] / scale, dashPt[1] / scale] : [];
-  });
   return (
     <Path path={path} style="stroke" strokeJoin="round" strokeWidth={strokeWidth} color={color}>
-      {dashPt && <DashPathEffect intervals={intervals} />}
+      {dashPt && <ConstantDash transform={transform} dashPt={dashPt} />}
     </Path>
   );
+}
+
+interface ConstantDashProps {
+  readonly transform: Viewport['transform'];
+  readonly dashPt: readonly [number, number];
+}
+
+function ConstantDash({ transform, dashPt }: ConstantDashProps): ReactNode {
+  const intervals = useDerivedValue(() => dashPt.map((length) => length / transform.get().scale));
+  return <DashPathEffect intervals={intervals} />;
 }

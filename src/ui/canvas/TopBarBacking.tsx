@@ -2,18 +2,19 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useTheme } from '../theme';
+import { useLayout, useTheme } from '../theme';
 
-const FADE_HEIGHT = 36;
+const FADE_HEIGHTS = { regular: 36, smallPhone: 20 };
 /** The fade starts this far above the bottom edge of the top bar. */
-const FADE_OVERLAP = 10;
+const FADE_OVERLAP = 16;
 
 /** Keeps the top bar legible over a full-bleed canvas. */
 export function TopBarBacking({ topBarHeight }: { readonly topBarHeight: number }): ReactNode {
   const { colors } = useTheme();
+  const { isSmallPhone } = useLayout();
   const gradientId = useId();
   const fadeStart = topBarHeight - FADE_OVERLAP;
-  const height = fadeStart + FADE_HEIGHT;
+  const height = fadeStart + FADE_HEIGHTS[isSmallPhone ? 'smallPhone' : 'regular'];
   return (
     <View style={[styles.backing, { height }]}>
       <Svg width="100%" height={height}>

@@ -9,7 +9,7 @@ import { isOutsideLimits, listTickIndices, type Limits, type SliderRange } from 
 
 const TICK_BASELINE = 31;
 const TICK_HEIGHTS = { minor: 9, middle: 13, major: 18 };
-const BAR_HEIGHTS = { min: 1.5, max: 28 };
+const BAR_HEIGHTS = { min: 4, max: 28 };
 const NUMBER_WIDTH = 56;
 /** Ticks are drawn this far to each side of `value`, so a drag can run ahead of the next render. */
 const OVERSCAN_WIDTH = 420;

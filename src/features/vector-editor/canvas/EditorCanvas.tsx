@@ -53,8 +53,7 @@ export function EditorCanvas({
   isLocked,
 }: EditorCanvasProps): ReactNode {
   const { t } = useLingui();
-  const theme = useTheme();
-  const { colors } = theme;
+  const { colors } = useTheme();
   const { formatLength } = useFormat();
   const { width, height } = useLayout();
   const topBarHeight = useTopBarHeight();
@@ -109,7 +108,7 @@ export function EditorCanvas({
           {tab === 'trace' || tab === 'nodes' ? (
             <TraceLayers
               viewport={viewport}
-              theme={theme}
+              colors={colors}
               source={source}
               strength={isPhotoOn ? 'full' : defaultStrength}
               drawing={drawing}

@@ -4,14 +4,16 @@ import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanim
 
 import type { Photo } from '../../../core/calibration/calibration';
 import type { Matrix3 } from '../../../core/geometry/matrix3';
+import type { Colors } from '../../../core/rendering/colors';
 import { ContourLayer } from '../../../ui/canvas/ContourLayer';
 import { PhotoLayer } from '../../../ui/canvas/PhotoLayer';
 import type { Viewport } from '../../../ui/canvas/useViewport';
 import type { ScreenRect } from '../../../ui/canvas/viewTransform';
-import { duration, EASING, type Theme } from '../../../ui/theme';
+import { duration, EASING } from '../../../ui/theme';
 import type { Drawing } from '../document/drawing';
 
-const GREYSCALE_OPACITY = { light: 0.08, dark: 0.16 };
+/** At a higher opacity, white paper in the dark theme is as bright as a black part on it. */
+const GREYSCALE_OPACITY = 0.08;
 const COLOR_OPACITY = { faded: 0, working: 0.6, full: 1 };
 const SCAN_GLOW_HEIGHT = 44;
 const FADE_TIMING = { duration: duration.panel, easing: EASING };
@@ -27,7 +29,7 @@ export interface PhotoSource {
 
 interface TraceLayersProps {
   readonly viewport: Viewport;
-  readonly theme: Theme;
+  readonly colors: Colors;
   /** Null while the photo loads, and when it is unreadable. */
   readonly source: PhotoSource | null;
   readonly strength: PhotoStrength;
@@ -41,7 +43,7 @@ interface TraceLayersProps {
 /** The outlines over the photo. A scan line follows the first trace and then reveals its outline. */
 export function TraceLayers({
   viewport,
-  theme: { colors, scheme },
+  colors,
   source,
   strength,
   drawing,
@@ -84,12 +86,7 @@ export function TraceLayers({
     <>
       {source && (
         <>
-          <PhotoLayer
-            viewport={viewport}
-            {...source}
-            opacity={GREYSCALE_OPACITY[scheme]}
-            isGreyscale
-          />
+          <PhotoLayer viewport={viewport} {...source} opacity={GREYSCALE_OPACITY} isGreyscale />
           <PhotoLayer viewport={viewport} {...source} opacity={colorOpacity} />
         </>
       )}

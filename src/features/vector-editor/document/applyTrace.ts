@@ -1,11 +1,11 @@
 import type { Calibration } from '../../../core/calibration/calibration';
-import { invertMatrix, multiplyMatrices } from '../../../core/geometry/matrix3';
-import { transformContour } from '../../../core/geometry/transformContour';
+import { invertMatrix, multiplyMatrices, type Matrix3 } from '../../../core/geometry/matrix3';
 import { createVectorPaths } from '../../../core/vector/createVectorPaths';
 import type { TraceSettings } from '../../../core/vector/traceSettings';
-import type { VectorDocument, VectorPath } from '../../../core/vector/vectorDocument';
+import type { VectorDocument } from '../../../core/vector/vectorDocument';
 import type { TraceResult } from '../../../engine/protocol/traceApi';
 import { carryOverChoices } from './carryOverChoices';
+import { transformPaths } from './pathEdits';
 
 function areValuesEqual(first: unknown, second: unknown): boolean {
   if (typeof first !== 'object' || typeof second !== 'object' || !first || !second) {
@@ -24,16 +24,12 @@ export function areCalibrationsEqual(first: Calibration, second: Calibration): b
   return areValuesEqual(first, second);
 }
 
-/** Returns the paths of `vectorDocument` in the coordinates of the trace `result`. */
-function transformPaths(vectorDocument: VectorDocument, result: TraceResult): VectorPath[] {
-  const matrix = multiplyMatrices(
+/** Returns the transform from the coordinates of `vectorDocument` to those of the trace `result`. */
+function computeCoordinateChange(vectorDocument: VectorDocument, result: TraceResult): Matrix3 {
+  return multiplyMatrices(
     result.summary.imageToDrawing,
     invertMatrix(vectorDocument.traceSummary.imageToDrawing),
   );
-  return vectorDocument.paths.map((path) => ({
-    ...path,
-    contour: transformContour(path.contour, matrix),
-  }));
 }
 
 /** Replaces the paths of `vectorDocument` with a new trace. This discards manual edits. */
@@ -45,8 +41,9 @@ export function applyRetrace(
   return {
     ...vectorDocument,
     paths: carryOverChoices(
-      transformPaths(vectorDocument, result),
+      vectorDocument.paths,
       createVectorPaths(result.contours),
+      computeCoordinateChange(vectorDocument, result),
     ),
     traceSettings,
     traceSummary: result.summary,
@@ -77,6 +74,10 @@ export function applyCalibration(
     return { ...traced, paths: createVectorPaths(result.contours), hasManualEdits: false };
   }
   return previous.hasManualEdits
-    ? { ...previous, ...traced, paths: transformPaths(previous, result) }
+    ? {
+        ...previous,
+        ...traced,
+        paths: transformPaths(previous.paths, computeCoordinateChange(previous, result)),
+      }
     : { ...applyRetrace(previous, traceSettings, result), ...traced };
 }

@@ -1,6 +1,7 @@
 import { computeBounds, type Bounds } from '../../../core/geometry/bounds';
+import type { Matrix3 } from '../../../core/geometry/matrix3';
 import type { VectorPath } from '../../../core/vector/vectorDocument';
-import { computeDefaultKerfModes, setPathsEnabled } from './pathEdits';
+import { computeDefaultKerfModes, setPathsEnabled, transformPaths } from './pathEdits';
 
 /**
  * Smallest intersection over union of the bounding boxes of one contour in two traces. A lower
@@ -46,18 +47,19 @@ function matchPaths(
 
 /**
  * Copies the toggles and kerf sides that the user changed in `previousPaths` to the same contours
- * in the newly traced `paths`. Both must be in one coordinate system.
+ * in the newly traced `paths`. `previousToCurrent` maps between their coordinate systems.
  */
 export function carryOverChoices(
   previousPaths: readonly VectorPath[],
   paths: readonly VectorPath[],
+  previousToCurrent: Matrix3,
 ): readonly VectorPath[] {
   const defaults = computeDefaultKerfModes(previousPaths);
   const changedPaths = previousPaths.filter(({ id, kerfMode }) => defaults.get(id) !== kerfMode);
   if (changedPaths.length === 0) {
     return paths;
   }
-  const matches = matchPaths(changedPaths, paths);
+  const matches = matchPaths(transformPaths(changedPaths, previousToCurrent), paths);
   const disabledIds = [...matches].filter(([, { enabled }]) => !enabled).map(([id]) => id);
   return setPathsEnabled(paths, new Set(disabledIds), false).map((path) => ({
     ...path,

@@ -1,5 +1,7 @@
 import type { Contour } from '../../../core/geometry/contour';
+import type { Matrix3 } from '../../../core/geometry/matrix3';
 import { computeNesting } from '../../../core/geometry/nesting';
+import { transformContour } from '../../../core/geometry/transformContour';
 import { getDefaultKerfMode } from '../../../core/vector/createVectorPaths';
 import type { KerfMode, VectorDocument, VectorPath } from '../../../core/vector/vectorDocument';
 
@@ -32,6 +34,10 @@ export function setPathsEnabled(
     const wasDefault = previousDefaults.get(path.id) === path.kerfMode;
     return wasDefault && kerfMode !== path.kerfMode ? { ...path, kerfMode } : path;
   });
+}
+
+export function transformPaths(paths: readonly VectorPath[], matrix: Matrix3): VectorPath[] {
+  return paths.map((path) => ({ ...path, contour: transformContour(path.contour, matrix) }));
 }
 
 export function setPathEnabled(

@@ -46,6 +46,7 @@ export function KerfPanel({
   const range = RANGES[unit];
   const kerf = convertToUnit(vectorDocument.kerfMm, unit);
   const fractionDigits = getLengthFractionDigits(unit, 'fine');
+  const isOddStep = Math.round(kerf / range.step) % 2 === 1;
   const field = { label: t`Kerf width`, value: kerf, unit, fractionDigits };
   const setKerf = (value: number, groupId?: symbol): void =>
     editDocument((current) => ({ ...current, kerfMm: convertFromUnit(value, unit) }), groupId);
@@ -66,7 +67,12 @@ export function KerfPanel({
           isSelected
           onPress={() => openEntry({ ...field, min: range.min, max: range.max, onApply: setKerf })}
         />
-        <NumericField {...field} label={t`Offset per side`} value={kerf / 2} />
+        <NumericField
+          {...field}
+          label={t`Offset per side`}
+          value={kerf / 2}
+          fractionDigits={fractionDigits + (isOddStep ? 1 : 0)}
+        />
       </NumericFieldRow>
       <RulerSlider
         label={field.label}

@@ -16,6 +16,7 @@ const EXTENSION_GAP = 4;
 const EXTENSION_OVERSHOOT = 5;
 /** Distance between a line and the centre of a label that does not fit on it. */
 const LABEL_SIDE_OFFSET = 16;
+const LABEL_HEIGHT = 26;
 const LEADER_LENGTH = 40;
 const LEADER_SHOULDER_LENGTH = 16;
 
@@ -81,6 +82,15 @@ function fitsBetweenArrowheads(labelWidth: number, lineLength: number): boolean 
   return labelWidth + 2 * ARROW_LENGTH <= lineLength;
 }
 
+/** Returns the length that a horizontal label covers along the direction `angleRad`. */
+function measureUprightLabel(labelWidth: number, angleRad: number): number {
+  'worklet';
+  return Math.min(
+    labelWidth / Math.abs(Math.cos(angleRad)),
+    LABEL_HEIGHT / Math.abs(Math.sin(angleRad)),
+  );
+}
+
 function layoutLinear(geometry: LinearGeometry, labelWidth: number): DimensionLayout {
   'worklet';
   const { start, end, startFeature, endFeature } = geometry;
@@ -90,14 +100,21 @@ function layoutLinear(geometry: LinearGeometry, labelWidth: number): DimensionLa
   // Text reads from the left, or from the bottom on a vertical line.
   const isReversed = end.x < start.x || (end.x === start.x && end.y > start.y);
   const readingAngleRad = isReversed ? computeAngle(end, start) : angleRad;
+  const outwardRad = computeAngle(startFeature, start);
+  const labelLength = geometry.isLabelUpright
+    ? measureUprightLabel(labelWidth, angleRad)
+    : labelWidth;
+  const sideOffset = geometry.isLabelUpright
+    ? measureUprightLabel(labelWidth, outwardRad) / 2 + EXTENSION_OVERSHOOT
+    : LABEL_SIDE_OFFSET;
   return {
     ...HIDDEN_LAYOUT,
     line: formatPolyline([start, end]),
     extensions: formatExtension(startFeature, start) + formatExtension(endFeature, end),
     arrowheads: formatArrowhead(start, angleRad + Math.PI) + formatArrowhead(end, angleRad),
-    labelCenter: fitsBetweenArrowheads(labelWidth, length)
+    labelCenter: fitsBetweenArrowheads(labelLength, length)
       ? middle
-      : offsetPoint(middle, computeAngle(startFeature, start), LABEL_SIDE_OFFSET),
+      : offsetPoint(middle, outwardRad, sideOffset),
     labelAngleRad: geometry.isLabelUpright ? 0 : readingAngleRad,
   };
 }

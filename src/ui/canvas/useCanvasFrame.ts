@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import type { PanelInsets } from '../components/ToolPanel';
+import { useTopBarHeight } from '../components/TopBar';
+import { useLayout } from '../theme';
+import type { ScreenRect } from './viewTransform';
+
+/** With the keyboard open, a small phone has less room than this, and the panel overlaps the part. */
+const MIN_FRAME_HEIGHT = 48;
+
+type Margins = Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
+
+/** Returns the area between the top bar and the toolbar that the part is fitted into. */
+export function useCanvasFrame(
+  panelInsets: PanelInsets | null,
+  marginsBySize: Readonly<Record<'regular' | 'smallPhone', Margins>>,
+): ScreenRect | null {
+  const { width, height, isSmallPhone } = useLayout();
+  const topBarHeight = useTopBarHeight();
+  const margins = marginsBySize[isSmallPhone || width > height ? 'smallPhone' : 'regular'];
+
+  return useMemo(() => {
+    if (!panelInsets) {
+      return null;
+    }
+    const x = panelInsets.left + margins.left;
+    const y = topBarHeight + margins.top;
+    return {
+      x,
+      y,
+      width: width - panelInsets.right - margins.right - x,
+      height: Math.max(MIN_FRAME_HEIGHT, height - panelInsets.bottom - margins.bottom - y),
+    };
+  }, [panelInsets, margins, width, height, topBarHeight]);
+}
