@@ -24,8 +24,9 @@ export function createModuleRunner(
     signal.throwIfAborted();
 
     let worker: WorkerHandle | undefined;
+    const runEnd = new AbortController();
     return new Promise<Output>((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(signal.reason));
+      signal.addEventListener('abort', () => reject(signal.reason), { signal: runEnd.signal });
       worker = startWorker<ModuleResponse<Output>>(script, {
         onError: reject,
         onMessage: (response) => {
@@ -39,6 +40,9 @@ export function createModuleRunner(
         },
       });
       worker.postMessage({ binary, input }, [binary.buffer]);
-    }).finally(() => worker?.terminate());
+    }).finally(() => {
+      runEnd.abort();
+      worker?.terminate();
+    });
   };
 }

@@ -134,36 +134,62 @@ function sampleCurve(curve, from, to) = let (
 ) error <= min(toleranceMm, 0.002 * moduleMm) ? [curve(from)]
   : concat(sampleCurve(curve, from, middle), sampleCurve(curve, middle, to));
 
-module outline() {
-  filletEnd = teeth <= 17 ? findUndercutEnd(0, 90 - pressureAngle) : 90 - pressureAngle;
-  root = fillet(0);
-  // From the middle of a gap to the middle of a tooth.
-  flank = concat(
-    sampleCurve(function (angle) [root[0], angle], 180 / teeth, root[1]),
-    sampleCurve(function (angle) fillet(angle), 0, filletEnd),
-    sampleCurve(function (radius) involute(radius), fillet(filletEnd)[0], outerRadius),
-    sampleCurve(function (angle) [outerRadius, angle], involute(outerRadius)[1], 0)
+filletEnd = teeth <= 17 ? findUndercutEnd(0, 90 - pressureAngle) : 90 - pressureAngle;
+// From the middle of a gap to the middle of a tooth.
+flank = concat(
+  sampleCurve(function (angle) [fillet(0)[0], angle], 180 / teeth, fillet(0)[1]),
+  sampleCurve(function (angle) fillet(angle), 0, filletEnd),
+  sampleCurve(function (radius) involute(radius), fillet(filletEnd)[0], outerRadius),
+  sampleCurve(function (angle) [outerRadius, angle], involute(outerRadius)[1], 0)
+);
+tooth = concat(
+  [for (point = flank) [point[0], -point[1]]],
+  [[outerRadius, 0]],
+  [for (index = [len(flank) - 1 : -1 : 1]) flank[index]]
+);
+outline = [
+  for (index = [0 : teeth - 1], point = tooth) toCartesian(point + [0, 360 * index / teeth])
+];
+
+// One polyhedron, because a 3D difference() takes minutes on a gear with many teeth.
+module chamferedGear() {
+  mouthRadius = boreMm / 2 + chamferMm;
+  outerCount = len(outline);
+  boreCount = countSegments(mouthRadius);
+  boreStart = 2 * outerCount;
+  // The bore's rings as [radius, z], from the top down.
+  rings = [
+    [mouthRadius, heightMm], [boreMm / 2, heightMm - chamferMm],
+    [boreMm / 2, chamferMm], [mouthRadius, 0]
+  ];
+  joinRings = function (start, count) [for (index = [0 : count - 1])
+    let (next = (index + 1) % count)
+      [start + index, start + count + index, start + count + next, start + next]];
+  // An end face is two halves, since a face cannot have a hole. A direction of 1 faces down.
+  closeEnd = function (outer, inner, direction) [for (half = [1, 1.5]) [
+    for (index = [0 : outerCount / 2]) outer + (half * outerCount + direction * index) % outerCount,
+    for (index = [boreCount / 2 : -1 : 0]) inner + (half * boreCount + direction * index) % boreCount
+  ]];
+  polyhedron(
+    points = [
+      for (z = [0, heightMm], point = outline) [each point, z],
+      for (ring = rings, index = [0 : boreCount - 1])
+        [each toCartesian([ring[0], 360 * index / boreCount - 180 / teeth]), ring[1]]
+    ],
+    faces = [
+      each joinRings(0, outerCount),
+      for (ring = [0 : 2]) each joinRings(boreStart + ring * boreCount, boreCount),
+      each closeEnd(0, boreStart + 3 * boreCount, 1),
+      each closeEnd(outerCount, boreStart, -1)
+    ],
+    convexity = 10
   );
-  tooth = concat(
-    [for (point = flank) [point[0], -point[1]]],
-    [[outerRadius, 0]],
-    [for (index = [len(flank) - 1 : -1 : 1]) flank[index]]
-  );
-  polygon([
-    for (index = [0 : teeth - 1], point = tooth) toCartesian(point + [0, 360 * index / teeth])
-  ]);
 }
 
 module part() {
-  mouthRadius = boreMm / 2 + chamferMm + 1;
-  if (boreMm > 0 && chamferMm > 0) difference() {
-    linear_extrude(heightMm) outline();
-    rotate_extrude($fn = countSegments(mouthRadius)) polygon([
-      [0, -1], [mouthRadius, -1], [boreMm / 2, chamferMm], [boreMm / 2, heightMm - chamferMm],
-      [mouthRadius, heightMm + 1], [0, heightMm + 1]
-    ]);
-  } else linear_extrude(heightMm) difference() {
-    outline();
+  if (boreMm > 0 && chamferMm > 0) chamferedGear();
+  else linear_extrude(heightMm) difference() {
+    polygon(outline);
     if (boreMm > 0) disc(boreMm);
   }
 }
