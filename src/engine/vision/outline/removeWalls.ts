@@ -4,7 +4,7 @@ import { clampValue } from '../image/statistics';
 import { smoothCyclic, type EdgePath } from './EdgePath';
 import { combineChannels, Q, sampleColors, scoreContrast } from './edgeProfile';
 import { findBestStates } from './findBestStates';
-import { computeWalls, type PartView, type Walls } from './wallGeometry';
+import { computeBottomShares, computeWalls, type PartView, type Walls } from './wallGeometry';
 
 /** Edge refinement reaches across a narrower wall by itself. */
 const MIN_WALL_WIDTH_PX = 2;
@@ -77,7 +77,7 @@ function sampleDifferences(
  * which the photo shows two parallel edges one wall's length apart.
  */
 function measureIncludedFractions(view: PartView, path: EdgePath, walls: Walls): Float64Array {
-  const { widthsPx, bottomShares } = walls;
+  const { vectors, widthsPx } = walls;
   const maxWidthPx = widthsPx.reduce((max, widthPx) => Math.max(max, widthPx), 0);
   if (maxWidthPx < MIN_WALL_WIDTH_PX) {
     return new Float64Array(path.pointCount);
@@ -96,14 +96,41 @@ function measureIncludedFractions(view: PartView, path: EdgePath, walls: Walls):
     );
   const getFraction = (state: number): number =>
     clampValue((state - MARGIN_COUNT) / stepCount, 0, 1);
+  const bottomShares = computeBottomShares(view, path, null);
   const scores = new Float32Array(path.pointCount * stateCount);
+  const sampleScores = new Float32Array(2 * center + 1);
   for (let index = 0; index < path.pointCount; index++) {
+    if (widthsPx[index] <= 0) {
+      continue;
+    }
+    for (let sample = 0; sample < sampleScores.length; sample++) {
+      sampleScores[sample] = scoreSample(index * sampleScores.length + sample);
+    }
+    // A hidden bottom edge must not lose against the grain of the top face.
+    let grainScore = 0;
+    for (let sample = 0; sample < stepCount; sample++) {
+      grainScore += sampleScores[sample] / stepCount;
+    }
     const resolution = clampValue(widthsPx[index] / RESOLVED_WALL_WIDTH_PX, 0, 1);
-    const prior = Q.prior * (2 * bottomShares[index] - 1);
-    for (let state = 0; state < stateCount && widthsPx[index] > 0; state++) {
-      const top = index * (2 * center + 1) + center + MARGIN_COUNT - state;
-      scores[index * stateCount + state] =
-        resolution * (scoreSample(top) + scoreSample(top + stepCount)) + prior * getFraction(state);
+    const prior = Q.prior0 + (Q.prior - Q.prior0) * bottomShares[index];
+    for (let state = 0; state < stateCount; state++) {
+      const top = center + MARGIN_COUNT - state;
+      const fraction = getFraction(state);
+      const behindX =
+        path.coordinates[index * 2] -
+        fraction * vectors[index * 2] -
+        view.mask.cellSizePx * path.normals[index * 2] * 1.5;
+      const behindY =
+        path.coordinates[index * 2 + 1] -
+        fraction * vectors[index * 2 + 1] -
+        view.mask.cellSizePx * path.normals[index * 2 + 1] * 1.5;
+      const hasTopFace = fraction === 0 || view.mask.values[findCell(view.mask, behindX, behindY)];
+      const edgeScore =
+        Math.max(grainScore, sampleScores[top]) +
+        Math.max(grainScore, sampleScores[top + stepCount]);
+      scores[index * stateCount + state] = hasTopFace
+        ? resolution * edgeScore + prior * fraction
+        : 0;
     }
   }
   // The fraction changes freely where the mask steps along the wall, since the width is 0 there.
@@ -123,7 +150,7 @@ export function removeWalls(view: PartView, paths: readonly EdgePath[]): PhotoRa
   const radiusPx = ERASER_RADIUS * topMask.cellSizePx;
   for (const path of paths) {
     const { coordinates, normals } = path;
-    const walls = computeWalls(view, path);
+    const walls = computeWalls(view.topToBottom, path);
     measureIncludedFractions(view, path, walls).forEach((fraction, index) => {
       const wallX = walls.vectors[index * 2];
       const wallY = walls.vectors[index * 2 + 1];

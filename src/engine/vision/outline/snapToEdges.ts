@@ -2,13 +2,17 @@ import { findCell } from '../image/Raster';
 import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
 import { computeContrast, locateStep, Q, sampleColors, scoreContrast } from './edgeProfile';
 import { findBestStates } from './findBestStates';
-import { computeWalls, type PartView, type Walls } from './wallGeometry';
+import { computeBottomShares, computeWalls, type PartView, type Walls } from './wallGeometry';
 
 /** An edge's blur ends within this many pixels on each side. */
 const BLUR_REACH_PX = Q.reach;
 /** A bottom edge is visible when the top face is at least this far beyond it. */
 const CLEARANCE_PX = 3;
 const PREFERENCE_PASS_COUNT = 4;
+
+interface ShadedWalls extends Walls {
+  readonly bottomShares: Float64Array;
+}
 
 /** Colours along each point's normal, one pixel apart: across the top edge and the bottom edge. */
 interface Profiles {
@@ -18,7 +22,12 @@ interface Profiles {
   readonly bottomColors: Float32Array;
 }
 
-function sampleProfiles(view: PartView, path: EdgePath, walls: Walls, radiusPx: number): Profiles {
+function sampleProfiles(
+  view: PartView,
+  path: EdgePath,
+  walls: ShadedWalls,
+  radiusPx: number,
+): Profiles {
   const { image, mask } = view;
   const sampleCount = 2 * (radiusPx + BLUR_REACH_PX) + 1;
   const topColors = new Float32Array(path.pointCount * sampleCount * 3);
@@ -45,7 +54,7 @@ function sampleProfiles(view: PartView, path: EdgePath, walls: Walls, radiusPx: 
 }
 
 /** Returns the offset into the profiles of each point's edge, along the best continuous path. */
-function findEdgeOffsets(profiles: Profiles, walls: Walls, radiusPx: number): Int32Array {
+function findEdgeOffsets(profiles: Profiles, walls: ShadedWalls, radiusPx: number): Int32Array {
   const { sampleCount, topColors, bottomColors } = profiles;
   const pointCount = walls.widthsPx.length;
   const stateCount = 2 * radiusPx + 1;
@@ -70,12 +79,32 @@ function findEdgeOffsets(profiles: Profiles, walls: Walls, radiusPx: number): In
   );
 }
 
+/** Drops the points that overtook their neighbours where normals cross, which would form a loop. */
+function removeReversals(coordinates: Float64Array, normals: Float64Array): Float64Array {
+  const { length } = coordinates;
+  const isForward = (offset: number): boolean => {
+    const next = (offset + 2) % length;
+    const tangentX = -normals[offset + 1] - normals[next + 1];
+    const tangentY = normals[offset] + normals[next];
+    const deltaX = coordinates[next] - coordinates[offset];
+    return deltaX * tangentX + (coordinates[next + 1] - coordinates[offset + 1]) * tangentY > 0;
+  };
+  const kept: number[] = [];
+  for (let offset = 0; offset < length; offset += 2) {
+    if (isForward(offset) && isForward((offset + length - 2) % length)) {
+      kept.push(coordinates[offset], coordinates[offset + 1]);
+    }
+  }
+  return kept.length * 2 > length ? Float64Array.from(kept) : coordinates;
+}
+
 /**
  * Moves each point of `path` by up to `radiusPx` (an integer) along its normal onto the top edge of
  * the part, with sub-pixel accuracy. Where the bottom edge is clearer, the top edge follows from it.
  */
 export function snapToEdges(view: PartView, path: EdgePath, radiusPx: number): Float64Array {
-  const walls = computeWalls(view, path);
+  const { vectors, widthsPx } = computeWalls(view.topToBottom, path);
+  const walls = { vectors, widthsPx, bottomShares: computeBottomShares(view, path, widthsPx) };
   const profiles = sampleProfiles(view, path, walls, radiusPx);
   const { sampleCount, topColors, bottomColors } = profiles;
   const offsets = findEdgeOffsets(profiles, walls, radiusPx);
@@ -100,5 +129,5 @@ export function snapToEdges(view: PartView, path: EdgePath, radiusPx: number): F
     coordinates[index * 2] += shiftPx * path.normals[index * 2];
     coordinates[index * 2 + 1] += shiftPx * path.normals[index * 2 + 1];
   });
-  return coordinates;
+  return removeReversals(coordinates, path.normals);
 }

@@ -7,7 +7,7 @@ import {
   type Matrix3,
 } from '../../../core/geometry/matrix3';
 import type { RgbaImage } from '../../photos/RgbaImage';
-import type { PhotoRaster } from '../image/Raster';
+import { findCell, type PhotoRaster } from '../image/Raster';
 import { clampValue } from '../image/statistics';
 import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
 import { convertToLinear, Q, sampleColors } from './edgeProfile';
@@ -30,11 +30,6 @@ export interface Walls {
   readonly vectors: Float64Array;
   /** Width along the path's normal in px. Negative where the part hides its wall. */
   readonly widthsPx: Float64Array;
-  /**
-   * The expected share (0–1) of the contrast between part and background that lies at the bottom
-   * edge. A dark part's wall looks like its top, and a light part's wall like a dark background.
-   */
-  readonly bottomShares: Float64Array;
 }
 
 export function computeTopToBottom(camera: Camera | null, thicknessMm: number): Matrix3 {
@@ -46,11 +41,28 @@ export function computeTopToBottom(camera: Camera | null, thicknessMm: number): 
     : IDENTITY_MATRIX;
 }
 
-function computeBottomShares(image: RgbaImage, path: EdgePath): Float64Array {
+/**
+ * Returns the share (0–1) of the contrast across `path` that a wall's bottom edge would have. A dark
+ * part's wall looks like its top, and a light part's wall like a dark background. The outer colour
+ * is read beyond a wall of `widthsPx`, or next to the path when that is null.
+ */
+export function computeBottomShares(
+  { image, mask }: PartView,
+  path: EdgePath,
+  widthsPx: Float64Array | null,
+): Float64Array {
   const colors = new Float32Array(6);
   const shares = new Float64Array(path.pointCount);
   for (let index = 0; index < path.pointCount; index++) {
-    sampleColors(image, getNormalLine(path, index, 2, 2 * SIDE_DISTANCE_PX), colors, 0);
+    const widthPx = Math.max(0, widthsPx?.[index] ?? 0);
+    const line = getNormalLine(path, index, 2, 2 * SIDE_DISTANCE_PX + widthPx, widthPx / 2);
+    const isGapNarrow = mask.values[findCell(mask, line.xPx + line.stepX, line.yPx + line.stepY)];
+    sampleColors(
+      image,
+      isGapNarrow ? getNormalLine(path, index, 2, 2 * SIDE_DISTANCE_PX) : line,
+      colors,
+      0,
+    );
     let product = 0;
     let squaredContrast = Number.EPSILON;
     for (let channel = 0; channel < 3; channel++) {
@@ -64,7 +76,7 @@ function computeBottomShares(image: RgbaImage, path: EdgePath): Float64Array {
   return smoothCyclic(shares, 1, SHARE_PASS_COUNT);
 }
 
-export function computeWalls({ image, topToBottom }: PartView, path: EdgePath): Walls {
+export function computeWalls(topToBottom: Matrix3, path: EdgePath): Walls {
   const { pointCount, coordinates, normals } = path;
   const vectors = new Float64Array(pointCount * 2);
   const widthsPx = new Float64Array(pointCount);
@@ -76,5 +88,5 @@ export function computeWalls({ image, topToBottom }: PartView, path: EdgePath): 
     widthsPx[index] =
       vectors[index * 2] * normals[index * 2] + vectors[index * 2 + 1] * normals[index * 2 + 1];
   }
-  return { vectors, widthsPx, bottomShares: computeBottomShares(image, path) };
+  return { vectors, widthsPx };
 }

@@ -51,13 +51,37 @@ export class RegionGraph {
   getMeanStep(edge: number): number {
     return this.stepSums[edge] / this.lengths[edge];
   }
-}
 
-/** Superpixels grouped into regions. */
-export interface Regions {
-  readonly graph: RegionGraph;
-  /** The region of each superpixel. */
-  readonly labels: Int32Array;
+  /** Merges the nodes across each edge for which `shouldMerge` holds, and gives each its new number. */
+  contractEdges(shouldMerge: (edge: number) => boolean): {
+    graph: RegionGraph;
+    labels: Int32Array;
+  } {
+    const { labels, labelCount } = this.labelComponents(shouldMerge);
+    const graph = new RegionGraph(labelCount);
+    for (let edge = 0; edge < this.edgeCount; edge++) {
+      const first = labels[this.firstNodes[edge]];
+      const second = labels[this.secondNodes[edge]];
+      if (first !== second) {
+        graph.addBoundary(first, second, this.lengths[edge], this.stepSums[edge]);
+      }
+    }
+    return { graph, labels };
+  }
+
+  /** Numbers the components that the edges for which `isConnected` holds form. */
+  labelComponents(isConnected: (edge: number) => boolean): {
+    labels: Int32Array;
+    labelCount: number;
+  } {
+    const sets = new UnionFind(this.nodeCount);
+    for (let edge = 0; edge < this.edgeCount; edge++) {
+      if (isConnected(edge)) {
+        sets.mergeSets(this.firstNodes[edge], this.secondNodes[edge]);
+      }
+    }
+    return sets.computeLabels();
+  }
 }
 
 export function buildRegionGraph(
@@ -96,33 +120,4 @@ export function buildRegionGraph(
     graph.stepSums[edge] = Math.max(graph.stepSums[edge], minStep * graph.lengths[edge]);
   }
   return graph;
-}
-
-function mergeOnce({ graph, labels }: Regions, maxStep: number): Regions {
-  const sets = new UnionFind(graph.nodeCount);
-  for (let edge = 0; edge < graph.edgeCount; edge++) {
-    if (graph.getMeanStep(edge) < maxStep) {
-      sets.mergeSets(graph.firstNodes[edge], graph.secondNodes[edge]);
-    }
-  }
-  const { labels: mergedLabels, labelCount } = sets.computeLabels();
-  const mergedGraph = new RegionGraph(labelCount);
-  for (let edge = 0; edge < graph.edgeCount; edge++) {
-    const first = mergedLabels[graph.firstNodes[edge]];
-    const second = mergedLabels[graph.secondNodes[edge]];
-    if (first !== second) {
-      mergedGraph.addBoundary(first, second, graph.lengths[edge], graph.stepSums[edge]);
-    }
-  }
-  return { graph: mergedGraph, labels: labels.map((label) => mergedLabels[label]) };
-}
-
-/**
- * Merges neighbours whose mean boundary step is below each of the ascending `maxSteps` in turn
- * (average-linkage agglomeration). A soft shadow joins the surface that it falls on. A short gap
- * in an object's edge does not leak, because it is averaged with the rest of that edge first.
- */
-export function mergeRegions(graph: RegionGraph, maxSteps: readonly number[]): Regions {
-  const labels = new Int32Array(graph.nodeCount).map((_, index) => index);
-  return maxSteps.reduce(mergeOnce, { graph, labels });
 }

@@ -1,4 +1,10 @@
-import { createCluster, drawSamples, fitColorMixture, type ColorCluster } from './colorMixture';
+import {
+  computeLogDensity,
+  createCluster,
+  drawSamples,
+  fitColorMixture,
+  type ColorCluster,
+} from './colorMixture';
 import type { Scene } from './describeScene';
 import { dimColor, type Color } from './logColor';
 
@@ -20,10 +26,25 @@ const SHADOW_TINT_SIGMA = 0.05;
 /** The same, as a fraction of the surface's chroma: tone curves change saturation with lightness. */
 const SHADOW_SATURATION_SIGMA = 0.25;
 
-/** Distributions of colours relative to the illumination. */
+/**
+ * Log density of the colours of an unknown object. A colour that is less probable than this as
+ * background is foreign to it. A higher value finds fainter parts, and more grain.
+ */
+export const UNKNOWN_LOG_DENSITY = -2.5;
+/** Log of the share of the background near a part that lies in shadow. */
+const SHADOW_LOG_PRIOR = -1.5;
+/** No shadow cluster reaches this log density, so a lit colour above it needs no comparison. */
+const MAX_SHADOW_LOG_DENSITY = 4;
+
+export const ColorClass = { lit: 0, shadow: 1, foreign: 2 } as const;
+
+/** How well the background explains the colour of each superpixel. */
 export interface BackgroundModel {
-  readonly litClusters: readonly ColorCluster[];
-  readonly shadowClusters: readonly ColorCluster[];
+  /** Every colour that the background can have, lit or in shadow, relative to the illumination. */
+  readonly clusters: readonly ColorCluster[];
+  readonly logDensities: Float32Array;
+  /** A `ColorClass` for each superpixel. */
+  readonly colorClasses: Uint8Array;
 }
 
 function createShadowClusters(
@@ -39,7 +60,7 @@ function createShadowClusters(
     const redShift = SHADOW_SATURATION_SIGMA * depth * color[1];
     const yellowShift = SHADOW_SATURATION_SIGMA * depth * color[2];
     return createCluster(
-      weight * depthWeight,
+      weight * depthWeight * Math.exp(SHADOW_LOG_PRIOR),
       [color[0] - lightness, color[1] - redness, color[2] - yellowness],
       [
         covariance[0] + SHADOW_DEPTH_SIGMA ** 2,
@@ -61,5 +82,20 @@ export function fitBackgroundModel(scene: Scene): BackgroundModel {
   const shadowClusters = litClusters.flatMap((cluster) =>
     createShadowClusters(cluster, backgroundColor),
   );
-  return { litClusters, shadowClusters };
+  const logDensities = new Float32Array(backgroundWeights.length);
+  const colorClasses = new Uint8Array(backgroundWeights.length);
+  for (let index = 0; index < logDensities.length; index++) {
+    const lit = computeLogDensity(litClusters, relativeColors, index);
+    const shadow =
+      lit > MAX_SHADOW_LOG_DENSITY
+        ? -Infinity
+        : computeLogDensity(shadowClusters, relativeColors, index);
+    logDensities[index] = Math.max(lit, shadow);
+    if (logDensities[index] < UNKNOWN_LOG_DENSITY) {
+      colorClasses[index] = ColorClass.foreign;
+    } else if (shadow > lit) {
+      colorClasses[index] = ColorClass.shadow;
+    }
+  }
+  return { clusters: [...litClusters, ...shadowClusters], logDensities, colorClasses };
 }

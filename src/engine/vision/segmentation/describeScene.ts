@@ -1,8 +1,8 @@
 import { labelComponents, paintComponent } from '../image/labelComponents';
 import { createPhotoRaster, type PhotoRaster } from '../image/Raster';
 import type { ReducedImage } from '../image/reduceImage';
-import { computeMedian } from '../image/statistics';
-import { computeEdgeMaps } from './edgeMaps';
+import { computeMedian, computeQuantile } from '../image/statistics';
+import { computeEdgeMaps, type EdgeMaps } from './edgeMaps';
 import { estimateIllumination, type Illumination } from './illumination';
 import { convertToLogColor } from './logColor';
 import { buildRegionGraph, type RegionGraph } from './RegionGraph';
@@ -14,6 +14,9 @@ const CONTEXT_RADIUS = 3;
 /** The same for a group of outliers too small for a typical part, such as a stain. */
 const SPECK_CONTEXT_RADIUS = 1;
 const MAX_SPECK_TILE_COUNT = 3;
+/** A prime, so that the sample does not follow the rows or a pattern. */
+const STEP_SAMPLE_INTERVAL = 37;
+const HIGH_STEP_QUANTILE = 0.93;
 
 /** The superpixels of the parts of a photo that differ from its background, with their surroundings. */
 export interface Scene {
@@ -25,6 +28,9 @@ export interface Scene {
   readonly backgroundWeights: Float32Array;
   /** Typical log colour of the background. */
   readonly backgroundColor: readonly number[];
+  /** The colour step that the background's grain typically has, and the one that it rarely exceeds. */
+  readonly typicalStep: number;
+  readonly highStep: number;
 }
 
 /** Returns the cells of `searchArea` near or between the outlier tiles. The rest is background. */
@@ -62,6 +68,21 @@ function findActiveArea(
   return activeArea;
 }
 
+/** Returns the steps of a sparse sample of the cells that are certainly background. */
+function sampleBackgroundSteps(
+  { labels }: Superpixels,
+  backgroundWeights: Float32Array,
+  { horizontalSteps, verticalSteps }: EdgeMaps,
+): number[] {
+  const steps: number[] = [];
+  for (let cell = 0; cell < labels.length; cell += STEP_SAMPLE_INTERVAL) {
+    if (labels[cell] >= 0 && backgroundWeights[labels[cell]] > 0) {
+      steps.push(Math.max(horizontalSteps[cell], verticalSteps[cell]));
+    }
+  }
+  return steps;
+}
+
 export function describeScene(reducedImage: ReducedImage, searchArea: PhotoRaster): Scene {
   const image = convertToLogColor(reducedImage);
   const grid = measureTiles(image, searchArea);
@@ -82,7 +103,10 @@ export function describeScene(reducedImage: ReducedImage, searchArea: PhotoRaste
     }
     backgroundWeights[label] = backgroundMask.values[tile] * cellCounts[label];
   }
+  const backgroundSteps = sampleBackgroundSteps(superpixels, backgroundWeights, edgeMaps);
   return {
+    typicalStep: computeMedian(backgroundSteps),
+    highStep: computeQuantile(backgroundSteps, HIGH_STEP_QUANTILE),
     superpixels,
     graph: buildRegionGraph(superpixels, edgeMaps, image.width),
     relativeColors,
