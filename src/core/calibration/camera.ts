@@ -19,6 +19,8 @@ const ASSUMED_FOCAL_LENGTH_RELATIVE_SIGMA = 0.2;
 const PRINCIPAL_POINT_SIGMA_PER_DIAGONAL = 0.004;
 /** A photo without EXIF may also have been cropped. */
 const ASSUMED_PRINCIPAL_POINT_SIGMA_PER_DIAGONAL = 0.02;
+/** Cosine of the most oblique view of the table (80°), beyond which nothing can be measured. */
+const MIN_VIEW_COSINE = 0.17;
 
 export interface Lens {
   readonly focalLengthPx: number;
@@ -107,6 +109,19 @@ export function computeImageToPlane(camera: Camera | null, heightMm: number): Ma
     rayToPlane,
     createTranslation({ x: -principalPoint.xPx, y: -principalPoint.yPx }),
   );
+}
+
+/** Tells whether the rays through `points` all meet the table, well below the horizon. */
+export function isPossibleView(camera: Camera, points: readonly ImagePoint[]): boolean {
+  const { focalLengthPx, principalPoint, nadir } = camera;
+  return points.every(({ xPx, yPx }) => {
+    const x = (xPx - principalPoint.xPx) / focalLengthPx;
+    const y = (yPx - principalPoint.yPx) / focalLengthPx;
+    return (
+      x * nadir.x + y * nadir.y + 1 >
+      MIN_VIEW_COSINE * Math.hypot(x, y, 1) * Math.hypot(nadir.x, nadir.y, 1)
+    );
+  });
 }
 
 /** Back-projects `point` onto the plane at `heightMm` above the table, lens distortion included. */

@@ -4,6 +4,7 @@ import type { PhotoInfo, Quadrilateral } from './calibration';
 import {
   computeImageToPlane,
   getLensPrior,
+  isPossibleView,
   mapImageToPlane,
   removeDistortion,
   type LensPrior,
@@ -77,6 +78,10 @@ const SAG_COST = 6;
 /** A larger cost, about the 95th percentile, means that the edges are worse than stated. */
 const MAX_PLAUSIBLE_COST = 12;
 const MAX_REWEIGHTING_COUNT = 8;
+/** A weak prior on the tilt's tangent, which matters only for misplaced corners. */
+const NADIR_SIGMA = 1;
+/** The rectangle's centre and angle, which have no prior. */
+const PLACEMENT_PARAMETER_COUNT = 3;
 /** A side's least squares line meets its parabola this far from the middle (Gauss–Legendre nodes). */
 const NODE_POSITION = 1 / Math.sqrt(3);
 
@@ -86,7 +91,10 @@ function estimateInitialParameters(
   firstSideMm: number,
   { lens }: LensPrior,
 ): number[] {
-  const { nadir } = rectifyQuadrilateral(corners, lens);
+  const estimate = rectifyQuadrilateral(corners, lens).nadir;
+  const nadir = isPossibleView({ ...lens, nadir: estimate, heightMm: 1 }, corners)
+    ? estimate
+    : { x: 0, y: 0 };
   const [first, second, third] = corners.map((corner) =>
     mapImageToPlane({ ...lens, nadir, heightMm: 1 }, corner, 0),
   );
@@ -165,6 +173,7 @@ export function fitRectangle(
   const { edgeMm, formMm, sagMm } = TOLERANCES[reference.method];
   const [firstSideMm] = getReferenceSides(reference, photoInfo);
   const mmPerPx = firstSideMm / computeSideLengthsPx(reference.corners)[0];
+  const prior = getLensPrior(photoInfo);
   const computeEdgeErrors = createEdgeErrorFunction(reference, photoInfo, edges);
 
   const solveFrom = (
@@ -183,21 +192,29 @@ export function fitRectangle(
         isFlat ? 0 : UNEVEN_SAG_RATIO * bowPx * mmPerPx,
       ),
     ]);
-    return solveLeastSquares((parameters) => {
-      const residuals = [...getLensResiduals(parameters), ...parameters.slice(-3)];
-      computeEdgeErrors(parameters, sagSigmaMm).forEach(([first, middle, last], index) => {
-        const offsetMm = (first + last) / 2;
-        residuals.push(
-          offsetMm / sigmasMm[index][0],
-          (last - first) / (2 * NODE_POSITION) / sigmasMm[index][1],
-          (3 * (middle - offsetMm)) / sigmasMm[index][2],
-        );
-      });
-      return residuals;
-    }, start);
+    return solveLeastSquares(
+      (parameters) => {
+        const residuals = [
+          ...parameters.slice(0, 2).map((nadir) => nadir / NADIR_SIGMA),
+          ...getLensResiduals(parameters),
+          ...parameters.slice(CAMERA_PARAMETER_COUNT + PLACEMENT_PARAMETER_COUNT),
+        ];
+        computeEdgeErrors(parameters, sagSigmaMm).forEach(([first, middle, last], index) => {
+          const offsetMm = (first + last) / 2;
+          residuals.push(
+            offsetMm / sigmasMm[index][0],
+            (last - first) / (2 * NODE_POSITION) / sigmasMm[index][1],
+            (3 * (middle - offsetMm)) / sigmasMm[index][2],
+          );
+        });
+        return residuals;
+      },
+      start,
+      (parameters) => isPossibleView(createCamera(parameters, prior), reference.corners),
+    );
   };
 
-  const start = estimateInitialParameters(reference.corners, firstSideMm, getLensPrior(photoInfo));
+  const start = estimateInitialParameters(reference.corners, firstSideMm, prior);
   const flat = solveFrom(start, true, 0);
   if (flat.cost < SAG_COST) {
     return { solution: flat, excessSigmaMm: 0 };

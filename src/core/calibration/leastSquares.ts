@@ -68,11 +68,13 @@ function computeJacobianColumns(
 
 /**
  * Minimises the sum of squares of `computeResiduals` by Gauss–Newton with step halving.
+ * It takes no step to parameters that `isFeasible` rejects.
  * Each residual must be divided by its standard deviation. Suits about a dozen parameters.
  */
 export function solveLeastSquares(
   computeResiduals: ResidualFunction,
   initialParameters: readonly number[],
+  isFeasible: (parameters: readonly number[]) => boolean = () => true,
 ): LeastSquaresSolution {
   let parameters = initialParameters;
   let residuals = computeResiduals(parameters);
@@ -88,7 +90,7 @@ export function solveLeastSquares(
       const trial = parameters.map((value, index) => value - step[index] / 2 ** halving);
       const trialResiduals = computeResiduals(trial);
       const trialCost = sumProducts(trialResiduals, trialResiduals);
-      if (trialCost < cost) {
+      if (trialCost < cost && isFeasible(trial)) {
         [parameters, residuals, cost] = [trial, trialResiduals, trialCost];
       }
     }

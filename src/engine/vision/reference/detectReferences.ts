@@ -18,7 +18,7 @@ const DUPLICATE_DISTANCE_CELLS = 1.5;
 const MAX_SNAP_COUNT = 24;
 /** Above this confidence, other readings of the same object are not worth snapping. */
 const CONCLUSIVE_CONFIDENCE = 0.85;
-/** After a conclusive candidate, a rival needs at least this much support from the segments. */
+/** After a conclusive card, a rival needs at least this much support from the segments. */
 const MIN_RIVAL_SUPPORT = 0.5;
 
 function findCandidates(
@@ -29,16 +29,17 @@ function findCandidates(
   const { cellSizePx } = reduced;
   const candidates: Candidate[] = [];
   const tried: Quadrilateral[] = [];
-  const conclusive: Quadrilateral[] = [];
   for (const { corners, support } of proposeQuadrilaterals(reduced)) {
-    if (tried.length === MAX_SNAP_COUNT || (conclusive.length > 0 && support < MIN_RIVAL_SUPPORT)) {
+    const conclusive = candidates.filter(({ confidence }) => confidence > CONCLUSIVE_CONFIDENCE);
+    const hasCard = conclusive.some(({ reference }) => reference.method === 'card');
+    if (tried.length === MAX_SNAP_COUNT || (hasCard && support < MIN_RIVAL_SUPPORT)) {
       break;
     }
     if (
       tried.some((other) =>
         areCornersClose(corners, other, DUPLICATE_DISTANCE_CELLS * cellSizePx),
       ) ||
-      conclusive.some((other) => isSameObject(corners, other)) ||
+      conclusive.some(({ reference }) => isSameObject(corners, reference.corners)) ||
       !isEligibleProposal(corners, cellSizePx, photoInfo)
     ) {
       continue;
@@ -48,9 +49,6 @@ function findCandidates(
     const candidate = snapped && classifyQuadrilateral(image, snapped, photoInfo);
     if (candidate) {
       candidates.push(candidate);
-      if (candidate.confidence > CONCLUSIVE_CONFIDENCE) {
-        conclusive.push(candidate.reference.corners);
-      }
     }
   }
   return candidates;
@@ -62,9 +60,6 @@ export function detectReferences(
   reduced: ReducedImage,
   photoInfo: PhotoInfo,
 ): ReferenceDetection {
-  if (isBlankImage(reduced)) {
-    return { candidates: [], isAmbiguous: false, isBlank: true };
-  }
   const coarse = reduceImage(reduced, COARSE_SIDE_CELLS);
   const cellSizePx = coarse.cellSizePx * reduced.cellSizePx;
   let found = findCandidates(image, { ...coarse, cellSizePx }, photoInfo);
@@ -72,5 +67,9 @@ export function detectReferences(
     found = findCandidates(image, reduced, photoInfo);
   }
   const { candidates, isAmbiguous } = rankCandidates(found, photoInfo);
-  return { candidates: candidates.map(({ reference }) => reference), isAmbiguous, isBlank: false };
+  return {
+    candidates: candidates.map(({ reference }) => reference),
+    isAmbiguous,
+    isBlank: candidates.length === 0 && isBlankImage(reduced),
+  };
 }

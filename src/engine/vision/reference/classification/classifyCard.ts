@@ -10,8 +10,10 @@ import { getReferenceSides } from '../../../../core/calibration/referenceSize';
 import type { RgbaImage } from '../../../photos/RgbaImage';
 import { measureCardEdges, type MeasuredEdges } from '../edges/measureEdges';
 import type { SnappedQuadrilateral } from '../edges/snapQuadrilateral';
-import { createFace, measureCornerMatches, measureInteriorDetail } from './appearance';
+import { measureInteriorDetail } from './appearance';
 import type { Candidate } from './Candidate';
+import { measureCornerMatches } from './cornerRadius';
+import { createFace } from './face';
 import { computeShapeConfidence, computeShapeMisfit, MAX_SHAPE_MISFIT } from './shapeMisfit';
 
 /** A smaller card lies a metre away, or has corners too coarse to tell it from a chip or a key. */

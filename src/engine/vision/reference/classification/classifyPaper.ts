@@ -8,14 +8,10 @@ import { computeAreaPx2 } from '../../../../core/calibration/quadrilateral';
 import { getReferenceSides } from '../../../../core/calibration/referenceSize';
 import type { RgbaImage } from '../../../photos/RgbaImage';
 import type { SnappedQuadrilateral } from '../edges/snapQuadrilateral';
-import {
-  createFace,
-  measureCornerMatches,
-  measureInteriorDetail,
-  measureMargin,
-  type MarginAppearance,
-} from './appearance';
+import { measureInteriorDetail, measureMargin, type MarginAppearance } from './appearance';
 import type { Candidate } from './Candidate';
+import { measureCornerMatches } from './cornerRadius';
+import { createFace } from './face';
 import { computeShapeConfidence, computeShapeMisfit, MAX_SHAPE_MISFIT } from './shapeMisfit';
 
 /** A sheet fills this much of the photo from about a metre away. */

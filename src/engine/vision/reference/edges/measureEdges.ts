@@ -21,7 +21,9 @@ const CORRELATION_FACTOR = 2;
 /** An edge that was located away from the tracked step may diverge from it by this fraction of the distance. */
 const DIVERGENCE_RATIO = 0.04;
 /** Whatever makes the offset of an edge uncertain varies along it by about this fraction. */
-const SHADING_SLOPE_RATIO = 0.12;
+const OFFSET_VARIATION_RATIO = 0.12;
+/** How far an edge seems to shift when its contrast changes by its own size, as on a printed gradient. */
+const SHADING_SHIFT_PX = 0.5;
 /** The mean profile of a card's side spans this far each way: past the wall and a long shadow. */
 const PROFILE_REACH_MM = 1.3;
 const MIN_PROFILE_STEP_PX = 0.4;
@@ -47,20 +49,22 @@ function combineEdges(
     corners: intersectCurves(
       tracks.map(({ curve }, index) => shiftCurve(curve, [locations[index].offsetPx, 0, 0])),
     ),
-    edges: tracks.map(({ curve, sigmas }, index) => {
+    edges: tracks.map(({ curve, sigmas, contrastVariation }, index) => {
       const { offsetPx, sigmaPx } = locations[index];
       const [offsetSigmaPx, slopeSigmaPx, bowSigmaPx] = sigmas.map(
         (sigma) => sigma * CORRELATION_FACTOR,
       );
+      const shadingSigmaPx = SHADING_SHIFT_PX * contrastVariation;
       return {
         offsetSigmaPx: Math.hypot(offsetSigmaPx, sigmaPx),
         slopeSigmaPx: Math.hypot(
           slopeSigmaPx,
+          shadingSigmaPx,
           DIVERGENCE_RATIO * offsetPx,
-          SHADING_SLOPE_RATIO * sigmaPx,
+          OFFSET_VARIATION_RATIO * sigmaPx,
         ),
         bowPx: curve.bowPx,
-        bowSigmaPx,
+        bowSigmaPx: Math.hypot(bowSigmaPx, shadingSigmaPx),
       };
     }),
   };

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../../photos/RgbaImage';
-import { computeMedian } from '../../image/statistics';
+import { computeMedian, computeQuantile } from '../../image/statistics';
 import { computeCurveLengthPx, shiftCurve, type CurveShift, type EdgeCurve } from './edgeCurve';
 import {
   computeStepHeights,
@@ -31,12 +31,16 @@ export interface TrackOptions {
 export interface TrackedEdge {
   readonly curve: EdgeCurve;
   readonly sigmas: CurveShift;
+  /** Standard deviation of the luma step along the side, relative to the typical colour step. */
+  readonly contrastVariation: number;
   /** The fraction of the side along which an edge follows `curve`. */
   readonly support: number;
 }
 
 interface EdgeStep extends EdgePoint {
   readonly height: number;
+  /** The luma's signed share of `height`. */
+  readonly lumaHeight: number;
 }
 
 /**
@@ -65,7 +69,8 @@ function findEdgeStep(profile: EdgeProfile, stepPx: number): EdgeStep[] {
     return [];
   }
   const offsetPx = (interpolatePeak(heights, best.index) - PROFILE_RADIUS) * stepPx;
-  return [{ position: profile.position, offsetPx, height: heights[best.index] }];
+  const lumaHeight = profile.luma[best.index + 1] - profile.luma[best.index - 1];
+  return [{ position: profile.position, offsetPx, height: heights[best.index], lumaHeight }];
 }
 
 /** Fits `curve` to the steepest colour steps near it. */
@@ -83,18 +88,21 @@ export function trackEdge(
   });
   const typicalProfiles = selectTypicalProfiles(profiles);
   const steps = typicalProfiles.flatMap((profile) => findEdgeStep(profile, stepPx));
-  const minHeight = MIN_RELATIVE_STEP * computeMedian(steps.map(({ height }) => height));
-  const points = steps.filter(({ height }) => height > minHeight);
+  const medianHeight = computeMedian(steps.map(({ height }) => height));
+  const points = steps.filter(({ height }) => height > MIN_RELATIVE_STEP * medianHeight);
   if (points.length < PROFILE_COUNT / 4) {
-    return { curve, sigmas: [stepPx, stepPx, stepPx], support: 0 };
+    return { curve, sigmas: [stepPx, stepPx, stepPx], contrastVariation: 1, support: 0 };
   }
   const { shift, sigmas, residualsPx } = fitCurveShift(points);
   const inliers = residualsPx.filter(
     (residual) => Math.abs(residual) < MAX_INLIER_RESIDUAL * stepPx,
   );
+  const lumaHeights = points.map(({ lumaHeight }) => lumaHeight);
+  const lumaSpread = (computeQuantile(lumaHeights, 0.84) - computeQuantile(lumaHeights, 0.16)) / 2;
   return {
     curve: shiftCurve(curve, shift),
     sigmas,
+    contrastVariation: lumaSpread / medianHeight,
     support: inliers.length / typicalProfiles.length,
   };
 }
