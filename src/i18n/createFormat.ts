@@ -14,6 +14,8 @@ import type { DecimalSeparator } from './parseNumber';
 export interface Format {
   readonly decimalSeparator: DecimalSeparator;
   formatNumber(value: number, fractionDigits: number): string;
+  /** Like `formatNumber`, without trailing zeros. */
+  formatShortNumber(value: number, maxFractionDigits: number): string;
   formatUnit(unit: MeasurementUnit): string;
   /** Formats `value`, which is already in `unit`, followed by the unit's symbol. */
   formatMeasurement(value: number, unit: MeasurementUnit, fractionDigits: number): string;
@@ -67,6 +69,8 @@ export function createFormat(i18n: I18n): Format {
   return {
     decimalSeparator,
     formatNumber,
+    formatShortNumber: (value, maxFractionDigits) =>
+      String(Number(value.toFixed(maxFractionDigits))).replace('.', decimalSeparator),
     formatUnit,
     formatMeasurement,
     formatLength: (lengthMm, unit, precision) =>

@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 
 import type { DrawingUnit } from '../core/units';
 
-export type MeasurementUnit = DrawingUnit | 'px2' | 'mmPerPx' | 'inPerPx' | 'degree';
+export type MeasurementUnit = DrawingUnit | 'px2' | 'mmPerPx' | 'inPerPx' | 'degree' | 'percent';
 
 /** `fine` is for kerf, nodes and other values that are set in hundredths of a millimetre. */
 export type LengthPrecision = 'standard' | 'fine';
@@ -15,6 +15,7 @@ export const UNIT_SYMBOLS: Readonly<Record<MeasurementUnit, MessageDescriptor>> 
   px2: msg({ message: 'px²', context: 'unit symbol' }),
   mmPerPx: msg({ message: 'mm/px', context: 'unit symbol' }),
   inPerPx: msg({ message: 'in/px', context: 'unit symbol' }),
+  percent: msg({ message: '%', context: 'unit symbol' }),
   degree: msg({ message: '°', context: 'unit symbol' }),
 };
 

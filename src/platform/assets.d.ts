@@ -4,6 +4,11 @@ declare module '*.jpg' {
   export default assetModule;
 }
 
+declare module '*.png' {
+  const assetModule: number;
+  export default assetModule;
+}
+
 declare module '*.html' {
   const assetModule: number;
   export default assetModule;

@@ -85,12 +85,13 @@ export class ProjectRepository {
     await this.writer.commitChanges(project.id, insertion, ...content);
   }
 
+  createNameChange(projectId: string, name: string): ProjectChange {
+    const columns = { name: validateProjectName(name) };
+    return { statements: [createUpdate('projects', columns, { id: projectId })] };
+  }
+
   async renameProject(projectId: string, name: string): Promise<void> {
-    await this.writer.commitEdit(projectId, {
-      statements: [
-        createUpdate('projects', { name: validateProjectName(name) }, { id: projectId }),
-      ],
-    });
+    await this.writer.commitEdit(projectId, this.createNameChange(projectId, name));
   }
 
   /** Copies every record and file of a project. Returns the id of the copy. */

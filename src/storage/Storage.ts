@@ -1,7 +1,9 @@
 import type { Platform } from '../platform/Platform';
 import { ExportLogRepository } from './ExportLogRepository';
 import { migrateDatabase } from './migrations';
+import { ParametricModelRepository } from './ParametricModelRepository';
 import { PreferenceStore } from './PreferenceStore';
+import { PrintEstimateRepository } from './PrintEstimateRepository';
 import { ProjectRepository } from './ProjectRepository';
 import { ProjectWriter } from './ProjectWriter';
 import { SourceImageRepository } from './SourceImageRepository';
@@ -13,6 +15,8 @@ export interface Storage {
   readonly projects: ProjectRepository;
   readonly sourceImages: SourceImageRepository;
   readonly vectorDocuments: VectorDocumentRepository;
+  readonly parametricModels: ParametricModelRepository;
+  readonly printEstimates: PrintEstimateRepository;
   readonly exportLog: ExportLogRepository;
   readonly preferences: PreferenceStore;
 }
@@ -30,6 +34,8 @@ export async function openStorage({
     projects: new ProjectRepository(database, writer),
     sourceImages: new SourceImageRepository(database, writer),
     vectorDocuments: new VectorDocumentRepository(database, writer),
+    parametricModels: new ParametricModelRepository(database),
+    printEstimates: new PrintEstimateRepository(database),
     exportLog: new ExportLogRepository(database, createUuid),
     preferences: await PreferenceStore.loadPreferences(database),
   };

@@ -63,7 +63,8 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE parametric_models (
       ${PROJECT_ID_COLUMN} PRIMARY KEY,
       preset TEXT NOT NULL,
-      params_json TEXT NOT NULL
+      params_json TEXT NOT NULL,
+      inactive_models_json TEXT NOT NULL
     )`,
     `CREATE TABLE print_estimates (
       ${PROJECT_ID_COLUMN} PRIMARY KEY,
@@ -74,9 +75,9 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       wall_count INTEGER NOT NULL,
       nozzle_mm REAL NOT NULL,
       speed_profile TEXT NOT NULL,
-      grams REAL NOT NULL,
-      metres REAL NOT NULL,
-      minutes INTEGER NOT NULL
+      grams REAL,
+      metres REAL,
+      minutes INTEGER
     )`,
     // No foreign key: an export still counts after its project is deleted.
     `CREATE TABLE export_log (

@@ -3,7 +3,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useSampleProject } from '../../features/capture';
-import { HomeScreen, type CreateOption } from '../../features/projects';
+import { PresetPicture } from '../../features/parametric-editor';
+import { HomeScreen, type CreateOption, type ProjectStep } from '../../features/projects';
+import type { Project } from '../../storage/ProjectRepository';
 import { GasketThumbnail } from '../../ui/artwork/GasketThumbnail';
 import type { RouteProps } from './routes';
 
@@ -21,18 +23,30 @@ export function HomeRoute({ navigation }: RouteProps<'Home'>): ReactElement {
       artwork: <GasketThumbnail />,
       onCreate: () => navigation.navigate('Capture'),
     },
+    {
+      type: 'parametric',
+      detail: t`Size a gear, bracket or box`,
+      artwork: <PresetPicture preset="spur_gear" />,
+      onCreate: () => navigation.navigate('ParametricEditor'),
+    },
   ];
+
+  function openProject({ id: projectId, type }: Project, step: ProjectStep): void {
+    if (step === 'calibration') {
+      navigation.navigate('Calibration', { projectId, origin: 'home' });
+    } else if (type === 'parametric') {
+      navigation.navigate('ParametricEditor', { projectId });
+    } else {
+      navigation.navigate('VectorEditor', { projectId });
+    }
+  }
 
   return (
     <HomeScreen
       isFocused={isFocused}
       createOptions={createOptions}
       sample={{ isLoading: sample.isLoading, onOpen: sample.openSample }}
-      onOpenProject={({ id: projectId }, step) =>
-        step === 'calibration'
-          ? navigation.navigate('Calibration', { projectId, origin: 'home' })
-          : navigation.navigate('VectorEditor', { projectId })
-      }
+      onOpenProject={openProject}
     />
   );
 }

@@ -8,6 +8,8 @@ import { CalibrationRoute } from './CalibrationRoute';
 import { CaptureRoute } from './CaptureRoute';
 import { ExportRoute } from './ExportRoute';
 import { HomeRoute } from './HomeRoute';
+import { ParametricEditorRoute } from './ParametricEditorRoute';
+import { ParametricExportRoute } from './ParametricExportRoute';
 import type { RouteParameters } from './routes';
 import { VectorEditorRoute } from './VectorEditorRoute';
 
@@ -40,6 +42,17 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Export"
           component={ExportRoute}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        {/* The back swipe would take over the orbit. */}
+        <Stack.Screen
+          name="ParametricEditor"
+          component={ParametricEditorRoute}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="ParametricExport"
+          component={ParametricExportRoute}
           options={{ animation: 'slide_from_bottom' }}
         />
       </Stack.Navigator>

@@ -8,6 +8,9 @@ export type RouteParameters = {
   Calibration: { projectId: string; origin: 'capture' | 'home' | 'editor'; thicknessMm?: number };
   VectorEditor: { projectId: string };
   Export: { projectId: string };
+  /** Without `projectId`, the editor starts a new project. */
+  ParametricEditor: { projectId: string } | undefined;
+  ParametricExport: { projectId: string };
 };
 
 export type RouteProps<Name extends keyof RouteParameters> = NativeStackScreenProps<

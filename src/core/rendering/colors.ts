@@ -54,3 +54,8 @@ export const COLORS: Readonly<Record<ColorScheme, Colors>> = {
   light: LIGHT_COLORS,
   dark: DARK_COLORS,
 };
+
+/** Returns the red, green and blue of `#RRGGBB`, each from 0 to 255. */
+export function parseColorChannels(color: string): number[] {
+  return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
+}

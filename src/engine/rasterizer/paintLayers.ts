@@ -1,3 +1,4 @@
+import { parseColorChannels } from '../../core/rendering/colors';
 import type { ImageSize, RgbaImage } from '../photos/RgbaImage';
 import type { Coverage } from './coverage';
 
@@ -5,10 +6,6 @@ export interface PaintLayer {
   readonly coverage: Coverage;
   /** `#RRGGBB`. */
   readonly color: string;
-}
-
-export function parseColorChannels(color: string): number[] {
-  return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
 }
 
 /** Composites `layer` over `image`, in place (source-over, straight alpha). */

@@ -27,6 +27,8 @@ export interface ExportOptionsFormProps<Format extends string> {
   readonly options: ExportOptions<Format>;
   /** An uncalibrated project has no unit to choose. */
   readonly isCalibrated: boolean;
+  /** Says which unit the selected formats are written in. */
+  readonly unitDetail?: string;
   /** A further `SettingsRow` with an option of one format. */
   readonly formatRow?: ReactNode;
 }
@@ -35,6 +37,7 @@ export function ExportOptionsForm<Format extends string>({
   choices,
   options,
   isCalibrated,
+  unitDetail,
   formatRow,
 }: ExportOptionsFormProps<Format>): ReactNode {
   const { t } = useLingui();
@@ -61,6 +64,7 @@ export function ExportOptionsForm<Format extends string>({
         {isCalibrated && (
           <SettingsRow
             title={t`Units`}
+            detail={unitDetail}
             control={
               <SegmentedControl
                 accessibilityLabel={t`Units`}

@@ -23,7 +23,7 @@ interface ExportScreenProps<Format extends string> extends ExportOptionsFormProp
   /** The formatted dimension that the accuracy reminder asks the user to check. */
   readonly longestDimension: string;
   readonly createFile: FileCreator;
-  readonly onCalibrate: () => void;
+  readonly onCalibrate?: () => void;
   readonly onClose: () => void;
 }
 
@@ -90,7 +90,7 @@ export function ExportScreen<Format extends string>({
             <InlineNotice
               tone="warning"
               message={t`No scale: exports use 1 px = 1 unit.`}
-              action={{ label: t`Calibrate`, onPress: onCalibrate }}
+              action={onCalibrate && { label: t`Calibrate`, onPress: onCalibrate }}
             />
           )}
           {notices}
@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   preview: { overflow: 'hidden', borderRadius: radius.card },
   smallPreview: { height: 140 },
-  flexiblePreview: { flexGrow: 1, minHeight: 200, maxHeight: 400 },
+  flexiblePreview: { flexGrow: 1, minHeight: 168, maxHeight: 400 },
 });

@@ -1,1 +1,2 @@
+export { SolidExportScreen } from './solid/SolidExportScreen';
 export { VectorExportScreen } from './vector/VectorExportScreen';

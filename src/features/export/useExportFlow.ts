@@ -40,7 +40,10 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
   const { projects, exportLog } = useStorage();
   const showToast = useToast();
   const [state, setState] = useState<ExportState>({ step: 'idle' });
-  const [hasSeenReminder, setHasSeenReminder] = useState(project.hasSeenAccuracyReminder);
+  // The reminder is about measuring from photos, and a parametric part has none.
+  const [hasSeenReminder, setHasSeenReminder] = useState(
+    project.hasSeenAccuracyReminder || project.type === 'parametric',
+  );
   // A ref, unlike state, is already set when the second press of a double tap arrives.
   const runningExport = useRef<AbortController | null>(null);
 

@@ -22,7 +22,7 @@ interface RulerSliderProps extends RulerAppearance {
   readonly range: SliderRange;
   readonly onChange: (value: number) => void;
   /** Follows the last `onChange` of a drag, a tap or a held button. */
-  readonly onChangeEnd: () => void;
+  readonly onChangeEnd?: () => void;
 }
 
 /** Ticks that scroll under a fixed indicator. Give it a new `key` when it edits another value. */
@@ -32,7 +32,7 @@ export function RulerSlider({
   valueText,
   range,
   onChange,
-  onChangeEnd,
+  onChangeEnd = () => undefined,
   ...appearance
 }: RulerSliderProps): ReactNode {
   const { t } = useLingui();

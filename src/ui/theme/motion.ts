@@ -14,6 +14,8 @@ export const duration = {
   panel: 260,
   camera: 360,
   traceReveal: 600,
+  repairHighlight: 2000,
+  repairFade: 400,
   toast: 4000,
 } as const;
 

@@ -6,8 +6,6 @@ import type { ImageSize } from '../../photos/RgbaImage';
 import type { Coverage } from '../coverage';
 import { scanTriangle } from './scanTriangle';
 
-/** An image shows every part at one size, so the blur is that of a part with this radius. */
-const REFERENCE_RADIUS_MM = 60;
 /** Faces below this fraction of the bounding radius make the contact shadow. */
 const CONTACT_HEIGHT = 0.002;
 /** Shadows fade over this fraction of the image width, so that the border does not cut them. */
@@ -61,7 +59,7 @@ function renderShadow(
     });
   }
   const radiusPx = (camera.radius * camera.focalLength) / projectPoint(camera.target).depth;
-  const sigmaXPx = (sigmaMm / REFERENCE_RADIUS_MM) * radiusPx;
+  const sigmaXPx = (sigmaMm / SHADOWS.referenceRadiusMm) * radiusPx;
   const sigmaYPx = sigmaXPx * Math.abs(Math.sin(camera.elevationRad));
   for (let pass = 0; pass < BOX_PASS_COUNT; pass++) {
     const transposed = blurRowsAndTranspose(coverage, size.width, Math.round(sigmaXPx));

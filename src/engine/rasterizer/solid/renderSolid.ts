@@ -1,6 +1,6 @@
 import { getVector3 } from '../../../core/geometry/vector3';
 import { fitCamera, type OrbitCamera } from '../../../core/rendering/camera';
-import type { ColorScheme } from '../../../core/rendering/colors';
+import { parseColorChannels, type ColorScheme } from '../../../core/rendering/colors';
 import { decodeDisplayMesh, type DisplayMesh } from '../../../core/rendering/displayMesh';
 import { EDGE_WIDTHS, SOLID_PALETTES } from '../../../core/rendering/solidShading';
 import type { Thumbnails } from '../../../core/rendering/thumbnail';
@@ -13,7 +13,7 @@ import { encodeDisplayMesh } from '../../meshes/encodeDisplayMesh';
 import type { ConnectedMesh } from '../../meshes/topology';
 import type { ImageSize, RgbaImage } from '../../photos/RgbaImage';
 import { computeStrokeCoverage, type Coverage } from '../coverage';
-import { paintLayer, paintLayers, parseColorChannels } from '../paintLayers';
+import { paintLayer, paintLayers } from '../paintLayers';
 import { findVisibleEdges } from './findVisibleEdges';
 import { renderFaces, type FaceBuffer } from './renderFaces';
 import { renderShadows, type Shadows } from './renderShadows';

@@ -1,0 +1,56 @@
+import { useLingui } from '@lingui/react/macro';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DamagedProjectError } from '../../storage/DamagedProjectError';
+import { Button } from '../../ui/components/Button';
+import { EmptyState } from '../../ui/components/EmptyState';
+import { LoadingState } from '../../ui/components/LoadingState';
+import { Screen } from '../../ui/components/Screen';
+import { TopBar } from '../../ui/components/TopBar';
+
+interface ProjectLoadScreenProps {
+  /** Null while the project loads. */
+  readonly error: Error | null;
+  readonly onRetry: () => void;
+  readonly onBack: () => void;
+}
+
+/** What an editor shows until its project has loaded. */
+export function ProjectLoadScreen({ error, onRetry, onBack }: ProjectLoadScreenProps): ReactNode {
+  const { t } = useLingui();
+  const isDamaged = error instanceof DamagedProjectError;
+
+  return (
+    <Screen background="canvas">
+      <TopBar title="" onBack={onBack} />
+      <View style={styles.content}>
+        {error ? (
+          <EmptyState
+            icon={FileX}
+            title={t`This project can’t be opened`}
+            message={
+              isDamaged
+                ? t`Its saved data is damaged. Your other projects aren’t affected.`
+                : t`Nothing was changed. Try again.`
+            }
+            action={
+              isDamaged ? (
+                <Button label={t`Back to projects`} onPress={onBack} />
+              ) : (
+                <Button label={t`Retry`} onPress={onRetry} />
+              )
+            }
+          />
+        ) : (
+          <LoadingState accessibilityLabel={t`Opening the project`} />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

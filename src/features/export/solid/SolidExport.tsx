@@ -1,0 +1,80 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { getBoundsSize3 } from '../../../core/geometry/vector3';
+import { useEngine } from '../../../engine/client/EngineContext';
+import type { SolidFormat } from '../../../engine/protocol/solidApi';
+import { useFormat } from '../../../i18n/useFormat';
+import type { FormatChoice } from '../ExportOptionsForm';
+import { ExportScreen } from '../ExportScreen';
+import { useExportOptions } from '../useExportOptions';
+import { SolidSummary } from './SolidSummary';
+import type { SolidExportSource } from './useSolidExportSource';
+
+const FORMAT_CHOICES: readonly FormatChoice<SolidFormat>[] = [
+  { format: 'stl', detail: msg`Any slicer` },
+  { format: '3mf', detail: msg`Slicers, keeps units` },
+  { format: 'step', detail: msg`CAD programs` },
+  { format: 'scad', detail: msg`Editable script` },
+  { format: 'obj', detail: msg`3D modelling` },
+  { format: 'glb', detail: msg`Web and AR viewers` },
+  { format: 'png', detail: msg`Picture, transparent` },
+  { format: 'jpg', detail: msg`Picture, small file` },
+];
+
+const UNITLESS_FORMATS: readonly SolidFormat[] = ['stl', 'obj', 'scad'];
+
+export interface SolidExportNavigation {
+  /** Needed for a project that can be uncalibrated. */
+  readonly onCalibrate?: () => void;
+  readonly onClose: () => void;
+}
+
+interface SolidExportProps extends SolidExportNavigation {
+  readonly source: SolidExportSource;
+}
+
+export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps): ReactNode {
+  const { project, solid, metrics } = source;
+  const { t } = useLingui();
+  const { formatLength } = useFormat();
+  const engine = useEngine();
+  // Not the display unit: slicers read a unitless file as millimetres.
+  const options = useExportOptions<SolidFormat>('stl', 'mm');
+  const { formats, isZipPack } = options;
+  const unit = project.calibrated ? options.unit : 'px';
+
+  function describeFileUnit(): string | undefined {
+    const formatNames = UNITLESS_FORMATS.filter((format) => formats.includes(format))
+      .map((format) => format.toUpperCase())
+      .join(', ');
+    if (formatNames === '') {
+      return formats.includes('glb') ? t`GLB is always in metres` : undefined;
+    }
+    return unit === 'in'
+      ? t`${formatNames} written in inches. Slicers assume mm.`
+      : t`${formatNames} written in mm`;
+  }
+
+  return (
+    <ExportScreen
+      project={project}
+      choices={FORMAT_CHOICES}
+      options={options}
+      isCalibrated={project.calibrated}
+      unitDetail={describeFileUnit()}
+      preview={<SolidSummary source={source} unit={unit} />}
+      longestDimension={formatLength(Math.max(...getBoundsSize3(metrics.bounds)), unit)}
+      createFile={(callOptions) =>
+        engine.call(
+          'exportSolid',
+          { source: solid, projectName: project.name, formats, isZipPack, unit },
+          callOptions,
+        )
+      }
+      onCalibrate={onCalibrate}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { LengthUnit } from '../../core/units';
+import { useFormat } from '../../i18n/useFormat';
+import { Badge } from '../../ui/components/Badge';
+import { CanvasToolbar } from '../../ui/components/CanvasToolbar';
+import { Text } from '../../ui/components/Text';
+import { Touchable } from '../../ui/components/Touchable';
+import {
+  LARGE_TEXT_FONT_SCALE,
+  radius,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '../../ui/theme';
+import type { DesignEditor } from './useParametricDesign';
+
+const UNITS: readonly LengthUnit[] = ['mm', 'in'];
+
+interface DimensionsToolbarProps {
+  readonly editor: DesignEditor;
+  readonly unit: LengthUnit;
+  readonly onUnitChange: (unit: LengthUnit) => void;
+  readonly onZoomToFit: () => void;
+}
+
+export function DimensionsToolbar({
+  editor: { canUndo, canRedo, undoEdit, redoEdit, rejectedEdit },
+  unit,
+  onUnitChange,
+  onZoomToFit,
+}: DimensionsToolbarProps): ReactNode {
+  const { t } = useLingui();
+  const { colors, elevation } = useTheme();
+  const { formatUnit } = useFormat();
+
+  return (
+    <CanvasToolbar
+      history={{ canUndo, canRedo, onUndo: undoEdit, onRedo: redoEdit }}
+      onZoomToFit={onZoomToFit}
+    >
+      {rejectedEdit ? (
+        <Badge tone="danger" label={t`Showing last valid model`} />
+      ) : (
+        <Touchable
+          accessibilityLabel={unit === 'mm' ? t`Show inches` : t`Show millimetres`}
+          onPress={() => onUnitChange(unit === 'mm' ? 'in' : 'mm')}
+          style={[styles.unitToggle, elevation.control, { backgroundColor: colors.surface }]}
+        >
+          {UNITS.map((option) => (
+            <Text
+              key={option}
+              variant="bodyStrong"
+              weight={option === unit ? 600 : 400}
+              color={option === unit ? 'accent' : 'textSecondary'}
+              maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+            >
+              {formatUnit(option)}
+            </Text>
+          ))}
+        </Touchable>
+      )}
+    </CanvasToolbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  unitToggle: {
+    minHeight: TOUCH_TARGET_SIZE,
+    alignSelf: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginEnd: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.full,
+  },
+});

@@ -1,0 +1,3 @@
+export { loadParametricSolid } from './loadParametricSolid';
+export { ParametricEditorScreen } from './ParametricEditorScreen';
+export { PresetPicture } from './PresetPicture';

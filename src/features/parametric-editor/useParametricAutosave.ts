@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import { useEngine } from '../../engine/client/EngineContext';
+import { useStorage } from '../../storage/StorageContext';
+import { useAutosave, type Autosave } from '../editing';
+import { createContentSaver } from './createContentSaver';
+import type { ParametricContent, ParametricProject } from './useParametricProject';
+
+interface ParametricAutosave extends Autosave {
+  /** Whether the project is new and has nothing to keep yet. */
+  readonly isUntouched: boolean;
+  /** Stores the project, also when it is untouched, and then calls `onExport`. */
+  readonly requestExport: () => void;
+}
+
+export function useParametricAutosave(
+  project: ParametricProject,
+  { design, printSettings }: ParametricContent,
+  onExport: () => void,
+): ParametricAutosave {
+  const storage = useStorage();
+  const engine = useEngine();
+  const [saveContent] = useState(() => createContentSaver(storage, engine, project));
+  const [exportRequestCount, setExportRequestCount] = useState(0);
+  // The first export of a new project counts as a change, which is what makes autosave create it.
+  const mustExist = !project.isNew || exportRequestCount > 0;
+  const content = useMemo(
+    () => ({ design, printSettings, mustExist }),
+    [design, printSettings, mustExist],
+  );
+  const [initialContent] = useState(content);
+  const autosave = useAutosave(content, saveContent);
+
+  const saveAndExport = useEffectEvent(async () => {
+    if (await autosave.flushSave()) {
+      onExport();
+    }
+  });
+  useEffect(() => {
+    if (exportRequestCount > 0) {
+      void saveAndExport();
+    }
+  }, [exportRequestCount]);
+
+  return {
+    ...autosave,
+    isUntouched: project.isNew && content === initialContent,
+    requestExport: () => setExportRequestCount(exportRequestCount + 1),
+  };
+}

@@ -1,0 +1,119 @@
+import { castDraft } from 'immer';
+import { useRef, useState } from 'react';
+
+import type { NumericParameterName } from '../../core/presets/parameter';
+import { switchPreset, type ParametricDesign } from '../../core/presets/parametricDesign';
+import {
+  getParameter,
+  listActiveParameters,
+  setParameter,
+  type ParametricModel,
+  type PresetId,
+} from '../../core/presets/parametricModel';
+import { findProblem, type ParameterProblem } from '../../core/presets/validation';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useUndoHistory } from '../editing';
+import { skipOptionalGap } from './parameterScale';
+
+/** A change that would break the part. The fields show it, and the design stays as it was. */
+export interface RejectedEdit {
+  readonly model: ParametricModel;
+  readonly problem: ParameterProblem;
+}
+
+export interface DesignEditor {
+  /** Always valid. */
+  readonly design: ParametricDesign;
+  readonly rejectedEdit: RejectedEdit | null;
+  readonly selectedName: NumericParameterName;
+  readonly isSliding: boolean;
+  readonly canUndo: boolean;
+  readonly canRedo: boolean;
+  /** Discards a rejected edit. It keeps its identity between renders. */
+  readonly selectParameter: (name: NumericParameterName) => void;
+  readonly selectPreset: (preset: PresetId) => void;
+  /** Applies `model` as one undo entry, or rejects it. */
+  readonly proposeModel: (model: ParametricModel) => void;
+  /** Sets the selected parameter. Values up to `endSlide` are one undo entry. */
+  readonly slideTo: (storedValue: number) => void;
+  readonly endSlide: () => void;
+  readonly discardRejectedEdit: () => void;
+  readonly undoEdit: () => void;
+  readonly redoEdit: () => void;
+}
+
+export function useParametricDesign(initialDesign: ParametricDesign): DesignEditor {
+  const { haptics } = usePlatform();
+  const history = useUndoHistory(initialDesign);
+  const [rejectedEdit, setRejectedEdit] = useState<RejectedEdit | null>(null);
+  const [chosenName, setChosenName] = useState<NumericParameterName | null>(null);
+  const [isSliding, setIsSliding] = useState(false);
+  const slideValueRef = useRef<number | null>(null);
+  const [selectParameter] = useState(() => (name: NumericParameterName) => {
+    setChosenName(name);
+    setRejectedEdit((edit) => (edit?.problem.parameter === name ? edit : null));
+  });
+
+  const design = history.state;
+  const shownModel = rejectedEdit?.model ?? design.model;
+  const activeNames = listActiveParameters(shownModel);
+  const selectedName = activeNames.find((name) => name === chosenName) ?? activeNames[0];
+  const discardRejectedEdit = (): void => setRejectedEdit(null);
+
+  function proposeModel(
+    model: ParametricModel,
+    editedName?: NumericParameterName,
+    groupId?: symbol,
+  ): void {
+    const problem = findProblem(model, editedName);
+    setRejectedEdit(problem && { model, problem });
+    if (problem) {
+      setChosenName(problem.parameter);
+      if (!rejectedEdit) {
+        haptics.playFeedback('error');
+      }
+      return;
+    }
+    history.applyEdit((draft) => {
+      // Assigning each value lets immer see that an equal model is no change.
+      Object.assign(draft.model.params, model.params);
+    }, groupId);
+  }
+
+  return {
+    design,
+    rejectedEdit,
+    selectedName,
+    isSliding,
+    canUndo: history.canUndo || rejectedEdit !== null,
+    canRedo: history.canRedo,
+    selectParameter,
+    discardRejectedEdit,
+    proposeModel: (model) => proposeModel(model),
+    selectPreset: (preset) => {
+      setChosenName(null);
+      history.applyEdit(() => castDraft(switchPreset(design, preset)));
+    },
+    slideTo: (storedValue) => {
+      const previousValue = slideValueRef.current ?? getParameter(shownModel, selectedName);
+      slideValueRef.current = storedValue;
+      const value = skipOptionalGap(selectedName, storedValue, previousValue);
+      setIsSliding(true);
+      proposeModel(
+        setParameter(shownModel, selectedName, value),
+        selectedName,
+        history.getGroupId(),
+      );
+    },
+    endSlide: () => {
+      slideValueRef.current = null;
+      setIsSliding(false);
+      history.endGroup();
+    },
+    undoEdit: rejectedEdit ? discardRejectedEdit : history.undoEdit,
+    redoEdit: () => {
+      discardRejectedEdit();
+      history.redoEdit();
+    },
+  };
+}

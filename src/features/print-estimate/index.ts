@@ -1,0 +1,3 @@
+export { PrintEstimateTable } from './PrintEstimateTable';
+export { PrintPanel } from './PrintPanel';
+export { usePrintHelper, type PrintHelper } from './usePrintHelper';

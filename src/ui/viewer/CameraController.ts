@@ -1,0 +1,113 @@
+import type { CameraAngles, OrbitCamera } from '../../core/rendering/camera';
+import type { ScreenPoint } from '../canvas/viewTransform';
+import { EASING } from '../theme';
+import {
+  computeFittedCamera,
+  interpolateCamera,
+  orbitCamera,
+  panCamera,
+  retargetCamera,
+  zoomCamera,
+  type Framing,
+} from './cameraMotion';
+
+/** Zoom limits, as multiples of the fitted size. */
+const MIN_ZOOM = 0.3;
+const MAX_ZOOM = 30;
+
+const easeFraction = EASING.factory();
+
+/**
+ * The camera of a viewer. It lives outside React, so that moving it renders no component, and on
+ * the JavaScript thread, which is where expo-gl draws.
+ */
+export class CameraController {
+  private framing: Framing | null = null;
+  /** Where the camera is, or where the running animation ends. */
+  private endCamera: OrbitCamera | null = null;
+  private animation: { readonly startCamera: OrbitCamera; readonly startMs: number } | null = null;
+  /** True until the user zooms or pans. While true, the view follows the framing. */
+  private isFitted = true;
+  private fittedFocalLength = 1;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly animationMs: number) {}
+
+  /** Calls `listener` when the camera moves or an animation starts. Returns the unsubscriber. */
+  addListener(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Returns the camera at this moment, or null before the first framing. */
+  getCamera(): OrbitCamera | null {
+    const { animation, endCamera } = this;
+    if (!animation || !endCamera || !this.isAnimating()) {
+      return endCamera;
+    }
+    const fraction = easeFraction((Date.now() - animation.startMs) / this.animationMs);
+    return interpolateCamera(animation.startCamera, endCamera, fraction);
+  }
+
+  isAnimating(): boolean {
+    return this.animation !== null && Date.now() - this.animation.startMs < this.animationMs;
+  }
+
+  /** Follows a new mesh or area. New home angles also end the user's zoom, pan and orbit. */
+  setFraming(framing: Framing): void {
+    const hasNewHome = framing.homeAngles !== this.framing?.homeAngles;
+    this.framing = framing;
+    if (hasNewHome || !this.endCamera) {
+      this.zoomToFit();
+    } else if (this.isFitted) {
+      this.animateToFit(framing, this.endCamera);
+    } else {
+      this.moveCamera((camera) => retargetCamera(camera, framing.mesh.bounds));
+    }
+  }
+
+  readonly zoomToFit = (): void => {
+    if (this.framing) {
+      this.isFitted = true;
+      this.animateToFit(this.framing, this.framing.homeAngles);
+    }
+  };
+
+  orbitBy(change: ScreenPoint): void {
+    this.moveCamera((camera) => orbitCamera(camera, change));
+  }
+
+  panBy(change: ScreenPoint): void {
+    this.isFitted = false;
+    this.moveCamera((camera) => panCamera(camera, change));
+  }
+
+  zoomBy(factor: number, focus: ScreenPoint): void {
+    this.isFitted = false;
+    this.moveCamera((camera) => {
+      const zoom = camera.focalLength / this.fittedFocalLength;
+      const nextZoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom * factor));
+      return zoomCamera(camera, nextZoom / zoom, focus);
+    });
+  }
+
+  private animateToFit(framing: Framing, angles: CameraAngles): void {
+    const camera = this.getCamera();
+    this.animation = camera && {
+      startCamera: retargetCamera(camera, framing.mesh.bounds),
+      startMs: Date.now(),
+    };
+    this.endCamera = computeFittedCamera(framing, angles);
+    this.fittedFocalLength = this.endCamera.focalLength;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  private moveCamera(computeCamera: (camera: OrbitCamera) => OrbitCamera): void {
+    const camera = this.getCamera();
+    if (camera) {
+      this.animation = null;
+      this.endCamera = computeCamera(camera);
+      this.listeners.forEach((listener) => listener());
+    }
+  }
+}

@@ -1,0 +1,133 @@
+import { useLingui } from '@lingui/react/macro';
+import { GLView } from 'expo-gl';
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { computeBoundingRadius } from '../../core/geometry/vector3';
+import { DEFAULT_CAMERA_ANGLES, type CameraAngles } from '../../core/rendering/camera';
+import type { DisplayMesh } from '../../core/rendering/displayMesh';
+import { DimensionedCanvas } from '../canvas/DimensionedCanvas';
+import type { DimensionGeometries } from '../canvas/dimensions/dimension';
+import { useCanvasFrame } from '../canvas/useCanvasFrame';
+import { InlineNotice } from '../components/InlineNotice';
+import { LoadingState } from '../components/LoadingState';
+import type { PanelInsets } from '../components/ToolPanel';
+import { useLayout, useTheme } from '../theme';
+import type { CameraController } from './CameraController';
+import { createOrbitGesture } from './createOrbitGesture';
+import { listFramedPoints, projectDimensions, type ModelDimension } from './projectDimensions';
+import { RenderLoop } from './RenderLoop';
+import type { SolidMarkings } from './SolidScene';
+
+/** The side margins hold the labels of the outermost dimensions. */
+const MARGINS = {
+  regular: { top: 26, right: 34, bottom: 22, left: 40 },
+  smallPhone: { top: 10, right: 32, bottom: 8, left: 36 },
+};
+const NO_DIMENSIONS: readonly ModelDimension[] = [];
+
+interface SolidViewerProps extends SolidMarkings {
+  readonly camera: CameraController;
+  readonly mesh: DisplayMesh | null;
+  /** Shows a spinner while there is no mesh. */
+  readonly isLoading: boolean;
+  /** From `ToolPanel`. The model is fitted between the top bar and the panel. */
+  readonly panelInsets: PanelInsets | null;
+  /** States the model's overall size. */
+  readonly accessibilityLabel: string;
+  /** Memoise it: a new array fits the view again. */
+  readonly dimensions?: readonly ModelDimension[];
+  /** A constant. Another object turns the view to its angles. */
+  readonly homeAngles?: CameraAngles;
+}
+
+/** The full-bleed 3D view of an editor. Its parent is a `Screen`. */
+export function SolidViewer({
+  camera,
+  mesh,
+  isLoading,
+  panelInsets,
+  accessibilityLabel,
+  dimensions = NO_DIMENSIONS,
+  homeAngles = DEFAULT_CAMERA_ANGLES,
+  layerMm,
+  openEdges,
+  showsBackFaces,
+  repairedTriangles,
+}: SolidViewerProps): ReactNode {
+  const { t } = useLingui();
+  const { scheme } = useTheme();
+  const { width, height } = useLayout();
+  const area = useCanvasFrame(panelInsets, MARGINS);
+  const geometries = useSharedValue<DimensionGeometries>({});
+  const [hasFailed, setHasFailed] = useState(false);
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const loop = useMemo(() => new RenderLoop(camera, setHasFailed), [camera]);
+  const gesture = useMemo(() => createOrbitGesture(camera), [camera]);
+
+  useEffect(() => loop.startLoop(), [loop]);
+
+  useLayoutEffect(() => {
+    if (mesh && area) {
+      const extraPoints = listFramedPoints(dimensions, computeBoundingRadius(mesh.bounds));
+      camera.setFraming({ mesh, extraPoints, area, homeAngles });
+    }
+  }, [camera, mesh, dimensions, area, homeAngles]);
+
+  const scene = useMemo(
+    () => ({ mesh, scheme, width, height, layerMm, openEdges, showsBackFaces, repairedTriangles }),
+    [mesh, scheme, width, height, layerMm, openEdges, showsBackFaces, repairedTriangles],
+  );
+  useLayoutEffect(() => {
+    loop.setScene(scene, (frameCamera) => {
+      const view = scene.mesh && { ...scene, camera: frameCamera, bounds: scene.mesh.bounds };
+      geometries.set(view ? projectDimensions(dimensions, view) : {});
+    });
+  }, [loop, scene, dimensions, geometries]);
+
+  const areaStyle = area && { top: area.y, start: area.x, width: area.width, height: area.height };
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { direction: 'ltr' }]}>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          accessibilityLabel={accessibilityLabel}
+          style={StyleSheet.absoluteFill}
+        >
+          <GLView
+            // A native context keeps the size that it was created with.
+            key={[width, height, attemptIndex].join()}
+            testID="solid-surface"
+            onContextCreate={loop.attachContext}
+            onLayout={loop.requestFrame}
+            style={styles.surface}
+          />
+        </View>
+      </GestureDetector>
+      {!hasFailed && <DimensionedCanvas dimensions={dimensions} geometries={geometries} />}
+      {areaStyle && (hasFailed || (isLoading && !mesh)) && (
+        <View style={[styles.status, areaStyle]}>
+          {hasFailed ? (
+            <InlineNotice
+              tone="error"
+              title={t`The 3D view couldn’t be drawn`}
+              message={t`You can still edit and export the part.`}
+              action={{ label: t`Retry`, onPress: () => setAttemptIndex(attemptIndex + 1) }}
+            />
+          ) : (
+            <LoadingState accessibilityLabel={t`Building the model`} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1 },
+  status: { position: 'absolute', justifyContent: 'center', pointerEvents: 'box-none' },
+});
