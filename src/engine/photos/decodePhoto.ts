@@ -1,12 +1,12 @@
 import { EngineError } from '../protocol/EngineError';
 import { decodePixels } from './codecs';
+import { addMatte } from './cutout';
 import { readExifTags } from './exif';
 import { identifyImageFormat } from './imageFormat';
 import { orientImage } from './orientImage';
-import { removeTransparency } from './removeTransparency';
 import type { RgbaImage } from './RgbaImage';
 
-/** Decodes a JPEG, PNG or WebP file, identified by content, to upright, opaque pixels. */
+/** Decodes a JPEG, PNG or WebP file, identified by content, to upright pixels on a matte. */
 export async function decodePhoto(bytes: Uint8Array): Promise<RgbaImage> {
   const format = identifyImageFormat(bytes);
   if (format === 'heic') {
@@ -14,5 +14,5 @@ export async function decodePhoto(bytes: Uint8Array): Promise<RgbaImage> {
   }
   const { orientation } = await readExifTags(bytes);
   const image = await decodePixels(bytes, format);
-  return orientImage(format === 'jpeg' ? image : removeTransparency(image), orientation);
+  return orientImage(format === 'jpeg' ? image : addMatte(image), orientation);
 }

@@ -3,6 +3,7 @@ import type { Handlers } from '../CallContext';
 import { encodePng } from '../formats/imageEncoders';
 import type { PhotoApi } from '../protocol/photoApi';
 import { decodePixels } from './codecs';
+import { addMatte } from './cutout';
 import { readExifTags } from './exif';
 import type { DecodableFormat } from './imageFormat';
 import { inspectPhoto } from './inspectPhoto';
@@ -10,7 +11,6 @@ import { stripJpegMetadata } from './jpegContainer';
 import { orientImage } from './orientImage';
 import type { PhotoCache } from './PhotoCache';
 import { stripPngMetadata } from './pngContainer';
-import { removeTransparency } from './removeTransparency';
 import type { RgbaImage } from './RgbaImage';
 import { stripWebpMetadata } from './webpContainer';
 
@@ -35,7 +35,7 @@ async function createStoredPhoto(
   }
   const bytes = format === 'png' ? stripPngMetadata(sourceBytes) : stripWebpMetadata(sourceBytes);
   const decodedImage = await decodePixels(bytes, format);
-  const image = orientImage(removeTransparency(decodedImage), orientation);
+  const image = orientImage(addMatte(decodedImage), orientation);
   return { bytes: image === decodedImage ? bytes : await encodePng(image), image };
 }
 

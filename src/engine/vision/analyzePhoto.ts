@@ -1,15 +1,26 @@
 import type { Reference } from '../../core/calibration/calibration';
 import type { TraceSubject } from '../../core/vector/traceSettings';
-import type { ReducedImage } from './image/reduceImage';
-import { createForegroundMap, type ForegroundMap } from './segmentation/foregroundMap';
+import { isCutout, renderAlpha } from '../photos/cutout';
+import type { RgbaImage } from '../photos/RgbaImage';
+import { reduceImage, type ReducedImage } from './image/reduceImage';
+import {
+  createCutoutMap,
+  createForegroundMap,
+  type ForegroundMap,
+} from './segmentation/foregroundMap';
 import { listSearchAreas, type SearchArea } from './segmentation/searchArea';
 import { createInkMap } from './sketch/inkMap';
 import { isLineDrawing } from './sketch/isLineDrawing';
 
 const HISTOGRAM_BIN_COUNT = 64;
 
+export interface PhotoPixels {
+  readonly image: RgbaImage;
+  readonly reducedImage: ReducedImage;
+}
+
 /** Everything about a photo that the sliders and corrections do not change. */
-export interface PhotoAnalysis {
+export interface PhotoAnalysis extends PhotoPixels {
   readonly subject: TraceSubject;
   readonly map: ForegroundMap;
   readonly histogram: readonly number[];
@@ -23,28 +34,40 @@ function computeHistogram({ values }: ForegroundMap): number[] {
   return [...counts];
 }
 
-function analyzeArea(
-  image: ReducedImage,
-  searchArea: SearchArea,
-  subject: TraceSubject | null,
-): PhotoAnalysis {
-  const inkMap = subject === 'part' ? null : createInkMap(image, searchArea);
-  const isSketch = inkMap !== null && (subject === 'sketch' || isLineDrawing(inkMap));
-  const map = isSketch ? inkMap : createForegroundMap(image, searchArea);
-  return { subject: isSketch ? 'sketch' : 'part', map, histogram: computeHistogram(map) };
+function renderCutout(cutout: RgbaImage): PhotoPixels {
+  const image = renderAlpha(cutout);
+  return { image, reducedImage: reduceImage(image) };
 }
 
 function hasForeground({ map }: PhotoAnalysis): boolean {
   return map.values.some((value) => value > map.automaticThreshold);
 }
 
-/** Finds the foreground beside or on `reference`. A null `subject` is chosen from the photo. */
+/**
+ * Finds the foreground beside or on `reference`. A null `subject` is chosen from the photo.
+ * Transparent artwork is replaced by a drawing of its alpha, so its colours do not matter.
+ */
 export function analyzePhoto(
-  image: ReducedImage,
+  photoPixels: PhotoPixels,
   reference: Reference,
   subject: TraceSubject | null,
 ): PhotoAnalysis {
-  const [searchArea, otherArea] = listSearchAreas(reference, image);
-  const analysis = analyzeArea(image, searchArea, subject);
-  return otherArea && !hasForeground(analysis) ? analyzeArea(image, otherArea, subject) : analysis;
+  const usesAlpha = isCutout(photoPixels.reducedImage);
+  const pixels = usesAlpha ? renderCutout(photoPixels.image) : photoPixels;
+  const { reducedImage } = pixels;
+  const createPartMap = usesAlpha ? createCutoutMap : createForegroundMap;
+  const analyzeArea = (searchArea: SearchArea): PhotoAnalysis => {
+    const inkMap = subject === 'part' ? null : createInkMap(reducedImage, searchArea);
+    const isSketch = inkMap !== null && (subject === 'sketch' || isLineDrawing(inkMap));
+    const map = isSketch ? inkMap : createPartMap(reducedImage, searchArea);
+    return {
+      ...pixels,
+      subject: isSketch ? 'sketch' : 'part',
+      map,
+      histogram: computeHistogram(map),
+    };
+  };
+  const [searchArea, otherArea] = listSearchAreas(reference, reducedImage);
+  const analysis = analyzeArea(searchArea);
+  return otherArea && !hasForeground(analysis) ? analyzeArea(otherArea) : analysis;
 }

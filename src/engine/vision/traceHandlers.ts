@@ -1,18 +1,29 @@
-import type { Handlers } from '../CallContext';
 import type { CameraModel } from '../../core/calibration/camera';
+import type { Handlers } from '../CallContext';
 import type { Polyline } from '../contours/Polyline';
 import type { PhotoCache } from '../photos/PhotoCache';
 import type { TraceApi } from '../protocol/traceApi';
 import { analyzePhoto, type PhotoAnalysis } from './analyzePhoto';
 import { createDrawing } from './createDrawing';
 import { LastValueCache } from './LastValueCache';
-import { thresholdMap } from './outline/selectRegions';
-import { traceTopFace } from './outline/traceTopFace';
 import { computeTopToBottom } from './outline/wallGeometry';
 import { measureCamera } from './reference/measureCamera';
-import { traceCenterlines } from './sketch/traceCenterlines';
+import {
+  resolveRegionSettings,
+  touchesPhotoEdge,
+  traceSilhouettes,
+  traceStrokes,
+} from './tracePolylines';
 import { estimateUncertainty } from './uncertainty';
 
+/** The middle of the common sheet thicknesses, for a part whose thickness the user did not give. */
+const TYPICAL_THICKNESS_MM = 2;
+/** Shares of a first trace's time that have passed after decoding and after segmentation. */
+const DECODED_PROGRESS = 0.3;
+const ANALYZED_PROGRESS = 0.85;
+const NO_UNCERTAINTY = { uncertaintyMm: null, advice: [] };
+
+/** Each step is cached by its inputs, so a slider repeats only the steps that follow it. */
 export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> {
   const cameraCache = new LastValueCache<CameraModel | null>();
   const analysisCache = new LastValueCache<PhotoAnalysis>();
@@ -21,60 +32,48 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
     async traceOutlines({ photo, calibration, settings }, context) {
       const { reference } = calibration;
       const image = await photoCache.loadImage(photo.path, context);
-      await context.reportProgress(0.3);
+      await context.reportProgress(DECODED_PROGRESS);
       const camera = cameraCache.getValue([photo, reference], () =>
         measureCamera(image, reference, photo),
       );
-      const { subject, map, histogram } = analysisCache.getValue(
-        [photo, reference, settings.subject],
-        () => analyzePhoto(photoCache.getReducedImage(image), reference, settings.subject),
+      const analysis = analysisCache.getValue([photo, reference, settings.subject], () =>
+        analyzePhoto(
+          { image, reducedImage: photoCache.getReducedImage(image) },
+          reference,
+          settings.subject,
+        ),
       );
-      await context.reportProgress(0.8);
+      await context.reportProgress(ANALYZED_PROGRESS);
+
+      const { subject, histogram } = analysis;
       const isSketch = subject === 'sketch';
-      const heightMm = calibration.thicknessMm ?? (isSketch ? 0 : 2);
-      const threshold = settings.threshold ?? map.automaticThreshold;
-      const minAreaPx2 = settings.minAreaPx2 ?? 12 * map.cellSizePx ** 2;
-      const polylines = polylineCache.getValue(
-        [photo, calibration, subject, threshold, minAreaPx2, settings.corrections],
-        () =>
-          isSketch
-            ? traceCenterlines(image, map, { threshold, minAreaPx2 })
-            : traceTopFace(
-                {
-                  image,
-                  mask: thresholdMap(map, threshold),
-                  topToBottom: computeTopToBottom(camera, heightMm),
-                },
-                minAreaPx2,
-              ),
+      const heightMm = calibration.thicknessMm ?? (isSketch ? 0 : TYPICAL_THICKNESS_MM);
+      const regionSettings = resolveRegionSettings(analysis, settings);
+      const polylines = polylineCache.getValue([photo, calibration, subject, regionSettings], () =>
+        isSketch
+          ? traceStrokes(analysis, regionSettings)
+          : traceSilhouettes(analysis, regionSettings, computeTopToBottom(camera, heightMm)),
       );
-      const { contours, imageToDrawing } = createDrawing(polylines, {
+      const drawing = createDrawing(polylines, {
         camera,
         heightMm,
         smoothing: settings.smoothing,
         isSketch,
       });
       const uncertainty =
-        camera && contours.length > 0
-          ? estimateUncertainty({
-              contours,
-              imageToDrawing,
-              camera,
-              calibration,
-              heightMm,
-              hasWalls: !isSketch,
-            })
-          : { uncertaintyMm: null, advice: [] };
+        camera && drawing.contours.length > 0
+          ? estimateUncertainty({ ...drawing, camera, calibration, heightMm, hasWalls: !isSketch })
+          : NO_UNCERTAINTY;
       return {
-        contours,
+        contours: drawing.contours,
         summary: {
-          imageToDrawing,
-          threshold,
-          minAreaPx2,
+          imageToDrawing: drawing.imageToDrawing,
+          threshold: regionSettings.threshold,
+          minAreaPx2: regionSettings.minAreaPx2,
           subject,
           histogram,
           ...uncertainty,
-          touchesPhotoEdge: false,
+          touchesPhotoEdge: touchesPhotoEdge(analysis, polylines),
         },
       };
     },

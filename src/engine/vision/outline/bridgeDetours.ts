@@ -11,7 +11,7 @@ import {
 import { createPolyline, getPoints } from '../../contours/Polyline';
 import { computeMedian } from '../image/statistics';
 import { computeContrast, Q, sampleColors } from './edgeProfile';
-import type { PartView } from './wallGeometry';
+import { isPainted, type PartView } from './wallGeometry';
 
 /** Points on each side over which a turn, or the direction next to a detour, is measured. */
 const TURN_SPAN = 2;
@@ -71,7 +71,11 @@ function canBridge(
   }
   let depthPx = 0;
   for (let index = start; index < end; index++) {
-    const offset = subtractVectors(getPoint(index), startPoint);
+    const point = getPoint(index);
+    if (isPainted(view, point.x, point.y)) {
+      return false;
+    }
+    const offset = subtractVectors(point, startPoint);
     depthPx = Math.max(depthPx, Math.abs(computeCrossProduct(direction, offset)));
   }
   if (depthPx < MIN_DETOUR_DEPTH_PX) {

@@ -4,7 +4,13 @@ import { clampValue } from '../image/statistics';
 import { smoothCyclic, type EdgePath } from './EdgePath';
 import { combineChannels, Q, sampleColors, scoreContrast } from './edgeProfile';
 import { findBestStates } from './findBestStates';
-import { computeBottomShares, computeWalls, type PartView, type Walls } from './wallGeometry';
+import {
+  computeBottomShares,
+  computeWalls,
+  isPainted,
+  type PartView,
+  type Walls,
+} from './wallGeometry';
 
 /** Edge refinement reaches across a narrower wall by itself. */
 const MIN_WALL_WIDTH_PX = 2;
@@ -155,7 +161,7 @@ export function removeWalls(view: PartView, paths: readonly EdgePath[]): PhotoRa
       const wallX = walls.vectors[index * 2];
       const wallY = walls.vectors[index * 2 + 1];
       const reach = fraction - radiusPx / Math.sqrt(wallX * wallX + wallY * wallY);
-      if (reach > 0) {
+      if (reach > 0 && !isPainted(view, coordinates[index * 2], coordinates[index * 2 + 1])) {
         const xPx = coordinates[index * 2];
         const yPx = coordinates[index * 2 + 1];
         const start = {

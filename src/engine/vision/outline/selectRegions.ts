@@ -1,37 +1,39 @@
-import type { ImagePoint } from '../../../core/geometry/point';
-import type { RegionCorrection } from '../../../core/vector/traceSettings';
-import {
-  containsCell,
-  labelComponents,
-  paintComponent,
-  type Component,
-} from '../image/labelComponents';
-import { paintStroke } from '../image/paintRaster';
+import { labelComponents, paintComponent, type Component } from '../image/labelComponents';
 import { createPhotoRaster, type PhotoRaster } from '../image/Raster';
 
 /** Bounds the time and the size of the result on a noisy photo. The largest regions stay. */
-const MAX_REGION_COUNT = 300;
+const MAX_REGION_COUNT = 200;
 
+/** Returns the mask of the cells of `map` above `threshold`. */
 export function thresholdMap(map: PhotoRaster, threshold: number): PhotoRaster {
   const mask = createPhotoRaster(map);
-  for (let cell = 0; cell < map.values.length; cell++) {
-    mask.values[cell] = map.values[cell] > threshold ? 1 : 0;
+  const source = map.values;
+  const target = mask.values;
+  for (let cell = 0; cell < source.length; cell++) {
+    target[cell] = source[cell] > threshold ? 1 : 0;
   }
   return mask;
 }
 
+/** Returns the parts and holes of `mask`. Each has one boundary. */
+export function findRegions(mask: PhotoRaster): Component[] {
+  return labelComponents(mask).filter(({ value, parent }) => value === 1 || parent !== null);
+}
+
+/** Erases the parts and fills the holes of `mask` below `minAreaPx2`. Returns those that remain. */
 export function removeSmallRegions(mask: PhotoRaster, minAreaPx2: number): Component[] {
-  const components = labelComponents(mask).filter(({ value, parent }) => value || parent);
-  const cellCounts = components.map(({ cellCount }) => cellCount).sort((a, b) => b - a);
+  const regions = findRegions(mask);
+  const cellCounts = regions
+    .map(({ cellCount }) => cellCount)
+    .sort((first, second) => second - first);
   const minCellCount = Math.max(
     minAreaPx2 / mask.cellSizePx ** 2,
     (cellCounts[MAX_REGION_COUNT] ?? 0) + 1,
   );
-  const small = components.filter(({ cellCount }) => cellCount < minCellCount);
-  for (const component of small) {
-    paintComponent(mask, component, 1 - component.value);
+  const smallRegions = regions.filter(({ cellCount }) => cellCount < minCellCount);
+  for (const region of smallRegions) {
+    // Parents come first, so a region inside a removed one takes the value that its parent now has.
+    paintComponent(mask, region, region.parent ? mask.values[region.parent.firstCell] : 0);
   }
-  return small.length
-    ? labelComponents(mask).filter(({ value, parent }) => value || parent)
-    : components;
+  return smallRegions.length > 0 ? findRegions(mask) : regions;
 }

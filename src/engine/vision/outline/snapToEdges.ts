@@ -2,7 +2,13 @@ import { findCell } from '../image/Raster';
 import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
 import { computeContrast, locateStep, Q, sampleColors, scoreContrast } from './edgeProfile';
 import { findBestStates } from './findBestStates';
-import { computeBottomShares, computeWalls, type PartView, type Walls } from './wallGeometry';
+import {
+  computeBottomShares,
+  computeWalls,
+  isPainted,
+  type PartView,
+  type Walls,
+} from './wallGeometry';
 
 /** An edge's blur ends within this many pixels on each side. */
 const BLUR_REACH_PX = Q.reach;
@@ -122,6 +128,9 @@ export function snapToEdges(view: PartView, path: EdgePath, radiusPx: number): F
   );
   const coordinates = path.coordinates.slice();
   offsets.forEach((offset, index) => {
+    if (isPainted(view, coordinates[index * 2], coordinates[index * 2 + 1])) {
+      return;
+    }
     const usesBottom = bottomContrasts[index] > 0 && bottomPreferences[index] > 0;
     const sample =
       offset / 3 + locateStep(usesBottom ? bottomColors : topColors, offset, BLUR_REACH_PX);

@@ -1,4 +1,5 @@
 import type { Polyline } from '../../contours/Polyline';
+import type { Component } from '../image/labelComponents';
 import { traceBoundary } from '../image/traceBoundary';
 import { bridgeDetours } from './bridgeDetours';
 import { createEdgePath } from './EdgePath';
@@ -7,25 +8,38 @@ import { removeSmallRegions } from './selectRegions';
 import { snapToEdges } from './snapToEdges';
 import type { PartView } from './wallGeometry';
 
-function refineBoundary(view: PartView, boundary: Float64Array): Polyline {
+/** Under one cell, so that the strokes that erase a wall leave no gap. */
+const WALL_SPACING_CELLS = 0.8;
+/** Point spacing and search radius of the final pass. The lens blurs away any finer detail. */
+const FINE_SPACING_PX = 2;
+const FINE_RADIUS_PX = 2;
+
+function refineBoundary(view: PartView, region: Component): Polyline {
   const { cellSizePx } = view.mask;
-  const coarse = snapToEdges(
-    view,
-    createEdgePath(boundary, Math.max(2, cellSizePx)),
-    cellSizePx + 2,
+  const maskPath = createEdgePath(
+    traceBoundary(view.mask, region),
+    Math.max(FINE_SPACING_PX, cellSizePx),
   );
-  return {
-    closed: true,
-    coordinates: snapToEdges(view, createEdgePath(bridgeDetours(view, coarse), 2), 2),
-  };
+  const coarseBoundary = snapToEdges(view, maskPath, cellSizePx + FINE_RADIUS_PX);
+  const finePath = createEdgePath(bridgeDetours(view, coarseBoundary), FINE_SPACING_PX);
+  return { coordinates: snapToEdges(view, finePath, FINE_RADIUS_PX), closed: true };
 }
 
-export function traceTopFace(view: PartView, minAreaPx2: number): Polyline[] {
-  const paths = removeSmallRegions(view.mask, minAreaPx2).map((component) =>
-    createEdgePath(traceBoundary(view.mask, component), view.mask.cellSizePx * 0.8),
+/**
+ * Returns the sub-pixel boundaries of the top face of `regions` in photo pixels. Erasing the walls
+ * can leave slivers, so regions below `minAreaPx2` are removed afterwards.
+ */
+export function traceTopFace(
+  view: PartView,
+  regions: readonly Component[],
+  minAreaPx2: number,
+): Polyline[] {
+  const spacingPx = WALL_SPACING_CELLS * view.mask.cellSizePx;
+  const paths = regions.map((region) =>
+    createEdgePath(traceBoundary(view.mask, region), spacingPx),
   );
-  const mask = removeWalls(view, paths);
-  return removeSmallRegions(mask, minAreaPx2).map((component) =>
-    refineBoundary({ ...view, mask }, traceBoundary(mask, component)),
+  const topView = { ...view, mask: removeWalls(view, paths) };
+  return removeSmallRegions(topView.mask, minAreaPx2).map((region) =>
+    refineBoundary(topView, region),
   );
 }

@@ -22,6 +22,12 @@ export interface PartView {
   readonly mask: PhotoRaster;
   /** Moves a pixel of the top face to the pixel of the table below it. */
   readonly topToBottom: Matrix3;
+  /** The cells in which the user painted the boundary, which must stay as it is. */
+  readonly brushMask: PhotoRaster | null;
+}
+
+export function isPainted({ brushMask }: PartView, xPx: number, yPx: number): boolean {
+  return brushMask !== null && brushMask.values[findCell(brushMask, xPx, yPx)] === 1;
 }
 
 /** The side wall below each point of a path. */

@@ -76,7 +76,7 @@ function removeStains(regions: Regions, selection: Uint8Array): Uint8Array {
     .sort((first, second) => second.contrastSum - first.contrastSum);
   return selectGroups(
     grouping,
-    (group) => group.role === Role.part && isObject(group, mainPart, regions.scene.highStep > 0.06),
+    (group) => group.role === Role.part && isObject(group, mainPart, regions.scene.isTextured),
   );
 }
 

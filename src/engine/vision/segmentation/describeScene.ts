@@ -17,6 +17,8 @@ const MAX_SPECK_TILE_COUNT = 3;
 /** A prime, so that the sample does not follow the rows or a pattern. */
 const STEP_SAMPLE_INTERVAL = 37;
 const HIGH_STEP_QUANTILE = 0.93;
+/** The grain of paper stays below this step, even in a noisy photo. */
+const MAX_SMOOTH_STEP = 0.06;
 
 /** The superpixels of the parts of a photo that differ from its background, with their surroundings. */
 export interface Scene {
@@ -31,6 +33,8 @@ export interface Scene {
   /** The colour step that the background's grain typically has, and the one that it rarely exceeds. */
   readonly typicalStep: number;
   readonly highStep: number;
+  /** True for wood, cloth or a mat, whose pattern can pass for small objects. */
+  readonly isTextured: boolean;
 }
 
 /** Returns the cells of `searchArea` near or between the outlier tiles. The rest is background. */
@@ -104,9 +108,11 @@ export function describeScene(reducedImage: ReducedImage, searchArea: PhotoRaste
     backgroundWeights[label] = backgroundMask.values[tile] * cellCounts[label];
   }
   const backgroundSteps = sampleBackgroundSteps(superpixels, backgroundWeights, edgeMaps);
+  const highStep = computeQuantile(backgroundSteps, HIGH_STEP_QUANTILE);
   return {
     typicalStep: computeMedian(backgroundSteps),
-    highStep: computeQuantile(backgroundSteps, HIGH_STEP_QUANTILE),
+    highStep,
+    isTextured: highStep > MAX_SMOOTH_STEP,
     superpixels,
     graph: buildRegionGraph(superpixels, edgeMaps, image.width),
     relativeColors,

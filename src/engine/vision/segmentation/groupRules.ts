@@ -1,5 +1,6 @@
+import { computeContrast } from './logColor';
 import { MAX_BLEEDING_SHARE, type PartModel } from './partModel';
-import { computeCompactness, computeContrast, Role, type RegionGroup } from './regionGroups';
+import { computeCompactness, Role, type RegionGroup } from './regionGroups';
 
 /** A group with less contact than this share of its perimeter does not lie on the outline. */
 const MIN_CONTACT_SHARE = 0.1;

@@ -39,3 +39,12 @@ export function dimColor([lightness, redness, yellowness]: Color, factor: number
   ].map((value) => Math.log(Math.max(0, Math.exp(value) - BLACK_OFFSET) * factor + BLACK_OFFSET));
   return [(red + green + blue) / 3, red - green, (red + green) / 2 - blue];
 }
+
+export function getColor(colors: Float32Array, index: number): Color {
+  return [colors[index * 3], colors[index * 3 + 1], colors[index * 3 + 2]];
+}
+
+/** Returns the size of a colour difference. */
+export function computeContrast([lightness, redness, yellowness]: Color): number {
+  return Math.sqrt(lightness * lightness + redness * redness + yellowness * yellowness);
+}

@@ -1,8 +1,7 @@
 import { clampValue } from '../image/statistics';
 import { UNKNOWN_LOG_DENSITY } from './backgroundModel';
 import { computeLogDensity, drawSamples, fitColorMixture, type ColorCluster } from './colorMixture';
-import type { Color } from './logColor';
-import { computeContrast } from './regionGroups';
+import { computeContrast, getColor, type Color } from './logColor';
 import { P, type Regions } from './Regions';
 
 /** A log-likelihood ratio of this size counts as certain. */
@@ -107,8 +106,7 @@ export function scoreColors({ scene, background }: Regions, model: PartModel): F
     const partDensity = computeLogDensity(model.clusters, colors, index) + PART_LOG_PRIOR;
     const isMargin =
       colors[index * 3] < model.maxWallLightness ||
-      computeContrast([colors[index * 3], colors[index * 3 + 1], colors[index * 3 + 2]]) <
-        maxBleeding;
+      computeContrast(getColor(colors, index)) < maxBleeding;
     const otherDensity = isMargin
       ? Math.max(backgroundDensity, MARGIN_LOG_DENSITY)
       : backgroundDensity;

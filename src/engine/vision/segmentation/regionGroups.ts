@@ -1,4 +1,4 @@
-import type { Color } from './logColor';
+import { computeContrast, getColor } from './logColor';
 import { MIN_EDGE_STEP, type Regions } from './Regions';
 
 /** `undecided` is enclosed by edges like a part, but has the colours of the background or a shadow. */
@@ -59,10 +59,6 @@ function createEmptyGroup(): RegionGroup {
   };
 }
 
-export function computeContrast([lightness, redness, yellowness]: Color): number {
-  return Math.sqrt(lightness * lightness + redness * redness + yellowness * yellowness);
-}
-
 /** Returns 1 for a disc, and less for a longer or more ragged shape. */
 export function computeCompactness({ area, perimeter }: RegionGroup): number {
   return (DISC_PERIMETER_SQUARED_PER_AREA * area) / (perimeter * perimeter);
@@ -73,11 +69,7 @@ function addColors(regions: Regions, { groups, labels }: Grouping): void {
   for (let index = 0; index < superpixels.count; index++) {
     const group = groups[labels[regions.labels[index]]];
     const area = superpixels.cellCounts[index];
-    const color: Color = [
-      relativeColors[index * 3],
-      relativeColors[index * 3 + 1],
-      relativeColors[index * 3 + 2],
-    ];
+    const color = getColor(relativeColors, index);
     for (let channel = 0; channel < 3; channel++) {
       group.color[channel] += (color[channel] * area) / group.area;
     }

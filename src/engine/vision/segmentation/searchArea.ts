@@ -15,6 +15,8 @@ export interface SearchArea {
   readonly includedPolygon: readonly ImagePoint[] | null;
   /** The reference beside the part. */
   readonly excludedPolygon: readonly ImagePoint[] | null;
+  /** The ends of a line that may lie on a ruler. */
+  readonly rulerLine?: readonly ImagePoint[];
 }
 
 export const WHOLE_PHOTO: SearchArea = { includedPolygon: null, excludedPolygon: null };
@@ -69,8 +71,11 @@ export function listSearchAreas(
   reference: Reference,
   { width, height, cellSizePx }: Omit<PhotoRaster, 'values'>,
 ): SearchArea[] {
-  if (reference.method === 'none' || reference.method === 'ruler') {
+  if (reference.method === 'none') {
     return [WHOLE_PHOTO];
+  }
+  if (reference.method === 'ruler') {
+    return [{ ...WHOLE_PHOTO, rulerLine: reference.endpoints }];
   }
   const { corners } = reference;
   const includedPolygon = offsetQuadrilateral(corners, -INSIDE_MARGIN * cellSizePx);

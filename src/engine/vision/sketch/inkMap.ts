@@ -1,7 +1,7 @@
 import { createPhotoRaster, type PhotoRaster } from '../image/Raster';
 import type { ReducedImage } from '../image/reduceImage';
 import { rasterizeSearchArea, type SearchArea } from '../segmentation/searchArea';
-import { getBrightness, hasTransparentBackground } from './brightness';
+import { getBrightness } from './brightness';
 import { findPaper, type Paper } from './findPaper';
 import { closeRaster } from './morphology';
 
@@ -53,10 +53,9 @@ function computeAutomaticThreshold(histogram: Uint32Array, minDrawingCellCount: 
  * brightness makes a stroke equally strong in light and in shadow.
  */
 export function createInkMap(image: ReducedImage, searchArea: SearchArea): InkMap {
-  const usesAlpha = hasTransparentBackground(image);
   const brightness = createPhotoRaster(image);
   for (let cell = 0; cell < brightness.values.length; cell++) {
-    brightness.values[cell] = getBrightness(image, cell, usesAlpha);
+    brightness.values[cell] = getBrightness(image, cell);
   }
   const longSide = Math.max(image.width, image.height);
   const radius = Math.ceil(MAX_STROKE_RADIUS_FRACTION * longSide);

@@ -6,7 +6,7 @@ import {
   type Polyline,
 } from '../../contours/Polyline';
 import type { RgbaImage } from '../../photos/RgbaImage';
-import { hasTransparentBackground, sampleBrightness } from './brightness';
+import { sampleBrightness } from './brightness';
 
 /** Samples on each side of the skeleton in one profile across the stroke. */
 const PROFILE_RADIUS = 9;
@@ -75,7 +75,6 @@ export function refineCenterline(
   strokeWidthPx: number,
 ): Polyline {
   const { closed } = stroke;
-  const usesAlpha = hasTransparentBackground(image);
   const spacingPx = Math.max(1, strokeWidthPx / POINTS_PER_WIDTH);
   const points = smoothPoints(getPoints(resamplePolyline(stroke, spacingPx)), closed);
   const stepPx =
@@ -88,12 +87,7 @@ export function refineCenterline(
     const stepY = (next.x - previous.x) * scale;
     for (let step = -PROFILE_RADIUS; step <= PROFILE_RADIUS; step++) {
       const xPx = point.x + step * stepX;
-      profile[step + PROFILE_RADIUS] = sampleBrightness(
-        image,
-        xPx,
-        point.y + step * stepY,
-        usesAlpha,
-      );
+      profile[step + PROFILE_RADIUS] = sampleBrightness(image, xPx, point.y + step * stepY);
     }
     const ridge = locateRidge(profile) ?? 0;
     return { x: point.x + ridge * stepX, y: point.y + ridge * stepY };

@@ -6,6 +6,7 @@ import { computeDistance, createPolarPoint, type Point } from '../../../core/geo
 import { fitContours } from '../../contours/fit/fitContours';
 import { computePolylineLength, getPoints, type Polyline } from '../../contours/Polyline';
 import type { RgbaImage } from '../../photos/RgbaImage';
+import { renderAlpha } from '../../photos/cutout';
 import { reduceImage } from '../image/reduceImage';
 import { WHOLE_PHOTO } from '../segmentation/searchArea';
 import { createInkMap } from './inkMap';
@@ -128,7 +129,7 @@ test('a white stroke on a transparent background is traced from its alpha', () =
     offset % 4 === 3 ? 255 - image.data[offset - 1] : 255,
   );
 
-  expect(getClosedFlags({ ...image, data })).toEqual([true]);
+  expect(getClosedFlags(renderAlpha({ ...image, data }))).toEqual([true]);
 });
 
 test('a blank sheet has no strokes', () => {
