@@ -240,17 +240,18 @@ describe('with projects', () => {
   });
 
   describe('of which one is damaged', () => {
-    beforeEach(async () => {
-      await runSql("UPDATE projects SET updated_at = 'invalid' WHERE name = 'Plate'");
-      await renderHome();
-    });
+    beforeEach(() => runSql("UPDATE projects SET updated_at = 'invalid' WHERE name = 'Plate'"));
 
     test('only its card is marked', async () => {
+      await renderHome();
+
       expect(await findButton('Plate')).toHaveTextContent(/Damaged/);
       expect(await findButton('Gasket')).not.toHaveTextContent(/Damaged/);
     });
 
     test('opening it offers deletion', async () => {
+      await renderHome();
+
       fireEvent.press(await findButton('Plate'));
       fireEvent.press(await findButton('Delete'));
 

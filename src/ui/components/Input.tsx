@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, useTextStyle, useTheme, type TextVariant } from '../theme';
 import { fieldStyles } from './fieldStyles';
@@ -23,6 +23,9 @@ export function Input({ variant, style, ...inputProps }: InputProps): ReactNode 
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
+      // iOS tints the caret with this colour; Android draws the highlight without adding transparency.
+      selectionColor={Platform.select({ ios: colors.accent, default: `${colors.accent}55` })}
+      selectionHandleColor={colors.accent}
       style={[fieldStyles.input, textStyle, { color: colors.text }, style]}
       {...inputProps}
     />
