@@ -5,7 +5,7 @@ import {
   type Quadrilateral,
 } from '../../../../core/calibration/calibration';
 import { fitRectangle } from '../../../../core/calibration/fitRectangle';
-import { computeAreaPx2 } from '../../../../core/calibration/quadrilateral';
+import { computeAreaPx2, computeSideLengthsPx } from '../../../../core/calibration/quadrilateral';
 import { getReferenceSides } from '../../../../core/calibration/referenceSize';
 import type { RgbaImage } from '../../../photos/RgbaImage';
 import { measureCardEdges, type MeasuredEdges } from '../edges/measureEdges';
@@ -25,10 +25,14 @@ const RELATIVE_SHAPE_SIGMA = 0.006;
 const MIN_CORNER_SIGMA_PX = 0.2;
 /** How far a worn or bent card's edges miss the camera fit. */
 const EXCESS_SIGMA_MM = 0.04;
+/** How far the sides of a bent card seem to bow. */
+const BOW_SIGMA_MM = 0.15;
 /** ISO/IEC 7810 allows 2.88–3.48 mm; wear and shadows add the rest. */
 const CORNER_RADIUS_RANGE_MM = [2.25, 4] as const;
 /** Allows one corner to be lost to glare. Grid lines and ribs reach about 0.65 by chance. */
 const MIN_MEAN_CORNER_MATCH = 0.78;
+/** An outline that is doubtful in several ways at once is clutter. */
+const MIN_OUTLINE_CONFIDENCE = 0.42;
 /** With less print than this, the card might as well be a part. */
 const MIN_INTERIOR_DETAIL = 0.01;
 const PLAIN_FACE_FACTOR = 0.45;
@@ -64,9 +68,11 @@ function computeCardMisfit({ corners, edges }: MeasuredEdges, photoInfo: PhotoIn
   );
   const tolerance = { relativeSigma: RELATIVE_SHAPE_SIGMA, cornerSigmaPx };
   const { excessSigmaMm } = fitRectangle({ method: 'card', corners }, photoInfo, edges);
+  const mmPerPx = CARD_SIZE.longSideMm / Math.max(...computeSideLengthsPx(corners));
   return Math.max(
     computeShapeMisfit(corners, CARD_SIZE, photoInfo, tolerance),
     (excessSigmaMm / EXCESS_SIGMA_MM) ** 2,
+    ...edges.map(({ bowPx }) => ((bowPx * mmPerPx) / BOW_SIGMA_MM) ** 2),
   );
 }
 
@@ -93,14 +99,13 @@ export function classifyCard(
   );
   const misfit =
     roundness > MIN_MEAN_CORNER_MATCH ? computeCardMisfit(measured, photoInfo) : Infinity;
-  if (!(misfit < MAX_SHAPE_MISFIT)) {
+  const outlineConfidence = (snapped.support * roundness) ** 2 * computeShapeConfidence(misfit);
+  if (!(outlineConfidence > MIN_OUTLINE_CONFIDENCE)) {
     return null;
   }
   const areaFraction = computeAreaPx2(corners) / (photoInfo.widthPx * photoInfo.heightPx);
   const confidence =
-    snapped.support *
-    computeShapeConfidence(misfit) *
-    roundness ** 2 *
+    outlineConfidence *
     (areaFraction > MAX_TYPICAL_AREA_FRACTION ? OVERSIZED_FACTOR : 1) *
     (measureInteriorDetail(createFace(image, corners)) > MIN_INTERIOR_DETAIL
       ? 1

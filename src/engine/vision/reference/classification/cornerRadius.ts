@@ -1,8 +1,9 @@
 import type { Point } from '../../../../core/geometry/point';
-import { computeQuantile } from '../../image/statistics';
+import { clampValue, computeMedian, computeQuantile } from '../../image/statistics';
 import { computeColorDifference } from '../colorSamples';
 import { sampleFace, type Face } from './face';
 
+const CORNER_INDICES = [0, 1, 2, 3];
 /** Trial corner radii, from a sharp corner to a phone's. */
 const TRIAL_RADII_MM = [
   0.4, 0.8, 1.2, 1.6, 2, 2.4, 2.8, 3.2, 3.6, 4, 4.5, 5, 5.5, 6, 6.5, 7, 7.5, 8, 9, 10, 11, 12,
@@ -65,14 +66,24 @@ export function measureCornerMatches(
     { x, y: -reachMm },
   ]);
   const sides = [firstSide, firstSide.map(({ x, y }) => ({ x: y, y: x }))];
-  return [0, 1, 2, 3].map((corner) => {
+  // An arc that outdoes every side follows print, or a line on the table.
+  const sideStep = Math.max(
+    ...CORNER_INDICES.flatMap((corner) =>
+      sides.map((points) => measureStep(face, sidesMm, corner, points)),
+    ),
+  );
+  return CORNER_INDICES.map((corner) => {
     const arcSteps = arcs.map((points) => measureStep(face, sidesMm, corner, points));
     const stepsInRange = arcSteps.filter(
       (_, index) => TRIAL_RADII_MM[index] >= minRadiusMm && TRIAL_RADII_MM[index] <= maxRadiusMm,
     );
-    // An arc that outdoes both sides follows print, or a line on the table.
-    const sideStep = Math.max(...sides.map((points) => measureStep(face, sidesMm, corner, points)));
     const bestStep = Math.min(Math.max(...arcSteps), sideStep);
-    return Math.min(1, Math.max(...stepsInRange) / Math.max(1, bestStep));
+    // Clutter gives every arc a step, so only the excess over the typical arc is evidence.
+    const clutterStep = computeMedian(arcSteps);
+    return clampValue(
+      (Math.max(...stepsInRange) - clutterStep) / Math.max(1, bestStep - clutterStep),
+      0,
+      1,
+    );
   });
 }
