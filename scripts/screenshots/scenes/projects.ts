@@ -32,6 +32,8 @@ async function runHome({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openSampleCalibration(page);
   await finishCalibration(page, 'Continue');
   await pressButton(page, 'New');
+  await saveScreenshot('new');
+  await pressButton(page, 'Vector');
   await pressButton(page, 'Take photo');
   await waitForText(page, 'Card found');
   await finishCalibration(page, 'Skip');

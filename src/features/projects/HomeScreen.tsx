@@ -24,7 +24,6 @@ import { useProjectList } from './useProjectList';
 interface HomeScreenProps {
   /** False while another screen covers this one. */
   readonly isFocused: boolean;
-  /** With a single option, New starts it without asking. */
   readonly createOptions: readonly CreateOption[];
   readonly sample: SampleAction;
   /** A button at the end of the title row. */
@@ -85,9 +84,7 @@ export function HomeScreen({
         projects={projectList.data}
         metrics={metrics}
         actions={actions}
-        onNewPress={() =>
-          createOptions.length === 1 ? startProject(createOptions[0]) : setIsNewSheetOpen(true)
-        }
+        onNewPress={() => setIsNewSheetOpen(true)}
       />
     );
   }
