@@ -1,3 +1,5 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+
 import type { Base64 } from '../src/core/base64';
 import type { FileStore } from '../src/platform/files/FileStore';
 import { StorageFullError } from '../src/platform/files/StorageFullError';
@@ -25,6 +27,14 @@ export class MemoryFileStore implements FileStore {
       throw new Error(`No file exists at path "${path}"`);
     }
     return data;
+  }
+
+  async readFileRange(path: string, offset: number, byteCount: number): Promise<Base64> {
+    // Four characters hold three bytes, so only the groups that the range touches are decoded.
+    const start = 4 * Math.floor(offset / 3);
+    const end = 4 * Math.ceil((offset + byteCount) / 3);
+    const bytes = toByteArray((await this.readFile(path)).slice(start, end));
+    return fromByteArray(bytes.subarray(offset % 3, (offset % 3) + byteCount));
   }
 
   async writeFile(path: string, data: Base64): Promise<void> {

@@ -85,7 +85,11 @@ async function runInBrowser(openBrowser: OpenBrowser): Promise<unknown> {
 
 async function runInNode(): Promise<object> {
   const engine = new EngineClient(
-    { readFile: async () => photoData, readAsset: readEngineAsset },
+    {
+      readFile: async () => photoData,
+      readFileRange: () => Promise.reject(new Error('The scenario stores no mesh file')),
+      readAsset: readEngineAsset,
+    },
     () => {},
   );
   const worker = startNodeWorker<string>(readFileSync(ENGINE_WORKER_PATH, 'utf8'), {

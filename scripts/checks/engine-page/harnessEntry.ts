@@ -10,6 +10,7 @@ async function runInIframe(): Promise<object> {
   const engine = new EngineClient(
     {
       readFile: () => fetchText('/photo'),
+      readFileRange: () => Promise.reject(new Error('The scenario stores no mesh file')),
       readAsset: (name, offset, byteCount) =>
         fetchText(`/asset?name=${name}&offset=${offset}&byteCount=${byteCount}`),
     },

@@ -23,6 +23,14 @@ export function computeDotProduct3(first: Vector3, second: Vector3): number {
   return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
 }
 
+export function computeCrossProduct3(first: Vector3, second: Vector3): Vector3 {
+  return [
+    first[1] * second[2] - first[2] * second[1],
+    first[2] * second[0] - first[0] * second[2],
+    first[0] * second[1] - first[1] * second[0],
+  ];
+}
+
 /** Returns the unit vector along `vector`, or the zero vector unchanged. */
 export function normalizeVector3([x, y, z]: Vector3): Vector3 {
   const length = Math.hypot(x, y, z) || 1;

@@ -12,7 +12,10 @@ function createClient(handler) {
   const onHostStateChange = vi.fn();
   const readFile = async (path) =>
     path === 'stored' ? btoa('abc') : Promise.reject(new Error('missing'));
-  const client = new EngineClient({ readFile, readAsset: vi.fn() }, onHostStateChange);
+  const client = new EngineClient(
+    { readFile, readFileRange: vi.fn(), readAsset: vi.fn() },
+    onHostStateChange,
+  );
   const connectEngine = () =>
     client.openConnection(
       serveEngine({ runTest: handler }, (frame) => client.receiveMessage(frame), vi.fn()),

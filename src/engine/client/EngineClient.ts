@@ -19,7 +19,7 @@ export interface CallOptions {
   readonly onProgress?: (fraction: number) => void;
 }
 
-export type EngineFiles = Pick<AppFunctions, 'readFile' | 'readAsset'>;
+export type EngineFiles = Pick<AppFunctions, 'readFile' | 'readFileRange' | 'readAsset'>;
 
 /** `stopped` lasts until the next call, so that a page that always fails cannot restart in a loop. */
 export interface HostState {

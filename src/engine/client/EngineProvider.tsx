@@ -18,7 +18,11 @@ export function EngineProvider({ children, unsupportedNotice }: EngineProviderPr
   const [client] = useState(
     () =>
       new EngineClient(
-        { readFile: (path) => files.readFile(path), readAsset: readEngineAsset },
+        {
+          readFile: (path) => files.readFile(path),
+          readFileRange: (path, offset, byteCount) => files.readFileRange(path, offset, byteCount),
+          readAsset: readEngineAsset,
+        },
         setHostState,
       ),
   );

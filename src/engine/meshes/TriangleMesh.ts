@@ -30,6 +30,17 @@ export function getNextHalfEdge(halfEdge: number): number {
   return halfEdge % 3 === 2 ? halfEdge - 2 : halfEdge + 1;
 }
 
+export function computeVertexDistance(
+  { positions }: TriangleMesh,
+  first: number,
+  second: number,
+): number {
+  const x = positions[3 * first] - positions[3 * second];
+  const y = positions[3 * first + 1] - positions[3 * second + 1];
+  const z = positions[3 * first + 2] - positions[3 * second + 2];
+  return Math.sqrt(x * x + y * y + z * z);
+}
+
 export function mergeMeshes(meshes: readonly TriangleMesh[]): TriangleMesh {
   const positions = new Float32Array(meshes.reduce((sum, mesh) => sum + mesh.positions.length, 0));
   const indices = new Uint32Array(meshes.reduce((sum, mesh) => sum + mesh.indices.length, 0));

@@ -1,11 +1,12 @@
+import { hasTwoFaces, linkMesh, listEdges, type LinkedMesh } from './edgeRings';
 import { computeFaces, type Faces } from './faces';
-import { countVertices, getNextHalfEdge, type TriangleMesh } from './TriangleMesh';
+import { countVertices, type TriangleMesh } from './TriangleMesh';
 import { TripleIndex } from './TripleIndex';
 
 export const NO_TWIN = -1;
 
 /** A mesh as a slicer reads it, with its adjacency. */
-export interface ConnectedMesh extends TriangleMesh {
+export interface ConnectedMesh extends LinkedMesh {
   readonly faces: Faces;
   /** For each half-edge, the opposite one; `NO_TWIN` on an open edge. */
   readonly twins: Int32Array;
@@ -34,36 +35,21 @@ export function weldVertices(mesh: TriangleMesh): TriangleMesh {
   };
 }
 
-function pairHalfEdges(indices: Uint32Array): Pick<ConnectedMesh, 'twins' | 'openEdgeCount'> {
-  const edgeIndex = new TripleIndex(indices.length);
-  const useCounts = new Uint32Array(indices.length);
-  const firstHalfEdges = new Uint32Array(indices.length);
-  const lastHalfEdges = new Uint32Array(indices.length);
+function pairHalfEdges({
+  indices,
+  rings,
+}: LinkedMesh): Pick<ConnectedMesh, 'twins' | 'openEdgeCount'> {
+  const twins = new Int32Array(indices.length);
   for (let halfEdge = 0; halfEdge < indices.length; halfEdge++) {
-    const start = indices[halfEdge];
-    const end = indices[getNextHalfEdge(halfEdge)];
-    const edge = edgeIndex.internTriple(Math.min(start, end), Math.max(start, end), 0);
-    (useCounts[edge] === 0 ? firstHalfEdges : lastHalfEdges)[edge] = halfEdge;
-    useCounts[edge]++;
+    const isPaired = hasTwoFaces(rings, halfEdge) && indices[halfEdge] !== indices[rings[halfEdge]];
+    twins[halfEdge] = isPaired ? rings[halfEdge] : NO_TWIN;
   }
-
-  const twins = new Int32Array(indices.length).fill(NO_TWIN);
-  let openEdgeCount = 0;
-  for (let edge = 0; edge < edgeIndex.size; edge++) {
-    const first = firstHalfEdges[edge];
-    const last = lastHalfEdges[edge];
-    if (useCounts[edge] === 2 && indices[first] !== indices[last]) {
-      twins[first] = last;
-      twins[last] = first;
-    } else {
-      openEdgeCount++;
-    }
-  }
-  return { twins, openEdgeCount };
+  const openEdges = listEdges(rings, (halfEdge) => twins[halfEdge] === NO_TWIN);
+  return { twins, openEdgeCount: openEdges.length };
 }
 
 /** Welds `mesh` by position and finds its adjacency, in linear time. */
 export function connectMesh(mesh: TriangleMesh): ConnectedMesh {
-  const welded = weldVertices(mesh);
-  return { ...welded, faces: computeFaces(welded), ...pairHalfEdges(welded.indices) };
+  const welded = linkMesh(weldVertices(mesh));
+  return { ...welded, faces: computeFaces(welded), ...pairHalfEdges(welded) };
 }

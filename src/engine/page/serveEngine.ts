@@ -1,20 +1,30 @@
 import { createBirpc } from 'birpc';
 
+import type { Base64 } from '../../core/base64';
 import { decodeBase64 } from '../base64';
 import type { CallContext, Handlers } from '../CallContext';
+import { joinChunks } from '../joinChunks';
 import { createModuleRunner } from '../modules/createModuleRunner';
 import type { StartWorker } from '../modules/startWorker';
-import { createChannel, type AppFunctions, type WorkerFunctions } from '../protocol/channel';
+import {
+  CHUNK_BYTE_COUNT,
+  createChannel,
+  type AppFunctions,
+  type WorkerFunctions,
+} from '../protocol/channel';
 import type { EngineApi } from '../protocol/engineApi';
 import { EngineError } from '../protocol/EngineError';
-
-/** As base64, one chunk fits one frame. */
-const ASSET_CHUNK_BYTES = 720_000;
 
 /** A yield costs a timer tick. Longer intervals make a call faster and its cancellation slower. */
 const YIELD_INTERVAL_MS = 100;
 
 type Handler = (request: unknown, context: CallContext) => unknown;
+
+function decodeFileData(path: string, data: Promise<Base64>): Promise<Uint8Array> {
+  return data.then(decodeBase64, (error: unknown) => {
+    throw new EngineError('fileUnreadable', `Could not read ${path}: ${String(error)}`);
+  });
+}
 
 /** Serves `handlers` to an `EngineClient`. Returns the function that receives the client's frames. */
 export function serveEngine(
@@ -51,21 +61,18 @@ export function serveEngine(
     const chunks: Uint8Array[] = [];
     do {
       signal.throwIfAborted();
-      const offset = chunks.length * ASSET_CHUNK_BYTES;
-      chunks.push(decodeBase64(await app.readAsset(name, offset, ASSET_CHUNK_BYTES)));
-    } while (chunks[chunks.length - 1].length === ASSET_CHUNK_BYTES);
-    const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-    chunks.forEach((chunk, index) => bytes.set(chunk, index * ASSET_CHUNK_BYTES));
-    return bytes;
+      const offset = chunks.length * CHUNK_BYTE_COUNT;
+      chunks.push(decodeBase64(await app.readAsset(name, offset, CHUNK_BYTE_COUNT)));
+    } while (chunks[chunks.length - 1].length === CHUNK_BYTE_COUNT);
+    return joinChunks(chunks);
   }
 
   function createContext(callId: number, signal: AbortSignal): CallContext {
     let lastYieldMs = performance.now();
     return {
-      readFile: (path) =>
-        app.readFile(path).then(decodeBase64, (error: unknown) => {
-          throw new EngineError('fileUnreadable', `Could not read ${path}: ${String(error)}`);
-        }),
+      readFile: (path) => decodeFileData(path, app.readFile(path)),
+      readFileRange: (path, offset, byteCount) =>
+        decodeFileData(path, app.readFileRange(path, offset, byteCount)),
       reportProgress: async (fraction) => {
         void app.reportProgress.asEvent(callId, fraction);
         if (performance.now() - lastYieldMs > YIELD_INTERVAL_MS) {

@@ -12,6 +12,8 @@ export interface WorkerFunctions {
 export interface AppFunctions {
   reportProgress(callId: number, fraction: number): void;
   readFile(path: string): Promise<Base64>;
+  /** Returns up to `byteCount` bytes of a stored file; fewer only at its end. */
+  readFileRange(path: string, offset: number, byteCount: number): Promise<Base64>;
   /** Returns up to `byteCount` bytes of a bundled asset; fewer only at its end. */
   readAsset(name: string, offset: number, byteCount: number): Promise<Base64>;
 }
@@ -22,6 +24,9 @@ export const PAGE_FAILED_MESSAGE = 'failed';
 
 /** Longer messages are split, because a WebView delivers each one as a single script string. */
 export const MAX_FRAME_LENGTH = 1_000_000;
+
+/** Large files are read in chunks of this size. As base64, one chunk fits one frame. */
+export const CHUNK_BYTE_COUNT = 720_000;
 
 const PARTIAL_FRAME_PREFIX = '+';
 const FINAL_FRAME_PREFIX = '.';

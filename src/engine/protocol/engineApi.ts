@@ -1,4 +1,4 @@
-import type { MeshApi } from './meshApi';
+import type { MeshCheckApi, MultiViewApi } from './meshApi';
 import type { PhotoApi } from './photoApi';
 import type { ReferenceApi } from './referenceApi';
 import type { SolidApi } from './solidApi';
@@ -6,7 +6,8 @@ import type { TraceApi } from './traceApi';
 import type { VectorApi } from './vectorApi';
 
 /** Every engine method takes one JSON request and gives one JSON result. Any call can be repeated. */
-export interface EngineApi extends MeshApi, PhotoApi, ReferenceApi, SolidApi, TraceApi, VectorApi {}
+export interface EngineApi
+  extends MeshCheckApi, MultiViewApi, PhotoApi, ReferenceApi, SolidApi, TraceApi, VectorApi {}
 
 export type EngineMethod = keyof EngineApi;
 export type EngineRequest<Method extends EngineMethod> = Parameters<EngineApi[Method]>[0];

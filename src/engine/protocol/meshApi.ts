@@ -43,6 +43,8 @@ export interface RepairReport {
   readonly weldedVertexCount: number;
   readonly degenerateFaceCount: number;
   readonly duplicateFaceCount: number;
+  /** Faces of inner walls, fins and loose sheets, which bound no volume. */
+  readonly strayFaceCount: number;
   readonly flippedFaceCount: number;
   readonly filledGapCount: number;
   readonly addedFaceCount: number;
@@ -68,9 +70,12 @@ export interface MeshCheck {
   readonly repairReport: RepairReport | null;
 }
 
-export interface MeshApi {
+export interface MultiViewApi {
   /** Reports progress, and can be cancelled. Outlines are cached, so a repeat call is quick. */
   reconstructViews(request: ReconstructionRequest): Reconstruction;
+}
+
+export interface MeshCheckApi {
   /**
    * Checks the mesh as a slicer reads it. The first call for an imported source also validates its
    * file, and rejects with one of the `mesh…` error codes. Reports progress, and can be cancelled.

@@ -34,7 +34,9 @@ export type SolidSource =
   | ExtrusionSource
   | ImportedSource;
 
-/** `draft` is for a drag: at most 100 kB as JSON. `full` has at most 50,000 triangles. */
+export const MAX_DISPLAY_TRIANGLE_COUNT = 50_000;
+
+/** `draft` is for a drag: at most 100 kB as JSON. `full` has at most 50,000 triangles, as an import always does. */
 export type PreviewQuality = 'draft' | 'full';
 
 export interface SolidMetrics {

@@ -1,17 +1,17 @@
 import type { CsgBody } from '../../core/geometry/csg';
 import type { EncodedDisplayMesh } from '../../core/rendering/displayMesh';
 import { encodeDisplayMesh } from '../meshes/encodeDisplayMesh';
+import type { ImportedMesh } from '../meshes/import/ImportedMeshCache';
 import { measureMesh } from '../meshes/measureMesh';
 import { measurePrintGeometry } from '../meshes/measurePrintGeometry';
 import type { ConnectedMesh } from '../meshes/topology';
 import { countTriangles } from '../meshes/TriangleMesh';
-import type { SolidPreview } from '../protocol/solidApi';
+import { MAX_DISPLAY_TRIANGLE_COUNT, type SolidPreview } from '../protocol/solidApi';
 import { evaluateSolid } from './evaluateCsg';
 import { EXPORT_TESSELLATION, type Tessellation } from './tessellation';
 
 /** Hermes decodes this much JSON in about one frame. It leaves 1 kB for the message envelope. */
 const MAX_DRAFT_JSON_LENGTH = 99_000;
-const MAX_DISPLAY_TRIANGLE_COUNT = 50_000;
 
 /** An extruded point costs up to 104 characters, so this many fill a draft with a bore to spare. */
 const DRAFT_PROFILE_POINT_COUNT = 850;
@@ -62,4 +62,16 @@ async function buildDisplayMesh(
 export async function buildFullPreview(bodies: readonly CsgBody[]): Promise<SolidPreview> {
   const mesh = await evaluateSolid(bodies, EXPORT_TESSELLATION);
   return { mesh: await buildDisplayMesh(bodies, mesh), ...describeMesh(mesh) };
+}
+
+export async function buildImportedPreview({
+  mesh,
+  check: { metrics },
+  getDisplayMesh,
+}: ImportedMesh): Promise<SolidPreview> {
+  return {
+    mesh: encodeDisplayMesh(await getDisplayMesh()),
+    metrics,
+    printGeometry: measurePrintGeometry(mesh, metrics),
+  };
 }

@@ -1,20 +1,46 @@
 import type { Handlers } from '../CallContext';
 import { exportSolid } from '../formats/solid/exportSolid';
+import { checkMesh } from '../meshes/checkMesh';
+import type { ConnectedMesh } from '../meshes/topology';
+import type { MeshCheckApi } from '../protocol/meshApi';
 import type { SolidApi } from '../protocol/solidApi';
 import { renderSolidThumbnails } from '../rasterizer/solid/renderSolid';
 import { evaluateSolid } from './evaluateCsg';
-import { buildDraftPreview, buildFullPreview } from './previewSolid';
-import { buildSourceBodies } from './solidSource';
+import { buildDraftPreview, buildFullPreview, buildImportedPreview } from './previewSolid';
+import { SolidResolver } from './SolidResolver';
+import { buildSourceBodies, type ModelSource } from './solidSource';
 import { EXPORT_TESSELLATION } from './tessellation';
 
-export function createSolidHandlers(): Handlers<SolidApi> {
+function evaluateModel(source: ModelSource): Promise<ConnectedMesh> {
+  return evaluateSolid(buildSourceBodies(source), EXPORT_TESSELLATION);
+}
+
+export function createSolidHandlers(): Handlers<SolidApi & MeshCheckApi> {
+  const resolver = new SolidResolver();
   return {
-    previewSolid: ({ source, quality }) => {
-      const bodies = buildSourceBodies(source);
+    async previewSolid({ source, quality }, context) {
+      const solid = await resolver.resolveSource(source, context);
+      if (solid.kind === 'imported') {
+        return buildImportedPreview(solid);
+      }
+      const bodies = buildSourceBodies(solid);
       return quality === 'draft' ? buildDraftPreview(bodies) : buildFullPreview(bodies);
     },
-    exportSolid,
-    renderSolidThumbnails: async ({ source }) =>
-      renderSolidThumbnails(await evaluateSolid(buildSourceBodies(source), EXPORT_TESSELLATION)),
+
+    exportSolid: (request, context) => exportSolid(request, context, resolver),
+
+    async renderSolidThumbnails({ source }, context) {
+      const solid = await resolver.resolveSource(source, context);
+      return renderSolidThumbnails(
+        await (solid.kind === 'imported' ? solid.getDisplayMesh() : evaluateModel(solid)),
+      );
+    },
+
+    async checkMesh({ source }, context) {
+      const solid = await resolver.resolveSource(source, context);
+      return solid.kind === 'imported'
+        ? solid.check
+        : { ...checkMesh(await evaluateModel(solid)), repairReport: null };
+    },
   };
 }

@@ -6,8 +6,11 @@ import { PARAMETRIC_MODEL_SCHEMA } from '../../core/presets/validation';
 import { EngineError } from '../protocol/EngineError';
 import type { SolidSource } from '../protocol/solidApi';
 
+/** A source that describes its solid as CSG trees. */
+export type ModelSource = Extract<SolidSource, { kind: 'preset' | 'csg' }>;
+
 /** Returns at least one body. Throws `solidInvalid` or `solidEmpty`. */
-export function buildSourceBodies(source: SolidSource): readonly CsgBody[] {
+export function buildSourceBodies(source: ModelSource): readonly CsgBody[] {
   switch (source.kind) {
     case 'preset': {
       const model = PARAMETRIC_MODEL_SCHEMA(source.model);

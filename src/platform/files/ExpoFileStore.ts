@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Base64 } from '../../core/base64';
-import { deleteIfPresent, writeBase64File } from './fileOperations';
+import { deleteIfPresent, readBase64Range, writeBase64File } from './fileOperations';
 import type { FileStore } from './FileStore';
 import { runFileWrite } from './runFileWrite';
 
@@ -10,6 +10,10 @@ export class ExpoFileStore implements FileStore {
 
   async readFile(path: string): Promise<Base64> {
     return new File(this.root, path).base64();
+  }
+
+  readFileRange(path: string, offset: number, byteCount: number): Promise<Base64> {
+    return readBase64Range(new File(this.root, path), offset, byteCount);
   }
 
   async writeFile(path: string, data: Base64): Promise<void> {

@@ -6,6 +6,8 @@ import type { Base64 } from '../../core/base64';
  */
 export interface FileStore {
   readFile(path: string): Promise<Base64>;
+  /** Returns up to `byteCount` bytes from `offset`; fewer only at the end of the file. */
+  readFileRange(path: string, offset: number, byteCount: number): Promise<Base64>;
   writeFile(path: string, data: Base64): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its content. A missing path is no error. */

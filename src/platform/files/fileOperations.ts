@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File, type Directory } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 
 import type { Base64 } from '../../core/base64';
 import { runFileWrite } from './runFileWrite';
@@ -8,6 +9,22 @@ export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
   }
+}
+
+/** Reads up to `byteCount` bytes of `file` from `offset`. Rejects when the file is missing. */
+export async function readBase64Range(
+  file: File,
+  offset: number,
+  byteCount: number,
+): Promise<Base64> {
+  if (!file.exists) {
+    throw new Error(`No file exists at uri "${file.uri}"`);
+  }
+  const length = Math.min(byteCount, file.size - offset);
+  // Only the legacy API encodes a byte range natively. `FileHandle` would need a loop in Hermes.
+  return length > 0
+    ? readAsStringAsync(file.uri, { encoding: 'base64', position: offset, length })
+    : '';
 }
 
 /** Writes `file`, and creates its missing parent directories. */

@@ -1,15 +1,17 @@
-import type { CsgBody } from '../../../core/geometry/csg';
+import { MAX_STEP_TRIANGLE_COUNT } from '../../../core/mesh/meshLimits';
 import { convertToUnit } from '../../../core/units';
 import type { CallContext } from '../../CallContext';
 import { connectMesh } from '../../meshes/topology';
-import { mergeMeshes, scaleMesh, type NamedMesh } from '../../meshes/TriangleMesh';
+import { countTriangles, mergeMeshes, scaleMesh, type NamedMesh } from '../../meshes/TriangleMesh';
 import type { EngineModules } from '../../modules/engineModules';
 import { memoizeInitializer } from '../../photos/memoizeInitializer';
 import type { RgbaImage } from '../../photos/RgbaImage';
+import { EngineError } from '../../protocol/EngineError';
 import type { ExportedFile } from '../../protocol/exportedFile';
 import type { SolidExportRequest, SolidFormat } from '../../protocol/solidApi';
 import { renderSolidPicture } from '../../rasterizer/solid/renderSolid';
 import { evaluateBodies } from '../../solids/evaluateCsg';
+import { SolidResolver, type ResolvedSource } from '../../solids/SolidResolver';
 import { buildSourceBodies } from '../../solids/solidSource';
 import { EXPORT_TESSELLATION } from '../../solids/tessellation';
 import { encodeJpeg, encodePng } from '../imageEncoders';
@@ -19,6 +21,7 @@ import { APPLICATION_NAME } from './applicationName';
 import { encodeGlb } from './glb';
 import { formatObj } from './obj';
 import { formatScad } from './scad/formatScad';
+import { formatFacetedStep } from './step/facetedStep';
 import { encodeStl } from './stl';
 import { encode3mf } from './threeMf';
 
@@ -39,7 +42,7 @@ const STEP_PROGRESS_WEIGHT = 8;
 interface SolidExport {
   readonly request: SolidExportRequest;
   readonly context: CallContext;
-  readonly bodies: readonly CsgBody[];
+  readonly source: ResolvedSource;
   /** In millimetres. */
   readonly meshes: readonly NamedMesh[];
   readonly getPicture: () => Promise<RgbaImage>;
@@ -64,10 +67,10 @@ function encodeStep(
 
 async function encodeFormat(
   format: SolidFormat,
-  { request, context, bodies, meshes, getPicture }: SolidExport,
+  { request, context, source, meshes, getPicture }: SolidExport,
   reportProgress: CallContext['reportProgress'],
 ): Promise<Uint8Array> {
-  const { source, unit } = request;
+  const { unit } = request;
   const title = toSingleLine(request.projectName);
   const description = `${APPLICATION_NAME} export, unit: ${unit}`;
   const convertMeshes = (): NamedMesh[] =>
@@ -84,7 +87,9 @@ async function encodeFormat(
     case 'scad':
       return new TextEncoder().encode(formatScad(source, { title, description, unit }));
     case 'step':
-      return encodeStep({ bodies, unit }, context, reportProgress);
+      return source.kind === 'imported'
+        ? new TextEncoder().encode(formatFacetedStep(source.mesh, { title, unit }))
+        : encodeStep({ bodies: buildSourceBodies(source), unit }, context, reportProgress);
     case 'png':
       return encodePng(await getPicture());
     case 'jpg':
@@ -92,16 +97,37 @@ async function encodeFormat(
   }
 }
 
+function assertStepLimit(source: ResolvedSource): void {
+  const triangleCount = source.kind === 'imported' ? countTriangles(source.mesh) : 0;
+  if (triangleCount > MAX_STEP_TRIANGLE_COUNT) {
+    throw new EngineError(
+      'meshTooLargeForStep',
+      `triangleCount must be at most ${MAX_STEP_TRIANGLE_COUNT}, received ${triangleCount}`,
+    );
+  }
+}
+
 export async function exportSolid(
   request: SolidExportRequest,
   context: CallContext,
+  resolver = new SolidResolver(),
 ): Promise<ExportedFile> {
-  const bodies = buildSourceBodies(request.source);
-  const meshes = await evaluateBodies(bodies, EXPORT_TESSELLATION);
+  const source = await resolver.resolveSource(request.source, context);
+  if (request.formats.includes('step')) {
+    assertStepLimit(source);
+  }
+  const meshes =
+    source.kind === 'imported'
+      ? [{ name: 'mesh', mesh: source.mesh }]
+      : await evaluateBodies(buildSourceBodies(source), EXPORT_TESSELLATION);
   const getPicture = memoizeInitializer(async () =>
-    renderSolidPicture(connectMesh(mergeMeshes(meshes.map(({ mesh }) => mesh)))),
+    renderSolidPicture(
+      source.kind === 'imported'
+        ? await source.getDisplayMesh()
+        : connectMesh(mergeMeshes(meshes.map(({ mesh }) => mesh))),
+    ),
   );
-  const solidExport = { request, context, bodies, meshes, getPicture };
+  const solidExport = { request, context, source, meshes, getPicture };
 
   const totalWeight = request.formats.reduce((sum, format) => sum + getProgressWeight(format), 0);
   const files: EncodedFile[] = [];

@@ -1,9 +1,9 @@
 import { computeFaces } from '../../meshes/faces';
 import { countTriangles, type TriangleMesh } from '../../meshes/TriangleMesh';
 
-const HEADER_LENGTH = 80;
-const COUNT_LENGTH = 4;
-const FACET_LENGTH = 50;
+export const HEADER_LENGTH = 80;
+export const COUNT_LENGTH = 4;
+export const FACET_LENGTH = 50;
 
 /** Writes binary STL. `header` must not start with "solid", which marks the ASCII format. */
 export function encodeStl(mesh: TriangleMesh, header: string): Uint8Array {

@@ -1,9 +1,10 @@
 import { MM_PER_INCH, type DrawingUnit } from '../../../../core/units';
-import type { SolidSource } from '../../../protocol/solidApi';
+import type { ResolvedSource } from '../../../solids/SolidResolver';
 import { EXPORT_TESSELLATION } from '../../../solids/tessellation';
 import { formatCustomizerParameters } from './customizerParameters';
 import { PRESET_TEMPLATES } from './presetTemplates';
 import { serializeBodies } from './serializeCsg';
+import { serializeMesh } from './serializeMesh';
 
 /** Divides circles as `countCircleSegments` does. */
 const CIRCLE_DEFINITIONS = `/* [Hidden] */
@@ -25,17 +26,28 @@ interface ScadOptions {
   readonly unit: DrawingUnit;
 }
 
-/** Writes a preset as its parametric template, and any other solid as its CSG tree. */
-export function formatScad(source: SolidSource, { title, description, unit }: ScadOptions): string {
+function formatDefinitions(source: ResolvedSource): string[] {
+  switch (source.kind) {
+    case 'preset':
+      return [
+        ['/* [Dimensions] */', ...formatCustomizerParameters(source.model)].join('\n'),
+        CIRCLE_DEFINITIONS,
+        PRESET_TEMPLATES[source.model.preset].trim(),
+      ];
+    case 'csg':
+      return [CIRCLE_DEFINITIONS, serializeBodies(source.bodies)];
+    case 'imported':
+      return [serializeMesh(source.mesh)];
+  }
+}
+
+/** Writes a preset as its parametric template, an import as a polyhedron, and any other solid as its CSG tree. */
+export function formatScad(
+  source: ResolvedSource,
+  { title, description, unit }: ScadOptions,
+): string {
   const header = `// ${title}\n// ${description}`;
-  const definitions =
-    source.kind === 'preset'
-      ? [
-          ['/* [Dimensions] */', ...formatCustomizerParameters(source.model)].join('\n'),
-          CIRCLE_DEFINITIONS,
-          PRESET_TEMPLATES[source.model.preset].trim(),
-        ]
-      : [CIRCLE_DEFINITIONS, serializeBodies(source.bodies)];
+  const definitions = formatDefinitions(source);
   const instance =
     unit === 'in'
       ? `// The dimensions above are millimetres; the result is in inches.\nscale(1 / ${MM_PER_INCH}) part();`

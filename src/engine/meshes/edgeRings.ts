@@ -1,0 +1,80 @@
+import { countVertices, getNextHalfEdge, type TriangleMesh } from './TriangleMesh';
+
+export const NO_HALF_EDGE = -1;
+
+/** For each half-edge, the next one in a cycle through all half-edges of its undirected edge. */
+export type EdgeRings = Int32Array;
+
+/** A mesh with its adjacency, whatever its defects. */
+export interface LinkedMesh extends TriangleMesh {
+  readonly rings: EdgeRings;
+}
+
+/** Groups half-edges by their lower vertex, then by their higher one. Linear for any valence. */
+export function linkMesh(mesh: TriangleMesh): LinkedMesh {
+  const { positions, indices } = mesh;
+  const vertexCount = countVertices(mesh);
+  const listHeads = new Int32Array(vertexCount).fill(NO_HALF_EDGE);
+  // An entry holds the link of its lower vertex's list until it joins its ring.
+  const rings = new Int32Array(indices.length);
+  for (let halfEdge = 0; halfEdge < indices.length; halfEdge++) {
+    const lower = Math.min(indices[halfEdge], indices[getNextHalfEdge(halfEdge)]);
+    rings[halfEdge] = listHeads[lower];
+    listHeads[lower] = halfEdge;
+  }
+  const lastLowers = new Int32Array(vertexCount).fill(-1);
+  const ringHeads = new Int32Array(vertexCount);
+  for (let lower = 0; lower < vertexCount; lower++) {
+    for (let halfEdge = listHeads[lower]; halfEdge !== NO_HALF_EDGE;) {
+      const nextInList = rings[halfEdge];
+      const higher = indices[halfEdge] + indices[getNextHalfEdge(halfEdge)] - lower;
+      if (lastLowers[higher] === lower) {
+        rings[halfEdge] = rings[ringHeads[higher]];
+        rings[ringHeads[higher]] = halfEdge;
+      } else {
+        lastLowers[higher] = lower;
+        ringHeads[higher] = halfEdge;
+        rings[halfEdge] = halfEdge;
+      }
+      halfEdge = nextInList;
+    }
+  }
+  return { positions, indices, rings };
+}
+
+export function hasTwoFaces(rings: EdgeRings, halfEdge: number): boolean {
+  return rings[halfEdge] !== halfEdge && rings[rings[halfEdge]] === halfEdge;
+}
+
+/** Returns the half-edges that are alone on their edge. */
+export function listBoundaryHalfEdges(rings: EdgeRings): number[] {
+  const halfEdges: number[] = [];
+  for (let halfEdge = 0; halfEdge < rings.length; halfEdge++) {
+    if (rings[halfEdge] === halfEdge) {
+      halfEdges.push(halfEdge);
+    }
+  }
+  return halfEdges;
+}
+
+/** Returns the half-edges of each edge for which `isSelected` accepts a half-edge. */
+export function listEdges(rings: EdgeRings, isSelected: (halfEdge: number) => boolean): number[][] {
+  const isListed = new Uint8Array(rings.length);
+  const edges: number[][] = [];
+  for (let first = 0; first < rings.length; first++) {
+    if (!isListed[first] && isSelected(first)) {
+      const halfEdges: number[] = [];
+      for (let halfEdge = first; !isListed[halfEdge]; halfEdge = rings[halfEdge]) {
+        isListed[halfEdge] = 1;
+        halfEdges.push(halfEdge);
+      }
+      edges.push(halfEdges);
+    }
+  }
+  return edges;
+}
+
+/** Returns the half-edges of each edge with more than two faces. */
+export function listSingularEdges(rings: EdgeRings): number[][] {
+  return listEdges(rings, (halfEdge) => rings[rings[halfEdge]] !== halfEdge);
+}
