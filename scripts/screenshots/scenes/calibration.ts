@@ -81,7 +81,7 @@ async function showManualStates({ page, saveScreenshot }: SceneContext): Promise
   await waitForText(page, 'Card not found');
   await saveScreenshot('not-found');
 
-  await dragHandle(page, 'Corner 1', 150, 40);
+  await dragHandle(page, 'Corner 1', 190, 40);
   await waitForText(page, 'The corners are crossed');
   await saveScreenshot('crossed');
 

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../ui/components/Badge';
 import { Button } from '../../ui/components/Button';
 import { useAnnouncement } from '../../ui/components/useAnnouncement';
-import { isSameOutline } from './outlines';
+import { computeImageDistancePx, isSameOutline } from './outlines';
 import type { CalibrationModel } from './useCalibrationDraft';
 
 interface CalibrationBarActionProps {
@@ -24,12 +24,17 @@ export function CalibrationBarAction({ model, onRetake }: CalibrationBarActionPr
   const foundLabel = draft.kind === 'card' ? t`Card found` : sheetLabel;
   useAnnouncement(isFound ? foundLabel : null);
 
-  if (isFound) {
-    return <Badge tone="success" size="large" icon={Check} label={foundLabel} />;
-  }
   const candidates = detection.candidates.filter(({ method }) => method === draft.kind);
   const candidate =
     candidates.find(({ corners }) => isSameOutline(corners, points)) ?? candidates[0];
+  // A stored calibration that the user never corrected has exactly the candidate's corners.
+  const isUncorrected = candidate?.corners.every(
+    (corner, index) => computeImageDistancePx(corner, points[index]) === 0,
+  );
+
+  if (isFound || isUncorrected) {
+    return <Badge tone="success" size="large" icon={Check} label={foundLabel} />;
+  }
   if (candidate) {
     return (
       <Button

@@ -21,7 +21,7 @@ const STORAGE_FULL: ImportFailure = {
 
 const PROCESSING_FAILED: ImportFailure = {
   title: msg`The photo couldn’t be prepared`,
-  message: msg`Try again. If it keeps happening, restart the app.`,
+  message: msg`If it keeps happening, restart the app.`,
   isRetryable: true,
 };
 

@@ -5,7 +5,7 @@ import type { ScreenRect } from '../../../ui/canvas/viewTransform';
 import { radius } from '../../../ui/theme';
 
 /** The least share of the photo that a crop keeps. A lower one would often cut off the part. */
-const MIN_KEPT_FRACTION = 0.7;
+const MIN_KEPT_FRACTION = 0.75;
 /** A narrower photo leaves the handles overlapping, so a low frame crops it whatever its shape. */
 const MIN_PHOTO_WIDTH = 320;
 /** Screen space around each handle, so that its ring stays clear of the bars. */
@@ -20,17 +20,18 @@ function placeInterval(length: number, center: number, [min, max]: Interval): In
 }
 
 /**
- * Returns the region of the photo to fit into `frame`. It always includes `handles`. A photo of
- * about the frame's shape is cropped to fill it, and to reach behind the panel's rounded corners.
+ * Returns the region of the photo to fit into `frame`. It always includes `handles`. Above a
+ * panel, a photo of about the frame's shape is cropped to fill it and reach behind the panel's corners.
  */
 export function computeVisibleBounds(
   { widthPx, heightPx }: PhotoInfo,
   frame: ScreenRect,
   handles: readonly Point[],
+  isPanelBelow: boolean,
 ): Bounds {
   const containScale = Math.min(frame.width / widthPx, frame.height / heightPx);
   const coverScale = Math.max(frame.width / widthPx, (frame.height + radius.panel) / heightPx);
-  const isCropped = containScale / coverScale >= MIN_KEPT_FRACTION;
+  const isCropped = isPanelBelow && containScale / coverScale >= MIN_KEPT_FRACTION;
   const scale = isCropped ? coverScale : Math.max(containScale, MIN_PHOTO_WIDTH / widthPx);
   const overlapPx = isCropped ? radius.panel / scale : 0;
 

@@ -19,7 +19,7 @@ export function usePhotoViewport(
   { kind, placements }: CalibrationDraft,
   panelInsets: PanelInsets | null,
 ): { readonly viewport: Viewport; readonly frame: ScreenRect } {
-  const { width, height } = useLayout();
+  const { width, height, isTablet } = useLayout();
   const top = useTopBarHeight();
   const { left = 0, right = 0, bottom = 0 } = panelInsets ?? {};
   const frame = useMemo(
@@ -34,8 +34,8 @@ export function usePhotoViewport(
 
   const { points } = placements[kind];
   const bounds = useMemo(
-    () => computeVisibleBounds(photo, frame, points.map(convertToPoint)),
-    [photo, frame, points],
+    () => computeVisibleBounds(photo, frame, points.map(convertToPoint), !isTablet),
+    [photo, frame, points, isTablet],
   );
   const viewport = useViewport({ bounds, frame: panelInsets && frame, yAxis: 'down' });
 
