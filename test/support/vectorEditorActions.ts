@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Point } from '../../src/core/geometry/point';
+import { dragThroughScreenPoints, tapScreenPoint } from './canvasGestures';
 import { renderApp } from './renderApp';
 import type { TestServices } from './renderWithProviders';
 
@@ -35,29 +34,20 @@ export async function openPlateProject({ platform }: TestServices): Promise<void
 }
 
 export function getFieldValue(label: string): string {
-  return screen.getAllByLabelText(label)[0].props.accessibilityValue.text;
+  const { props } = screen.getAllByLabelText(label)[0];
+  // A read-only field is a View, whose mock does not translate the aria prop.
+  return props['aria-valuetext'] ?? props.accessibilityValue.text;
 }
 
-/** Gesture callbacks and derived values reach the UI runtime a frame after the render. */
-async function waitForUiRuntime(): Promise<void> {
-  await act(() => new Promise((resolve) => requestAnimationFrame(() => setImmediate(resolve))));
+/** Without a layout, the screen point of a drawing point only has its y negated. */
+function convertToScreenPoint({ x, y }: Point): Point {
+  return { x, y: -y };
 }
 
-/** Drags on the canvas. Without a layout, its screen points are drawing points with y negated. */
-export async function dragOnCanvas(points: readonly Point[]): Promise<void> {
-  const events = points.map(({ x, y }) => ({ x, y: -y, numberOfPointers: 1 }));
-  await waitForUiRuntime();
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('canvas-pan'), [
-      { ...events[0], state: State.BEGAN },
-      ...events.map((event) => ({ ...event, state: State.ACTIVE })),
-      { ...events[events.length - 1], state: State.END },
-    ]),
-  );
+export function dragOnCanvas(points: readonly Point[]): Promise<void> {
+  return dragThroughScreenPoints(points.map(convertToScreenPoint));
 }
 
-export async function tapCanvas({ x, y }: Point): Promise<void> {
-  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ x, y: -y, state }));
-  await waitForUiRuntime();
-  await act(async () => fireGestureHandler(getByGestureTestId('canvas-tap'), events));
+export function tapCanvas(point: Point): Promise<void> {
+  return tapScreenPoint(convertToScreenPoint(point));
 }

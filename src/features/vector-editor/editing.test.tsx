@@ -14,6 +14,7 @@ import {
 } from '../../../test/support/vectorEditorActions';
 import { createCircle } from '../../core/geometry/contour';
 import type { LengthUnit } from '../../core/units';
+import { createVectorPaths } from '../../core/vector/createVectorPaths';
 import { setContour } from './document/pathEdits';
 
 async function openPlate({ vectorDocument = PLATE_DOCUMENT, units = 'mm' as LengthUnit } = {}) {
@@ -56,6 +57,17 @@ describe('the Contours tab', () => {
     expect(screen.getByText('Contour 2 · hole')).toBeOnTheScreen();
   });
 
+  test('renders only the first tiles of 3,000 contours', async () => {
+    const contours = Array.from({ length: 3000 }, (_, index) =>
+      createCircle({ x: index % 50, y: Math.floor(index / 50) }, 0.4),
+    );
+    await openPlate({ vectorDocument: { ...PLATE_DOCUMENT, paths: createVectorPaths(contours) } });
+
+    selectTab('Contours');
+
+    expect(screen.getAllByLabelText(/^Contour \d+$/).length).toBeLessThan(30);
+  });
+
   test('measures only the enabled contours', async () => {
     await openPlate();
     selectTab('Contours');
@@ -85,6 +97,16 @@ describe('the Nodes tab', () => {
     pressButton('Add node');
 
     expect(getFieldValue('X')).toBe('25.00 mm');
+  });
+
+  test('bends a segment by its midpoint handle', async () => {
+    await openPlate();
+    selectTab('Nodes');
+    pressButton('Next node');
+
+    await dragOnCanvas([0, -5, -10].map((y) => ({ x: 25, y })));
+
+    expect(await findOutlineSize()).toEqual({ width: 50, height: 60 });
   });
 
   test('undoes a drag in one step', async () => {

@@ -5,7 +5,13 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { ColorToken } from '../../core/rendering/colors';
 import { LARGE_TEXT_FONT_SCALE, useTextStyle, useTheme } from '../theme';
-import { isOutsideLimits, listTickIndices, type Limits, type SliderRange } from './sliderScale';
+import {
+  isOutsideLimits,
+  listTickIndices,
+  snapValue,
+  type Limits,
+  type SliderRange,
+} from './sliderScale';
 
 const TICK_BASELINE = 31;
 const TICK_HEIGHTS = { minor: 9, middle: 13, major: 18 };
@@ -36,7 +42,10 @@ interface Tick {
 }
 
 function createRulerTick(index: number, { range, validRange }: RulerTicksProps): Tick {
-  const isInvalid = isOutsideLimits(index * range.tickStep, validRange);
+  const isInvalid = isOutsideLimits(
+    snapValue(index * range.tickStep, range.tickStep, range),
+    validRange,
+  );
   if (index % range.majorTickInterval === 0) {
     return { height: TICK_HEIGHTS.major, color: isInvalid ? 'danger' : 'text' };
   }

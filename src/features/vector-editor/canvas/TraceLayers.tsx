@@ -70,7 +70,9 @@ export function TraceLayers({
     () => top + height * (isTraced ? revealFraction.get() : scanFraction.get()),
   );
   const scanTransform = useDerivedValue(() => [{ translateY: scanY.get() }]);
-  const scanOpacity = useDerivedValue(() => (revealFraction.get() < 1 ? 1 : 0));
+  const scanOpacity = useDerivedValue(() =>
+    revealFraction.get() < 1 && scanY.get() > top ? 1 : 0,
+  );
   const revealedRect = useDerivedValue(() => ({
     x: 0,
     y: 0,

@@ -29,6 +29,8 @@ export function useDimensions(editor: OutlineEditorModel, tab: EditorTab): Drawi
   const { extremes, roundHoles } = getMeasuredDrawing(editor, tab);
   const uncertaintyMm = vectorDocument?.traceSummary.uncertaintyMm ?? null;
 
+  const hasCollapseMarkers = tab === 'kerf' && cut.collapsedPathIds.size > 0;
+
   function formatOverallLength(lengthMm: number): string {
     if (uncertaintyMm === null) {
       return format.formatLength(lengthMm, unit);
@@ -54,7 +56,11 @@ export function useDimensions(editor: OutlineEditorModel, tab: EditorTab): Drawi
       id: `diameter-${index}`,
       label: formatDiameter(circle.radius),
       variant: tab !== 'nodes' && pathId === selectedPathId ? 'selected' : 'default',
-      anchor: { kind: 'diameter', circle, hasLeader: index === 0 || pathId === selectedPathId },
+      anchor: {
+        kind: 'diameter',
+        circle,
+        hasLeader: (index === 0 && !hasCollapseMarkers) || pathId === selectedPathId,
+      },
     }));
   }
 
@@ -77,6 +83,6 @@ export function useDimensions(editor: OutlineEditorModel, tab: EditorTab): Drawi
   return [
     ...(extremes && tab !== 'nodes' ? createOverallDimensions(extremes, formatOverallLength) : []),
     ...createHoleDimensions(),
-    ...(tab === 'kerf' ? createCollapseMarkers() : []),
+    ...(hasCollapseMarkers ? createCollapseMarkers() : []),
   ];
 }
