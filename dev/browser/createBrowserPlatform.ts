@@ -1,3 +1,4 @@
+import packageManifest from '../../package.json';
 import type { Platform } from '../../src/platform/Platform';
 import type { Scenario } from '../scenario';
 import { convertPhotoOnCanvas, browserPhotoLibrary } from './browserPhotos';
@@ -37,6 +38,11 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
     tiltSensor: createSimulatedTiltSensor(scenario.tilt),
     sharing: createDownloadSharing(scenario.sharing, () => files.isDiskFull),
     system: {
+      openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+      setColorScheme: (scheme) => {
+        document.documentElement.style.colorScheme = scheme ?? 'light dark';
+      },
+      getAppVersion: () => packageManifest.version,
       openSettings: async () => {
         if (window.confirm('System settings (simulated): allow Photo CAD to use the camera?')) {
           grantPermission();

@@ -11,9 +11,12 @@ import { RootNavigator } from './navigation/RootNavigator';
 
 /** Everything that needs the storage. */
 export function AppContent(): ReactElement {
-  const { appearance } = usePreferences();
+  const { appearance, language } = usePreferences();
   return (
-    <AppearanceProvider scheme={appearance === 'system' ? undefined : appearance}>
+    <AppearanceProvider
+      scheme={appearance === 'system' ? undefined : appearance}
+      languageCode={language}
+    >
       <EngineProvider unsupportedNotice={<EngineUnsupportedSheet />}>
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <ToastProvider>

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorScheme } from '../core/rendering/colors';
+import { prioritizeLanguage } from '../i18n/languages';
 import { LocalizationProvider } from '../i18n/LocalizationProvider';
 import { useLayoutDirection } from '../i18n/useLayoutDirection';
 import { usePlatform } from '../platform/PlatformContext';
@@ -10,14 +11,24 @@ import { ThemeProvider, useTheme } from '../ui/theme';
 interface AppearanceProviderProps {
   /** Without it, the app follows the system. */
   readonly scheme?: ColorScheme;
+  /** Without it, the app follows the phone's languages. */
+  readonly languageCode?: string | null;
   readonly children: ReactNode;
 }
 
 /** Provides the language, the layout direction and the theme. */
-export function AppearanceProvider({ scheme, children }: AppearanceProviderProps): ReactElement {
+export function AppearanceProvider({
+  scheme,
+  languageCode = null,
+  children,
+}: AppearanceProviderProps): ReactElement {
   const { system } = usePlatform();
+  useEffect(() => system.setColorScheme(scheme ?? null), [scheme, system]);
+
   return (
-    <LocalizationProvider preferredLanguageTags={system.getLocales()}>
+    <LocalizationProvider
+      preferredLanguageTags={prioritizeLanguage(system.getLocales(), languageCode)}
+    >
       <ThemeProvider scheme={scheme}>
         <RootView>{children}</RootView>
       </ThemeProvider>

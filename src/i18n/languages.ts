@@ -7,6 +7,8 @@ export type LayoutDirection = 'ltr' | 'rtl';
 export interface Language {
   /** ISO 639-1 code, which is also the catalog's directory name. */
   readonly code: string;
+  /** The language's name in itself, which is never translated. */
+  readonly nativeName: string;
   readonly direction: LayoutDirection;
   /** True when the bundled font lacks the language's script. */
   readonly usesSystemFont: boolean;
@@ -15,12 +17,13 @@ export interface Language {
 
 const ENGLISH: Language = {
   code: 'en',
+  nativeName: 'English',
   direction: 'ltr',
   usesSystemFont: false,
   messages: englishMessages,
 };
 
-const LANGUAGES: readonly Language[] = [ENGLISH];
+export const LANGUAGES: readonly Language[] = [ENGLISH];
 
 /** Returns the language of the BCP 47 `languageTag`, or undefined when it has no catalog. */
 export function findLanguage(languageTag: string): Language | undefined {
@@ -36,4 +39,19 @@ export function resolveLanguage(languageTag: string): Language {
 /** Returns the first of `preferredTags` that has a catalog, with its region, or else English. */
 export function selectLanguageTag(preferredTags: readonly string[]): string {
   return preferredTags.find((tag) => findLanguage(tag) !== undefined) ?? ENGLISH.code;
+}
+
+/**
+ * Returns `phoneTags` with the language `chosenCode` first. A phone tag of that language keeps its
+ * region, which decides date and number formats.
+ */
+export function prioritizeLanguage(
+  phoneTags: readonly string[],
+  chosenCode: string | null,
+): readonly string[] {
+  if (chosenCode === null) {
+    return phoneTags;
+  }
+  const regionalTag = phoneTags.find((tag) => findLanguage(tag)?.code === chosenCode);
+  return [regionalTag ?? chosenCode, ...phoneTags];
 }

@@ -52,6 +52,9 @@ export async function createTestPlatform() {
       shareFile: jest.fn<Promise<SharingOutcome>, [OutgoingFile]>(async () => 'completed'),
     },
     system: {
+      openUrl: jest.fn<Promise<void>, [string]>(async () => undefined),
+      setColorScheme: jest.fn(),
+      getAppVersion: () => '1.2.3',
       openSettings: jest.fn(async () => undefined),
       getLocales: jest.fn((): readonly string[] => ['en-US']),
       hideSplashScreen: jest.fn(),

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 
 import { useSampleProject } from '../../features/capture';
@@ -7,6 +8,7 @@ import { PresetPicture } from '../../features/parametric-editor';
 import { HomeScreen, type CreateOption, type ProjectStep } from '../../features/projects';
 import type { Project } from '../../storage/ProjectRepository';
 import { GasketThumbnail } from '../../ui/artwork/GasketThumbnail';
+import { IconButton } from '../../ui/components/IconButton';
 import type { RouteProps } from './routes';
 
 export function HomeRoute({ navigation }: RouteProps<'Home'>): ReactElement {
@@ -46,6 +48,13 @@ export function HomeRoute({ navigation }: RouteProps<'Home'>): ReactElement {
       isFocused={isFocused}
       createOptions={createOptions}
       sample={{ isLoading: sample.isLoading, onOpen: sample.openSample }}
+      headerAction={
+        <IconButton
+          icon={Settings}
+          accessibilityLabel={t`Settings`}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
       onOpenProject={openProject}
     />
   );

@@ -11,6 +11,7 @@ import { HomeRoute } from './HomeRoute';
 import { ParametricEditorRoute } from './ParametricEditorRoute';
 import { ParametricExportRoute } from './ParametricExportRoute';
 import type { RouteParameters } from './routes';
+import { SettingsRoute } from './SettingsRoute';
 import { VectorEditorRoute } from './VectorEditorRoute';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeRoute} />
+        <Stack.Screen name="Settings" component={SettingsRoute} />
         <Stack.Screen
           name="Capture"
           component={CaptureRoute}

@@ -3,18 +3,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LengthUnit } from '../../core/units';
-import { useFormat } from '../../i18n/useFormat';
 import { FormatOption } from '../../ui/components/FormatOption';
 import { Grid } from '../../ui/components/Grid';
 import { ListGroup } from '../../ui/components/ListGroup';
-import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { SettingsRow } from '../../ui/components/SettingsRow';
 import { Switch } from '../../ui/components/Switch';
+import { UnitsRow } from '../../ui/components/UnitsRow';
 import { useLayout } from '../../ui/theme';
 import type { ExportOptions } from './useExportOptions';
-
-const UNITS: readonly LengthUnit[] = ['mm', 'in'];
 
 export interface FormatChoice<Format extends string> {
   readonly format: Format;
@@ -41,7 +37,6 @@ export function ExportOptionsForm<Format extends string>({
   formatRow,
 }: ExportOptionsFormProps<Format>): ReactNode {
   const { t } = useLingui();
-  const { formatUnit } = useFormat();
   const { isLargeText } = useLayout();
 
   return (
@@ -62,23 +57,11 @@ export function ExportOptionsForm<Format extends string>({
       </View>
       <ListGroup>
         {isCalibrated && (
-          <SettingsRow
-            title={t`Units`}
-            detail={unitDetail}
-            control={
-              <SegmentedControl
-                accessibilityLabel={t`Units`}
-                segments={UNITS.map((unit) => ({ value: unit, label: formatUnit(unit) }))}
-                value={options.unit}
-                onChange={options.setUnit}
-                style={styles.units}
-              />
-            }
-          />
+          <UnitsRow detail={unitDetail} value={options.unit} onChange={options.setUnit} />
         )}
         <SettingsRow
           title={t`ZIP pack`}
-          detail={t`Several formats in one file`}
+          detail={t`Several formats, counts as 1 export`}
           control={
             <Switch
               accessibilityLabel={t`ZIP pack`}
@@ -92,8 +75,3 @@ export function ExportOptionsForm<Format extends string>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The negative margin gives the control the same inset on its three outer sides.
-  units: { minWidth: 136, marginEnd: -7 },
-});

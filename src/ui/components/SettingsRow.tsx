@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { Icon, type IconComponent } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,6 +17,10 @@ interface SettingsRowProps {
   readonly control?: ReactNode;
   /** Makes the row a link with a chevron. */
   readonly onPress?: () => void;
+  /** Omits the chevron, for an `onPress` that acts at once instead of opening something. */
+  readonly isAction?: boolean;
+  /** Shows a spinner instead of the chevron, and ignores presses. */
+  readonly isLoading?: boolean;
 }
 
 export function SettingsRow({
@@ -25,6 +30,8 @@ export function SettingsRow({
   value,
   control,
   onPress,
+  isAction = false,
+  isLoading = false,
 }: SettingsRowProps): ReactNode {
   const content = (
     <>
@@ -50,12 +57,15 @@ export function SettingsRow({
       accessibilityLabel={title}
       accessibilityHint={detail}
       aria-valuetext={value}
+      aria-busy={isLoading}
+      disabled={isLoading}
       feedback="row"
       onPress={() => onPress()}
       style={styles.row}
     >
       {content}
-      <Icon icon={ChevronRight} color="textSecondary" isDirectional />
+      {isLoading && <Spinner color="textSecondary" />}
+      {!isLoading && !isAction && <Icon icon={ChevronRight} color="textSecondary" isDirectional />}
     </Touchable>
   );
 }

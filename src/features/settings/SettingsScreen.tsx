@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../ui/components/Screen';
+import { ScrollColumn } from '../../ui/components/ScrollColumn';
+import { TopBar } from '../../ui/components/TopBar';
+import { DefaultsSection } from './DefaultsSection';
+import { PreferenceSheets } from './PreferenceSheets';
+import { SettingsNote } from './SettingsNote';
+import { SettingsSection } from './SettingsSection';
+import { usePreferenceEditor } from './usePreferenceEditor';
+
+interface SettingsScreenProps {
+  /** The rows of other features for "Data and privacy", each with a key. */
+  readonly dataRows: readonly ReactNode[];
+  readonly onBack: () => void;
+}
+
+export function SettingsScreen({ dataRows, onBack }: SettingsScreenProps): ReactNode {
+  const { t } = useLingui();
+  const editor = usePreferenceEditor();
+
+  return (
+    <Screen overlays={<PreferenceSheets editor={editor} />}>
+      <TopBar title={t`Settings`} onBack={onBack} />
+      <ScrollColumn>
+        <DefaultsSection editor={editor} />
+        <SettingsSection title={t`Data and privacy`}>{dataRows}</SettingsSection>
+        <SettingsNote
+          icon={CloudOff}
+          title={t`Not in your phone’s backup`}
+          message={t`Projects stay on this phone and are left out of iCloud and Android backups. Back them up to a file before you change phones.`}
+        />
+        <SettingsNote
+          icon={Info}
+          title={t`About accuracy`}
+          message={t`Results depend on photo quality, lighting and camera angle. Check dimensions before cutting or printing.`}
+        />
+      </ScrollColumn>
+    </Screen>
+  );
+}
