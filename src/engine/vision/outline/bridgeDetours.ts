@@ -10,8 +10,8 @@ import {
 } from '../../../core/geometry/point';
 import { createPolyline, getPoints } from '../../contours/Polyline';
 import { computeMedian } from '../image/statistics';
-import { computeContrast, Q, sampleColors } from './edgeProfile';
-import { isPainted, type PartView } from './wallGeometry';
+import { computeContrast, NOISE_CONTRAST, sampleColors } from './edgeProfile';
+import { isPainted, MIN_RESOLVED_WALL_PX, type PartView } from './wallGeometry';
 
 /** Points on each side over which a turn, or the direction next to a detour, is measured. */
 const TURN_SPAN = 2;
@@ -25,8 +25,10 @@ const MAX_DETOUR_POINT_COUNT = 50;
 const MIN_DETOUR_DEPTH_PX = 2;
 /** Samples across a bridge: an edge may lie two pixels to either side of it. */
 const PROFILE_SAMPLE_COUNT = 7;
-/** A fainter edge, in sRGB levels, is noise. */
-const MIN_BRIDGE_CONTRAST = 6;
+/** Contrast along a bridge relative to its neighbours. Higher keeps more specks, lower cuts real teeth. */
+const MIN_CONTRAST_RATIO = 0.3;
+/** The chord of a narrow-necked speck has no direction until it is extended by this many points. */
+const NECK_EXTENSION = 2;
 const PROBE_FRACTIONS = [0.3, 0.4, 0.5, 0.6, 0.7];
 
 function computeDirection(start: Point, end: Point): Point {
@@ -37,7 +39,8 @@ function computeDirection(start: Point, end: Point): Point {
 function measureContrast({ image, topToBottom }: PartView, point: Point, direction: Point): number {
   const normal = { x: direction.y, y: -direction.x };
   const bottom = transformPoint(topToBottom, point);
-  const isWallVisible = computeDotProduct(subtractVectors(bottom, point), normal) >= Q.thin;
+  const isWallVisible =
+    computeDotProduct(subtractVectors(bottom, point), normal) >= MIN_RESOLVED_WALL_PX;
   const colors = new Float32Array(PROFILE_SAMPLE_COUNT * 3);
   const contrasts = new Float32Array(PROFILE_SAMPLE_COUNT);
   for (const center of isWallVisible ? [point, bottom] : [point]) {
@@ -90,7 +93,7 @@ function canBridge(
     (measureContrast(view, getPoint(start - 1), incoming) +
       measureContrast(view, getPoint(end + 1), outgoing)) /
     2;
-  return contrast > Math.max(MIN_BRIDGE_CONTRAST, Q.support * neighborContrast);
+  return contrast > Math.max(NOISE_CONTRAST, MIN_CONTRAST_RATIO * neighborContrast);
 }
 
 /**
@@ -119,7 +122,8 @@ export function bridgeDetours(view: PartView, boundary: Float64Array): Float64Ar
       if (
         !isTurn[end % length] &&
         isTurn[(end - 1) % length] &&
-        canBridge(view, getPoint, start, end)
+        (canBridge(view, getPoint, start, end) ||
+          canBridge(view, getPoint, start - NECK_EXTENSION, end + NECK_EXTENSION))
       ) {
         for (let index = start + 1; index < end; index++) {
           isKept[index % length] = false;

@@ -1,28 +1,18 @@
 import type { RgbaImage } from '../../photos/RgbaImage';
 import { clampValue } from '../image/statistics';
 
-export const Q = {
-  noise: 6,
-  change: 0.25,
-  dist: 0.03,
-  minor: 0.4,
-  wchange: 8,
-  prior: 0.6,
-  wall: 0.4,
-  thin: 3,
-  topv: 0.5,
-  support: 0.3,
-  prior0: -0.3,
-  lin: 1,
-  reach: 2,
-  ...(globalThis as { Q?: object }).Q,
-};
+/** Contrast in sRGB levels that sensor noise and JPEG give a flat surface. */
+export const NOISE_CONTRAST = 6;
+/**
+ * A lens blurs in linear light (exponent 2.2), but a camera sharpens after encoding (exponent 1),
+ * so an edge is symmetric in between. Either extreme moves it by about 0.3 px.
+ */
+const EDGE_EXPONENT = 1.45;
 
-/** Linear light for each sRGB level. The extra entry allows interpolation at level 255. */
-const LINEAR_LEVELS = Float32Array.from(
+/** The extra entry allows interpolation at level 255. */
+const INTENSITIES = Float32Array.from(
   { length: 257 },
-  (_, level) =>
-    (level <= 10 ? level / 255 / 12.92 : ((level / 255 + 0.055) / 1.055) ** 2.4) ** Q.lin,
+  (_, level) => (level / 255) ** EDGE_EXPONENT,
 );
 
 /** Equally spaced positions in photo pixels. */
@@ -34,9 +24,10 @@ export interface SampleLine {
   readonly count: number;
 }
 
-export function convertToLinear(level: number): number {
+/** Converts an sRGB level to the scale in which a blurred edge is symmetric. */
+export function convertToIntensity(level: number): number {
   const index = level | 0;
-  return LINEAR_LEVELS[index] + (LINEAR_LEVELS[index + 1] - LINEAR_LEVELS[index]) * (level - index);
+  return INTENSITIES[index] + (INTENSITIES[index + 1] - INTENSITIES[index]) * (level - index);
 }
 
 /** Writes the bilinear RGB samples along `line` to `target`, from `targetOffset` on. */
@@ -79,20 +70,20 @@ export function computeContrast(colors: Float32Array, offset: number): number {
 
 /** The score saturates, so that two faint edges in the right positions outweigh one strong edge. */
 export function scoreContrast(contrast: number): number {
-  return Math.log(1 + contrast / Q.noise);
+  return Math.log(1 + contrast / NOISE_CONTRAST);
 }
 
 /**
  * Returns where the colour is halfway between its values `reach` samples before and after `offset`,
- * in samples from `offset`. It works in linear light, in which a lens blurs symmetrically.
+ * in samples from `offset`.
  */
 export function locateStep(colors: Float32Array, offset: number, reach: number): number {
   const inner = offset - reach * 3;
   const outer = offset + reach * 3;
   const projectColor = (position: number): number =>
-    (colors[outer] - colors[inner]) * convertToLinear(colors[position]) +
-    (colors[outer + 1] - colors[inner + 1]) * convertToLinear(colors[position + 1]) +
-    (colors[outer + 2] - colors[inner + 2]) * convertToLinear(colors[position + 2]);
+    (colors[outer] - colors[inner]) * convertToIntensity(colors[position]) +
+    (colors[outer + 1] - colors[inner + 1]) * convertToIntensity(colors[position + 1]) +
+    (colors[outer + 2] - colors[inner + 2]) * convertToIntensity(colors[position + 2]);
   const middle = (projectColor(inner) + projectColor(outer)) / 2;
   let previous = projectColor(offset);
   const direction = previous < middle ? 1 : -1;

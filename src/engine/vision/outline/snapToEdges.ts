@@ -1,19 +1,26 @@
-import { findCell } from '../image/Raster';
 import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
-import { computeContrast, locateStep, Q, sampleColors, scoreContrast } from './edgeProfile';
+import { computeContrast, locateStep, sampleColors, scoreContrast } from './edgeProfile';
 import { findBestStates } from './findBestStates';
 import {
   computeBottomShares,
   computeWalls,
+  getWallVector,
+  isHidden,
   isPainted,
+  MIN_RESOLVED_WALL_PX,
   type PartView,
   type Walls,
 } from './wallGeometry';
 
 /** An edge's blur ends within this many pixels on each side. */
-const BLUR_REACH_PX = Q.reach;
-/** A bottom edge is visible when the top face is at least this far beyond it. */
-const CLEARANCE_PX = 3;
+const BLUR_REACH_PX = 2;
+/** Weight of the wall edge that is expected to be the fainter one. */
+const MINOR_EDGE_WEIGHT = 0.4;
+/** Edge score that a pixel of offset costs: from the initial path, and from the previous point. */
+const DISTANCE_COST = 0.03;
+const CHANGE_COST = 0.25;
+/** The bottom edge depends on the typed thickness, so it must be much clearer than the top to be used. */
+const MIN_BOTTOM_PREFERENCE = 0.15;
 const PREFERENCE_PASS_COUNT = 4;
 
 interface ShadedWalls extends Walls {
@@ -40,20 +47,15 @@ function sampleProfiles(
   const bottomColors = new Float32Array(topColors.length);
   for (let index = 0; index < path.pointCount; index++) {
     const widthPx = Math.max(0, walls.widthsPx[index]);
-    const isResolved = widthPx >= Q.thin;
+    const isResolved = widthPx >= MIN_RESOLVED_WALL_PX;
     // The two edges of a narrow wall blur into one, which lies between them.
     const shiftPx = isResolved ? 0 : walls.bottomShares[index] * widthPx;
     const line = getNormalLine(path, index, sampleCount, 1, shiftPx);
     sampleColors(image, line, topColors, index * sampleCount * 3);
-    if (isResolved) {
-      const { stepX, stepY } = line;
-      const xPx = line.xPx + walls.vectors[index * 2];
-      const yPx = line.yPx + walls.vectors[index * 2 + 1];
-      const ahead = radiusPx + BLUR_REACH_PX + CLEARANCE_PX;
-      if (!mask.values[findCell(mask, xPx + ahead * stepX, yPx + ahead * stepY)]) {
-        const bottomLine = { xPx, yPx, stepX, stepY, count: sampleCount };
-        sampleColors(image, bottomLine, bottomColors, index * sampleCount * 3);
-      }
+    const wall = getWallVector(walls, index);
+    if (isResolved && !isHidden(mask, path, index, wall)) {
+      const bottomLine = { ...line, xPx: line.xPx + wall.x, yPx: line.yPx + wall.y };
+      sampleColors(image, bottomLine, bottomColors, index * sampleCount * 3);
     }
   }
   return { sampleCount, topColors, bottomColors };
@@ -68,18 +70,20 @@ function findEdgeOffsets(profiles: Profiles, walls: ShadedWalls, radiusPx: numbe
     (index * sampleCount + BLUR_REACH_PX + state) * 3;
   const scores = new Float32Array(pointCount * stateCount);
   for (let index = 0; index < pointCount; index++) {
-    const isResolved = walls.widthsPx[index] >= Q.thin;
-    const bottomWeight = isResolved ? Q.minor + (1 - Q.minor) * walls.bottomShares[index] : 0;
-    const topWeight = Math.min(1, 1 + Q.minor - bottomWeight);
+    const isResolved = walls.widthsPx[index] >= MIN_RESOLVED_WALL_PX;
+    const bottomWeight = isResolved
+      ? MINOR_EDGE_WEIGHT + (1 - MINOR_EDGE_WEIGHT) * walls.bottomShares[index]
+      : 0;
+    const topWeight = Math.min(1, 1 + MINOR_EDGE_WEIGHT - bottomWeight);
     for (let state = 0; state < stateCount; state++) {
       const offset = getOffset(index, state);
       scores[index * stateCount + state] =
         topWeight * scoreContrast(computeContrast(topColors, offset)) +
         (isResolved ? bottomWeight * scoreContrast(computeContrast(bottomColors, offset)) : 0) -
-        Q.dist * Math.abs(state - radiusPx);
+        DISTANCE_COST * Math.abs(state - radiusPx);
     }
   }
-  const changeCosts = new Float64Array(pointCount).fill(Q.change);
+  const changeCosts = new Float64Array(pointCount).fill(CHANGE_COST);
   return findBestStates(scores, stateCount, changeCosts).map((state, index) =>
     getOffset(index, state),
   );
@@ -120,7 +124,7 @@ export function snapToEdges(view: PartView, path: EdgePath, radiusPx: number): F
   const bottomPreferences = smoothCyclic(
     bottomContrasts.map(
       (contrast, index) =>
-        Q.topv * contrast * (0.3 + walls.bottomShares[index]) -
+        contrast * (MIN_BOTTOM_PREFERENCE + walls.bottomShares[index] / 2) -
         computeContrast(topColors, offsets[index]),
     ),
     1,

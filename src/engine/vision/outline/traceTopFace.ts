@@ -1,5 +1,5 @@
 import type { Polyline } from '../../contours/Polyline';
-import type { Component } from '../image/labelComponents';
+import { containsCell, type Component } from '../image/labelComponents';
 import { traceBoundary } from '../image/traceBoundary';
 import { bridgeDetours } from './bridgeDetours';
 import { createEdgePath } from './EdgePath';
@@ -13,6 +13,19 @@ const WALL_SPACING_CELLS = 0.8;
 /** Point spacing and search radius of the final pass. The lens blurs away any finer detail. */
 const FINE_SPACING_PX = 2;
 const FINE_RADIUS_PX = 2;
+const MAX_DEBRIS_SHARE = 0.02;
+
+/** Returns whether `region` is a piece of wall or shadow that came loose from one of `originals`. */
+function isDebris(region: Component, originals: readonly Component[]): boolean {
+  return (
+    region.value === 1 &&
+    originals.some(
+      (original) =>
+        region.cellCount < MAX_DEBRIS_SHARE * original.cellCount &&
+        containsCell(original, region.firstCell),
+    )
+  );
+}
 
 function refineBoundary(view: PartView, region: Component): Polyline {
   const { cellSizePx } = view.mask;
@@ -39,7 +52,7 @@ export function traceTopFace(
     createEdgePath(traceBoundary(view.mask, region), spacingPx),
   );
   const topView = { ...view, mask: removeWalls(view, paths) };
-  return removeSmallRegions(topView.mask, minAreaPx2).map((region) =>
-    refineBoundary(topView, region),
-  );
+  return removeSmallRegions(topView.mask, minAreaPx2)
+    .filter((region) => !isDebris(region, regions))
+    .map((region) => refineBoundary(topView, region));
 }

@@ -6,12 +6,19 @@ import {
   transformPoint,
   type Matrix3,
 } from '../../../core/geometry/matrix3';
+import type { Point } from '../../../core/geometry/point';
 import type { RgbaImage } from '../../photos/RgbaImage';
 import { findCell, type PhotoRaster } from '../image/Raster';
 import { clampValue } from '../image/statistics';
 import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
-import { convertToLinear, Q, sampleColors } from './edgeProfile';
+import { convertToIntensity, sampleColors } from './edgeProfile';
 
+/** The top and bottom edges of a narrower wall blur into one. */
+export const MIN_RESOLVED_WALL_PX = 3;
+/** A wall receives less light than the top face. */
+const WALL_INTENSITY_RATIO = 0.4;
+/** A bottom edge is visible when the top face starts at least this far beyond it. */
+const CLEARANCE_PX = 3;
 /** Distance from the boundary at which the colours of its two sides are read. */
 const SIDE_DISTANCE_PX = 4;
 const SHARE_PASS_COUNT = 8;
@@ -36,6 +43,29 @@ export interface Walls {
   readonly vectors: Float64Array;
   /** Width along the path's normal in px. Negative where the part hides its wall. */
   readonly widthsPx: Float64Array;
+}
+
+/** Returns whether the mask covers the position `distancePx` along the normal from a shifted point. */
+export function isCovered(
+  mask: PhotoRaster,
+  path: EdgePath,
+  index: number,
+  shift: Point,
+  distancePx: number,
+): boolean {
+  const xPx = path.coordinates[index * 2] + shift.x + distancePx * path.normals[index * 2];
+  const yPx = path.coordinates[index * 2 + 1] + shift.y + distancePx * path.normals[index * 2 + 1];
+  return mask.values[findCell(mask, xPx, yPx)] === 1;
+}
+
+/** Returns whether the far side of a narrow gap hides the point at `shift` from point `index`. */
+export function isHidden(mask: PhotoRaster, path: EdgePath, index: number, shift: Point): boolean {
+  return isCovered(mask, path, index, shift, CLEARANCE_PX);
+}
+
+/** Returns `fraction` of the vector down the wall at point `index`. */
+export function getWallVector({ vectors }: Walls, index: number, fraction: number = 1): Point {
+  return { x: fraction * vectors[index * 2], y: fraction * vectors[index * 2 + 1] };
 }
 
 export function computeTopToBottom(camera: Camera | null, thicknessMm: number): Matrix3 {
@@ -72,9 +102,9 @@ export function computeBottomShares(
     let product = 0;
     let squaredContrast = Number.EPSILON;
     for (let channel = 0; channel < 3; channel++) {
-      const top = convertToLinear(colors[channel]);
-      const outside = convertToLinear(colors[3 + channel]);
-      product += (Q.wall * top - outside) * (top - outside);
+      const top = convertToIntensity(colors[channel]);
+      const outside = convertToIntensity(colors[3 + channel]);
+      product += (WALL_INTENSITY_RATIO * top - outside) * (top - outside);
       squaredContrast += (top - outside) * (top - outside);
     }
     shares[index] = clampValue(product / squaredContrast, 0, 1);

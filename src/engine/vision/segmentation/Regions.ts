@@ -3,32 +3,19 @@ import type { Scene } from './describeScene';
 import { solveMinimumCut } from './minimumCut';
 import type { RegionGraph } from './RegionGraph';
 
-export const P = {
-  merge: [0.008, 0.016, 0.028],
-  open: 0.03,
-  lambda: 20,
-  sigma: 0.04,
-  eps: 0.2,
-  hullGain: 0.4,
-  fgPrior: -1,
-  rough: 0,
-  dbg: 0,
-  ...(globalThis as { P?: object }).P,
-};
-
 /** Regions of one colour class merge across mean steps below each of these in turn. */
-const MERGE_STEPS = P.merge;
+const MERGE_STEPS = [0.008, 0.016, 0.028];
 /** The open background absorbs its neighbours across mean steps below this, this many times. */
-const MAX_PENUMBRA_STEP = P.open;
+const MAX_PENUMBRA_STEP = 0.03;
 const ABSORPTION_COUNT = 3;
 /** A region is open background when this many of its cells, and this share, certainly are. */
 const MIN_OPEN_CELL_COUNT = 200;
 const MIN_OPEN_SHARE = 0.05;
 /** The faintest step that counts as an object's edge on a smooth background. */
-export const MIN_EDGE_STEP = P.sigma;
+export const MIN_EDGE_STEP = 0.04;
 /** Cost of one cell of outline, in cells of certain evidence: through flat colour, and along an edge. */
-const FLAT_CUT_COST = P.lambda;
-const EDGE_CUT_COST = P.eps;
+const FLAT_CUT_COST = 20;
+const EDGE_CUT_COST = 0.2;
 /** The same for an outline along the border of the examined area, where no edge confirms it. */
 const BORDER_CUT_COST = 15;
 /** Keeps the open background out of every selection, for each of its cells. */

@@ -1,25 +1,22 @@
 import { clampValue } from '../image/statistics';
 import { ColorClass, UNKNOWN_LOG_DENSITY } from './backgroundModel';
-import { extendsPart, isObject, showsBackground } from './groupRules';
+import { extendsPart, isHoleFloor, isObject, showsBackground } from './groupRules';
 import { CERTAIN_LOG_RATIO, fitPartModel, scoreColors, type PartModel } from './partModel';
-import { computeCompactness, groupRegions, Role, selectGroups } from './regionGroups';
-import { P, type Regions } from './Regions';
+import { groupRegions, Role, selectGroups } from './regionGroups';
+import type { Regions } from './Regions';
 
 /** Evidence of a shadow's colour: weakly against a part by itself, and for one when edges enclose it. */
 const SHADOW_SCORE = -0.1;
-const ENCLOSED_SHADOW_SCORE = P.hullGain;
+const ENCLOSED_SHADOW_SCORE = 0.4;
 /** A smooth region is a part's face when it is this large, fills this share of its hull, and has edges. */
 const MIN_FACE_AREA = 500;
 const MIN_FACE_SHARE = 0.4;
 const MIN_FACE_SHARP_SHARE = 0.7;
 const ITERATION_COUNT = 2;
-
-export interface Classification {
-  /** 1 for each region that belongs to a part. */
-  readonly selection: Uint8Array;
-  /** Colour evidence for each superpixel, from −1 (background) to 1 (part). */
-  readonly scores: Float32Array;
-}
+/** A hole that shows less background than this is known only by its wall. */
+const MIN_FLOOR_SHARE = 0.3;
+/** A part below this log lightness, relative to the background, has walls that look like its top. */
+const MAX_DARK_LIGHTNESS = -0.3;
 
 function scoreForeignColors({ background }: Regions): Float32Array {
   return background.logDensities.map((logDensity, index) => {
@@ -35,7 +32,7 @@ function findHull(regions: Regions, foreignScores: Float32Array): Uint8Array {
       if (regions.background.colorClasses[index] !== ColorClass.lit) {
         return Math.max(ENCLOSED_SHADOW_SCORE, score);
       }
-      return regions.isFragment(regions.labels[index]) ? 0 : -1;
+      return regions.isFragment(regions.labels[index]) && !regions.scene.isTextured ? 0 : -1;
     }),
   );
 }
@@ -55,18 +52,75 @@ function addFaceScores(regions: Regions, hull: Uint8Array, scores: Float32Array)
 function findCore(
   regions: Regions,
   initialScores: Float32Array,
-): Classification & { model: PartModel | null } {
-  let scores = initialScores;
-  let selection = regions.selectRegions(scores);
+): { core: Uint8Array; model: PartModel | null } {
+  let core = regions.selectRegions(initialScores);
   let model: PartModel | null = null;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    model = fitPartModel(regions, selection);
-    if (model) {
-      scores = scoreColors(regions, model);
-      selection = regions.selectRegions(scores);
-    }
+    model = fitPartModel(regions, core);
+    core = model ? regions.selectRegions(scoreColors(regions, model)) : core;
   }
-  return { selection, scores, model };
+  return { core, model };
+}
+
+/** Adds the pieces of `hull` that continue the outline of `core`, such as a steel blade on a handle. */
+function extendCore(
+  regions: Regions,
+  core: Uint8Array,
+  hull: Uint8Array,
+  model: PartModel | null,
+): Uint8Array {
+  const roles = core.map((role, region) =>
+    role === Role.background && hull[region] ? Role.undecided : role,
+  );
+  return selectGroups(groupRegions(regions, roles), (group) =>
+    group.role === Role.undecided ? extendsPart(group, model) : group.role === Role.part,
+  );
+}
+
+function fillHighlights(
+  regions: Regions,
+  selection: Uint8Array,
+  model: PartModel | null,
+): Uint8Array {
+  return selectGroups(
+    groupRegions(regions, selection),
+    (group) => group.role === Role.part || !showsBackground(group, model),
+  );
+}
+
+/** Removes from `core` the small patches beside a hole that could be the background seen through it. */
+function completeHoles(regions: Regions, core: Uint8Array): Uint8Array {
+  const { groups, labels } = groupRegions(regions, core);
+  const roles = core.map((role, region) => {
+    if (role === Role.background) {
+      return groups[labels[region]].exteriorArea > 0 ? Role.part : Role.background;
+    }
+    const explainedCount = regions.litCellCounts[region] + regions.shadowCellCounts[region];
+    return 2 * explainedCount > regions.cellCounts[region] ? Role.undecided : Role.part;
+  });
+  return selectGroups(groupRegions(regions, roles), (group) => !isHoleFloor(group)).map(
+    (isKept, region) => isKept & core[region],
+  );
+}
+
+/**
+ * Adds the walls of a dark part back to `selection`. They are only slightly darker than its top, so
+ * a colour model cuts through them raggedly, whereas their bottom edge is clear.
+ */
+function addWalls(regions: Regions, selection: Uint8Array, { mainColor }: PartModel): Uint8Array {
+  const { groups, labels } = groupRegions(regions, selection);
+  const { colorClasses } = regions.background;
+  const wallCellCounts = regions.integrate((index) =>
+    Number(
+      colorClasses[index] === ColorClass.foreign &&
+        regions.scene.relativeColors[index * 3] < mainColor[0],
+    ),
+  );
+  return selection.map((role, region) => {
+    const { litArea, shadowArea, area } = groups[labels[region]];
+    const isBlindHole = litArea + shadowArea < MIN_FLOOR_SHARE * area;
+    return role | Number(!isBlindHole && 2 * wallCellCounts[region] > regions.cellCounts[region]);
+  });
 }
 
 function removeStains(regions: Regions, selection: Uint8Array): Uint8Array {
@@ -74,52 +128,19 @@ function removeStains(regions: Regions, selection: Uint8Array): Uint8Array {
   const [mainPart] = grouping.groups
     .filter(({ role }) => role === Role.part)
     .sort((first, second) => second.contrastSum - first.contrastSum);
-  return selectGroups(
-    grouping,
-    (group) => group.role === Role.part && isObject(group, mainPart, regions.scene.isTextured),
-  );
+  return selectGroups(grouping, (group) => group.role === Role.part && isObject(group, mainPart));
 }
 
-/** Decides which regions are parts, from their colours and from the edges that enclose them. */
-export function classifyRegions(regions: Regions): Classification {
+/** Returns the mask of the regions that are parts, by their colours and the edges that enclose them. */
+export function classifyRegions(regions: Regions): Uint8Array {
   const foreignScores = scoreForeignColors(regions);
   const hull = findHull(regions, foreignScores);
-  const {
-    selection: core,
-    scores,
-    model,
-  } = findCore(regions, addFaceScores(regions, hull, foreignScores));
-  const roles = core.map((role, region) =>
-    role === Role.background && hull[region] ? Role.undecided : role,
-  );
-  const body = selectGroups(groupRegions(regions, roles), (group) =>
-    group.role === Role.undecided ? extendsPart(group, model) : group.role === Role.part,
-  );
-  if (P.dbg)
-    for (const g of groupRegions(regions, body).groups)
-      if (!g.role && !g.exteriorArea && g.area > 11)
-        console.log(
-          showsBackground(g, model),
-          g.area,
-          [
-            g.litArea / g.area,
-            g.smoothLitArea / g.area,
-            g.shadowArea / g.area,
-            g.brightArea / g.area,
-            g.color[0],
-            g.visiblePerimeter / g.perimeter,
-            computeCompactness(g),
-          ]
-            .map((v) => v.toFixed(2))
-            .join(' '),
-        );
-  const filledBody = selectGroups(
-    groupRegions(regions, body),
-    (group) => group.role === Role.part || !showsBackground(group, model),
-  );
-  return {
-    selection: removeStains(regions, filledBody),
-    scores,
-    ...{ first: { scores: foreignScores, selection: hull } },
-  };
+  const { core, model } = findCore(regions, addFaceScores(regions, hull, foreignScores));
+  const body = extendCore(regions, core, hull, model);
+  if (!model?.isPlain) {
+    return removeStains(regions, fillHighlights(regions, body, model));
+  }
+  const topFace = fillHighlights(regions, completeHoles(regions, body), model);
+  const isDark = model.mainColor[0] < MAX_DARK_LIGHTNESS;
+  return removeStains(regions, isDark ? addWalls(regions, topFace, model) : topFace);
 }

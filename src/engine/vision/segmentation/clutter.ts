@@ -15,6 +15,8 @@ const MIN_SUBJECT_AREA_RATIO = 0.05;
 /** A ruler line lies within this many cells of the ruler, which covers this share of that band. */
 const RULER_BAND_RADIUS = 4;
 const MIN_RULER_BAND_SHARE = 0.15;
+/** Knots and chips of a textured background reach this many cells: about 7 mm across. */
+const MAX_CHIP_CELL_COUNT = 300;
 
 function touchesBorder({ width, values }: PhotoRaster, part: Component): boolean {
   let isTouching = false;
@@ -56,6 +58,13 @@ function findParts(mask: PhotoRaster): Component[] {
 
 function hasRival(part: Component, rivals: readonly Component[]): boolean {
   return rivals.some(({ cellCount }) => cellCount > MIN_SUBJECT_AREA_RATIO * part.cellCount);
+}
+
+/** Erases the objects that are as small as the pattern of a textured background. */
+export function removePatternChips(mask: PhotoRaster): void {
+  for (const part of findParts(mask).filter(({ cellCount }) => cellCount < MAX_CHIP_CELL_COUNT)) {
+    paintComponent(mask, part, 0);
+  }
 }
 
 /** Erases objects that reach in from the border of `area`, such as a foot or a table's edge. */

@@ -5,7 +5,7 @@ import type { ReducedImage } from '../image/reduceImage';
 import { clampValue, computeQuantile } from '../image/statistics';
 import { fitBackgroundModel } from './backgroundModel';
 import { classifyRegions } from './classifyRegions';
-import { removeBorderClutter, removeRuler } from './clutter';
+import { removeBorderClutter, removePatternChips, removeRuler } from './clutter';
 import { drawSamples } from './colorMixture';
 import { describeScene, type Scene } from './describeScene';
 import { computeContrast, getColor } from './logColor';
@@ -66,7 +66,7 @@ export function createForegroundMap(image: ReducedImage, searchArea: SearchArea)
   const area = rasterizeSearchArea(image, searchArea);
   const scene = describeScene(image, area);
   const regions = new Regions(scene, fitBackgroundModel(scene));
-  const { selection } = classifyRegions(regions);
+  const selection = classifyRegions(regions);
   const isSelected = new Uint8Array(regions.labels.length).map(
     (_, index) => selection[regions.labels[index]],
   );
@@ -74,6 +74,7 @@ export function createForegroundMap(image: ReducedImage, searchArea: SearchArea)
   addByLabel(mask.values, scene.superpixels.labels, isSelected);
   if (scene.isTextured) {
     applyMajorityFilter(mask);
+    removePatternChips(mask);
   }
   removeBorderClutter(mask, area);
   if (searchArea.rulerLine) {

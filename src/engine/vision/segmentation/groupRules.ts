@@ -10,6 +10,7 @@ const MIN_HOLE_EDGE_SHARE = 0.45;
 /** A wall or a cast shadow runs along the part for at least this share of its perimeter. */
 const MIN_FRINGE_CONTACT_SHARE = 0.25;
 const MAX_FRINGE_AREA_RATIO = 1.5;
+const MIN_FRINGE_SHADOW_SHARE = 0.9;
 /** Mean width of a fringe in cells. An assembled object has grey strips of its own, so its limit is lower. */
 const MAX_PLAIN_FRINGE_WIDTH = 30;
 const MAX_ASSEMBLY_FRINGE_WIDTH = 12;
@@ -22,13 +23,25 @@ const MIN_HOLE_LIGHTNESS = -1.3;
 /** Darker or smaller patches on an assembled object are more often its details than holes. */
 const MIN_ASSEMBLY_HOLE_LIGHTNESS = -0.5;
 const MIN_ASSEMBLY_HOLE_AREA = 60;
+/** The rest of a hole is its wall. */
+const MIN_BACKGROUND_SHARE = 0.45;
+/** Chroma by which even a lit hole in a neutral part can differ from the background. */
+const BASE_TINT = 0.08;
+/** An opening shows this share of smooth, lit background. A ragged patch, such as a label, needs more. */
+const MIN_LIT_SHARE = 0.25;
+const MIN_RAGGED_LIT_SHARE = 0.85;
+const MIN_OPENING_COMPACTNESS = 0.35;
+/** A larger share of cells that outshine the background is glare. */
+const MAX_BRIGHT_SHARE = 0.02;
 /** About 3 mm across in a typical photo. Smaller objects are dust and chips of a pattern. */
 const MIN_PART_AREA = 60;
-/** Knots and chips of a textured background reach this area. */
-const MAX_PATTERN_AREA = 300;
 /** A further part has this share of the main part's contrast, or of its area. A stain has neither. */
 const MIN_CONTRAST_RATIO = 0.5;
 const MIN_AREA_RATIO = 0.2;
+
+function hasBackgroundColors({ litArea, shadowArea, area }: RegionGroup): boolean {
+  return litArea + shadowArea > MIN_BACKGROUND_SHARE * area;
+}
 
 function isFringe(group: RegionGroup, model: PartModel | null): boolean {
   const contact = group.contacts[Role.part];
@@ -38,7 +51,8 @@ function isFringe(group: RegionGroup, model: PartModel | null): boolean {
     group.area < MAX_FRINGE_AREA_RATIO * group.largestAdjacentPartArea &&
     (model?.isPlain
       ? width < MAX_PLAIN_FRINGE_WIDTH
-      : width < MAX_ASSEMBLY_FRINGE_WIDTH && group.shadowArea > 0.9 * group.area)
+      : width < MAX_ASSEMBLY_FRINGE_WIDTH &&
+        group.shadowArea > MIN_FRINGE_SHADOW_SHARE * group.area)
   );
 }
 
@@ -52,10 +66,21 @@ export function extendsPart(group: RegionGroup, model: PartModel | null): boolea
   );
 }
 
+/** Returns whether an undecided group is the background seen at the bottom of the hole beside it. */
+export function isHoleFloor(group: RegionGroup): boolean {
+  return (
+    group.role === Role.undecided &&
+    group.area < MAX_BLIND_HOLE_AREA &&
+    group.contacts[Role.background] > MIN_FRINGE_CONTACT_SHARE * group.perimeter &&
+    group.visiblePerimeter > MIN_SHARP_SHARE * group.perimeter
+  );
+}
+
 /** In one material, every distinct patch that could be background or a wall is a hole. */
 function isPlainPartHole(group: RegionGroup, { mainColor }: PartModel): boolean {
   const [lightness, redness, yellowness] = group.color;
-  const maxTint = 0.08 + MAX_BLEEDING_SHARE * (Math.abs(lightness) + computeContrast(mainColor));
+  const maxTint =
+    BASE_TINT + MAX_BLEEDING_SHARE * (Math.abs(lightness) + computeContrast(mainColor));
   const isTintedBackground =
     lightness > MIN_HOLE_LIGHTNESS &&
     lightness < MAX_HOLE_LIGHTNESS &&
@@ -64,7 +89,7 @@ function isPlainPartHole(group: RegionGroup, { mainColor }: PartModel): boolean 
     group.area < MAX_BLIND_HOLE_AREA &&
     computeCompactness(group) > MIN_HOLE_COMPACTNESS &&
     lightness < Math.max(0, mainColor[0]);
-  return group.litArea + group.shadowArea > 0.4 * group.area || isTintedBackground || isBlindHole;
+  return hasBackgroundColors(group) || isTintedBackground || isBlindHole;
 }
 
 /** Steel, print and displays can have the background's colour, so a hole must show it clearly. */
@@ -72,15 +97,14 @@ function isAssemblyHole(group: RegionGroup): boolean {
   const { area, color } = group;
   const isShadedOpening =
     area > MIN_ASSEMBLY_HOLE_AREA &&
-    group.litArea + group.shadowArea > 0.5 * area &&
+    hasBackgroundColors(group) &&
     color[0] > MIN_ASSEMBLY_HOLE_LIGHTNESS &&
     computeCompactness(group) > MIN_HOLE_COMPACTNESS;
-  return (
-    group.brightArea < 0.02 * area &&
-    ((group.smoothLitArea > 0.25 * area &&
-      (computeCompactness(group) > 0.35 || group.smoothLitArea > 0.85 * area)) ||
-      isShadedOpening)
-  );
+  const litShare = group.smoothLitArea / area;
+  const isLitOpening =
+    litShare >
+    (computeCompactness(group) > MIN_OPENING_COMPACTNESS ? MIN_LIT_SHARE : MIN_RAGGED_LIT_SHARE);
+  return group.brightArea < MAX_BRIGHT_SHARE * area && (isLitOpening || isShadedOpening);
 }
 
 /** Returns whether a background group is open space or a hole, rather than a highlight or a label. */
@@ -93,14 +117,10 @@ export function showsBackground(group: RegionGroup, model: PartModel | null): bo
 }
 
 /** Returns whether `group` is an object like `mainPart`, rather than a stain or a patch of light. */
-export function isObject(group: RegionGroup, mainPart: RegionGroup, isTextured: boolean): boolean {
+export function isObject(group: RegionGroup, mainPart: RegionGroup): boolean {
   const contrastRatio = group.contrastSum / group.area / (mainPart.contrastSum / mainPart.area);
   const isDistinct =
     contrastRatio > MIN_CONTRAST_RATIO || group.area > MIN_AREA_RATIO * mainPart.area;
   const hasEdge = group.visiblePerimeter > MIN_SHARP_SHARE * group.perimeter;
-  return (
-    group.area > MIN_PART_AREA &&
-    (group === mainPart ||
-      (hasEdge && isDistinct && !(isTextured && group.area < MAX_PATTERN_AREA)))
-  );
+  return group.area > MIN_PART_AREA && (group === mainPart || (hasEdge && isDistinct));
 }

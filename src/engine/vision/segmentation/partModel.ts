@@ -2,14 +2,14 @@ import { clampValue } from '../image/statistics';
 import { UNKNOWN_LOG_DENSITY } from './backgroundModel';
 import { computeLogDensity, drawSamples, fitColorMixture, type ColorCluster } from './colorMixture';
 import { computeContrast, getColor, type Color } from './logColor';
-import { P, type Regions } from './Regions';
+import type { Regions } from './Regions';
 
 /** A log-likelihood ratio of this size counts as certain. */
 export const CERTAIN_LOG_RATIO = 3;
 const CLUSTER_COUNT = 6;
 const SAMPLE_COUNT = 2000;
 /** Log odds of part against background near a part. A lower value keeps similar grain out. */
-const PART_LOG_PRIOR = P.fgPrior;
+const PART_LOG_PRIOR = -1;
 /** A colour that the part has not shown yet is this improbable for it. */
 const UNSEEN_LOG_DENSITY = UNKNOWN_LOG_DENSITY - 2;
 /** Log density of walls and colour bleeding, which have no model of their own. */
@@ -77,19 +77,6 @@ export function fitPartModel(regions: Regions, selection: Uint8Array): PartModel
   const minLightness = Math.min(
     ...clusters.filter(({ weight }) => weight > MAX_MINOR_SHARE).map(({ mean }) => mean[0]),
   );
-  if (P.dbg)
-    console.log(
-      isPlain,
-      allClusters
-        .map(
-          (c) =>
-            (clusters.includes(c) ? '' : 'x') +
-            c.weight.toFixed(2) +
-            ':' +
-            c.mean.map((v) => v.toFixed(2)),
-        )
-        .join(' '),
-    );
   return {
     clusters,
     mainColor,
