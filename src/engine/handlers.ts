@@ -1,5 +1,6 @@
 import type { Handlers } from './CallContext';
 import { createVectorHandlers } from './formats/vectorHandlers';
+import { createMultiViewHandlers } from './multi-view/multiViewHandlers';
 import { PhotoCache } from './photos/PhotoCache';
 import { createPhotoHandlers } from './photos/photoHandlers';
 import type { EngineApi } from './protocol/engineApi';
@@ -10,10 +11,14 @@ import { createTraceHandlers } from './vision/traceHandlers';
 /** Creates one engine instance with its own caches. */
 export function createEngineHandlers(): Handlers<EngineApi> {
   const photoCache = new PhotoCache();
-  return {
-    ...createPhotoHandlers(photoCache),
+  const visionHandlers = {
     ...createReferenceHandlers(photoCache),
     ...createTraceHandlers(photoCache),
+  };
+  return {
+    ...createPhotoHandlers(photoCache),
+    ...visionHandlers,
+    ...createMultiViewHandlers({ photoCache, handlers: visionHandlers }),
     ...createSolidHandlers(),
     ...createVectorHandlers(),
   };

@@ -1,0 +1,111 @@
+import { flattenContour } from '../../core/geometry/flatten';
+import {
+  carveSilhouette,
+  GRID_SIDE,
+  rasterizeSilhouette,
+  type PlacedField,
+} from './carveSilhouette';
+import { computeDepthMap } from './depthMap';
+import { DistanceField } from './DistanceField';
+import { fitProfiles } from './fitProfiles';
+import type { Observation } from './Observation';
+import { placeViews, type Shape } from './placeViews';
+import {
+  normalizeSilhouette,
+  RELATIVE_FLATTENING_TOLERANCE,
+  UNIT_SQUARE,
+  type Silhouette,
+} from './Silhouette';
+import { mapPlanes, VIEW_FRAMES, type Plane } from './viewFrames';
+
+/**
+ * For each round, the share of the size within which two faces count as flush. The first covers the
+ * whole parallax: otherwise a step that only perspective shows would confirm itself in the depths.
+ */
+const FLUSH_TOLERANCES = [0.08, 0.04, 0.02];
+/** Finer than the carving grid, so that sampling rounds no corner further. */
+const FIELD_CELL_COUNT = 1.5 * GRID_SIDE;
+
+export interface ShapeEstimate {
+  /** As carved, for each plane that a view shows. */
+  readonly silhouettes: ReadonlyMap<Plane, Silhouette>;
+  /** Width, depth and height in the front view's unit. */
+  readonly size: readonly number[];
+}
+
+/** Returns the shape that ignores parallax: the first observed outline of each plane. */
+export function createInitialShape(observations: readonly Observation[]): Shape {
+  return mapPlanes((plane) => {
+    const observation = observations.find(({ label }) => VIEW_FRAMES[label].plane === plane);
+    return observation ? normalizeSilhouette(observation.silhouette) : UNIT_SQUARE;
+  });
+}
+
+function createFields({ silhouette }: Observation): Omit<PlacedField, 'placement'> {
+  const outlineField = new DistanceField([silhouette[0]], FIELD_CELL_COUNT);
+  const nearField =
+    silhouette.length > 1 ? new DistanceField(silhouette, FIELD_CELL_COUNT) : outlineField;
+  return { outlineField, nearField };
+}
+
+function carvePlanes(
+  views: readonly PlacedField[],
+  shape: Shape,
+  flushTolerance: number,
+): Map<Plane, Silhouette> | null {
+  const getPlane = ({ placement }: PlacedField): Plane =>
+    VIEW_FRAMES[placement.observation.label].plane;
+  const masks = {
+    side: GRID_SIDE,
+    values: mapPlanes((plane) => rasterizeSilhouette(shape[plane])),
+  };
+  const silhouettes = new Map<Plane, Silhouette>();
+  for (const plane of new Set(views.map(getPlane))) {
+    const silhouette = carveSilhouette(
+      views.filter((view) => getPlane(view) === plane),
+      computeDepthMap(masks, plane, Math.round(flushTolerance * GRID_SIDE)),
+    );
+    if (!silhouette) {
+      return null;
+    }
+    silhouettes.set(plane, silhouette);
+  }
+  return silhouettes;
+}
+
+/** A face that carving left slightly bowed would give wrong depths, so the next round takes the fitted one. */
+function createFittedShape({ silhouettes, size }: ShapeEstimate): Shape {
+  const profiles = fitProfiles(silhouettes, size);
+  const tolerance = RELATIVE_FLATTENING_TOLERANCE * Math.max(...size);
+  return mapPlanes((plane) => {
+    const contours = profiles.find((profile) => profile.plane === plane)?.contours;
+    return contours
+      ? normalizeSilhouette(contours.map((contour) => flattenContour(contour, { tolerance })))
+      : UNIT_SQUARE;
+  });
+}
+
+/**
+ * Finds the orthographic silhouettes whose intersection, seen in perspective, gives the observed
+ * outlines. Each round takes the depths from the last round's solid. Returns null when the views
+ * of a plane leave nothing.
+ */
+export function estimateShape(
+  observations: readonly Observation[],
+  assumedDepth: number,
+): ShapeEstimate | null {
+  const fields = observations.map(createFields);
+  let shape = createInitialShape(observations);
+  let layout = placeViews(observations, shape, assumedDepth);
+  let silhouettes: ShapeEstimate['silhouettes'] | null = null;
+  for (const flushTolerance of FLUSH_TOLERANCES) {
+    const views = layout.placements.map((placement, index) => ({ placement, ...fields[index] }));
+    silhouettes = carvePlanes(views, shape, flushTolerance);
+    if (!silhouettes) {
+      return null;
+    }
+    shape = createFittedShape({ silhouettes, size: layout.size });
+    layout = placeViews(observations, shape, assumedDepth);
+  }
+  return silhouettes && { silhouettes, size: layout.size };
+}

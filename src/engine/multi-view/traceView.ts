@@ -1,0 +1,154 @@
+import type { Photo, Reference } from '../../core/calibration/calibration';
+import { computeImageToPlane, getLensPrior, type Camera } from '../../core/calibration/camera';
+import { computeSignedArea } from '../../core/geometry/area';
+import { computeBounds, getBoundsCenter } from '../../core/geometry/bounds';
+import type { Contour } from '../../core/geometry/contour';
+import {
+  invertMatrix,
+  mapImageToDrawing,
+  multiplyMatrices,
+  type Matrix3,
+} from '../../core/geometry/matrix3';
+import { computeNesting } from '../../core/geometry/nesting';
+import { computeDistance, type Point } from '../../core/geometry/point';
+import { transformContour } from '../../core/geometry/transformContour';
+import type { RetakeReason, View } from '../../core/mesh/views';
+import { DEFAULT_TRACE_SETTINGS, type TraceSettings } from '../../core/vector/traceSettings';
+import type { CallContext, Handlers } from '../CallContext';
+import type { PhotoCache } from '../photos/PhotoCache';
+import { EngineError } from '../protocol/EngineError';
+import type { ReferenceApi } from '../protocol/referenceApi';
+import type { TraceApi } from '../protocol/traceApi';
+import { measureCamera } from '../vision/reference/measureCamera';
+import type { TableOutline } from './Observation';
+
+const TRACE_SETTINGS: TraceSettings = { ...DEFAULT_TRACE_SETTINGS, subject: 'part' };
+const NO_REFERENCE: Reference = { method: 'none' };
+/** A region with a smaller share of the largest one's area is not considered as the part. */
+const MIN_PART_AREA_FRACTION = 0.1;
+/** A part that covers less of the photo is a speck. */
+const MIN_PHOTO_AREA_FRACTION = 5e-4;
+/** An outline this near to the photo's border, relative to its long side, follows that border. */
+const BORDER_FRACTION = 0.003;
+
+export interface VisionServices {
+  readonly photoCache: PhotoCache;
+  readonly handlers: Handlers<ReferenceApi & TraceApi>;
+}
+
+export type ViewTrace = TableOutline | RetakeReason;
+
+/** Without a reference the phone counts as level, and one pixel on the table as one unit. */
+function assumeCamera(photo: Photo): Camera {
+  const { lens } = getLensPrior(photo);
+  return { ...lens, heightMm: lens.focalLengthPx, nadir: { x: 0, y: 0 } };
+}
+
+function computeArea(contour: Contour): number {
+  return Math.abs(computeSignedArea(contour));
+}
+
+function computeCenter(contour: Contour): Point {
+  return getBoundsCenter(computeBounds([contour]));
+}
+
+/** Returns the large outline that is nearest to `center` and its holes, or no contour. */
+function selectPart(contours: readonly Contour[], center: Point): Contour[] {
+  const nesting = computeNesting(contours);
+  const minArea = MIN_PART_AREA_FRACTION * Math.max(...contours.map(computeArea));
+  const measureOffset = (contour: Contour): number =>
+    computeDistance(computeCenter(contour), center);
+  const [outline] = contours
+    .filter((contour, index) => nesting[index].depth === 0 && computeArea(contour) >= minArea)
+    .sort((first, second) => measureOffset(first) - measureOffset(second));
+  const outlineIndex = contours.indexOf(outline);
+  return outline
+    ? [outline, ...contours.filter((_, index) => nesting[index].parentIndex === outlineIndex)]
+    : [];
+}
+
+function findOutlineFault(
+  outline: Contour,
+  tableToImage: Matrix3,
+  photo: Photo,
+): RetakeReason | null {
+  const imageOutline = transformContour(outline, tableToImage);
+  if (computeArea(imageOutline) < MIN_PHOTO_AREA_FRACTION * photo.widthPx * photo.heightPx) {
+    return 'noOutline';
+  }
+  const { minX, minY, maxX, maxY } = computeBounds([imageOutline]);
+  const clearancePx = Math.min(minX, minY, photo.widthPx - maxX, photo.heightPx - maxY);
+  return clearancePx < BORDER_FRACTION * Math.max(photo.widthPx, photo.heightPx)
+    ? 'outlineCutOff'
+    : null;
+}
+
+async function traceWithReference(
+  photo: Photo,
+  reference: Reference,
+  { photoCache, handlers }: VisionServices,
+  context: CallContext,
+): Promise<ViewTrace> {
+  // Without a thickness no wall is removed, so the trace is the whole silhouette.
+  const { contours, summary } = await handlers.traceOutlines(
+    { photo, calibration: { reference, thicknessMm: 0 }, settings: TRACE_SETTINGS },
+    context,
+  );
+  const measuredCamera = measureCamera(
+    await photoCache.loadImage(photo.path, context),
+    reference,
+    photo,
+  );
+  const camera = measuredCamera ?? assumeCamera(photo);
+  const imageToTable = computeImageToPlane(camera, 0);
+  const drawingToTable = multiplyMatrices(imageToTable, invertMatrix(summary.imageToDrawing));
+  const part = selectPart(
+    contours.map((contour) => transformContour(contour, drawingToTable)),
+    mapImageToDrawing(imageToTable, camera.principalPoint),
+  );
+  if (part.length === 0) {
+    return 'noOutline';
+  }
+  return (
+    findOutlineFault(part[0], invertMatrix(imageToTable), photo) ?? {
+      contours: part,
+      cameraHeight: camera.heightMm,
+      isCalibrated: measuredCamera !== null,
+    }
+  );
+}
+
+async function traceWithDetectedCard(
+  photo: Photo,
+  services: VisionServices,
+  context: CallContext,
+): Promise<ViewTrace> {
+  const { candidates } = await services.handlers.detectReferences({ photo }, context);
+  const card = candidates.find(({ method }) => method === 'card');
+  const trace = card ? await traceWithReference(photo, card, services, context) : 'noOutline';
+  // With nothing beside it, the rectangle that looked like a card was the part.
+  return trace === 'noOutline' ? traceWithReference(photo, NO_REFERENCE, services, context) : trace;
+}
+
+/** Returns the part's outline in the photo of `view`, or the reason why the photo is unusable. */
+export async function traceView(
+  { label, photo, reference }: View,
+  services: VisionServices,
+  context: CallContext,
+): Promise<ViewTrace> {
+  // Skip on the front view chooses pixels. In another view, a card that is there still helps.
+  const isStated = reference !== null && (label === 'front' || reference.method !== 'none');
+  try {
+    return await (isStated
+      ? traceWithReference(photo, reference, services, context)
+      : traceWithDetectedCard(photo, services, context));
+  } catch (error) {
+    if (
+      error instanceof EngineError &&
+      (error.code === 'fileUnreadable' || error.code.startsWith('image'))
+    ) {
+      return 'photoUnreadable';
+    }
+    throw error;
+  }
+}
