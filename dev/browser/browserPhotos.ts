@@ -5,6 +5,7 @@ import type { Base64 } from '../../src/core/base64';
 import type { PhotoLibrary } from '../../src/platform/photos/PhotoLibrary';
 import type { SourcePhoto } from '../../src/platform/photos/SourcePhoto';
 import { decodeBlob, encodeBlob } from './blobs';
+import { chooseFile } from './chooseFile';
 
 const JPEG_QUALITY = 0.95;
 
@@ -13,20 +14,9 @@ export async function fetchPhotoAsset(assetModule: number): Promise<SourcePhoto>
   return { data: await encodeBlob(await response.blob()), focalLength35Mm: null };
 }
 
-function chooseFile(): Promise<File | null> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*';
-  return new Promise((resolve) => {
-    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
-    input.addEventListener('cancel', () => resolve(null));
-    input.click();
-  });
-}
-
 export const browserPhotoLibrary: PhotoLibrary = {
   async pickPhoto() {
-    const file = await chooseFile();
+    const file = await chooseFile('image/*');
     return file && { data: await encodeBlob(file), focalLength35Mm: null };
   },
   loadSamplePhoto: () => fetchPhotoAsset(samplePhoto),

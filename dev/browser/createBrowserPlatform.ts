@@ -2,6 +2,7 @@ import packageManifest from '../../package.json';
 import type { Platform } from '../../src/platform/Platform';
 import type { Scenario } from '../scenario';
 import { convertPhotoOnCanvas, browserPhotoLibrary } from './browserPhotos';
+import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createDownloadSharing } from './createDownloadSharing';
 import { createEngineAssetFetcher } from './createEngineAssetFetcher';
 import { createIframeEngineHost } from './createIframeEngineHost';
@@ -28,6 +29,7 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
   return {
     openDatabase: async () => database,
     files,
+    filePicker: createBrowserFilePicker(files),
     createUuid: () => crypto.randomUUID(),
     EngineHost: createIframeEngineHost(scenario.engine),
     readEngineAsset: createEngineAssetFetcher(),

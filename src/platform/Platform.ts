@@ -2,6 +2,7 @@ import type { Camera } from './camera/Camera';
 import type { SqlDatabase } from './database/SqlDatabase';
 import type { EngineAssetReader } from './engine-host/engineAssets';
 import type { EngineHost } from './engine-host/EngineHost';
+import type { FilePicker } from './files/FilePicker';
 import type { FileStore } from './files/FileStore';
 import type { Haptics } from './haptics/Haptics';
 import type { PhotoConverter, PhotoLibrary } from './photos/PhotoLibrary';
@@ -13,6 +14,7 @@ import type { SystemServices } from './system/SystemServices';
 export interface Platform {
   readonly openDatabase: () => Promise<SqlDatabase>;
   readonly files: FileStore;
+  readonly filePicker: FilePicker;
   readonly createUuid: () => string;
   readonly EngineHost: EngineHost;
   readonly readEngineAsset: EngineAssetReader;

@@ -4,6 +4,7 @@ import { expoCamera } from './camera/expoCamera';
 import { openOpSqliteDatabase } from './database/openOpSqliteDatabase';
 import { readBundledEngineAsset } from './engine-host/readBundledEngineAsset';
 import { WebViewEngineHost } from './engine-host/WebViewEngineHost';
+import { createExpoFilePicker } from './files/createExpoFilePicker';
 import { getDataDirectory } from './files/dataDirectory';
 import { ExpoFileStore } from './files/ExpoFileStore';
 import { expoHaptics } from './haptics/expoHaptics';
@@ -19,6 +20,7 @@ export function createPhonePlatform(): Platform {
   return {
     openDatabase: () => openOpSqliteDatabase(dataDirectory.uri),
     files: new ExpoFileStore(dataDirectory),
+    filePicker: createExpoFilePicker(dataDirectory),
     createUuid: randomUUID,
     EngineHost: WebViewEngineHost,
     readEngineAsset: readBundledEngineAsset,

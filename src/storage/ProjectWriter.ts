@@ -31,6 +31,7 @@ const REFERENCED_PATHS_SQL = PROJECT_TABLES.flatMap(({ name, projectIdColumn, pa
 export class ProjectWriter {
   private lastTask: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<() => void>();
+  private readonly retainedPathsByOwner = new Map<object, Set<string>>();
 
   constructor(
     private readonly database: SqlDatabase,
@@ -85,6 +86,22 @@ export class ProjectWriter {
     });
   }
 
+  /**
+   * Protects a file from deletion while no record refers to it, until `releaseFiles(owner)`. An
+   * import needs this before its first save, and an undo history for the files that it can restore.
+   */
+  retainFile(owner: object, path: string): void {
+    const paths = this.retainedPathsByOwner.get(owner) ?? new Set();
+    this.retainedPathsByOwner.set(owner, paths.add(path));
+  }
+
+  /** Ends the protection of `owner`'s files, and deletes the project's unreferenced ones. */
+  async releaseFiles(owner: object, projectId: string): Promise<void> {
+    if (this.retainedPathsByOwner.delete(owner)) {
+      await this.enqueueTask(() => this.deleteUnreferencedFiles(projectId));
+    }
+  }
+
   /** Runs `read` between saves, so that several queries see one state. */
   readConsistently<Result>(read: () => Promise<Result>): Promise<Result> {
     return this.enqueueTask(read);
@@ -103,6 +120,12 @@ export class ProjectWriter {
     return result;
   }
 
+  private listRetainedPaths(directory: string): string[] {
+    return [...this.retainedPathsByOwner.values()]
+      .flatMap((paths) => [...paths])
+      .filter((path) => path.startsWith(`${directory}/`));
+  }
+
   /** Never rejects: the outcome of the save is already decided, and the next launch tries again. */
   private async deleteUnreferencedFiles(projectId: string): Promise<void> {
     const directory = getProjectDirectory(projectId);
@@ -111,12 +134,15 @@ export class ProjectWriter {
         sql: REFERENCED_PATHS_SQL.join(' UNION '),
         parameters: REFERENCED_PATHS_SQL.map(() => projectId),
       });
-      const referencedPaths = new Set(rows.map(({ path }) => path));
+      const keptPaths = new Set([
+        ...rows.map(({ path }) => path),
+        ...this.listRetainedPaths(directory),
+      ]);
       const paths =
-        referencedPaths.size === 0
+        keptPaths.size === 0
           ? [directory]
           : (await this.files.listNames(directory)).map((name) => `${directory}/${name}`);
-      for (const path of paths.filter((candidate) => !referencedPaths.has(candidate))) {
+      for (const path of paths.filter((candidate) => !keptPaths.has(candidate))) {
         await this.files.deletePath(path);
       }
     } catch (error) {

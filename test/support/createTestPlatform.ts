@@ -5,6 +5,7 @@ import initSqlJs from 'sql.js';
 
 import { MemoryFileStore } from '../../dev/MemoryFileStore';
 import { SqlJsDatabase } from '../../dev/SqlJsDatabase';
+import type { PickedFile } from '../../src/platform/files/FilePicker';
 import type { HapticFeedback } from '../../src/platform/haptics/Haptics';
 import type { PhotoConverter } from '../../src/platform/photos/PhotoLibrary';
 import type { SourcePhoto } from '../../src/platform/photos/SourcePhoto';
@@ -29,6 +30,7 @@ export async function createTestPlatform() {
   const services = {
     openDatabase: async () => database,
     files,
+    filePicker: { pickFile: jest.fn(async (): Promise<PickedFile | null> => null) },
     createUuid: (): string => randomUUID(),
     EngineHost: WorkerEngineHost as Platform['EngineHost'],
     readEngineAsset,

@@ -1,9 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Base64 } from '../../core/base64';
-import { deleteIfPresent, readBase64Range, writeBase64File } from './fileOperations';
+import { copyFile, deleteIfPresent, readBase64Range, writeBase64File } from './fileOperations';
 import type { FileStore } from './FileStore';
-import { runFileWrite } from './runFileWrite';
 
 export class ExpoFileStore implements FileStore {
   constructor(private readonly root: Directory) {}
@@ -21,11 +20,7 @@ export class ExpoFileStore implements FileStore {
   }
 
   copyFile(sourcePath: string, destinationPath: string): Promise<void> {
-    return runFileWrite(() => {
-      const destination = new File(this.root, destinationPath);
-      destination.parentDirectory.create({ intermediates: true, idempotent: true });
-      return new File(this.root, sourcePath).copy(destination, { overwrite: true });
-    });
+    return copyFile(new File(this.root, sourcePath), new File(this.root, destinationPath));
   }
 
   async deletePath(path: string): Promise<void> {

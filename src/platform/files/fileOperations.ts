@@ -35,6 +35,14 @@ export function writeBase64File(file: File, data: Base64): Promise<void> {
   });
 }
 
+/** Copies `source` natively, and creates the missing parent directories of `destination`. */
+export function copyFile(source: File, destination: File): Promise<void> {
+  return runFileWrite(() => {
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    return source.copy(destination, { overwrite: true });
+  });
+}
+
 /** Reads the file at `uri` and deletes it, also when reading fails. */
 export async function consumeTemporaryFile(uri: string): Promise<Base64> {
   const file = new File(uri);
