@@ -8,12 +8,12 @@ import type { SolidSource } from '../../engine/protocol/solidApi';
 import type { Storage } from '../../storage/Storage';
 
 /**
- * Returns the function that stores a solid's thumbnails and print figures. Call it after the save
- * that stored the print settings, and do not wait for it: the system pauses the engine in the
+ * Returns the function that stores a solid's thumbnails, statistics and print figures. Call it after
+ * the save that stored the print settings, and do not wait for it: the system pauses the engine in the
  * background. The same `source` object is not rendered twice.
  */
 export function createSolidSummarySaver(
-  { writer, printEstimates }: Storage,
+  { writer, meshes, printEstimates }: Storage,
   engine: EngineClient,
   projectId: string,
 ): (source: SolidSource, printSettings: PrintSettings) => void {
@@ -24,7 +24,13 @@ export function createSolidSummarySaver(
     if (summarized?.source !== source) {
       const thumbnails = await engine.call('renderSolidThumbnails', { source });
       await writer.commitChanges(projectId, writer.createThumbnailChange(projectId, thumbnails));
-      const { printGeometry } = await engine.call('previewSolid', { source, quality: 'full' });
+      const { printGeometry, metrics } = await engine.call('previewSolid', {
+        source,
+        quality: 'full',
+      });
+      if (source.kind !== 'preset') {
+        await writer.commitChanges(projectId, meshes.createStatisticsChange(projectId, metrics));
+      }
       summarized = { source, geometry: printGeometry };
     }
     const estimate = estimatePrint(summarized.geometry, printSettings);

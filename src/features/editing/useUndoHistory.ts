@@ -9,6 +9,8 @@ export interface HistoryActions<State> {
   readonly applyEdit: (recipe: Producer<State>, groupId?: symbol) => void;
   /** Replaces the state and forgets all entries, for a change that must not be undone. */
   readonly resetState: (computeState: (present: State) => State) => void;
+  /** Changes the state without an entry, for a result that was computed from it. */
+  readonly amendState: (computeState: (present: State) => State) => void;
   readonly undoEdit: () => void;
   readonly redoEdit: () => void;
   /** Returns the same id until `endGroup`. A slider passes it with each value of one drag. */
@@ -31,6 +33,8 @@ export function useUndoHistory<State>(initialState: State): EditHistory<State> {
       applyEdit: (recipe, groupId) => setHistory((current) => recordEdit(current, recipe, groupId)),
       resetState: (computeState) =>
         setHistory(({ present }) => createHistory(computeState(present))),
+      amendState: (computeState) =>
+        setHistory((current) => ({ ...current, present: computeState(current.present) })),
       undoEdit: () => setHistory(undoEdit),
       redoEdit: () => setHistory(redoEdit),
       getGroupId: () => {

@@ -8,20 +8,18 @@ import { useState, type ReactNode } from 'react';
 import type { VectorDocument } from '../../core/vector/vectorDocument';
 import { TopBarBacking } from '../../ui/canvas/TopBarBacking';
 import { usePhotoImage } from '../../ui/canvas/usePhotoImage';
-import { NumericEntry } from '../../ui/components/NumericEntry';
-import { ToolPanel, type PanelInsets } from '../../ui/components/ToolPanel';
+import type { PanelInsets } from '../../ui/components/ToolPanel';
 import { ToolTabBar } from '../../ui/components/ToolTabBar';
 import { useTopBarHeight } from '../../ui/components/TopBar';
 import { useAndroidBack } from '../../ui/components/useAndroidBack';
+import { EditorPanel, type EntryRequest } from '../editing';
 import { EditorCanvas } from './canvas/EditorCanvas';
-import { useCanvasFrame } from './canvas/useCanvasFrame';
 import { useEditorViewport } from './canvas/useEditorViewport';
 import { ContoursPanel } from './panels/ContoursPanel';
 import { EditorToolbar } from './panels/EditorToolbar';
 import { InitialTracePanel } from './panels/InitialTracePanel';
 import { KerfPanel } from './panels/KerfPanel';
 import { NodesPanel } from './panels/NodesPanel';
-import type { EntryRequest } from './panels/panelProps';
 import { RegionPanel } from './panels/RegionPanel';
 import { TraceNotice } from './panels/TraceNotice';
 import { TracePanel, type TraceParameterName } from './panels/TracePanel';
@@ -57,8 +55,7 @@ export function OutlineEditor({
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
   const { image, isUnreadable } = usePhotoImage(editor.photo.path);
   const topBarHeight = useTopBarHeight();
-  const frame = useCanvasFrame(panelInsets, editor.drawing.bounds !== null);
-  const viewport = useEditorViewport(editor, frame);
+  const viewport = useEditorViewport(editor, panelInsets);
   // Without a contour, only the Trace tab has something to offer.
   const tab = paths.length > 0 ? chosenTab : 'trace';
   const regionTool = vectorDocument ? chosenRegionTool : null;
@@ -145,27 +142,20 @@ export function OutlineEditor({
       />
       <TopBarBacking topBarHeight={topBarHeight} />
       {topBar}
-      {entry && vectorDocument ? (
-        <ToolPanel onInsetsChange={setPanelInsets}>
-          <NumericEntry
-            {...entry}
-            onApply={(value) => {
-              entry.onApply(value);
-              setEntry(null);
-            }}
-            onCancel={() => setEntry(null)}
-          />
-        </ToolPanel>
-      ) : (
-        <ToolPanel toolbar={toolbar} tabBar={tabBar} onInsetsChange={setPanelInsets}>
-          {notice}
-          {vectorDocument ? (
-            renderTabPanel(vectorDocument)
-          ) : (
-            <InitialTracePanel initialTrace={editor.initialTrace} onCalibrate={onCalibrate} />
-          )}
-        </ToolPanel>
-      )}
+      <EditorPanel
+        entry={vectorDocument && entry}
+        onCloseEntry={() => setEntry(null)}
+        toolbar={toolbar}
+        tabBar={tabBar}
+        onInsetsChange={setPanelInsets}
+      >
+        {notice}
+        {vectorDocument ? (
+          renderTabPanel(vectorDocument)
+        ) : (
+          <InitialTracePanel initialTrace={editor.initialTrace} onCalibrate={onCalibrate} />
+        )}
+      </EditorPanel>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { VectorDocument, VectorPath } from '../../core/vector/vectorDocument';
 import type { EngineClient } from '../../engine/client/EngineClient';
+import { hasEngineErrorCode } from '../../engine/protocol/EngineError';
 import type { Storage } from '../../storage/Storage';
 
 /**
@@ -20,7 +21,9 @@ export function createDocumentSaver(
       await writer.commitChanges(projectId, writer.createThumbnailChange(projectId, thumbnails));
       thumbnailPaths = paths;
     } catch (error) {
-      console.warn(`Could not update the thumbnails of project ${projectId}`, error);
+      if (!hasEngineErrorCode(error, 'cancelled')) {
+        console.warn(`Could not update the thumbnails of project ${projectId}`, error);
+      }
     }
   }
 

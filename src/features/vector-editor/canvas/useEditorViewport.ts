@@ -2,10 +2,19 @@ import { useEffect, useMemo } from 'react';
 
 import { computePointBounds } from '../../../core/geometry/bounds';
 import { transformPoint, type Matrix3 } from '../../../core/geometry/matrix3';
+import { useCanvasFrame } from '../../../ui/canvas/useCanvasFrame';
 import { revealPoint, useViewport, type Viewport } from '../../../ui/canvas/useViewport';
-import type { ScreenRect } from '../../../ui/canvas/viewTransform';
+import type { PanelInsets } from '../../../ui/components/ToolPanel';
 import { findSelectedNode } from '../document/selection';
 import type { OutlineEditorModel } from '../useOutlineEditor';
+
+/** The top and right margins hold the overall dimensions. */
+const DRAWING_MARGINS = {
+  regular: { top: 70, right: 62, bottom: 28, left: 42 },
+  smallPhone: { top: 54, right: 52, bottom: 8, left: 32 },
+};
+const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
+const PHOTO_MARGINS = { regular: NO_MARGINS, smallPhone: NO_MARGINS };
 
 /** Before the first trace, the photo is shown as it is, in pixels with y up. */
 const UNRECTIFIED_MATRIX: Matrix3 = [1, 0, 0, 0, -1, 0, 0, 0, 1];
@@ -15,8 +24,12 @@ export function getImageToDrawing({ vectorDocument }: OutlineEditorModel): Matri
 }
 
 /** Fits the drawing, or the photo when there is none, and keeps the selected node in view. */
-export function useEditorViewport(editor: OutlineEditorModel, frame: ScreenRect | null): Viewport {
+export function useEditorViewport(
+  editor: OutlineEditorModel,
+  panelInsets: PanelInsets | null,
+): Viewport {
   const { photo, drawing, paths, selection } = editor;
+  const frame = useCanvasFrame(panelInsets, drawing.bounds ? DRAWING_MARGINS : PHOTO_MARGINS);
   const imageToContent = getImageToDrawing(editor);
   const photoBounds = useMemo(() => {
     const corners = [0, photo.widthPx].flatMap((x) => [0, photo.heightPx].map((y) => ({ x, y })));

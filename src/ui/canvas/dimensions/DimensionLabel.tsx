@@ -25,7 +25,7 @@ interface DimensionLabelProps {
 
 /** A dimension's text. It is native text, so it has every script's glyphs and bidirectional order. */
 export function DimensionLabel({
-  dimension: { id, label, variant, onPress },
+  dimension: { id, label, variant, accessibilityLabel, onPress },
   layouts,
   onWidthChange,
 }: DimensionLabelProps): ReactNode {
@@ -50,6 +50,7 @@ export function DimensionLabel({
       <Pressable
         accessible={onPress !== undefined}
         role={onPress && 'button'}
+        accessibilityLabel={accessibilityLabel}
         disabled={!onPress}
         onPress={onPress}
         hitSlop={spacing.md}

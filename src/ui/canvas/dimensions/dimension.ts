@@ -8,6 +8,8 @@ export interface Dimension {
   readonly id: string;
   readonly label: string;
   readonly variant: DimensionVariant;
+  /** Names the dimension for a screen reader. It defaults to `label`. */
+  readonly accessibilityLabel?: string;
   readonly onPress?: () => void;
 }
 
