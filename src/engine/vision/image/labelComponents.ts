@@ -17,12 +17,9 @@ export interface Component {
 function findRunStarts({ width, height, values }: Raster): number[] {
   const starts: number[] = [];
   for (let rowStart = 0; rowStart < width * height; rowStart += width) {
-    let previous = -1;
-    for (let cell = rowStart; cell < rowStart + width; cell++) {
-      if (values[cell] !== previous) {
-        previous = values[cell];
-        starts.push(cell);
-      }
+    const row = values.subarray(rowStart, rowStart + width);
+    for (let x = 0; x >= 0; x = row.indexOf(row[x] ^ 1, x + 1)) {
+      starts.push(rowStart + x);
     }
   }
   starts.push(width * height);

@@ -2,6 +2,8 @@ import type { RgbaImage } from '../../photos/RgbaImage';
 
 /** Keeps a 2 mm hole five cells wide in a typical photo. Region finding is linear in the area. */
 const MAX_REDUCED_SIDE = 1100;
+/** The sum of a larger cell would overflow 16 bits. */
+const MAX_CELL_SIZE_PX = 16;
 
 /** A low-resolution copy of a photo. Cell (x, y) starts at photo pixel (x, y) · `cellSizePx`. */
 export interface ReducedImage extends RgbaImage {
@@ -12,6 +14,7 @@ export interface ReducedImage extends RgbaImage {
 export function reduceImage(image: RgbaImage, maxSide: number = MAX_REDUCED_SIDE): ReducedImage {
   const cellSizePx = Math.min(
     Math.ceil(Math.max(image.width, image.height) / maxSide),
+    MAX_CELL_SIZE_PX,
     image.width,
     image.height,
   );
@@ -20,29 +23,30 @@ export function reduceImage(image: RgbaImage, maxSide: number = MAX_REDUCED_SIDE
   }
   const width = Math.floor(image.width / cellSizePx);
   const height = Math.floor(image.height / cellSizePx);
-  const source = image.data;
-  const sourceStride = image.width * 4;
+  // Each 32-bit sum holds two channels of a little-endian pixel, in 16 bits each.
+  const pixels = new Int32Array(
+    image.data.buffer,
+    image.data.byteOffset,
+    image.width * image.height,
+  );
   const data = new Uint8ClampedArray(width * height * 4);
   const weight = 1 / (cellSizePx * cellSizePx);
+  const sourceWidth = image.width;
   for (let y = 0, target = 0; y < height; y++) {
     for (let x = 0; x < width; x++, target += 4) {
-      let red = 0;
-      let green = 0;
-      let blue = 0;
-      let alpha = 0;
-      let rowStart = (y * sourceStride + x * 4) * cellSizePx;
-      for (let row = 0; row < cellSizePx; row++, rowStart += sourceStride) {
-        for (let offset = rowStart; offset < rowStart + cellSizePx * 4; offset += 4) {
-          red += source[offset];
-          green += source[offset + 1];
-          blue += source[offset + 2];
-          alpha += source[offset + 3];
+      let redBlue = 0;
+      let greenAlpha = 0;
+      let rowStart = (y * sourceWidth + x) * cellSizePx;
+      for (let row = 0; row < cellSizePx; row++, rowStart += sourceWidth) {
+        for (let index = rowStart; index < rowStart + cellSizePx; index++) {
+          redBlue = (redBlue + (pixels[index] & 0xff00ff)) | 0;
+          greenAlpha = (greenAlpha + ((pixels[index] >> 8) & 0xff00ff)) | 0;
         }
       }
-      data[target] = red * weight;
-      data[target + 1] = green * weight;
-      data[target + 2] = blue * weight;
-      data[target + 3] = alpha * weight;
+      data[target] = (redBlue & 0xffff) * weight;
+      data[target + 1] = (greenAlpha & 0xffff) * weight;
+      data[target + 2] = (redBlue >>> 16) * weight;
+      data[target + 3] = (greenAlpha >>> 16) * weight;
     }
   }
   return { width, height, data, cellSizePx };

@@ -15,6 +15,11 @@ const INTENSITIES = Float32Array.from(
   (_, level) => (level / 255) ** EDGE_EXPONENT,
 );
 
+const SCORE_STEPS_PER_LEVEL = 8;
+const CONTRAST_SCORES = Float32Array.from({ length: 256 * SCORE_STEPS_PER_LEVEL }, (_, index) =>
+  Math.log(1 + index / SCORE_STEPS_PER_LEVEL / NOISE_CONTRAST),
+);
+
 /** Equally spaced positions in photo pixels. */
 export interface SampleLine {
   readonly xPx: number;
@@ -70,7 +75,7 @@ export function computeContrast(colors: Float32Array, offset: number): number {
 
 /** The score saturates, so that two faint edges in the right positions outweigh one strong edge. */
 export function scoreContrast(contrast: number): number {
-  return Math.log(1 + contrast / NOISE_CONTRAST);
+  return CONTRAST_SCORES[(contrast * SCORE_STEPS_PER_LEVEL) | 0];
 }
 
 /**

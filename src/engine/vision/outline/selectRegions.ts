@@ -9,8 +9,14 @@ export function thresholdMap(map: PhotoRaster, threshold: number): PhotoRaster {
   const mask = createPhotoRaster(map);
   const source = map.values;
   const target = mask.values;
-  for (let cell = 0; cell < source.length; cell++) {
-    target[cell] = source[cell] > threshold ? 1 : 0;
+  // Most of a map is 0, so groups of four cells are skipped at once.
+  const groups = new Int32Array(source.buffer, source.byteOffset, source.length >> 2);
+  for (let group = 0; group * 4 < source.length; group++) {
+    if (group === groups.length || groups[group] !== 0) {
+      for (let cell = group * 4; cell < Math.min(source.length, group * 4 + 4); cell++) {
+        target[cell] = source[cell] > threshold ? 1 : 0;
+      }
+    }
   }
   return mask;
 }

@@ -21,7 +21,9 @@ const WALL_INTENSITY_RATIO = 0.4;
 const CLEARANCE_PX = 3;
 /** Distance from the boundary at which the colours of its two sides are read. */
 const SIDE_DISTANCE_PX = 4;
-const SHARE_PASS_COUNT = 8;
+/** The share changes slowly, so it is measured at every third point and then smoothed. */
+const SHARE_INTERVAL = 3;
+const SHARE_PASS_COUNT = 5;
 
 /** A photo of an extruded part, with the cells that the part covers. */
 export interface PartView {
@@ -90,6 +92,10 @@ export function computeBottomShares(
   const colors = new Float32Array(6);
   const shares = new Float64Array(path.pointCount);
   for (let index = 0; index < path.pointCount; index++) {
+    if (index % SHARE_INTERVAL !== 0) {
+      shares[index] = shares[index - 1];
+      continue;
+    }
     const widthPx = Math.max(0, widthsPx?.[index] ?? 0);
     const line = getNormalLine(path, index, 2, 2 * SIDE_DISTANCE_PX + widthPx, widthPx / 2);
     const isGapNarrow = mask.values[findCell(mask, line.xPx + line.stepX, line.yPx + line.stepY)];

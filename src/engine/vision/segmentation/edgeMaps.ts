@@ -9,6 +9,13 @@ const NOISE_LEVELS = 5;
 /** A ramp counts as a step of this share of its slope, since a defocused edge is a steep ramp. */
 const MIN_STEP_SHARE = 0.25;
 
+const STEPS_PER_LOG_UNIT = 32;
+/** Sensor noise is constant in sRGB levels, so it grows in the darks of a log image. */
+const NOISE_VARIANCES = Float32Array.from(
+  { length: 6 * STEPS_PER_LOG_UNIT },
+  (_, index) => (NOISE_LEVELS / Math.exp((index + 0.5) / STEPS_PER_LOG_UNIT)) ** 2,
+);
+
 export interface EdgeMaps {
   /** Squared colour difference across each cell. */
   readonly gradients: Float32Array;
@@ -55,8 +62,7 @@ export function computeEdgeMaps({ width, height, colors }: LogColorImage, area: 
     const offset = cell * 3;
     const horizontal = multiplyDifferences(colors, offset, 3, 1);
     const vertical = multiplyDifferences(colors, offset, width * 3, 1);
-    // Sensor noise is constant in sRGB levels, so it grows in the darks of a log image.
-    const noiseVariance = NOISE_LEVELS * NOISE_LEVELS * Math.exp(-2 * colors[offset]);
+    const noiseVariance = NOISE_VARIANCES[(colors[offset] * STEPS_PER_LOG_UNIT) | 0];
     const gain = (horizontal + vertical) / (horizontal + vertical + noiseVariance);
     gradients[cell] = (horizontal + vertical) * gain * gain;
     horizontalSteps[cell] =

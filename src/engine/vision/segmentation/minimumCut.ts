@@ -31,16 +31,29 @@ function createNetwork(graph: RegionGraph, gains: Float64Array, costs: Float64Ar
   return { firstArcs, nextArcs, arcTargets, capacities, excesses: gains.slice() };
 }
 
+function hasArcToSink(
+  { firstArcs, nextArcs, arcTargets, capacities, excesses }: FlowNetwork,
+  node: number,
+): boolean {
+  for (let arc = firstArcs[node]; arc >= 0; arc = nextArcs[arc]) {
+    if (capacities[arc] > MIN_CAPACITY && excesses[arcTargets[arc]] < -MIN_CAPACITY) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /**
- * Sets `distances` to each node's residual distance to a node that can absorb flow, or −1, by
- * breadth-first search. Writes the reached nodes to `order`, nearest first, and returns their count.
+ * Sets `distances` to each node's residual distance to a sink (a node that can absorb flow), or −1,
+ * by breadth-first search. Writes the other reached nodes to `order`, nearest first, and counts them.
  */
 function measureDistances(network: FlowNetwork, distances: Int32Array, order: Int32Array): number {
   const { firstArcs, nextArcs, arcTargets, capacities, excesses } = network;
   let count = 0;
   for (let node = 0; node < excesses.length; node++) {
     distances[node] = excesses[node] < -MIN_CAPACITY ? 0 : -1;
-    if (distances[node] === 0) {
+    if (distances[node] < 0 && hasArcToSink(network, node)) {
+      distances[node] = 1;
       order[count++] = node;
     }
   }
@@ -91,11 +104,10 @@ export function solveMinimumCut(
   for (let sweep = 0; sweep < MAX_SWEEP_COUNT && hasMoved; sweep++) {
     hasMoved = false;
     for (let index = measureDistances(network, distances, order) - 1; index >= 0; index--) {
-      const node = order[index];
-      if (distances[node] > 0 && pushExcess(network, distances, node)) {
+      if (pushExcess(network, distances, order[index])) {
         hasMoved = true;
       }
     }
   }
-  return Uint8Array.from(distances, (distance) => (distance < 0 ? 1 : 0));
+  return new Uint8Array(distances.map((distance) => (distance < 0 ? 1 : 0)));
 }
