@@ -136,3 +136,11 @@ test('calls reject at once when the page has no WebAssembly', async () => {
 
   await expect(callEngine()).rejects.toMatchObject({ code: 'webAssemblyUnavailable' });
 });
+
+test('a call after the provider has unmounted rejects at once', async () => {
+  const { client, callEngine } = createConnectedClient(waitForever);
+
+  client.setIsMounted(false);
+
+  await expect(callEngine()).rejects.toMatchObject({ code: 'cancelled' });
+});

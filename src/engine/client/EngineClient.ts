@@ -43,6 +43,7 @@ export class EngineClient {
   private connection: { readonly rpc: WorkerRpc; readonly channel: Channel } | null = null;
   private readonly pendingCalls = new Map<number, PendingCall>();
   private nextCallId = 1;
+  private isMounted = true;
   private hostState = INITIAL_HOST_STATE;
 
   constructor(
@@ -90,7 +91,7 @@ export class EngineClient {
       this.pendingCalls.set(callId, pendingCall);
       restartTimeout();
       signal?.addEventListener('abort', cancelCall);
-      if (signal?.aborted) {
+      if (signal?.aborted || !this.isMounted) {
         cancelCall();
       } else if (this.connection) {
         pendingCall.send(this.connection.rpc);
@@ -142,9 +143,13 @@ export class EngineClient {
     this.pendingCalls.forEach((pendingCall) => pendingCall.reject(error));
   }
 
-  cancelCalls(): void {
-    const error = new EngineError('cancelled', 'The engine client was unmounted');
-    this.pendingCalls.forEach((pendingCall) => pendingCall.reject(error));
+  /** While the provider is unmounted no host can answer, so every call rejects with `cancelled`. */
+  setIsMounted(isMounted: boolean): void {
+    this.isMounted = isMounted;
+    if (!isMounted) {
+      const error = new EngineError('cancelled', 'The engine provider was unmounted');
+      this.pendingCalls.forEach((pendingCall) => pendingCall.reject(error));
+    }
   }
 
   private setHostState(state: HostState): void {

@@ -32,7 +32,10 @@ export function EngineProvider({ children, unsupportedNotice }: EngineProviderPr
     onTerminate: () => client.stopHost(new EngineError('terminated', 'The engine process ended')),
   }));
 
-  useEffect(() => () => client.cancelCalls(), [client]);
+  useEffect(() => {
+    client.setIsMounted(true);
+    return () => client.setIsMounted(false);
+  }, [client]);
 
   return (
     <EngineContext value={client}>
