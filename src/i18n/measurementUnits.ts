@@ -3,7 +3,8 @@ import { msg } from '@lingui/core/macro';
 
 import type { DrawingUnit } from '../core/units';
 
-export type MeasurementUnit = DrawingUnit | 'px2' | 'mmPerPx' | 'inPerPx' | 'degree' | 'percent';
+export type MeasurementUnit =
+  DrawingUnit | 'px2' | 'cm3' | 'in3' | 'mmPerPx' | 'inPerPx' | 'degree' | 'percent';
 
 /** `fine` is for kerf, nodes and other values that are set in hundredths of a millimetre. */
 export type LengthPrecision = 'standard' | 'fine';
@@ -13,6 +14,8 @@ export const UNIT_SYMBOLS: Readonly<Record<MeasurementUnit, MessageDescriptor>> 
   in: msg({ message: 'in', context: 'unit symbol' }),
   px: msg({ message: 'px', context: 'unit symbol' }),
   px2: msg({ message: 'px²', context: 'unit symbol' }),
+  cm3: msg({ message: 'cm³', context: 'unit symbol' }),
+  in3: msg({ message: 'in³', context: 'unit symbol' }),
   mmPerPx: msg({ message: 'mm/px', context: 'unit symbol' }),
   inPerPx: msg({ message: 'in/px', context: 'unit symbol' }),
   percent: msg({ message: '%', context: 'unit symbol' }),

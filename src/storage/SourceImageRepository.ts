@@ -2,11 +2,12 @@ import { type } from 'arktype';
 
 import type { Base64 } from '../core/base64';
 import type { Calibration, Photo } from '../core/calibration/calibration';
+import type { QuarterTurnCount } from '../core/mesh/views';
 import type { SqlDatabase, SqlRow } from '../platform/database/SqlDatabase';
 import { referenceSchema } from './calibrationSchema';
 import { DamagedProjectError, parseStoredRecord } from './DamagedProjectError';
 import type { ProjectChange, ProjectWriter } from './ProjectWriter';
-import { createSelect, createUpdate, createUpsert } from './statements';
+import { createDelete, createInsert, createSelect, createUpdate, createUpsert } from './statements';
 
 export type ViewLabel = 'single' | 'front' | 'back' | 'left' | 'right' | 'top';
 
@@ -16,6 +17,8 @@ export interface SourceImage {
   /** Null until the user has confirmed or skipped calibration. */
   readonly calibration: Calibration | null;
   readonly mmPerPx: number | null;
+  /** Clockwise quarter turns that bring a view upright. */
+  readonly quarterTurnCount: QuarterTurnCount;
 }
 
 const sourceImageRowSchema = type({
@@ -27,6 +30,7 @@ const sourceImageRowSchema = type({
   reference_json: 'string | null',
   thickness_mm: 'number >= 0 | null',
   mm_per_px: 'number > 0 | null',
+  quarter_turn_count: '0 | 1 | 2 | 3',
 });
 
 export class SourceImageRepository {
@@ -63,18 +67,15 @@ export class SourceImageRepository {
     photo: Photo,
     data: Base64,
   ): ProjectChange {
-    const row = {
-      project_id: projectId,
-      id: this.writer.createUuid(),
-      path: photo.path,
-      view_label: viewLabel,
-      width_px: photo.widthPx,
-      height_px: photo.heightPx,
-      focal_length_35mm: photo.focalLength35Mm,
-      ...formatCalibrationColumns(null, null),
-    };
+    const image = {
+      viewLabel,
+      photo,
+      calibration: null,
+      mmPerPx: null,
+      quarterTurnCount: 0,
+    } as const;
     return {
-      statements: [createUpsert('source_images', row)],
+      statements: [createUpsert('source_images', this.formatImageRow(projectId, image))],
       newFiles: [{ path: photo.path, data }],
     };
   }
@@ -97,6 +98,37 @@ export class SourceImageRepository {
       statements.push(createUpdate('projects', { calibrated }, { id: projectId }));
     }
     return { statements };
+  }
+
+  createRemovalChange(projectId: string, viewLabel: ViewLabel): ProjectChange {
+    const filter = { project_id: projectId, view_label: viewLabel };
+    return { statements: [createDelete('source_images', filter)] };
+  }
+
+  /** Returns the change that replaces all of a project's photos with `images`, whose files exist. */
+  createImagesChange(projectId: string, images: readonly SourceImage[]): ProjectChange {
+    return {
+      statements: [
+        createDelete('source_images', { project_id: projectId }),
+        ...images.map((image) =>
+          createInsert('source_images', this.formatImageRow(projectId, image)),
+        ),
+      ],
+    };
+  }
+
+  private formatImageRow(projectId: string, { photo, ...image }: SourceImage): SqlRow {
+    return {
+      project_id: projectId,
+      id: this.writer.createUuid(),
+      path: photo.path,
+      view_label: image.viewLabel,
+      width_px: photo.widthPx,
+      height_px: photo.heightPx,
+      focal_length_35mm: photo.focalLength35Mm,
+      quarter_turn_count: image.quarterTurnCount,
+      ...formatCalibrationColumns(image.calibration, image.mmPerPx),
+    };
   }
 }
 
@@ -127,5 +159,6 @@ function parseSourceImageRow(storedRow: SqlRow): SourceImage {
             thicknessMm: row.thickness_mm,
           },
     mmPerPx: row.mm_per_px,
+    quarterTurnCount: row.quarter_turn_count,
   };
 }

@@ -1,5 +1,7 @@
 import type { Platform } from '../platform/Platform';
+import { EntitlementStore } from './EntitlementStore';
 import { ExportLogRepository } from './ExportLogRepository';
+import { MeshRepository } from './MeshRepository';
 import { migrateDatabase } from './migrations';
 import { ParametricModelRepository } from './ParametricModelRepository';
 import { PreferenceStore } from './PreferenceStore';
@@ -15,9 +17,11 @@ export interface Storage {
   readonly projects: ProjectRepository;
   readonly sourceImages: SourceImageRepository;
   readonly vectorDocuments: VectorDocumentRepository;
+  readonly meshes: MeshRepository;
   readonly parametricModels: ParametricModelRepository;
   readonly printEstimates: PrintEstimateRepository;
   readonly exportLog: ExportLogRepository;
+  readonly entitlement: EntitlementStore;
   readonly preferences: PreferenceStore;
 }
 
@@ -29,14 +33,18 @@ export async function openStorage({
   const database = await openDatabase();
   await migrateDatabase(database);
   const writer = new ProjectWriter(database, files, createUuid);
+  const sourceImages = new SourceImageRepository(database, writer);
+  const vectorDocuments = new VectorDocumentRepository(database, writer);
   return {
     writer,
     projects: new ProjectRepository(database, writer),
-    sourceImages: new SourceImageRepository(database, writer),
-    vectorDocuments: new VectorDocumentRepository(database, writer),
+    sourceImages,
+    vectorDocuments,
+    meshes: new MeshRepository(database, sourceImages, vectorDocuments),
     parametricModels: new ParametricModelRepository(database),
     printEstimates: new PrintEstimateRepository(database),
     exportLog: new ExportLogRepository(database, createUuid),
+    entitlement: await EntitlementStore.loadEntitlement(database),
     preferences: await PreferenceStore.loadPreferences(database),
   };
 }

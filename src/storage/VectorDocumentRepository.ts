@@ -67,6 +67,13 @@ export class VectorDocumentRepository {
     });
   }
 
+  createDeletionChange(projectId: string): ProjectChange {
+    const filter = { project_id: projectId };
+    return {
+      statements: [createDelete('vector_settings', filter), createDelete('vector_paths', filter)],
+    };
+  }
+
   createDocumentChange(projectId: string, vectorDocument: VectorDocument): ProjectChange {
     const { paths, traceSettings, kerfMm, ...details } = vectorDocument;
     const { threshold, smoothing, minAreaPx2, ...otherSettings } = traceSettings;

@@ -28,6 +28,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       reference_json TEXT,
       thickness_mm REAL,
       mm_per_px REAL,
+      quarter_turn_count INTEGER NOT NULL DEFAULT 0,
       PRIMARY KEY (project_id, view_label)
     )`,
     `CREATE TABLE vector_settings (
@@ -50,15 +51,16 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     `CREATE TABLE meshes (
       ${PROJECT_ID_COLUMN} PRIMARY KEY,
-      id TEXT NOT NULL,
-      file_path TEXT NOT NULL,
-      vertex_count INTEGER NOT NULL,
-      triangle_count INTEGER NOT NULL,
-      volume_mm3 REAL NOT NULL,
-      bbox_mm_json TEXT NOT NULL,
-      manifold INTEGER NOT NULL,
-      open_edge_count INTEGER NOT NULL,
-      extrude_depth_mm REAL
+      file_path TEXT,
+      file_unit TEXT,
+      is_repaired INTEGER NOT NULL,
+      details_json TEXT NOT NULL,
+      vertex_count INTEGER,
+      triangle_count INTEGER,
+      volume_mm3 REAL,
+      bbox_mm_json TEXT,
+      manifold INTEGER,
+      open_edge_count INTEGER
     )`,
     `CREATE TABLE parametric_models (
       ${PROJECT_ID_COLUMN} PRIMARY KEY,
