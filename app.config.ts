@@ -10,6 +10,10 @@ const DARK_BACKGROUND = '#0C0D10';
 const CAMERA_USAGE =
   'Photo CAD uses the camera to photograph the part that you want to trace. Photos stay on this phone.';
 const PHOTOS_USAGE = 'Photo CAD traces the photo that you choose. It stays on this phone.';
+const TRACKING_USAGE =
+  'This lets ads in the free version be more relevant. Your photos and projects are never shared.';
+
+const { adMob } = ownerConfig;
 
 const config: ExpoConfig = {
   name: 'Photo CAD',
@@ -31,9 +35,10 @@ const config: ExpoConfig = {
       backgroundImage: './assets/icons/adaptive-background.png',
       monochromeImage: './assets/icons/adaptive-monochrome.png',
     },
-    permissions: ['android.permission.CAMERA'],
+    permissions: ['android.permission.CAMERA', 'com.android.vending.BILLING'],
     // The project template and the libraries declare these, and no feature uses them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
@@ -71,6 +76,18 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
+    [
+      'react-native-google-mobile-ads',
+      {
+        androidAppId: adMob.android.appId,
+        iosAppId: adMob.ios.appId,
+        // Without this the SDK reports each launch, before consent and for Pro too.
+        delayAppMeasurementInit: true,
+        userTrackingUsageDescription: TRACKING_USAGE,
+        skAdNetworkItems: adMob.skAdNetworkIds,
+      },
+    ],
+    './plugins/withDataExtractionRules',
   ],
 };
 

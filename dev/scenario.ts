@@ -9,6 +9,12 @@ export interface Scenario {
   readonly engine: 'available' | 'unavailable' | 'slow';
   /** `sharing`: the outcome of Save to files and Share. */
   readonly sharing: 'completed' | 'cancelled' | 'failing';
+  /** `store`: the store account, or a fault of a free account's store. */
+  readonly store: 'free' | 'pro' | 'failing' | 'slow';
+  readonly purchase: 'purchased' | 'pending' | 'cancelled' | 'refused';
+  /** `allowance`: how much of today's free allowance is left at launch. */
+  readonly allowance: 'available' | 'last' | 'used';
+  readonly network: 'online' | 'offline';
   /** `locale`: a BCP 47 tag that replaces the browser's languages. */
   readonly locale: string | null;
 }
@@ -33,6 +39,10 @@ export function parseScenario(query: string): Scenario {
     storage: parseChoice('storage', ['available', 'full']),
     engine: parseChoice('engine', ['available', 'unavailable', 'slow']),
     sharing: parseChoice('sharing', ['completed', 'cancelled', 'failing']),
+    store: parseChoice('store', ['free', 'pro', 'failing', 'slow']),
+    purchase: parseChoice('purchase', ['purchased', 'pending', 'cancelled', 'refused']),
+    allowance: parseChoice('allowance', ['available', 'last', 'used']),
+    network: parseChoice('network', ['online', 'offline']),
     locale: parameters.get('locale'),
   };
 }

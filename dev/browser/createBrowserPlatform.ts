@@ -1,12 +1,16 @@
 import packageManifest from '../../package.json';
 import type { Platform } from '../../src/platform/Platform';
+import { FakeAdService } from '../FakeAdService';
+import { FakeNetwork } from '../FakeNetwork';
 import type { Scenario } from '../scenario';
+import { browserAdDialogs } from './browserAdDialogs';
 import { convertPhotoOnCanvas, browserPhotoLibrary } from './browserPhotos';
 import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createDownloadSharing } from './createDownloadSharing';
 import { createEngineAssetFetcher } from './createEngineAssetFetcher';
 import { createIframeEngineHost } from './createIframeEngineHost';
 import { createSampleCamera } from './createSampleCamera';
+import { createScenarioStore } from './createScenarioStore';
 import { createSimulatedTiltSensor } from './createSimulatedTiltSensor';
 import { openBrowserStorage } from './openBrowserStorage';
 
@@ -39,6 +43,9 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
     convertPhoto: convertPhotoOnCanvas,
     tiltSensor: createSimulatedTiltSensor(scenario.tilt),
     sharing: createDownloadSharing(scenario.sharing, () => files.isDiskFull),
+    subscriptions: createScenarioStore(scenario),
+    ads: new FakeAdService(browserAdDialogs),
+    network: new FakeNetwork(scenario.network === 'online'),
     system: {
       openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
       setColorScheme: (scheme) => {

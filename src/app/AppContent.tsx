@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { EngineProvider } from '../engine/client/EngineProvider';
+import { AdProvider } from '../features/ads';
+import { useEntitlementRefresh, useIsPro } from '../features/subscription';
 import { usePreferences } from '../storage/StorageContext';
 import { ToastProvider } from '../ui/components/ToastProvider';
 import { AppearanceProvider } from './AppearanceProvider';
@@ -20,10 +22,19 @@ export function AppContent(): ReactElement {
       <EngineProvider unsupportedNotice={<EngineUnsupportedSheet />}>
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <ToastProvider>
-            <RootNavigator />
+            <FreeTierAds>
+              <RootNavigator />
+            </FreeTierAds>
           </ToastProvider>
         </ErrorBoundary>
       </EngineProvider>
     </AppearanceProvider>
   );
+}
+
+/** Keeps the entitlement current. Ads wait for the first check, because a reinstall has no cache. */
+function FreeTierAds({ children }: { readonly children: ReactNode }): ReactElement {
+  const { hasSettled } = useEntitlementRefresh();
+  const isPro = useIsPro();
+  return <AdProvider isEnabled={hasSettled && !isPro}>{children}</AdProvider>;
 }

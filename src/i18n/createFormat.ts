@@ -24,6 +24,8 @@ export interface Format {
   /** Like `formatLength`, without the symbol. */
   formatLengthValue(lengthMm: number, unit: DrawingUnit, precision?: LengthPrecision): string;
   formatPercent(fraction: number): string;
+  /** `currencyCode` is an ISO 4217 code. Unlike measurements, prices group their digits. */
+  formatCurrency(amount: number, currencyCode: string): string;
   /** Returns "Today", "Yesterday", or the day and month, with the year when it is not `now`'s. */
   formatDate(date: Date, now?: Date): string;
 }
@@ -82,6 +84,8 @@ export function createFormat(i18n: I18n): Format {
     formatLengthValue: (lengthMm, unit, precision) =>
       formatNumber(convertToUnit(lengthMm, unit), getLengthFractionDigits(unit, precision)),
     formatPercent: (fraction) => percentFormat.format(fraction),
+    formatCurrency: (amount, currency) =>
+      new Intl.NumberFormat(locale, { style: 'currency', currency }).format(amount),
     formatDate,
   };
 }

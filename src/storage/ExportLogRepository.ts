@@ -1,16 +1,18 @@
-import type { SqlDatabase } from '../platform/database/SqlDatabase';
+import type { SqlDatabase, SqlStatement } from '../platform/database/SqlDatabase';
 import { createInsert } from './statements';
 
 export class ExportLogRepository {
+  private readonly listeners = new Set<() => void>();
+
   constructor(
     private readonly database: SqlDatabase,
     private readonly createUuid: () => string,
   ) {}
 
   /** Records one completed export. `format` is its file extension. */
-  recordExport(projectId: string, format: string): Promise<void> {
+  async recordExport(projectId: string, format: string): Promise<void> {
     const now = new Date();
-    return this.database.runTransaction([
+    await this.database.runTransaction([
       createInsert('export_log', {
         id: this.createUuid(),
         project_id: projectId,
@@ -19,6 +21,30 @@ export class ExportLogRepository {
         local_date: formatLocalDate(now),
       }),
     ]);
+    this.listeners.forEach((listener) => listener());
+  }
+
+  /** Counts the exports whose local date, when they were made, is the phone's date now. */
+  countExportsToday(): Promise<number> {
+    return this.queryCount({
+      sql: 'SELECT COUNT(*) AS export_count FROM export_log WHERE local_date = ?',
+      parameters: [formatLocalDate(new Date())],
+    });
+  }
+
+  countAllExports(): Promise<number> {
+    return this.queryCount({ sql: 'SELECT COUNT(*) AS export_count FROM export_log' });
+  }
+
+  /** Calls `listener` after each recorded export. Returns the function that removes it. */
+  addListener(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private async queryCount(statement: SqlStatement): Promise<number> {
+    const [row] = await this.database.queryRows(statement);
+    return Number(row.export_count);
   }
 }
 

@@ -3,6 +3,9 @@ import { readFileSync } from 'node:fs';
 
 import initSqlJs from 'sql.js';
 
+import { FakeAdService } from '../../dev/FakeAdService';
+import { FakeNetwork } from '../../dev/FakeNetwork';
+import { FakeSubscriptionService } from '../../dev/FakeSubscriptionService';
 import { MemoryFileStore } from '../../dev/MemoryFileStore';
 import { SqlJsDatabase } from '../../dev/SqlJsDatabase';
 import type { PickedFile } from '../../src/platform/files/FilePicker';
@@ -26,6 +29,10 @@ export async function createTestPlatform() {
   const database = new SqlJsDatabase(new sqlJs.Database());
   const files = new MemoryFileStore();
   const tiltListeners = new Set<(tilt: Tilt) => void>();
+  const adDialogs = {
+    askForConsent: jest.fn(async () => true),
+    showInterstitial: jest.fn(async (): Promise<void> => undefined),
+  };
 
   const services = {
     openDatabase: async () => database,
@@ -53,6 +60,9 @@ export async function createTestPlatform() {
       saveFile: jest.fn<Promise<SharingOutcome>, [OutgoingFile]>(async () => 'completed'),
       shareFile: jest.fn<Promise<SharingOutcome>, [OutgoingFile]>(async () => 'completed'),
     },
+    subscriptions: FakeSubscriptionService.createFreeAccount(),
+    ads: new FakeAdService(adDialogs),
+    network: new FakeNetwork(true),
     system: {
       openUrl: jest.fn<Promise<void>, [string]>(async () => undefined),
       setColorScheme: jest.fn(),
@@ -66,6 +76,7 @@ export async function createTestPlatform() {
   return {
     ...services,
     database,
+    adDialogs,
     emitTilt: (tilt: Tilt) => tiltListeners.forEach((listener) => listener(tilt)),
     setDiskFull(isDiskFull: boolean) {
       database.isDiskFull = isDiskFull;

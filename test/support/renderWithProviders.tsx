@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createQueryClient } from '../../src/app/createQueryClient';
 import { EngineProvider } from '../../src/engine/client/EngineProvider';
+import { PaywallOpenerContext } from '../../src/features/subscription/PaywallOpenerContext';
 import { LocalizationProvider } from '../../src/i18n/LocalizationProvider';
 import { PlatformContext } from '../../src/platform/PlatformContext';
 import { openStorage, type Storage } from '../../src/storage/Storage';
@@ -29,6 +30,7 @@ export async function createTestServices(): Promise<TestServices> {
 export async function renderWithProviders(element: ReactElement, services?: TestServices) {
   const { platform, storage } = services ?? (await createTestServices());
   const queryClient = createQueryClient();
+  const openPaywall = jest.fn();
 
   function Providers({ children }: { readonly children: ReactNode }) {
     return (
@@ -40,7 +42,9 @@ export async function renderWithProviders(element: ReactElement, services?: Test
                 <StorageContext value={storage}>
                   <EngineProvider unsupportedNotice={null}>
                     <QueryClientProvider client={queryClient}>
-                      <ToastProvider>{children}</ToastProvider>
+                      <ToastProvider>
+                        <PaywallOpenerContext value={openPaywall}>{children}</PaywallOpenerContext>
+                      </ToastProvider>
                     </QueryClientProvider>
                   </EngineProvider>
                 </StorageContext>
@@ -55,5 +59,5 @@ export async function renderWithProviders(element: ReactElement, services?: Test
   render(element, { wrapper: Providers });
   // Lets the effects that read a service on mount finish inside act.
   await act(async () => undefined);
-  return { platform, storage };
+  return { platform, storage, openPaywall };
 }

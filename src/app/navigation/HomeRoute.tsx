@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 
+import { AdBannerSlot } from '../../features/ads';
 import { useSampleProject } from '../../features/capture';
 import { PresetPicture } from '../../features/parametric-editor';
 import { HomeScreen, type CreateOption, type ProjectStep } from '../../features/projects';
@@ -55,6 +56,7 @@ export function HomeRoute({ navigation }: RouteProps<'Home'>): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       }
+      banner={isFocused && <AdBannerSlot />}
       onOpenProject={openProject}
     />
   );

@@ -1,7 +1,13 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { PaywallOpenerContext } from '../../features/subscription';
 import { useLayoutDirection } from '../../i18n/useLayoutDirection';
 import { useTheme } from '../../ui/theme';
 import { CalibrationRoute } from './CalibrationRoute';
@@ -10,6 +16,7 @@ import { ExportRoute } from './ExportRoute';
 import { HomeRoute } from './HomeRoute';
 import { ParametricEditorRoute } from './ParametricEditorRoute';
 import { ParametricExportRoute } from './ParametricExportRoute';
+import { PaywallRoute } from './PaywallRoute';
 import type { RouteParameters } from './routes';
 import { SettingsRoute } from './SettingsRoute';
 import { VectorEditorRoute } from './VectorEditorRoute';
@@ -20,44 +27,53 @@ export function RootNavigator(): ReactElement {
   const direction = useLayoutDirection();
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigation = useNavigationContainerRef<RouteParameters>();
   return (
-    <NavigationContainer
-      direction={direction}
-      documentTitle={{ enabled: false }}
-      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={HomeRoute} />
-        <Stack.Screen name="Settings" component={SettingsRoute} />
-        <Stack.Screen
-          name="Capture"
-          component={CaptureRoute}
-          options={{ animation: 'slide_from_bottom' }}
-        />
-        {/* The back swipe would take over the drag of a corner. */}
-        <Stack.Screen
-          name="Calibration"
-          component={CalibrationRoute}
-          options={{ gestureEnabled: false }}
-        />
-        <Stack.Screen name="VectorEditor" component={VectorEditorRoute} />
-        <Stack.Screen
-          name="Export"
-          component={ExportRoute}
-          options={{ animation: 'slide_from_bottom' }}
-        />
-        {/* The back swipe would take over the orbit. */}
-        <Stack.Screen
-          name="ParametricEditor"
-          component={ParametricEditorRoute}
-          options={{ gestureEnabled: false }}
-        />
-        <Stack.Screen
-          name="ParametricExport"
-          component={ParametricExportRoute}
-          options={{ animation: 'slide_from_bottom' }}
-        />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <PaywallOpenerContext value={() => navigation.navigate('Paywall')}>
+      <NavigationContainer
+        ref={navigation}
+        direction={direction}
+        documentTitle={{ enabled: false }}
+        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeRoute} />
+          <Stack.Screen name="Settings" component={SettingsRoute} />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallRoute}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen
+            name="Capture"
+            component={CaptureRoute}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          {/* The back swipe would take over the drag of a corner. */}
+          <Stack.Screen
+            name="Calibration"
+            component={CalibrationRoute}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="VectorEditor" component={VectorEditorRoute} />
+          <Stack.Screen
+            name="Export"
+            component={ExportRoute}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          {/* The back swipe would take over the orbit. */}
+          <Stack.Screen
+            name="ParametricEditor"
+            component={ParametricEditorRoute}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="ParametricExport"
+            component={ParametricExportRoute}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </PaywallOpenerContext>
   );
 }

@@ -13,6 +13,7 @@ import { InlineNotice } from '../../ui/components/InlineNotice';
 import { ProgressStatus } from '../../ui/components/ProgressStatus';
 import { useDelayedFlag } from '../../ui/components/useDelayedFlag';
 import { spacing, useLayout } from '../../ui/theme';
+import { ExportAllowance, useIsPro } from '../subscription';
 import type { ExportFailure, ExportFlow } from './useExportFlow';
 
 const FAILURE_TEXTS: Readonly<
@@ -20,7 +21,7 @@ const FAILURE_TEXTS: Readonly<
 > = {
   storageFull: {
     title: msg`Not enough storage`,
-    message: msg`Free up space and try again. Your project is as you last saved it.`,
+    message: msg`Free up space and try again. Your project is as you last saved it, and no export was used.`,
   },
   create: {
     title: msg`Couldn’t create the file`,
@@ -35,10 +36,11 @@ interface ExportActionsProps {
   readonly hasFormat: boolean;
 }
 
-/** The two export buttons with their errors, or the progress of a slow export. */
+/** The two export buttons with their errors and the allowance, or the progress of a slow export. */
 export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNode {
   const { t } = useLingui();
   const { isSmallPhone, isLargeText } = useLayout();
+  const isPro = useIsPro();
   const { state } = flow;
   const isSlow = useDelayedFlag(state.step === 'creating');
 
@@ -71,6 +73,7 @@ export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNod
       {!hasFormat && (
         <InlineNotice tone="info" message={t`Choose at least one format for the ZIP pack.`} />
       )}
+      {!isPro && <ExportAllowance />}
       <ButtonRow>
         <Button
           variant="secondary"

@@ -10,6 +10,7 @@ import { ConfirmationSheet } from '../../ui/components/ConfirmationSheet';
 import { InlineNotice } from '../../ui/components/InlineNotice';
 import { useTopBarHeight } from '../../ui/components/TopBar';
 import { MAX_CONTENT_WIDTH, radius, spacing, useLayout, useTheme } from '../../ui/theme';
+import { EXPORT_ALLOWANCE_HEIGHT, useIsPro } from '../subscription';
 import { ExportActions } from './ExportActions';
 import { ExportFrame } from './ExportFrame';
 import { ExportOptionsForm, type ExportOptionsFormProps } from './ExportOptionsForm';
@@ -44,8 +45,9 @@ export function ExportScreen<Format extends string>({
   const flow = useExportFlow(project, createFile);
   const [panelHeight, setPanelHeight] = useState(0);
   const isBusy = flow.state.step === 'creating' || flow.state.step === 'delivering';
+  const allowanceHeight = useIsPro() ? 0 : EXPORT_ALLOWANCE_HEIGHT + spacing.md;
   // The preview fills the room above the panel at rest, so that an error or progress moves nothing.
-  const restingPanelHeight = panelPadding + BUTTON_HEIGHT + bottomPadding;
+  const restingPanelHeight = panelPadding + allowanceHeight + BUTTON_HEIGHT + bottomPadding;
   const contentHeight = height - useTopBarHeight() - restingPanelHeight - spacing.md;
   const columnStyle = [styles.column, { paddingHorizontal: panelPadding }];
 

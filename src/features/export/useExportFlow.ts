@@ -8,6 +8,8 @@ import { usePlatform } from '../../platform/PlatformContext';
 import type { Project } from '../../storage/ProjectRepository';
 import { useStorage } from '../../storage/StorageContext';
 import { useToast } from '../../ui/components/ToastProvider';
+import { useExportInterstitial } from '../ads';
+import { readRemainingExportCount, usePaywallOpener } from '../subscription';
 
 export type ExportDestination = 'save' | 'share';
 
@@ -24,7 +26,10 @@ export type ExportState =
 
 export interface ExportFlow {
   readonly state: ExportState;
-  /** Starts an export, or shows the accuracy reminder before the project's first one. */
+  /**
+   * Starts an export. It opens the Paywall instead when the allowance is used up, and shows the
+   * accuracy reminder before the project's first export.
+   */
   requestExport(destination: ExportDestination): void;
   confirmReminder(): void;
   /** Closes the reminder, or stops the creation of the file. */
@@ -37,8 +42,11 @@ export type FileCreator = (options: CallOptions) => Promise<ExportedFile>;
 export function useExportFlow(project: Project, createFile: FileCreator): ExportFlow {
   const { t } = useLingui();
   const { sharing, haptics } = usePlatform();
-  const { projects, exportLog } = useStorage();
+  const storage = useStorage();
+  const { projects, exportLog } = storage;
   const showToast = useToast();
+  const openPaywall = usePaywallOpener();
+  const showDueInterstitial = useExportInterstitial();
   const [state, setState] = useState<ExportState>({ step: 'idle' });
   // The reminder is about measuring from photos, and a parametric part has none.
   const [hasSeenReminder, setHasSeenReminder] = useState(
@@ -49,7 +57,7 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
 
   useEffect(() => () => runningExport.current?.abort(), []);
 
-  /** Sharing a file that was just saved is the same export, so it adds no log row. */
+  /** Sharing a file that was just saved is the same export, so it needs no allowance or log row. */
   function shareSavedFile(file: ExportedFile): void {
     sharing.shareFile(file).catch((error: unknown) => {
       console.warn(`Could not share ${file.fileName}`, error);
@@ -71,15 +79,20 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
       .catch((error: unknown) => console.warn(`Could not log the export of ${fileName}`, error));
     if (destination === 'save') {
       haptics.playFeedback('success');
-      showToast({
-        tone: 'success',
-        message: t`Saved “${fileName}”`,
-        action: { label: t`Share`, onPress: () => shareSavedFile(file) },
-      });
     }
+    // The export does not wait for the ad. Its toast does, because the ad would cover it.
+    void showDueInterstitial().then(() => {
+      if (destination === 'save') {
+        showToast({
+          tone: 'success',
+          message: t`Saved “${fileName}”`,
+          action: { label: t`Share`, onPress: () => shareSavedFile(file) },
+        });
+      }
+    });
   }
 
-  async function runExport(destination: ExportDestination): Promise<void> {
+  async function runExport(destination: ExportDestination, needsReminder: boolean): Promise<void> {
     if (runningExport.current !== null) {
       return;
     }
@@ -87,6 +100,15 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
     const { signal } = runningExport.current;
     let currentStep: ExportFailure = 'create';
     try {
+      if ((await readRemainingExportCount(storage)) === 0) {
+        setState({ step: 'idle' });
+        openPaywall();
+        return;
+      }
+      if (needsReminder) {
+        setState({ step: 'reminder', destination });
+        return;
+      }
       setState({ step: 'creating', destination, progress: null });
       const file = await createFile({
         signal,
@@ -119,13 +141,7 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
 
   return {
     state,
-    requestExport: (destination) => {
-      if (hasSeenReminder) {
-        void runExport(destination);
-      } else {
-        setState({ step: 'reminder', destination });
-      }
-    },
+    requestExport: (destination) => void runExport(destination, !hasSeenReminder),
     confirmReminder: () => {
       if (state.step !== 'reminder') {
         return;
@@ -136,7 +152,7 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
         .catch((error: unknown) =>
           console.warn(`Could not store the reminder of project ${project.id}`, error),
         );
-      void runExport(state.destination);
+      void runExport(state.destination, false);
     },
     cancelExport: () => {
       if (runningExport.current === null) {

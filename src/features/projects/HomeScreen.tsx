@@ -28,6 +28,8 @@ interface HomeScreenProps {
   readonly sample: SampleAction;
   /** A button at the end of the title row. */
   readonly headerAction?: ReactNode;
+  /** Shown above the search row, once there is a project. */
+  readonly banner?: ReactNode;
   readonly onOpenProject: (project: Project, step: ProjectStep) => void;
 }
 
@@ -36,6 +38,7 @@ export function HomeScreen({
   createOptions,
   sample,
   headerAction,
+  banner,
   onOpenProject,
 }: HomeScreenProps): ReactNode {
   const { t } = useLingui();
@@ -84,6 +87,7 @@ export function HomeScreen({
         projects={projectList.data}
         metrics={metrics}
         actions={actions}
+        banner={banner}
         onNewPress={() => setIsNewSheetOpen(true)}
       />
     );

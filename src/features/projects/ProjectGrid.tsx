@@ -21,6 +21,7 @@ interface ProjectGridProps {
   readonly projects: readonly ProjectEntry[];
   readonly metrics: GridMetrics;
   readonly actions: ProjectActions;
+  readonly banner?: ReactNode;
   readonly onNewPress: () => void;
 }
 
@@ -29,6 +30,7 @@ export function ProjectGrid({
   projects,
   metrics,
   actions,
+  banner,
   onNewPress,
 }: ProjectGridProps): ReactNode {
   const { t } = useLingui();
@@ -82,6 +84,7 @@ export function ProjectGrid({
         }
       />
       <BottomPanel onCoveredHeightChange={setCoveredHeight}>
+        {banner}
         <View
           style={[styles.controls, { paddingTop: panelPadding, paddingHorizontal: panelPadding }]}
         >

@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../ui/components/Screen';
 import { ScrollColumn } from '../../ui/components/ScrollColumn';
 import { TopBar } from '../../ui/components/TopBar';
+import { AdConsentRow } from '../ads';
+import { SubscriptionGroup, useIsPro } from '../subscription';
 import { DefaultsSection } from './DefaultsSection';
 import { PreferenceSheets } from './PreferenceSheets';
 import { SettingsNote } from './SettingsNote';
@@ -21,13 +23,18 @@ interface SettingsScreenProps {
 export function SettingsScreen({ dataRows, onBack }: SettingsScreenProps): ReactNode {
   const { t } = useLingui();
   const editor = usePreferenceEditor();
+  const isPro = useIsPro();
 
   return (
     <Screen overlays={<PreferenceSheets editor={editor} />}>
       <TopBar title={t`Settings`} onBack={onBack} />
       <ScrollColumn>
+        <SubscriptionGroup />
         <DefaultsSection editor={editor} />
-        <SettingsSection title={t`Data and privacy`}>{dataRows}</SettingsSection>
+        <SettingsSection title={t`Data and privacy`}>
+          {dataRows}
+          <AdConsentRow isPro={isPro} />
+        </SettingsSection>
         <SettingsNote
           icon={CloudOff}
           title={t`Not in your phone’s backup`}

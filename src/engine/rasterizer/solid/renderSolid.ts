@@ -1,5 +1,5 @@
 import { getVector3 } from '../../../core/geometry/vector3';
-import { fitCamera, type OrbitCamera } from '../../../core/rendering/camera';
+import { fitCamera, type CameraAngles, type OrbitCamera } from '../../../core/rendering/camera';
 import { parseColorChannels, type ColorScheme } from '../../../core/rendering/colors';
 import { decodeDisplayMesh, type DisplayMesh } from '../../../core/rendering/displayMesh';
 import { EDGE_WIDTHS, SOLID_PALETTES } from '../../../core/rendering/solidShading';
@@ -31,22 +31,32 @@ interface SolidLayers {
   readonly edges: Coverage;
 }
 
-function frameMesh({ bounds, positions }: DisplayMesh, { width, height }: ImageSize): OrbitCamera {
+function frameMesh(
+  { bounds, positions }: DisplayMesh,
+  { width, height }: ImageSize,
+  angles?: CameraAngles,
+): OrbitCamera {
   const points = Array.from({ length: positions.length / 3 }, (_, index) =>
     getVector3(positions, index),
   );
-  return fitCamera(bounds, points, {
+  const area = {
     x: MARGIN * width,
     y: MARGIN * height,
     width: (1 - 2 * MARGIN) * width,
     height: (1 - 2 * MARGIN) * height,
-  });
+  };
+  return fitCamera(bounds, points, area, angles);
 }
 
 /** Faces need no antialiasing, because an antialiased line covers every discontinuity. */
-function renderLayers(source: ConnectedMesh, size: ImageSize, edgeWidthPx: number): SolidLayers {
+export function renderLayers(
+  source: ConnectedMesh,
+  size: ImageSize,
+  edgeWidthPx: number,
+  angles?: CameraAngles,
+): SolidLayers {
   const mesh = decodeDisplayMesh(encodeDisplayMesh(source));
-  const camera = frameMesh(mesh, size);
+  const camera = frameMesh(mesh, size, angles);
   const faces = renderFaces(mesh, camera, size);
   const lines = findVisibleEdges(mesh, camera, faces).map((points) => ({
     vertices: points.map(({ x, y }) => ({ x, y, bulge: 0 })),
@@ -70,7 +80,7 @@ function createShadeRamp(scheme: ColorScheme): Uint8ClampedArray {
   return new Uint8ClampedArray(colors.flat());
 }
 
-function paintSolid({ shadows, faces, edges }: SolidLayers, scheme: ColorScheme): RgbaImage {
+export function paintSolid({ shadows, faces, edges }: SolidLayers, scheme: ColorScheme): RgbaImage {
   const palette = SOLID_PALETTES[scheme];
   const image = paintLayers(faces, [
     {

@@ -1,0 +1,4 @@
+export { AdBannerSlot } from './AdBannerSlot';
+export { AdConsentRow } from './AdConsentRow';
+export { AdProvider } from './AdProvider';
+export { useExportInterstitial } from './useExportInterstitial';
