@@ -13,6 +13,7 @@ const ACTION_TIMEOUT_MS = 60_000;
 
 export interface PreviewOptions {
   readonly size?: { readonly width: number; readonly height: number };
+  readonly pixelRatio?: number;
   readonly colorScheme?: 'light' | 'dark';
   readonly scenario?: Partial<Scenario>;
 }
@@ -31,9 +32,13 @@ async function loadApp(page: Page, url: string): Promise<void> {
 /** Opens the running preview as a fresh install. Close it with `page.context().close()`. */
 export async function openPreview(
   browser: Browser,
-  { size = PHONE_SIZE, colorScheme = 'light', scenario = {} }: PreviewOptions = {},
+  { size = PHONE_SIZE, pixelRatio = 2, colorScheme = 'light', scenario = {} }: PreviewOptions = {},
 ): Promise<Preview> {
-  const context = await browser.newContext({ viewport: size, deviceScaleFactor: 2, colorScheme });
+  const context = await browser.newContext({
+    viewport: size,
+    deviceScaleFactor: pixelRatio,
+    colorScheme,
+  });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Metro's sockets stay unconnected, so that saving a source file cannot reload the page.
   await context.routeWebSocket(/\/(hot|message)/, () => undefined);

@@ -13,7 +13,11 @@ async function typeValue(page: Page, label: string, text: string): Promise<void>
 
 async function dragSlider(page: Page, distancePt: number): Promise<void> {
   const center = await findSliderCenter(page);
-  await dragAndHold(page, center, { x: center.x - distancePt, y: center.y });
+  await dragAndHold(
+    page,
+    { x: center.x + distancePt / 2, y: center.y },
+    { x: center.x - distancePt / 2, y: center.y },
+  );
   await page.mouse.up();
 }
 
@@ -25,7 +29,8 @@ async function runMainJourney({ page, saveScreenshot }: SceneContext): Promise<v
   await selectTab(page, 'Dimensions');
   await saveScreenshot('dimensions');
   await pressButton(page, 'Chamfer');
-  await dragSlider(page, 150);
+  await dragSlider(page, 180);
+  await dragSlider(page, 90);
   await waitForText(page, 'Showing last valid model');
   await saveScreenshot('invalid');
   await selectTab(page, 'Print');

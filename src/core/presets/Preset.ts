@@ -51,6 +51,8 @@ export interface DimensionAnchor {
   readonly valueMm: number;
   readonly start: Vector3;
   readonly end: Vector3;
+  /** Where the extension line of `end` meets the part, when `end` itself is beside the part. */
+  readonly endFeature?: Vector3;
   /** Unit direction of the extension lines, away from the part. */
   readonly outward: Vector3;
   /** Distance along `outward` from the end points to the part's outline; add the line's gap to it. */

@@ -85,13 +85,15 @@ function getDimensions(params: FlangeParams): DimensionAnchor[] {
       outlineDistanceMm: radiusMm,
       isOverall: true,
     }),
-    createLinearDimension('heightMm', heightMm, {
-      start: [-computeHubRadius(params), 0, 0],
-      direction: UP,
-      outward: LEFT,
-      outlineDistanceMm: radiusMm - computeHubRadius(params),
-      isOverall: true,
-    }),
+    {
+      ...createLinearDimension('heightMm', heightMm, {
+        start: [-radiusMm, 0, 0],
+        direction: UP,
+        outward: LEFT,
+        isOverall: true,
+      }),
+      endFeature: [-computeHubRadius(params), 0, heightMm],
+    },
     createLinearDimension('wallMm', wallMm, {
       start: [0, -radiusMm, 0],
       direction: UP,

@@ -107,7 +107,7 @@ function getDimensions(params: LBracketParams): DimensionAnchor[] {
     createLinearDimension('heightMm', heightMm, {
       start: [x, 0, 0],
       direction: UP,
-      outward: BACK,
+      outward: RIGHT,
       isOverall: true,
     }),
     createLinearDimension('wallMm', wallMm, {

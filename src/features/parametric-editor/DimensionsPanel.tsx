@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 
 import { PARAMETER_SPECS, type NumericParameterName } from '../../core/presets/parameter';
 import {
@@ -15,10 +15,12 @@ import { useFormat } from '../../i18n/useFormat';
 import { FieldMessage } from '../../ui/components/FieldMessage';
 import { NumericField } from '../../ui/components/NumericField';
 import { NumericFieldRow } from '../../ui/components/NumericFieldRow';
+import { useStableCallback } from '../../ui/components/useStableCallback';
 import { RulerSlider } from '../../ui/slider/RulerSlider';
 import type { EntryRequest } from '../editing';
 import { getValueLabel } from './labels';
 import { LidField } from './LidField';
+import { ParameterField } from './ParameterField';
 import { countFractionDigits, createParameterScale } from './parameterScale';
 import type { DesignEditor } from './useParametricDesign';
 import { useProblemText } from './useProblemText';
@@ -34,7 +36,11 @@ interface DimensionsPanelProps {
 }
 
 /** The parameters of the preset as fields that share one slider. */
-export function DimensionsPanel({ editor, unit, openEntry }: DimensionsPanelProps): ReactNode {
+export const DimensionsPanel = memo(function DimensionsPanel({
+  editor,
+  unit,
+  openEntry,
+}: DimensionsPanelProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { describeRange, describeProblem } = useProblemText(unit);
@@ -70,15 +76,24 @@ export function DimensionsPanel({ editor, unit, openEntry }: DimensionsPanelProp
     });
   }
 
+  const pressField = useStableCallback((name: NumericParameterName) =>
+    name === selectedName ? openSelectedEntry() : editor.selectParameter(name),
+  );
+  const setHasLid = useStableCallback((hasLid: boolean) => {
+    if (model.preset === 'enclosure') {
+      editor.proposeModel({ ...model, params: { ...model.params, hasLid } });
+    }
+  });
+
   function renderField(name: NumericParameterName): ReactNode {
-    const isSelected = name === selectedName;
     return (
-      <NumericField
-        {...describeField(name)}
+      <ParameterField
         key={name}
-        isSelected={isSelected}
+        {...describeField(name)}
+        name={name}
+        isSelected={name === selectedName}
         isInvalid={name === rejectedEdit?.problem.parameter}
-        onPress={isSelected ? openSelectedEntry : () => editor.selectParameter(name)}
+        onPress={pressField}
       />
     );
   }
@@ -93,12 +108,7 @@ export function DimensionsPanel({ editor, unit, openEntry }: DimensionsPanelProp
       <NumericFieldRow>
         {names.filter((name) => name !== 'clearanceMm').map(renderField)}
         {model.preset === 'enclosure' && (
-          <LidField
-            hasLid={model.params.hasLid}
-            onChange={(hasLid) =>
-              editor.proposeModel({ ...model, params: { ...model.params, hasLid } })
-            }
-          />
+          <LidField hasLid={model.params.hasLid} onChange={setHasLid} />
         )}
         {names.includes('clearanceMm') && renderField('clearanceMm')}
         {computeDerivedValues(design.model).map(({ name, valueMm }) => (
@@ -133,4 +143,4 @@ export function DimensionsPanel({ editor, unit, openEntry }: DimensionsPanelProp
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LengthUnit } from '../../core/units';
@@ -15,33 +15,34 @@ import {
   TOUCH_TARGET_SIZE,
   useTheme,
 } from '../../ui/theme';
-import type { DesignEditor } from './useParametricDesign';
 
 const UNITS: readonly LengthUnit[] = ['mm', 'in'];
 
 interface DimensionsToolbarProps {
-  readonly editor: DesignEditor;
+  readonly canUndo: boolean;
+  readonly canRedo: boolean;
+  readonly onUndo: () => void;
+  readonly onRedo: () => void;
+  readonly hasRejectedEdit: boolean;
   readonly unit: LengthUnit;
   readonly onUnitChange: (unit: LengthUnit) => void;
   readonly onZoomToFit: () => void;
 }
 
-export function DimensionsToolbar({
-  editor: { canUndo, canRedo, undoEdit, redoEdit, rejectedEdit },
+export const DimensionsToolbar = memo(function DimensionsToolbar({
+  hasRejectedEdit,
   unit,
   onUnitChange,
   onZoomToFit,
+  ...history
 }: DimensionsToolbarProps): ReactNode {
   const { t } = useLingui();
   const { colors, elevation } = useTheme();
   const { formatUnit } = useFormat();
 
   return (
-    <CanvasToolbar
-      history={{ canUndo, canRedo, onUndo: undoEdit, onRedo: redoEdit }}
-      onZoomToFit={onZoomToFit}
-    >
-      {rejectedEdit ? (
+    <CanvasToolbar history={history} onZoomToFit={onZoomToFit}>
+      {hasRejectedEdit ? (
         <Badge tone="danger" label={t`Showing last valid model`} />
       ) : (
         <Touchable
@@ -64,7 +65,7 @@ export function DimensionsToolbar({
       )}
     </CanvasToolbar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   unitToggle: {

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fieldStyles, getFieldColors } from '../../ui/components/fieldStyles';
@@ -13,7 +13,7 @@ interface LidFieldProps {
 }
 
 /** The enclosure's lid switch, in a cell among the numeric fields. */
-export function LidField({ hasLid, onChange }: LidFieldProps): ReactNode {
+export const LidField = memo(function LidField({ hasLid, onChange }: LidFieldProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
 
@@ -25,7 +25,7 @@ export function LidField({ hasLid, onChange }: LidFieldProps): ReactNode {
       <Switch accessibilityLabel={t`Lid`} isOn={hasLid} onChange={onChange} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: {

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { memo, useMemo, type ComponentProps, type ReactNode } from 'react';
 
 import { getBoundsSize3 } from '../../core/geometry/vector3';
 import type { NumericParameterName } from '../../core/presets/parameter';
@@ -15,6 +15,7 @@ import type { LengthUnit } from '../../core/units';
 import { useFormat } from '../../i18n/useFormat';
 import type { ModelDimension } from '../../ui/viewer/projectDimensions';
 import { SolidViewer } from '../../ui/viewer/SolidViewer';
+import { getValueLabel } from './labels';
 import { countFractionDigits, createParameterScale } from './parameterScale';
 
 /** Round parts are seen from the front, which keeps their diameter level. */
@@ -27,7 +28,7 @@ const HOME_ANGLES: Readonly<Record<PresetId, CameraAngles>> = {
 
 interface ModelViewerProps extends Pick<
   ComponentProps<typeof SolidViewer>,
-  'camera' | 'isLoading' | 'panelInsets' | 'layerMm'
+  'camera' | 'isLoading' | 'isSliding' | 'panelInsets' | 'layerMm'
 > {
   readonly mesh: DisplayMesh | null;
   /** The model that `mesh` was built from. */
@@ -39,7 +40,7 @@ interface ModelViewerProps extends Pick<
 }
 
 /** The part with its overall dimensions, and that of the selected parameter. */
-export function ModelViewer({
+export const ModelViewer = memo(function ModelViewer({
   model,
   unit,
   showsDimensions,
@@ -67,11 +68,12 @@ export function ModelViewer({
           id: anchor.name,
           anchor,
           label: anchor.kind === 'diameter' ? `Ø ${text}` : text,
+          accessibilityLabel: `${t(getValueLabel(model.preset, anchor.name))}, ${text}`,
           variant: anchor.name === selectedName ? 'selected' : 'default',
           onPress: parameterName && (() => onSelect(parameterName)),
         };
       });
-  }, [model, unit, showsDimensions, selectedName, onSelect, format]);
+  }, [model, unit, showsDimensions, selectedName, onSelect, format, t]);
 
   const [width, depth, height] = mesh
     ? getBoundsSize3(mesh.bounds).map((sideMm) => format.formatLength(sideMm, unit))
@@ -87,4 +89,4 @@ export function ModelViewer({
       }
     />
   );
-}
+});

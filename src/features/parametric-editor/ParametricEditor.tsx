@@ -1,18 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import Printer from 'lucide-react-native/icons/printer';
-import Shapes from 'lucide-react-native/icons/shapes';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import type { NumericParameterName } from '../../core/presets/parameter';
 import { usePreferences } from '../../storage/StorageContext';
-import { TopBarBacking } from '../../ui/canvas/TopBarBacking';
-import { Button } from '../../ui/components/Button';
 import { InlineNotice } from '../../ui/components/InlineNotice';
 import { Screen } from '../../ui/components/Screen';
 import type { PanelInsets } from '../../ui/components/ToolPanel';
-import { ToolTabBar } from '../../ui/components/ToolTabBar';
-import { TopBar, useTopBarHeight } from '../../ui/components/TopBar';
+import { useStableCallback } from '../../ui/components/useStableCallback';
 import { useCameraController } from '../../ui/viewer/useCameraController';
 import {
   EditorPanel,
@@ -24,14 +18,13 @@ import {
 import { PrintEstimateTable, PrintPanel, usePrintHelper } from '../print-estimate';
 import { DimensionsPanel } from './DimensionsPanel';
 import { DimensionsToolbar } from './DimensionsToolbar';
-import { PRESET_LABELS } from './labels';
+import { EditorTabBar, type EditorTab } from './EditorTabBar';
+import { EditorTopBar } from './EditorTopBar';
 import { ModelViewer } from './ModelViewer';
 import { PresetPanel } from './PresetPanel';
 import { useParametricAutosave } from './useParametricAutosave';
 import { useParametricDesign } from './useParametricDesign';
 import type { ParametricProject } from './useParametricProject';
-
-type EditorTab = 'preset' | 'dimensions' | 'print';
 
 export interface ParametricEditorNavigation {
   readonly onBack: () => void;
@@ -43,9 +36,9 @@ interface ParametricEditorProps extends ParametricEditorNavigation {
   readonly project: ParametricProject;
 }
 
+/** A drag renders it for every tick and every rebuild, so its children are memoised. */
 export function ParametricEditor({ project, onBack, onExport }: ParametricEditorProps): ReactNode {
   const { t } = useLingui();
-  const topBarHeight = useTopBarHeight();
   const camera = useCameraController();
   const editor = useParametricDesign(project.initialContent.design);
   const printHelper = usePrintHelper(project.initialContent.printSettings);
@@ -54,7 +47,7 @@ export function ParametricEditor({ project, onBack, onExport }: ParametricEditor
   const [entry, setEntry] = useState<EntryRequest | null>(null);
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
 
-  const { design, selectParameter } = editor;
+  const { design } = editor;
   const { model } = design;
   const printSettings = printHelper.settings;
   const autosave = useParametricAutosave(project, { design, printSettings }, () =>
@@ -63,31 +56,27 @@ export function ParametricEditor({ project, onBack, onExport }: ParametricEditor
   const source = useMemo(() => ({ kind: 'preset' as const, model }), [model]);
   const { solid, error, retryBuild } = useSolidPreview(source, editor.isSliding ? 'draft' : 'full');
 
-  const selectDimension = useCallback(
-    (name: NumericParameterName) => {
-      selectParameter(name);
-      setEntry(null);
-      setTab('dimensions');
-    },
-    [selectParameter],
-  );
-
-  function getHeading(): { title: string; subtitle: string } {
-    const presetLabel = t(PRESET_LABELS[model.preset]);
-    const name = autosave.isUntouched ? t`New part` : project.getName(model.preset);
-    if (tab === 'print') {
-      return { title: t`Print helper`, subtitle: name };
-    }
-    const subtitle = name.startsWith(presetLabel) ? t`Parametric` : t`Parametric · ${presetLabel}`;
-    return { title: name, subtitle };
-  }
+  const requestExport = useStableCallback(autosave.requestExport);
+  const selectTab = useStableCallback((nextTab: EditorTab) => {
+    editor.discardRejectedEdit();
+    setTab(nextTab);
+  });
+  const selectDimension = useStableCallback((name: NumericParameterName) => {
+    editor.selectParameter(name);
+    setEntry(null);
+    setTab('dimensions');
+  });
 
   const tabContents: Record<EditorTab, { toolbar?: ReactNode; rows: ReactNode }> = {
     preset: { rows: <PresetPanel value={model.preset} onChange={editor.selectPreset} /> },
     dimensions: {
       toolbar: (
         <DimensionsToolbar
-          editor={editor}
+          canUndo={editor.canUndo}
+          canRedo={editor.canRedo}
+          onUndo={editor.undoEdit}
+          onRedo={editor.redoEdit}
+          hasRejectedEdit={editor.rejectedEdit !== null}
           unit={unit}
           onUnitChange={setUnit}
           onZoomToFit={camera.zoomToFit}
@@ -103,21 +92,6 @@ export function ParametricEditor({ project, onBack, onExport }: ParametricEditor
     },
   };
 
-  const tabBar = (
-    <ToolTabBar<EditorTab>
-      tabs={[
-        { value: 'preset', label: t`Preset`, icon: Shapes },
-        { value: 'dimensions', label: t`Dimensions`, icon: SlidersHorizontal },
-        { value: 'print', label: t`Print`, icon: Printer },
-      ]}
-      value={tab}
-      onChange={(nextTab) => {
-        editor.discardRejectedEdit();
-        setTab(nextTab);
-      }}
-    />
-  );
-
   return (
     <Screen background="canvas" overlays={<UnsavedChangesGuard autosave={autosave} />}>
       <ModelViewer
@@ -125,6 +99,7 @@ export function ParametricEditor({ project, onBack, onExport }: ParametricEditor
         mesh={solid?.mesh ?? null}
         model={solid?.source.model ?? null}
         isLoading={error === null}
+        isSliding={editor.isSliding && !editor.rejectedEdit}
         panelInsets={panelInsets}
         unit={unit}
         showsDimensions={tab !== 'print'}
@@ -132,17 +107,18 @@ export function ParametricEditor({ project, onBack, onExport }: ParametricEditor
         onSelect={selectDimension}
         layerMm={tab === 'print' ? printSettings.layerMm : undefined}
       />
-      <TopBarBacking topBarHeight={topBarHeight} />
-      <TopBar
-        {...getHeading()}
+      <EditorTopBar
+        name={autosave.isUntouched ? t`New part` : project.getName(model.preset)}
+        preset={model.preset}
+        tab={tab}
         onBack={onBack}
-        action={<Button isCompact label={t`Export`} onPress={autosave.requestExport} />}
+        onExport={requestExport}
       />
       <EditorPanel
         entry={entry}
         onCloseEntry={() => setEntry(null)}
         toolbar={tabContents[tab].toolbar}
-        tabBar={tabBar}
+        tabBar={<EditorTabBar value={tab} onChange={selectTab} />}
         onInsetsChange={setPanelInsets}
       >
         <SaveFailureNotice autosave={autosave} />

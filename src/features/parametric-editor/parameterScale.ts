@@ -10,7 +10,7 @@ import type { SliderRange } from '../../ui/slider/sliderScale';
 const STEPS_PER_INCH = 1000;
 /** A tick of 0.5 mm becomes 0.025 in, which keeps the ruler's speed and has round numbers. */
 const TICK_IN_PER_MM = 0.05;
-const MAJOR_TICK_INTERVALS = { length: 10, longCount: 4, shortCount: 1 };
+const MAJOR_TICK_INTERVALS = { length: 10, longCount: 5, shortCount: 1 };
 /** A count with a lower maximum has room for a number at every tick. */
 const LONG_COUNT = 10;
 /** Keeps 1/64 in exact, and drops the binary residue of a conversion. */

@@ -1,5 +1,5 @@
 import { castDraft } from 'immer';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import type { NumericParameterName } from '../../core/presets/parameter';
 import { switchPreset, type ParametricDesign } from '../../core/presets/parametricDesign';
@@ -12,6 +12,7 @@ import {
 } from '../../core/presets/parametricModel';
 import { findProblem, type ParameterProblem } from '../../core/presets/validation';
 import { usePlatform } from '../../platform/PlatformContext';
+import { useStableCallback } from '../../ui/components/useStableCallback';
 import { useUndoHistory } from '../editing';
 import { skipOptionalGap } from './parameterScale';
 
@@ -21,6 +22,7 @@ export interface RejectedEdit {
   readonly problem: ParameterProblem;
 }
 
+/** It changes only with its values, and every function keeps its identity. */
 export interface DesignEditor {
   /** Always valid. */
   readonly design: ParametricDesign;
@@ -29,7 +31,7 @@ export interface DesignEditor {
   readonly isSliding: boolean;
   readonly canUndo: boolean;
   readonly canRedo: boolean;
-  /** Discards a rejected edit. It keeps its identity between renders. */
+  /** Discards the rejected edit of another parameter. */
   readonly selectParameter: (name: NumericParameterName) => void;
   readonly selectPreset: (preset: PresetId) => void;
   /** Applies `model` as one undo entry, or rejects it. */
@@ -49,18 +51,13 @@ export function useParametricDesign(initialDesign: ParametricDesign): DesignEdit
   const [chosenName, setChosenName] = useState<NumericParameterName | null>(null);
   const [isSliding, setIsSliding] = useState(false);
   const slideValueRef = useRef<number | null>(null);
-  const [selectParameter] = useState(() => (name: NumericParameterName) => {
-    setChosenName(name);
-    setRejectedEdit((edit) => (edit?.problem.parameter === name ? edit : null));
-  });
 
   const design = history.state;
   const shownModel = rejectedEdit?.model ?? design.model;
   const activeNames = listActiveParameters(shownModel);
   const selectedName = activeNames.find((name) => name === chosenName) ?? activeNames[0];
-  const discardRejectedEdit = (): void => setRejectedEdit(null);
 
-  function proposeModel(
+  function applyModel(
     model: ParametricModel,
     editedName?: NumericParameterName,
     groupId?: symbol,
@@ -80,40 +77,48 @@ export function useParametricDesign(initialDesign: ParametricDesign): DesignEdit
     }, groupId);
   }
 
-  return {
-    design,
-    rejectedEdit,
-    selectedName,
-    isSliding,
-    canUndo: history.canUndo || rejectedEdit !== null,
-    canRedo: history.canRedo,
-    selectParameter,
+  const discardRejectedEdit = useStableCallback(() => setRejectedEdit(null));
+  const proposeModel = useStableCallback((model: ParametricModel) => applyModel(model));
+  const selectParameter = useStableCallback((name: NumericParameterName) => {
+    setChosenName(name);
+    setRejectedEdit(rejectedEdit?.problem.parameter === name ? rejectedEdit : null);
+  });
+  const selectPreset = useStableCallback((preset: PresetId) => {
+    setChosenName(null);
+    history.applyEdit(() => castDraft(switchPreset(design, preset)));
+  });
+  const slideTo = useStableCallback((storedValue: number) => {
+    const previousValue = slideValueRef.current ?? getParameter(shownModel, selectedName);
+    slideValueRef.current = storedValue;
+    const value = skipOptionalGap(selectedName, storedValue, previousValue);
+    setIsSliding(true);
+    applyModel(setParameter(shownModel, selectedName, value), selectedName, history.getGroupId());
+  });
+  const endSlide = useStableCallback(() => {
+    slideValueRef.current = null;
+    setIsSliding(false);
+    history.endGroup();
+  });
+  const undoEdit = useStableCallback(rejectedEdit ? discardRejectedEdit : history.undoEdit);
+  const redoEdit = useStableCallback(() => {
+    discardRejectedEdit();
+    history.redoEdit();
+  });
+  const canUndo = history.canUndo || rejectedEdit !== null;
+  const { canRedo } = history;
+  const [actions] = useState({
     discardRejectedEdit,
-    proposeModel: (model) => proposeModel(model),
-    selectPreset: (preset) => {
-      setChosenName(null);
-      history.applyEdit(() => castDraft(switchPreset(design, preset)));
-    },
-    slideTo: (storedValue) => {
-      const previousValue = slideValueRef.current ?? getParameter(shownModel, selectedName);
-      slideValueRef.current = storedValue;
-      const value = skipOptionalGap(selectedName, storedValue, previousValue);
-      setIsSliding(true);
-      proposeModel(
-        setParameter(shownModel, selectedName, value),
-        selectedName,
-        history.getGroupId(),
-      );
-    },
-    endSlide: () => {
-      slideValueRef.current = null;
-      setIsSliding(false);
-      history.endGroup();
-    },
-    undoEdit: rejectedEdit ? discardRejectedEdit : history.undoEdit,
-    redoEdit: () => {
-      discardRejectedEdit();
-      history.redoEdit();
-    },
-  };
+    proposeModel,
+    selectParameter,
+    selectPreset,
+    slideTo,
+    endSlide,
+    undoEdit,
+    redoEdit,
+  });
+
+  return useMemo(
+    () => ({ ...actions, design, rejectedEdit, selectedName, isSliding, canUndo, canRedo }),
+    [actions, design, rejectedEdit, selectedName, isSliding, canUndo, canRedo],
+  );
 }

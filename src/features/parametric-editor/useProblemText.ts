@@ -1,7 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { PARAMETER_SPECS, type NumberRange } from '../../core/presets/parameter';
-import type { NumericParameterName } from '../../core/presets/parameter';
+import {
+  PARAMETER_SPECS,
+  type NumberRange,
+  type NumericParameterName,
+} from '../../core/presets/parameter';
 import type { ParameterProblem } from '../../core/presets/validation';
 import type { LengthUnit } from '../../core/units';
 import { useFormat } from '../../i18n/useFormat';
@@ -11,7 +14,7 @@ import { createParameterScale } from './parameterScale';
 interface ProblemText {
   /** States the values that `name` accepts. */
   describeRange(name: NumericParameterName, allowedRange: NumberRange | null): string;
-  /** States why a value is rejected, and then the values that are accepted. */
+  /** States why a value is rejected, and on a second line the values that are accepted. */
   describeProblem(problem: ParameterProblem): string;
 }
 
@@ -36,7 +39,7 @@ export function useProblemText(displayUnit: LengthUnit): ProblemText {
 
   function describeProblem({ parameter, reason, allowedRange }: ParameterProblem): string {
     const range = describeRange(parameter, allowedRange);
-    return reason === 'outOfRange' ? range : `${t(PROBLEM_REASONS[reason])} ${range}`;
+    return reason === 'outOfRange' ? range : `${t(PROBLEM_REASONS[reason])}\n${range}`;
   }
 
   return { describeRange, describeProblem };

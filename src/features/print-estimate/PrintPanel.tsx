@@ -35,8 +35,8 @@ export function PrintPanel({ helper, openEntry }: PrintPanelProps): ReactNode {
     const onApply = (value: number): void => changeSettings({ [name]: value });
     return (
       <NumericField
-        {...field}
         key={name}
+        {...field}
         isSelected={name === selectedName}
         onPress={() =>
           name === selectedName

@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -10,7 +10,11 @@ const FADE_FRACTION = 0.14;
 const INDICATOR_PATH_DATA = 'M0 0H11L6.75 6.5V32.75a1.25 1.25 0 0 1-2.5 0V6.5Z';
 
 /** The fixed parts above the ticks: the faded ends and the indicator. */
-export function RulerOverlay({ isInvalid }: { readonly isInvalid: boolean }): ReactNode {
+export const RulerOverlay = memo(function RulerOverlay({
+  isInvalid,
+}: {
+  readonly isInvalid: boolean;
+}): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
@@ -31,7 +35,7 @@ export function RulerOverlay({ isInvalid }: { readonly isInvalid: boolean }): Re
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', pointerEvents: 'none' },

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useStableCallback } from '../components/useStableCallback';
 import { spacing } from '../theme';
 import { RulerOverlay } from './RulerOverlay';
 import { RulerTicks, type RulerAppearance } from './RulerTicks';
@@ -45,6 +46,9 @@ export function RulerSlider({
       onChange(nextValue);
     }
   };
+  const stepDown = useStableCallback(() => applyStep(-1));
+  const stepUp = useStableCallback(() => applyStep(1));
+  const endStep = useStableCallback(onChangeEnd);
   const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
     applyStep(nativeEvent.actionName === 'increment' ? 1 : -1);
     onChangeEnd();
@@ -56,8 +60,8 @@ export function RulerSlider({
         icon={Minus}
         accessibilityLabel={t`Decrease ${label}`}
         isAtLimit={value <= range.min}
-        onStep={() => applyStep(-1)}
-        onStepEnd={onChangeEnd}
+        onStep={stepDown}
+        onStepEnd={endStep}
       />
       <GestureDetector gesture={gesture}>
         <View
@@ -83,8 +87,8 @@ export function RulerSlider({
         icon={Plus}
         accessibilityLabel={t`Increase ${label}`}
         isAtLimit={value >= range.max}
-        onStep={() => applyStep(1)}
-        onStepEnd={onChangeEnd}
+        onStep={stepUp}
+        onStepEnd={endStep}
       />
     </View>
   );

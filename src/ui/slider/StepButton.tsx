@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconComponent } from '../components/Icon';
@@ -18,7 +18,7 @@ interface StepButtonProps {
 }
 
 /** Steps once on a tap, and repeatedly while held. */
-export function StepButton({
+export const StepButton = memo(function StepButton({
   icon,
   accessibilityLabel,
   isAtLimit,
@@ -59,7 +59,7 @@ export function StepButton({
       <Icon icon={icon} color="text" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -53,14 +53,18 @@ export class CameraController {
     return this.animation !== null && Date.now() - this.animation.startMs < this.animationMs;
   }
 
-  /** Follows a new mesh or area. New home angles also end the user's zoom, pan and orbit. */
-  setFraming(framing: Framing): void {
+  /**
+   * Follows a new mesh or area, without easing when `isImmediate`. New home angles also end the
+   * user's zoom, pan and orbit.
+   */
+  setFraming(framing: Framing, { isImmediate = false } = {}): void {
     const hasNewHome = framing.homeAngles !== this.framing?.homeAngles;
     this.framing = framing;
     if (hasNewHome || !this.endCamera) {
       this.zoomToFit();
     } else if (this.isFitted) {
       this.animateToFit(framing, this.endCamera);
+      this.animation = isImmediate ? null : this.animation;
     } else {
       this.moveCamera((camera) => retargetCamera(camera, framing.mesh.bounds));
     }

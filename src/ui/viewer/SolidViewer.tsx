@@ -33,6 +33,8 @@ interface SolidViewerProps extends SolidMarkings {
   readonly mesh: DisplayMesh | null;
   /** Shows a spinner while there is no mesh. */
   readonly isLoading: boolean;
+  /** True while a slider reshapes the mesh: the view then follows it without easing. */
+  readonly isSliding?: boolean;
   /** From `ToolPanel`. The model is fitted between the top bar and the panel. */
   readonly panelInsets: PanelInsets | null;
   /** States the model's overall size. */
@@ -48,6 +50,7 @@ export function SolidViewer({
   camera,
   mesh,
   isLoading,
+  isSliding = false,
   panelInsets,
   accessibilityLabel,
   dimensions = NO_DIMENSIONS,
@@ -72,9 +75,9 @@ export function SolidViewer({
   useLayoutEffect(() => {
     if (mesh && area) {
       const extraPoints = listFramedPoints(dimensions, computeBoundingRadius(mesh.bounds));
-      camera.setFraming({ mesh, extraPoints, area, homeAngles });
+      camera.setFraming({ mesh, extraPoints, area, homeAngles }, { isImmediate: isSliding });
     }
-  }, [camera, mesh, dimensions, area, homeAngles]);
+  }, [camera, mesh, dimensions, area, homeAngles, isSliding]);
 
   const scene = useMemo(
     () => ({ mesh, scheme, width, height, layerMm, openEdges, showsBackFaces, repairedTriangles }),

@@ -101,7 +101,7 @@ function projectDimension(dimension: ModelDimension, view: View): DimensionGeome
     return createLeader(projectPoint(anchor.point), view);
   }
   const isAcrossHole = anchor.kind === 'diameter' && !anchor.isOverall;
-  const features = [anchor.start, anchor.end];
+  const features = [anchor.start, anchor.endFeature ?? anchor.end];
   const lineEnds = isAcrossHole
     ? features
     : computeLineEnds(anchor, computeGapMm(anchor, view.camera));

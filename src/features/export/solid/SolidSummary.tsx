@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
@@ -15,6 +17,12 @@ import type { SolidExportSource } from './useSolidExportSource';
 /** A longer size is set smaller, so that it stays on one line beside the picture. */
 const MAX_LARGE_SIZE_LENGTH = 15;
 
+const SIZE_LABELS: Readonly<Record<DrawingUnit, MessageDescriptor>> = {
+  mm: msg`Size in mm`,
+  in: msg`Size in inches`,
+  px: msg`Size in pixels`,
+};
+
 interface SolidSummaryProps {
   readonly source: SolidExportSource;
   readonly unit: DrawingUnit;
@@ -26,7 +34,6 @@ export function SolidSummary({ source, unit }: SolidSummaryProps): ReactNode {
   const { scheme } = useTheme();
   const { isSmallPhone } = useLayout();
   const format = useFormat();
-  const unitSymbol = format.formatUnit(unit);
   const size = getBoundsSize3(source.metrics.bounds)
     .map((sideMm) =>
       format.formatShortNumber(convertToUnit(sideMm, unit), getLengthFractionDigits(unit)),
@@ -46,7 +53,7 @@ export function SolidSummary({ source, unit }: SolidSummaryProps): ReactNode {
       <View style={styles.details}>
         <View accessible>
           <Text variant="label" color="textSecondary" maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}>
-            {t`Size in ${unitSymbol}`}
+            {t(SIZE_LABELS[unit])}
           </Text>
           <Text
             variant={isSizeLarge ? 'numeric' : 'bodyStrong'}

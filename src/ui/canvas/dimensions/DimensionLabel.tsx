@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import {
@@ -38,47 +38,56 @@ export function DimensionLabel({
     const { x, y } = layout?.labelCenter ?? HIDDEN_POSITION;
     return {
       transform: [
-        { translateX: x - BOX_WIDTH / 2 },
-        { translateY: y - TOUCH_TARGET_SIZE / 2 },
+        { translateX: x },
+        { translateY: y },
         { rotate: `${(layout?.labelAngleRad ?? 0).toFixed(4)}rad` },
       ],
     };
   });
 
   return (
-    <Animated.View style={[styles.box, positionStyle]}>
-      <Pressable
-        accessible={onPress !== undefined}
-        role={onPress && 'button'}
-        accessibilityLabel={accessibilityLabel}
-        disabled={!onPress}
-        onPress={onPress}
-        hitSlop={spacing.md}
-        onLayout={({ nativeEvent }) => onWidthChange(id, nativeEvent.layout.width)}
-        style={[
-          isDefault ? styles.plainLabel : styles.solidLabel,
-          {
-            backgroundColor: isDefault ? colors.canvas : colors[VARIANT_COLOR_TOKENS[variant]],
-            pointerEvents: onPress ? 'auto' : 'none',
-          },
-        ]}
-      >
-        <Text
-          numberOfLines={1}
-          maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
-          style={[textStyle, { color: isDefault ? colors.text : solidTextColor }]}
+    <Animated.View style={[styles.origin, positionStyle]}>
+      <View style={styles.box}>
+        <Pressable
+          accessible={onPress !== undefined}
+          role={onPress && 'button'}
+          accessibilityLabel={accessibilityLabel}
+          disabled={!onPress}
+          onPress={onPress}
+          hitSlop={spacing.md}
+          onLayout={({ nativeEvent }) => onWidthChange(id, nativeEvent.layout.width)}
+          style={[
+            isDefault ? styles.plainLabel : styles.solidLabel,
+            {
+              backgroundColor: isDefault ? colors.canvas : colors[VARIANT_COLOR_TOKENS[variant]],
+              pointerEvents: onPress ? 'auto' : 'none',
+            },
+          ]}
         >
-          {label}
-        </Text>
-      </Pressable>
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+            style={[textStyle, { color: isDefault ? colors.text : solidTextColor }]}
+          >
+            {label}
+          </Text>
+        </Pressable>
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
+  // It has no area, because an animated view ignores `box-none` in a browser and would block drags.
+  origin: {
     position: 'absolute',
     top: 0,
+    width: 0,
+    height: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  box: {
     width: BOX_WIDTH,
     height: TOUCH_TARGET_SIZE,
     alignItems: 'center',
