@@ -13,6 +13,9 @@ const PRO_ENTITLEMENT: Entitlement = {
   expiresAt: '2027-01-10T00:00:00Z',
 };
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+const PERIOD_DAY_COUNTS: Readonly<Record<PlanId, number>> = { yearly: 365, monthly: 30, weekly: 7 };
+
 const PLANS: readonly Plan[] = [
   { id: 'yearly', priceText: '$29.99', priceAmount: 29.99, currencyCode: 'USD' },
   { id: 'monthly', priceText: '$5.99', priceAmount: 5.99, currencyCode: 'USD' },
@@ -55,7 +58,8 @@ export class FakeSubscriptionService implements SubscriptionService {
     if (status !== 'purchased') {
       return { status };
     }
-    this.entitlement = { ...PRO_ENTITLEMENT, plan: planId };
+    const expiresAt = new Date(Date.now() + PERIOD_DAY_COUNTS[planId] * DAY_MS).toISOString();
+    this.entitlement = { isPro: true, plan: planId, expiresAt };
     return { status, entitlement: this.entitlement };
   }
 

@@ -5,9 +5,8 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { ENGINE_ASSET_DIRECTORY } from '../engine/enginePaths';
+import { ENGINE_ASSET_DIRECTORY, PHONE_EXPORT_DIRECTORY } from '../engine/enginePaths';
 
-const OUTPUT_DIRECTORY = 'build/phone-export';
 const PLATFORMS = ['android', 'ios'];
 
 /** Source paths of tooling, of browser-only packages, and of engine code that Hermes must not load. */
@@ -20,12 +19,12 @@ interface PlatformMetadata {
 }
 
 function readOutputJson<Content>(relativePath: string): Content {
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
+  return JSON.parse(readFileSync(path.join(PHONE_EXPORT_DIRECTORY, relativePath), 'utf8'));
 }
 
 function formatSize(relativePaths: readonly string[]): string {
   const byteCount = [...new Set(relativePaths)].reduce(
-    (sum, relativePath) => sum + statSync(path.join(OUTPUT_DIRECTORY, relativePath)).size,
+    (sum, relativePath) => sum + statSync(path.join(PHONE_EXPORT_DIRECTORY, relativePath)).size,
     0,
   );
   return `${(byteCount / 1e6).toFixed(1)} MB`;
@@ -52,7 +51,7 @@ function checkPlatform(platform: string, { bundle, assets }: PlatformMetadata): 
 execFileSync(
   'npx',
   [
-    ...['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+    ...['expo', 'export', '--source-maps', '--output-dir', PHONE_EXPORT_DIRECTORY],
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     // Hermes ships no bytecode compiler for Linux on Arm.
     ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),

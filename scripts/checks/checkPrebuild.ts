@@ -1,12 +1,15 @@
-/** Generates both native projects in a temporary copy, and checks permissions and backup settings. */
+/** Generates both native projects in a temporary copy, and checks permissions, backups, ads and linking. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE'];
+import ownerConfig from '../../owner.config.json';
+
+const EXPECTED_ANDROID_PERMISSIONS = ['BILLING', 'CAMERA', 'INTERNET', 'VIBRATE'];
 const EXPECTED_BLOCKED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
   'ACTIVITY_RECOGNITION',
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
@@ -14,7 +17,12 @@ const EXPECTED_BLOCKED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 /** The development client adds the local network text, and removes it from a release build. */
-const EXPECTED_IOS_USAGES = ['Camera', 'LocalNetwork', 'PhotoLibrary'];
+const EXPECTED_IOS_USAGES = ['Camera', 'LocalNetwork', 'PhotoLibrary', 'UserTracking'];
+const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+const EXPECTED_LOCAL_MODULES = {
+  android: ['store-billing'],
+  apple: ['backup-exclusion', 'store-billing'],
+};
 
 function copyProject(projectDirectory: string): void {
   const filePaths = execFileSync(
@@ -43,7 +51,25 @@ function checkAndroidProject(projectDirectory: string): void {
       .sort();
   assert.deepEqual(listPermissions(false), EXPECTED_ANDROID_PERMISSIONS);
   assert.deepEqual(listPermissions(true), EXPECTED_BLOCKED_PERMISSIONS);
+  checkAndroidBackupRules(manifest, mainDirectory);
+  assert(manifest.includes(ownerConfig.adMob.android.appId), 'The manifest lacks the AdMob app id');
+  assert.match(manifest, /DELAY_APP_MEASUREMENT_INIT" android:value="true"/);
+}
+
+function checkAndroidBackupRules(manifest: string, mainDirectory: string): void {
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:dataExtractionRules="@xml\/data_extraction_rules"/);
+  const rules = readFileSync(path.join(mainDirectory, 'res/xml/data_extraction_rules.xml'), 'utf8');
+  assert.doesNotMatch(rules, /<include/);
+  for (const sectionName of ['cloud-backup', 'device-transfer']) {
+    const section = new RegExp(`<${sectionName}>([^]*)</${sectionName}>`).exec(rules)?.[1] ?? '';
+    for (const domain of BACKUP_DOMAINS) {
+      assert(
+        section.includes(`<exclude domain="${domain}"`),
+        `${sectionName} does not exclude ${domain}`,
+      );
+    }
+  }
 }
 
 function checkIosProject(projectDirectory: string): void {
@@ -52,6 +78,26 @@ function checkIosProject(projectDirectory: string): void {
     ([, name]) => name,
   );
   assert.deepEqual(usages.sort(), EXPECTED_IOS_USAGES);
+  assert(infoPlist.includes(ownerConfig.adMob.ios.appId), 'Info.plist lacks the AdMob app id');
+  assert.match(infoPlist, /<key>GADDelayAppMeasurementInit<\/key>\s*<true\/>/);
+}
+
+/** The app throws at launch when a local module is not linked. */
+function checkAutolinking(projectDirectory: string): void {
+  for (const [platform, moduleNames] of Object.entries(EXPECTED_LOCAL_MODULES)) {
+    const output = execFileSync(
+      'npx',
+      ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
+      { cwd: projectDirectory, encoding: 'utf8' },
+    );
+    const { modules }: { modules: { packageName: string }[] } = JSON.parse(output);
+    for (const moduleName of moduleNames) {
+      assert(
+        modules.some(({ packageName }) => packageName === moduleName),
+        `${platform} does not link ${moduleName}`,
+      );
+    }
+  }
 }
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'photo-cad-prebuild-'));
@@ -63,7 +109,8 @@ try {
   });
   checkAndroidProject(projectDirectory);
   checkIosProject(projectDirectory);
-  console.log('The native projects have the expected permissions and backup settings');
+  checkAutolinking(projectDirectory);
+  console.log('The native projects have the expected permissions, settings and modules');
 } finally {
   rmSync(projectDirectory, { recursive: true });
 }

@@ -9,7 +9,12 @@ import {
   getModuleScriptName,
   type ModuleName,
 } from '../../src/engine/modules/engineModules';
-import { ENGINE_ASSET_DIRECTORY, ENGINE_PAGE_PATH, ENGINE_WORKER_PATH } from './enginePaths';
+import {
+  ENGINE_ASSET_DIRECTORY,
+  ENGINE_INPUTS_DIRECTORY,
+  ENGINE_PAGE_PATH,
+  ENGINE_WORKER_PATH,
+} from './enginePaths';
 import { ENGINE_BUILD_OPTIONS } from './esbuildOptions';
 
 const MODULE_SOURCES: readonly { name: ModuleName; entryPath: string; binaryPath: string }[] = [
@@ -28,10 +33,11 @@ async function bundleScript(
   entryPath: string,
   define: Record<string, string> = {},
 ): Promise<string> {
-  const { outputFiles } = await build({
+  const { outputFiles, metafile } = await build({
     ...ENGINE_BUILD_OPTIONS,
     entryPoints: [entryPath],
     write: false,
+    metafile: true,
     minify: true,
     format: 'iife',
     target: ['safari16.4', 'chrome100'],
@@ -39,6 +45,10 @@ async function bundleScript(
     external: ['node:*', 'module', 'fs', 'path', 'crypto', 'url'],
     define: { 'import.meta.url': '"https://localhost/"', ...define },
   });
+  writeOutput(
+    path.join(ENGINE_INPUTS_DIRECTORY, `${path.parse(entryPath).name}.json`),
+    JSON.stringify(Object.keys(metafile.inputs)),
+  );
   return outputFiles[0].text;
 }
 

@@ -1,19 +1,48 @@
-import { render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { AppRegistry, Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 
 import { removeMissingHermesApis } from './removeMissingHermesApis';
 
 let mockDatabase;
+const mockStartupSteps = [];
+const mockInitializeAds = jest.fn(async () => []);
 
 jest.mock('@op-engineering/op-sqlite', () => ({
-  open: () => ({
-    execute: async (sql, parameters) => ({
-      rows: await mockDatabase.queryRows({ sql, parameters }),
-    }),
-    executeBatch: (commands) =>
-      mockDatabase.runTransaction(commands.map(([sql, parameters]) => ({ sql, parameters }))),
+  open: () => {
+    mockStartupSteps.push('openDatabase');
+    return {
+      execute: async (sql, parameters) => ({
+        rows: await mockDatabase.queryRows({ sql, parameters }),
+      }),
+      executeBatch: (commands) =>
+        mockDatabase.runTransaction(commands.map(([sql, parameters]) => ({ sql, parameters }))),
+    };
+  },
+}));
+jest.mock('../../modules/backup-exclusion', () => ({
+  loadBackupExclusionModule: () => ({
+    createExcludedDirectory: async () => void mockStartupSteps.push('createExcludedDirectory'),
   }),
+}));
+jest.mock('../../modules/store-billing', () => ({
+  loadStoreBillingModule: () => ({
+    connect: async () => undefined,
+    getPurchases: async () => [],
+    addListener: () => ({ remove: () => undefined }),
+  }),
+}));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: () => undefined }),
+}));
+jest.mock('react-native-google-mobile-ads', () => ({
+  AdsConsent: {
+    gatherConsent: async () => ({ canRequestAds: true }),
+    getGdprApplies: async () => false,
+  },
+  AdsConsentPrivacyOptionsRequirementStatus: { REQUIRED: 'REQUIRED' },
+  MobileAds: () => ({ initialize: mockInitializeAds }),
 }));
 jest.mock('../../assets/engine/step-binary.wasm', () => 1);
 jest.mock('react-native-compressor', () => ({ Image: {} }));
@@ -54,4 +83,26 @@ test('the phone entry loads the engine page from an https origin', async () => {
     html: '<!doctype html>',
     baseUrl: 'https://localhost/',
   });
+});
+
+test('only iOS excludes the data directory from backups, before the database opens', async () => {
+  mockStartupSteps.length = 0;
+
+  render(<PhoneApp />);
+  await screen.findByText('No projects yet');
+
+  expect(mockStartupSteps).toEqual(
+    Platform.select({
+      ios: ['createExcludedDirectory', 'openDatabase'],
+      android: ['openDatabase'],
+    }),
+  );
+});
+
+test('the phone entry starts the ad SDK for a store account without a subscription', async () => {
+  mockInitializeAds.mockClear();
+
+  render(<PhoneApp />);
+
+  await waitFor(() => expect(mockInitializeAds).toHaveBeenCalledTimes(1));
 });

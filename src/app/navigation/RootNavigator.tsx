@@ -14,6 +14,7 @@ import { CalibrationRoute } from './CalibrationRoute';
 import { CaptureRoute } from './CaptureRoute';
 import { ExportRoute } from './ExportRoute';
 import { HomeRoute } from './HomeRoute';
+import { LicencesRoute } from './LicencesRoute';
 import { ParametricEditorRoute } from './ParametricEditorRoute';
 import { ParametricExportRoute } from './ParametricExportRoute';
 import { PaywallRoute } from './PaywallRoute';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeRoute} />
           <Stack.Screen name="Settings" component={SettingsRoute} />
+          <Stack.Screen name="Licences" component={LicencesRoute} />
           <Stack.Screen
             name="Paywall"
             component={PaywallRoute}

@@ -4,5 +4,11 @@ import { SettingsScreen } from '../../features/settings';
 import type { RouteProps } from './routes';
 
 export function SettingsRoute({ navigation }: RouteProps<'Settings'>): ReactElement {
-  return <SettingsScreen dataRows={[]} onBack={() => navigation.goBack()} />;
+  return (
+    <SettingsScreen
+      dataRows={[]}
+      onOpenLicences={() => navigation.navigate('Licences')}
+      onBack={() => navigation.goBack()}
+    />
+  );
 }

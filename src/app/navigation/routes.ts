@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type RouteParameters = {
   Home: undefined;
   Settings: undefined;
+  Licences: undefined;
   Paywall: undefined;
   /** With `projectId`, the photo replaces that project's. */
   Capture: { projectId: string } | undefined;

@@ -8,6 +8,7 @@ import { ScrollColumn } from '../../ui/components/ScrollColumn';
 import { TopBar } from '../../ui/components/TopBar';
 import { AdConsentRow } from '../ads';
 import { SubscriptionGroup, useIsPro } from '../subscription';
+import { AboutSection } from './AboutSection';
 import { DefaultsSection } from './DefaultsSection';
 import { PreferenceSheets } from './PreferenceSheets';
 import { SettingsNote } from './SettingsNote';
@@ -17,10 +18,15 @@ import { usePreferenceEditor } from './usePreferenceEditor';
 interface SettingsScreenProps {
   /** The rows of other features for "Data and privacy", each with a key. */
   readonly dataRows: readonly ReactNode[];
+  readonly onOpenLicences: () => void;
   readonly onBack: () => void;
 }
 
-export function SettingsScreen({ dataRows, onBack }: SettingsScreenProps): ReactNode {
+export function SettingsScreen({
+  dataRows,
+  onOpenLicences,
+  onBack,
+}: SettingsScreenProps): ReactNode {
   const { t } = useLingui();
   const editor = usePreferenceEditor();
   const isPro = useIsPro();
@@ -38,13 +44,14 @@ export function SettingsScreen({ dataRows, onBack }: SettingsScreenProps): React
         <SettingsNote
           icon={CloudOff}
           title={t`Not in your phone’s backup`}
-          message={t`Projects stay on this phone and are left out of iCloud and Android backups. Back them up to a file before you change phones.`}
+          message={t`Projects stay on this phone and are left out of its automatic backups. Back them up to a file before you change phones.`}
         />
         <SettingsNote
           icon={Info}
           title={t`About accuracy`}
           message={t`Results depend on photo quality, lighting and camera angle. Check dimensions before cutting or printing.`}
         />
+        <AboutSection onOpenLicences={onOpenLicences} />
       </ScrollColumn>
     </Screen>
   );

@@ -1,1 +1,2 @@
+export { LicencesScreen } from './licences/LicencesScreen';
 export { SettingsScreen } from './SettingsScreen';

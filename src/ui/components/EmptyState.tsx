@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorToken } from '../../core/rendering/colors';
 import { spacing } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
 interface EmptyStateProps {
   readonly icon?: IconComponent;
+  readonly iconColor?: ColorToken;
   readonly title: string;
   readonly titleVariant?: 'title' | 'headline';
   readonly message?: string;
@@ -15,6 +17,7 @@ interface EmptyStateProps {
 
 export function EmptyState({
   icon,
+  iconColor = 'textSecondary',
   title,
   titleVariant = 'title',
   message,
@@ -24,7 +27,7 @@ export function EmptyState({
     <View style={styles.container}>
       {icon && (
         <View style={styles.icon}>
-          <Icon icon={icon} color="textSecondary" size={36} strokeWidth={1.5} />
+          <Icon icon={icon} color={iconColor} size={36} strokeWidth={1.5} />
         </View>
       )}
       <Text role="heading" variant={titleVariant} align="center">

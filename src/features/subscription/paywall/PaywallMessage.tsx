@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorToken } from '../../../core/rendering/colors';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import type { IconComponent } from '../../../ui/components/Icon';
 import { useAnnouncement } from '../../../ui/components/useAnnouncement';
@@ -11,6 +12,7 @@ const CHOOSER_HEIGHT = 310;
 
 interface PaywallMessageProps {
   readonly icon: IconComponent;
+  readonly iconColor?: ColorToken;
   readonly title: string;
   readonly message: string;
   /** The one button. */
@@ -18,14 +20,26 @@ interface PaywallMessageProps {
 }
 
 /** Replaces the plans when there is nothing to choose. */
-export function PaywallMessage({ icon, title, message, children }: PaywallMessageProps): ReactNode {
+export function PaywallMessage({
+  icon,
+  iconColor,
+  title,
+  message,
+  children,
+}: PaywallMessageProps): ReactNode {
   const { isSmallPhone } = useLayout();
   useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={!isSmallPhone && styles.fullHeight}>
       <View style={styles.message}>
-        <EmptyState icon={icon} title={title} titleVariant="headline" message={message} />
+        <EmptyState
+          icon={icon}
+          iconColor={iconColor}
+          title={title}
+          titleVariant="headline"
+          message={message}
+        />
       </View>
       {children}
     </View>

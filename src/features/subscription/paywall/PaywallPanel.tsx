@@ -102,6 +102,7 @@ function ProMessage({ onClose }: PaywallPanelProps): ReactNode {
   return (
     <PaywallMessage
       icon={CircleCheck}
+      iconColor="success"
       title={t`Pro is active`}
       message={t`Export as often as you like. You can manage your plan in Settings.`}
     >
