@@ -4,6 +4,7 @@ import { paintPolygon } from '../vision/image/paintRaster';
 import { createPhotoRaster } from '../vision/image/Raster';
 import { clampValue } from '../vision/image/statistics';
 import { traceBoundary } from '../vision/image/traceBoundary';
+import { closeSlits } from './closeSlits';
 import type { DepthMap } from './depthMap';
 import type { DistanceField } from './DistanceField';
 import { computeMagnification, type Placement } from './placeViews';
@@ -47,6 +48,8 @@ interface ViewDistances {
   readonly near: Float32Array;
   /** Of its whole depth. A trace can miss a wall that is in shadow, and then this cuts too much. */
   readonly whole: Float32Array;
+  /** Positive only where no depth explains material: in a hole, or outside on both sides. */
+  readonly floor: Float32Array;
 }
 
 /** Measures how far each line of sight through the solid projects outside the view's outline. */
@@ -59,6 +62,7 @@ function measureView(
   const cellsPerUnit = GRID_SIDE / Math.max(horizontal.length, vertical.length);
   const near = new Float32Array(PADDED_SIDE * PADDED_SIDE);
   const whole = new Float32Array(near.length);
+  const floor = new Float32Array(near.length);
 
   function sampleField(field: DistanceField, x: number, y: number, depth: number): number {
     // Where the other views leave no material, the middle depth continues the outline.
@@ -78,26 +82,38 @@ function measureView(
         clampValue(row - 1, 0, GRID_SIDE - 1) * GRID_SIDE +
         clampValue(column - 1, 0, GRID_SIDE - 1);
       const paddedCell = row * PADDED_SIDE + column;
-      near[paddedCell] = Math.max(
-        cellsPerUnit * Math.max(-x, x - horizontal.length, -y, y - vertical.length),
-        sampleField(nearField, x, y, isNearSideLow ? starts[cell] : ends[cell]),
+      const nearDepth = isNearSideLow ? starts[cell] : ends[cell];
+      const boxDistance =
+        cellsPerUnit * Math.max(-x, x - horizontal.length, -y, y - vertical.length);
+      const nearDistance = sampleField(nearField, x, y, nearDepth);
+      const farDistance = sampleField(
+        outlineField,
+        x,
+        y,
+        isNearSideLow ? ends[cell] : starts[cell],
       );
-      whole[paddedCell] = Math.max(
-        near[paddedCell],
-        sampleField(outlineField, x, y, isNearSideLow ? ends[cell] : starts[cell]),
+      const isAtHole =
+        nearField !== outlineField && nearDistance > sampleField(outlineField, x, y, nearDepth);
+      near[paddedCell] = Math.max(boxDistance, nearDistance);
+      whole[paddedCell] = Math.max(boxDistance, nearDistance, farDistance);
+      floor[paddedCell] = Math.max(
+        boxDistance,
+        isAtHole ? nearDistance : Math.min(nearDistance, farDistance),
       );
     }
   }
-  return { near, whole };
+  return { near, whole, floor };
 }
 
 /** Any view's near side removes material. The far side does so only where all views agree. */
 function combineViews(views: readonly ViewDistances[]): Float32Array {
-  const { near, whole } = views.reduce((first, second) => ({
+  const { near, whole, floor } = views.reduce((first, second) => ({
     near: first.near.map((distance, cell) => Math.max(distance, second.near[cell])),
     whole: first.whole.map((distance, cell) => Math.min(distance, second.whole[cell])),
+    floor: first.floor.map((distance, cell) => Math.max(distance, second.floor[cell])),
   }));
-  return near.map((distance, cell) => Math.max(distance, whole[cell]));
+  const distances = near.map((distance, cell) => Math.max(distance, whole[cell]));
+  return closeSlits(distances, floor, PADDED_SIDE);
 }
 
 /** Moves each cell-edge midpoint of `boundary` to the zero of the distances on its two sides. */

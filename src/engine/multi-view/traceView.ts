@@ -1,7 +1,7 @@
 import type { Photo, Reference } from '../../core/calibration/calibration';
 import { computeImageToPlane, getLensPrior, type Camera } from '../../core/calibration/camera';
 import { computeSignedArea } from '../../core/geometry/area';
-import { computeBounds, getBoundsCenter } from '../../core/geometry/bounds';
+import { computeBounds } from '../../core/geometry/bounds';
 import type { Contour } from '../../core/geometry/contour';
 import {
   invertMatrix,
@@ -9,8 +9,6 @@ import {
   multiplyMatrices,
   type Matrix3,
 } from '../../core/geometry/matrix3';
-import { computeNesting } from '../../core/geometry/nesting';
-import { computeDistance, type Point } from '../../core/geometry/point';
 import { transformContour } from '../../core/geometry/transformContour';
 import type { RetakeReason, View } from '../../core/mesh/views';
 import { DEFAULT_TRACE_SETTINGS, type TraceSettings } from '../../core/vector/traceSettings';
@@ -19,17 +17,17 @@ import type { PhotoCache } from '../photos/PhotoCache';
 import { EngineError } from '../protocol/EngineError';
 import type { ReferenceApi } from '../protocol/referenceApi';
 import type { TraceApi } from '../protocol/traceApi';
+import { loadManifold } from '../solids/manifoldModule';
 import { measureCamera } from '../vision/reference/measureCamera';
 import type { TableOutline } from './Observation';
+import { selectPart } from './selectPart';
 
 const TRACE_SETTINGS: TraceSettings = { ...DEFAULT_TRACE_SETTINGS, subject: 'part' };
 const NO_REFERENCE: Reference = { method: 'none' };
-/** A region with a smaller share of the largest one's area is not considered as the part. */
-const MIN_PART_AREA_FRACTION = 0.1;
 /** A part that covers less of the photo is a speck. */
 const MIN_PHOTO_AREA_FRACTION = 5e-4;
 /** An outline this near to the photo's border, relative to its long side, follows that border. */
-const BORDER_FRACTION = 0.003;
+const BORDER_FRACTION = 0.012;
 
 export interface VisionServices {
   readonly photoCache: PhotoCache;
@@ -44,43 +42,15 @@ function assumeCamera(photo: Photo): Camera {
   return { ...lens, heightMm: lens.focalLengthPx, nadir: { x: 0, y: 0 } };
 }
 
-function computeArea(contour: Contour): number {
-  return Math.abs(computeSignedArea(contour));
+function isSpeck(outline: Contour, tableToImage: Matrix3, { widthPx, heightPx }: Photo): boolean {
+  const areaPx2 = Math.abs(computeSignedArea(transformContour(outline, tableToImage)));
+  return areaPx2 < MIN_PHOTO_AREA_FRACTION * widthPx * heightPx;
 }
 
-function computeCenter(contour: Contour): Point {
-  return getBoundsCenter(computeBounds([contour]));
-}
-
-/** Returns the large outline that is nearest to `center` and its holes, or no contour. */
-function selectPart(contours: readonly Contour[], center: Point): Contour[] {
-  const nesting = computeNesting(contours);
-  const minArea = MIN_PART_AREA_FRACTION * Math.max(...contours.map(computeArea));
-  const measureOffset = (contour: Contour): number =>
-    computeDistance(computeCenter(contour), center);
-  const [outline] = contours
-    .filter((contour, index) => nesting[index].depth === 0 && computeArea(contour) >= minArea)
-    .sort((first, second) => measureOffset(first) - measureOffset(second));
-  const outlineIndex = contours.indexOf(outline);
-  return outline
-    ? [outline, ...contours.filter((_, index) => nesting[index].parentIndex === outlineIndex)]
-    : [];
-}
-
-function findOutlineFault(
-  outline: Contour,
-  tableToImage: Matrix3,
-  photo: Photo,
-): RetakeReason | null {
-  const imageOutline = transformContour(outline, tableToImage);
-  if (computeArea(imageOutline) < MIN_PHOTO_AREA_FRACTION * photo.widthPx * photo.heightPx) {
-    return 'noOutline';
-  }
-  const { minX, minY, maxX, maxY } = computeBounds([imageOutline]);
-  const clearancePx = Math.min(minX, minY, photo.widthPx - maxX, photo.heightPx - maxY);
-  return clearancePx < BORDER_FRACTION * Math.max(photo.widthPx, photo.heightPx)
-    ? 'outlineCutOff'
-    : null;
+function isCutOff(outline: Contour, tableToImage: Matrix3, { widthPx, heightPx }: Photo): boolean {
+  const { minX, minY, maxX, maxY } = computeBounds([transformContour(outline, tableToImage)]);
+  const clearancePx = Math.min(minX, minY, widthPx - maxX, heightPx - maxY);
+  return clearancePx < BORDER_FRACTION * Math.max(widthPx, heightPx);
 }
 
 async function traceWithReference(
@@ -105,17 +75,15 @@ async function traceWithReference(
   const part = selectPart(
     contours.map((contour) => transformContour(contour, drawingToTable)),
     mapImageToDrawing(imageToTable, camera.principalPoint),
+    await loadManifold(),
   );
-  if (part.length === 0) {
+  const tableToImage = invertMatrix(imageToTable);
+  if (part.length === 0 || isSpeck(part[0], tableToImage, photo)) {
     return 'noOutline';
   }
-  return (
-    findOutlineFault(part[0], invertMatrix(imageToTable), photo) ?? {
-      contours: part,
-      cameraHeight: camera.heightMm,
-      isCalibrated: measuredCamera !== null,
-    }
-  );
+  return summary.touchesPhotoEdge && isCutOff(part[0], tableToImage, photo)
+    ? 'outlineCutOff'
+    : { contours: part, cameraHeight: camera.heightMm, isCalibrated: measuredCamera !== null };
 }
 
 async function traceWithDetectedCard(
