@@ -4,6 +4,8 @@ import type { LeastSquaresSolution } from './leastSquares';
 
 /** The radial distortion that remains after a phone's own lens correction. */
 const RADIAL_DISTORTION_SIGMA = 0.004;
+/** Beyond this deviation the prior weakens, because the photo may be zoomed or cropped. */
+const FOCAL_LENGTH_TAIL_DEVIATION = 1.5;
 
 /**
  * Every fitted parameter vector starts with the camera: nadir x and y, log height, then focal
@@ -16,9 +18,16 @@ export function createCameraParameters(nadir: Point, heightMm: number): number[]
   return [nadir.x, nadir.y, Math.log(heightMm), 0, 0, 0, 0];
 }
 
+/** Returns the residual of a focal length `deviation` standard deviations from the prior (Cauchy loss). */
+export function computeFocalLengthResidual(deviation: number): number {
+  const scale = FOCAL_LENGTH_TAIL_DEVIATION;
+  return Math.sign(deviation) * scale * Math.sqrt(Math.log1p((deviation / scale) ** 2));
+}
+
 /** Returns the residuals that hold the lens near its prior. */
 export function getLensResiduals(parameters: readonly number[]): number[] {
-  return parameters.slice(LENS_PARAMETER_INDEX, CAMERA_PARAMETER_COUNT);
+  const [focalLength, ...others] = parameters.slice(LENS_PARAMETER_INDEX, CAMERA_PARAMETER_COUNT);
+  return [computeFocalLengthResidual(focalLength), ...others];
 }
 
 export function createCamera(parameters: readonly number[], prior: LensPrior): Camera {

@@ -1,7 +1,9 @@
 import type { PhotoInfo, Quadrilateral } from '../../../core/calibration/calibration';
+import { computeAreaPx2 } from '../../../core/calibration/quadrilateral';
 import type { RgbaImage } from '../../photos/RgbaImage';
 import type { ReferenceDetection } from '../../protocol/referenceApi';
 import { reduceImage, type ReducedImage } from '../image/reduceImage';
+import type { QuadrilateralProposal } from './candidates/assembleQuadrilaterals';
 import { proposeQuadrilaterals } from './candidates/proposeQuadrilaterals';
 import type { Candidate } from './classification/Candidate';
 import { classifyQuadrilateral, isEligibleProposal } from './classification/classifyQuadrilateral';
@@ -17,9 +19,27 @@ const DUPLICATE_DISTANCE_CELLS = 1.5;
 /** Bounds the time on clutter: each proposal costs about a millisecond at full resolution. */
 const MAX_SNAP_COUNT = 24;
 /** Above this confidence, other readings of the same object are not worth snapping. */
-const CONCLUSIVE_CONFIDENCE = 0.85;
-/** After a conclusive card, a rival needs at least this much support from the segments. */
-const MIN_RIVAL_SUPPORT = 0.5;
+const CONCLUSIVE_CONFIDENCE = 0.8;
+/** After a conclusive candidate, a rival needs at least this much support from the segments. */
+const MIN_RIVAL_SUPPORT = 0.7;
+/** A card has a thirteenth of a sheet's area; the rest allows for perspective. */
+const MAX_CARD_TO_SHEET_AREA_RATIO = 0.2;
+
+/** Tells whether `candidate` makes a proposal not worth snapping. A faint card is still sought beside a sheet. */
+function isSuperseded(
+  { corners, support }: QuadrilateralProposal,
+  { reference, confidence }: Candidate,
+): boolean {
+  if (confidence < CONCLUSIVE_CONFIDENCE) {
+    return false;
+  }
+  const canBeCardOnSheet =
+    reference.method === 'paper' &&
+    computeAreaPx2(corners) < MAX_CARD_TO_SHEET_AREA_RATIO * computeAreaPx2(reference.corners);
+  return (
+    (support < MIN_RIVAL_SUPPORT && !canBeCardOnSheet) || isSameObject(corners, reference.corners)
+  );
+}
 
 function findCandidates(
   image: RgbaImage,
@@ -29,17 +49,16 @@ function findCandidates(
   const { cellSizePx } = reduced;
   const candidates: Candidate[] = [];
   const tried: Quadrilateral[] = [];
-  for (const { corners, support } of proposeQuadrilaterals(reduced)) {
-    const conclusive = candidates.filter(({ confidence }) => confidence > CONCLUSIVE_CONFIDENCE);
-    const hasCard = conclusive.some(({ reference }) => reference.method === 'card');
-    if (tried.length === MAX_SNAP_COUNT || (hasCard && support < MIN_RIVAL_SUPPORT)) {
+  for (const proposal of proposeQuadrilaterals(reduced)) {
+    const { corners } = proposal;
+    if (tried.length === MAX_SNAP_COUNT) {
       break;
     }
     if (
+      candidates.some((candidate) => isSuperseded(proposal, candidate)) ||
       tried.some((other) =>
         areCornersClose(corners, other, DUPLICATE_DISTANCE_CELLS * cellSizePx),
       ) ||
-      conclusive.some(({ reference }) => isSameObject(corners, reference.corners)) ||
       !isEligibleProposal(corners, cellSizePx, photoInfo)
     ) {
       continue;

@@ -7,6 +7,7 @@ import {
 import type { RgbaImage } from '../../photos/RgbaImage';
 import { classifyQuadrilateral } from './classification/classifyQuadrilateral';
 import { snapQuadrilateral } from './edges/snapQuadrilateral';
+import { areCornersClose } from './overlap';
 
 /** How far a finger misplaces a corner, as a fraction of the photo's long side. */
 const SNAP_RADIUS_PER_PHOTO_SIDE = 0.008;
@@ -24,7 +25,8 @@ export function refineCorners(
     MAX_SNAP_RADIUS_PER_SHORT_SIDE * Math.min(...computeSideLengthsPx(corners)),
   );
   const snapped = snapQuadrilateral(image, corners, radiusPx);
-  if (!snapped) {
+  // Two sides that each move by the radius move their corner by √2 times as much.
+  if (!snapped || !areCornersClose(snapped.corners, corners, Math.SQRT2 * radiusPx)) {
     return null;
   }
   // Once a card is recognised, its corners also exclude its walls and shadow.

@@ -1,4 +1,4 @@
-import type { CardReference, PaperReference } from '../../../core/calibration/calibration';
+import type { CardReference, PaperReference } from '../../../../core/calibration/calibration';
 
 /** A quadrilateral of the photo, read as a card or a sheet. */
 export interface Candidate {

@@ -1,6 +1,5 @@
 import {
   CARD_SIZE,
-  type CardReference,
   type PhotoInfo,
   type Quadrilateral,
 } from '../../../../core/calibration/calibration';
@@ -8,6 +7,7 @@ import { fitRectangle } from '../../../../core/calibration/fitRectangle';
 import { computeAreaPx2, computeSideLengthsPx } from '../../../../core/calibration/quadrilateral';
 import { getReferenceSides } from '../../../../core/calibration/referenceSize';
 import type { RgbaImage } from '../../../photos/RgbaImage';
+import { computeMean } from '../../image/statistics';
 import { measureCardEdges, type MeasuredEdges } from '../edges/measureEdges';
 import type { SnappedQuadrilateral } from '../edges/snapQuadrilateral';
 import { measureInteriorDetail } from './appearance';
@@ -26,11 +26,13 @@ const MIN_CORNER_SIGMA_PX = 0.2;
 /** How far a worn or bent card's edges miss the camera fit. */
 const EXCESS_SIGMA_MM = 0.04;
 /** How far the sides of a bent card seem to bow. */
-const BOW_SIGMA_MM = 0.15;
+const BOW_SIGMA_MM = 0.2;
 /** ISO/IEC 7810 allows 2.88–3.48 mm; wear and shadows add the rest. */
 const CORNER_RADIUS_RANGE_MM = [2.25, 4] as const;
 /** Allows one corner to be lost to glare. Grid lines and ribs reach about 0.65 by chance. */
 const MIN_MEAN_CORNER_MATCH = 0.78;
+/** Saves measuring the edges of clutter. A shadow spoils at most two corners of the snapped outline. */
+const MIN_SNAPPED_CORNER_MATCH = 0.4;
 /** An outline that is doubtful in several ways at once is clutter. */
 const MIN_OUTLINE_CONFIDENCE = 0.42;
 /** With less print than this, the card might as well be a part. */
@@ -42,23 +44,6 @@ const OVERSIZED_FACTOR = 0.5;
 
 export function hasCardArea(corners: Quadrilateral, { widthPx, heightPx }: PhotoInfo): boolean {
   return computeAreaPx2(corners) > Math.max(MIN_AREA_PX2, MIN_AREA_FRACTION * widthPx * heightPx);
-}
-
-/** Returns the mean evidence (0–1) that the corners have a card's radius. */
-function measureRoundness(
-  image: RgbaImage,
-  outlines: readonly Quadrilateral[],
-  sidesMm: readonly number[],
-): number {
-  const matches = outlines.map((corners) =>
-    measureCornerMatches(createFace(image, corners), sidesMm, CORNER_RADIUS_RANGE_MM),
-  );
-  return (
-    [0, 1, 2, 3].reduce(
-      (sum, corner) => sum + Math.max(...matches.map((match) => match[corner])),
-      0,
-    ) / 4
-  );
 }
 
 function computeCardMisfit({ corners, edges }: MeasuredEdges, photoInfo: PhotoInfo): number {
@@ -88,14 +73,18 @@ export function classifyCard(
   ) {
     return null;
   }
+  const sidesMm = getReferenceSides({ method: 'card', corners: snapped.corners }, photoInfo);
+  const matchCorners = (outline: Quadrilateral): number[] =>
+    measureCornerMatches(createFace(image, outline), sidesMm, CORNER_RADIUS_RANGE_MM);
+  const snappedMatches = matchCorners(snapped.corners);
+  if (computeMean(snappedMatches) < MIN_SNAPPED_CORNER_MATCH) {
+    return null;
+  }
   const measured = measureCardEdges(image, snapped, photoInfo);
   const { corners } = measured;
-  const reference: CardReference = { method: 'card', corners };
   // A dark card's corner may show only in the outline of its shadow, which the snapped sides follow.
-  const roundness = measureRoundness(
-    image,
-    [corners, snapped.corners],
-    getReferenceSides(reference, photoInfo),
+  const roundness = computeMean(
+    matchCorners(corners).map((match, index) => Math.max(match, snappedMatches[index])),
   );
   const misfit =
     roundness > MIN_MEAN_CORNER_MATCH ? computeCardMisfit(measured, photoInfo) : Infinity;
@@ -110,5 +99,5 @@ export function classifyCard(
     (measureInteriorDetail(createFace(image, corners)) > MIN_INTERIOR_DETAIL
       ? 1
       : PLAIN_FACE_FACTOR);
-  return { reference, confidence };
+  return { reference: { method: 'card', corners }, confidence };
 }

@@ -25,6 +25,17 @@ function agreeOnScale(first: Candidate, second: Candidate, photoInfo: PhotoInfo)
   return Math.abs(Math.log(firstDistance / secondDistance)) < MAX_HEIGHT_DISAGREEMENT;
 }
 
+/** Halves the doubt about each card whose scale a sheet confirms. */
+function confirmCards(candidates: readonly Candidate[], photoInfo: PhotoInfo): Candidate[] {
+  const sheets = candidates.filter(({ reference }) => reference.method === 'paper');
+  return candidates.map((candidate) =>
+    candidate.reference.method === 'card' &&
+    sheets.some((sheet) => agreeOnScale(candidate, sheet, photoInfo))
+      ? { ...candidate, confidence: (1 + candidate.confidence) / 2 }
+      : candidate,
+  );
+}
+
 function isRival(best: Candidate, other: Candidate, photoInfo: PhotoInfo): boolean {
   const ratio = other.confidence / best.confidence;
   return other.reference.method === best.reference.method
@@ -39,7 +50,7 @@ function isRival(best: Candidate, other: Candidate, photoInfo: PhotoInfo): boole
 export function rankCandidates(candidates: readonly Candidate[], photoInfo: PhotoInfo): Ranking {
   const getPriority = ({ reference, confidence }: Candidate): number =>
     confidence + (reference.method === 'card' && confidence >= MIN_CLEAR_CONFIDENCE ? 1 : 0);
-  const ranked = [...candidates]
+  const ranked = confirmCards(candidates, photoInfo)
     .sort((first, second) => getPriority(second) - getPriority(first))
     .filter(
       (candidate, index, all) =>

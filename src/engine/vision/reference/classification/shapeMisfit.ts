@@ -1,5 +1,6 @@
 import type { PhotoInfo, Quadrilateral } from '../../../../core/calibration/calibration';
 import { getLensPrior } from '../../../../core/calibration/camera';
+import { computeFocalLengthResidual } from '../../../../core/calibration/cameraParameters';
 import {
   computeSideLengthsPx,
   rectifyQuadrilateral,
@@ -9,7 +10,7 @@ import type { ReferenceSize } from '../../../../core/calibration/referenceSize';
 /** The largest misfit of a true reference: four standard deviations. */
 export const MAX_SHAPE_MISFIT = 16;
 /** Trial focal lengths lie this many standard deviations from the prior at most. */
-const MAX_FOCAL_LENGTH_DEVIATION = 3;
+const MAX_FOCAL_LENGTH_DEVIATION = 4;
 /** Trial focal lengths lie this many shape errors apart, which resolves a tilt of 35°. */
 const FOCAL_LENGTH_STEP_RATIO = 4;
 /** Spread of the tangent of the camera's tilt. A steep view makes a rectangle of any shape. */
@@ -49,7 +50,7 @@ export function computeShapeMisfit(
     return (
       (aspectError ** 2 + shape.cornerCosine ** 2) / relativeSigma ** 2 +
       (shape.nadir.x ** 2 + shape.nadir.y ** 2) / TILT_TANGENT_SIGMA ** 2 +
-      deviation ** 2
+      computeFocalLengthResidual(deviation) ** 2
     );
   });
   return Math.min(...misfits);

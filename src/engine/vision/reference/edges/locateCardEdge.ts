@@ -1,3 +1,4 @@
+import { computeMean } from '../../image/statistics';
 import { DISPLAY_GAMMA, type EdgeProfile } from './edgeStrip';
 
 /** Samples at each end of a profile that give the colours of the card and the table. */
@@ -42,10 +43,6 @@ export interface EdgeLocation {
 
 function convertToLight(level: number): number {
   return (Math.max(0, level) / 255) ** DISPLAY_GAMMA;
-}
-
-function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value) / values.length;
 }
 
 /** Returns the fractional index at which `values` first fall below `limit`, walking from `start` by `step`. */
@@ -137,9 +134,10 @@ function findHueEdge(profile: EdgeProfile, stepPx: number): number | null {
 
 /** Returns the index at which a wide dark band before the middle step starts, or null without one. */
 function findShadowOnset(
-  { luma }: EdgeProfile,
+  profile: EdgeProfile,
   { stepPx, blurWidthPx, wallWidthPx }: CardEdgeGeometry,
 ): number | null {
+  const { luma } = profile;
   const middle = (luma.length - 1) / 2;
   const levels = Array.from(luma.subarray(0, middle));
   const cardLevel = computeMean(levels.slice(0, END_SAMPLE_COUNT));
@@ -148,11 +146,11 @@ function findShadowOnset(
     darkest--;
   }
   const depth = cardLevel - levels[darkest];
-  const widthPx = (middle - darkest) * stepPx - wallWidthPx;
-  if (
-    depth < MIN_RELATIVE_SHADOW_DEPTH * cardLevel ||
-    widthPx < MIN_SHADOW_BLUR_WIDTHS * blurWidthPx
-  ) {
+  const bandWidthPx = (middle - darkest) * stepPx - wallWidthPx;
+  // A soft shadow has no flat band, but rises over a longer distance than a blurred step.
+  const riseWidthPx = darkest < levels.length - 1 ? measureStepWidthPx(profile, stepPx) : 0;
+  const isWide = Math.max(bandWidthPx, riseWidthPx) > MIN_SHADOW_BLUR_WIDTHS * blurWidthPx;
+  if (!isWide || depth < MIN_RELATIVE_SHADOW_DEPTH * cardLevel) {
     return null;
   }
   const depths = levels.map((level) => cardLevel - level);

@@ -26,7 +26,7 @@ const OFFSET_VARIATION_RATIO = 0.12;
 const SHADING_SHIFT_PX = 0.5;
 /** The mean profile of a card's side spans this far each way: past the wall and a long shadow. */
 const PROFILE_REACH_MM = 1.3;
-const MIN_PROFILE_STEP_PX = 0.4;
+const MIN_PROFILE_STEP_PX = 0.25;
 const PROFILE_LAYOUT = { profileCount: 24, linesPerProfile: 4, radius: 28 };
 /** A sheet has no wall, and its shadow is too thin to matter. */
 const SHEET_EDGE: EdgeLocation = { offsetPx: 0, sigmaPx: 0.2 };

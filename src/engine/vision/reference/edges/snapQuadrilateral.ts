@@ -54,9 +54,11 @@ export function snapQuadrilateral(
   const curves: EdgeCurve[] = [];
   let meanSupport = 0;
   for (const side of createEdgeCurves(isClockwise(corners) ? corners : reverseCorners(corners))) {
-    // The first pass finds most of a curled sheet's bow, and the second reaches its ends.
     const firstPass = trackEdge(image, searchEdge(image, side, radiusPx), options);
-    const { curve, support } = trackEdge(image, firstPass.curve, options);
+    // The ends of a curled sheet's edge come within reach only after the first pass.
+    const isBowed =
+      Math.abs(firstPass.curve.bowPx) > stepPx && firstPass.support > MIN_SIDE_SUPPORT;
+    const { curve, support } = isBowed ? trackEdge(image, firstPass.curve, options) : firstPass;
     if (support < MIN_SIDE_SUPPORT) {
       return null;
     }
