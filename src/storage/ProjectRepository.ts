@@ -3,12 +3,10 @@ import { type } from 'arktype';
 import type { ColorScheme } from '../core/rendering/colors';
 import type { SqlDatabase, SqlRow } from '../platform/database/SqlDatabase';
 import { DamagedProjectError, parseStoredRecord } from './DamagedProjectError';
+import { createUnusedName, MAX_PROJECT_NAME_LENGTH, type NameFormatter } from './projectNames';
 import { createCopyChange, readProjectRows } from './projectRows';
 import type { ProjectChange, ProjectWriter } from './ProjectWriter';
 import { createDelete, createInsert, createSelect, createUpdate } from './statements';
-
-/** In Unicode code points. */
-export const MAX_PROJECT_NAME_LENGTH = 80;
 
 export type ProjectType = 'vector' | 'mesh' | 'parametric';
 
@@ -68,6 +66,12 @@ export class ProjectRepository {
       throw new DamagedProjectError(`Project ${projectId} does not exist`);
     }
     return parseStoredRecord(projectId, () => parseProjectRow(row));
+  }
+
+  /** Returns the first name that no project has. See `createUnusedName`. */
+  async findUnusedName(name: string, formatName: NameFormatter): Promise<string> {
+    const existingNames = (await this.listProjects()).map((project) => project.name);
+    return createUnusedName(name, existingNames, formatName);
   }
 
   /** Creates `project` together with its first content, such as a photo, in one atomic save. */

@@ -3,8 +3,9 @@ import { type } from 'arktype';
 import type { Base64 } from '../core/base64';
 import type { Calibration, Photo } from '../core/calibration/calibration';
 import type { QuarterTurnCount } from '../core/mesh/views';
+import type { PartGuide } from '../core/vector/partGuide';
 import type { SqlDatabase, SqlRow } from '../platform/database/SqlDatabase';
-import { referenceSchema } from './calibrationSchema';
+import { partGuideSchema, referenceSchema } from './calibrationSchema';
 import { DamagedProjectError, parseStoredRecord } from './DamagedProjectError';
 import type { ProjectChange, ProjectWriter } from './ProjectWriter';
 import { createDelete, createInsert, createSelect, createUpdate, createUpsert } from './statements';
@@ -19,6 +20,8 @@ export interface SourceImage {
   readonly mmPerPx: number | null;
   /** Clockwise quarter turns that bring a view upright. */
   readonly quarterTurnCount: QuarterTurnCount;
+  /** The result of Smart cut-out on a view of a multi-view mesh. */
+  readonly guide?: PartGuide;
 }
 
 const sourceImageRowSchema = type({
@@ -31,7 +34,13 @@ const sourceImageRowSchema = type({
   thickness_mm: 'number >= 0 | null',
   mm_per_px: 'number > 0 | null',
   quarter_turn_count: '0 | 1 | 2 | 3',
+  guide_json: 'string | null',
 });
+
+/** Only these photos go through Calibration. */
+export function setsProjectScale(viewLabel: ViewLabel): boolean {
+  return viewLabel === 'single' || viewLabel === 'front';
+}
 
 export class SourceImageRepository {
   constructor(
@@ -80,7 +89,7 @@ export class SourceImageRepository {
     };
   }
 
-  /** Returns the change that calibrates a view. The single or front view sets the project's scale. */
+  /** Returns the change that calibrates a view. */
   createCalibrationChange(
     projectId: string,
     viewLabel: ViewLabel,
@@ -93,7 +102,7 @@ export class SourceImageRepository {
         view_label: viewLabel,
       }),
     ];
-    if (viewLabel === 'single' || viewLabel === 'front') {
+    if (setsProjectScale(viewLabel)) {
       const calibrated = Number(calibration.reference.method !== 'none');
       statements.push(createUpdate('projects', { calibrated }, { id: projectId }));
     }
@@ -127,6 +136,7 @@ export class SourceImageRepository {
       height_px: photo.heightPx,
       focal_length_35mm: photo.focalLength35Mm,
       quarter_turn_count: image.quarterTurnCount,
+      guide_json: image.guide ? JSON.stringify(image.guide) : null,
       ...formatCalibrationColumns(image.calibration, image.mmPerPx),
     };
   }
@@ -141,7 +151,7 @@ function formatCalibrationColumns(calibration: Calibration | null, mmPerPx: numb
   };
 }
 
-function parseSourceImageRow(storedRow: SqlRow): SourceImage {
+export function parseSourceImageRow(storedRow: SqlRow): SourceImage {
   const row = sourceImageRowSchema.assert(storedRow);
   return {
     viewLabel: row.view_label,
@@ -160,5 +170,6 @@ function parseSourceImageRow(storedRow: SqlRow): SourceImage {
           },
     mmPerPx: row.mm_per_px,
     quarterTurnCount: row.quarter_turn_count,
+    guide: row.guide_json === null ? undefined : partGuideSchema.assert(JSON.parse(row.guide_json)),
   };
 }

@@ -2,23 +2,13 @@ import type { ReactElement } from 'react';
 
 import { CalibrationScreen } from '../../features/calibration';
 import { ThemeProvider } from '../../ui/theme';
+import { resetToEditor } from './resetToEditor';
 import type { RouteProps } from './routes';
 
 export function CalibrationRoute({ navigation, route }: RouteProps<'Calibration'>): ReactElement {
   const { projectId, origin, thicknessMm } = route.params;
   const goBack = (): void => navigation.goBack();
-
-  /** Leaves only Home below the editor, so that Back does not return to the camera. */
-  function openEditor(): void {
-    const [homeRoute] = navigation.getState().routes;
-    navigation.reset({
-      index: 1,
-      routes: [
-        { name: homeRoute.name, key: homeRoute.key },
-        { name: 'VectorEditor', params: { projectId } },
-      ],
-    });
-  }
+  const openEditor = (): void => resetToEditor(navigation, 'VectorEditor', projectId);
 
   const retakeActions = {
     capture: goBack,

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { AdBannerSlot } from '../../features/ads';
 import { useSampleProject } from '../../features/capture';
+import { MeshPicture } from '../../features/mesh-editor';
 import { PresetPicture } from '../../features/parametric-editor';
 import { HomeScreen, type CreateOption, type ProjectStep } from '../../features/projects';
 import type { Project } from '../../storage/ProjectRepository';
@@ -27,6 +28,12 @@ export function HomeRoute({ navigation }: RouteProps<'Home'>): ReactElement {
       onCreate: () => navigation.navigate('Capture'),
     },
     {
+      type: 'mesh',
+      detail: t`Build a 3D model from photos`,
+      artwork: <MeshPicture />,
+      onCreate: () => navigation.navigate('MeshCapture', { origin: 'home' }),
+    },
+    {
       type: 'parametric',
       detail: t`Size a gear, bracket or box`,
       artwork: <PresetPicture preset="spur_gear" />,
@@ -36,7 +43,12 @@ export function HomeRoute({ navigation }: RouteProps<'Home'>): ReactElement {
 
   function openProject({ id: projectId, type }: Project, step: ProjectStep): void {
     if (step === 'calibration') {
-      navigation.navigate('Calibration', { projectId, origin: 'home' });
+      navigation.navigate(type === 'mesh' ? 'MeshCalibration' : 'Calibration', {
+        projectId,
+        origin: 'home',
+      });
+    } else if (type === 'mesh') {
+      navigation.navigate('MeshEditor', { projectId });
     } else if (type === 'parametric') {
       navigation.navigate('ParametricEditor', { projectId });
     } else {

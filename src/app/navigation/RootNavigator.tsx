@@ -15,6 +15,10 @@ import { CaptureRoute } from './CaptureRoute';
 import { ExportRoute } from './ExportRoute';
 import { HomeRoute } from './HomeRoute';
 import { LicencesRoute } from './LicencesRoute';
+import { MeshCalibrationRoute } from './MeshCalibrationRoute';
+import { MeshCaptureRoute } from './MeshCaptureRoute';
+import { MeshEditorRoute } from './MeshEditorRoute';
+import { MeshExportRoute } from './MeshExportRoute';
 import { ParametricEditorRoute } from './ParametricEditorRoute';
 import { ParametricExportRoute } from './ParametricExportRoute';
 import { PaywallRoute } from './PaywallRoute';
@@ -61,6 +65,26 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen
             name="Export"
             component={ExportRoute}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen
+            name="MeshCapture"
+            component={MeshCaptureRoute}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen
+            name="MeshCalibration"
+            component={MeshCalibrationRoute}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="MeshEditor"
+            component={MeshEditorRoute}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="MeshExport"
+            component={MeshExportRoute}
             options={{ animation: 'slide_from_bottom' }}
           />
           {/* The back swipe would take over the orbit. */}

@@ -12,6 +12,7 @@ import { ShutterButton } from './ShutterButton';
 
 interface CameraControlsProps {
   readonly isCameraReady: boolean;
+  readonly isCaptureDisabled: boolean;
   readonly isCapturing: boolean;
   readonly isTorchOn: boolean;
   readonly onCapture: () => void;
@@ -21,6 +22,7 @@ interface CameraControlsProps {
 
 export function CameraControls({
   isCameraReady,
+  isCaptureDisabled,
   isCapturing,
   isTorchOn,
   onCapture,
@@ -30,8 +32,17 @@ export function CameraControls({
   const { t } = useLingui();
   return (
     <View style={styles.row}>
-      <LabelledIconButton icon={Images} accessibilityLabel={t`Gallery`} onPress={onOpenGallery} />
-      <ShutterButton isCapturing={isCapturing} isDisabled={!isCameraReady} onPress={onCapture} />
+      <LabelledIconButton
+        icon={Images}
+        accessibilityLabel={t`Gallery`}
+        isDisabled={isCaptureDisabled}
+        onPress={onOpenGallery}
+      />
+      <ShutterButton
+        isCapturing={isCapturing}
+        isDisabled={!isCameraReady || isCaptureDisabled}
+        onPress={onCapture}
+      />
       <LabelledIconButton
         icon={isTorchOn ? Flashlight : FlashlightOff}
         accessibilityLabel={t`Torch`}

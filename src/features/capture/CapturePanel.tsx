@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../platform/PlatformContext';
 import { BottomPanel } from '../../ui/components/BottomPanel';
@@ -17,7 +17,16 @@ import type { PhotoImport } from './usePhotoImport';
 
 export const MIN_PANEL_CONTENT_HEIGHT = SHUTTER_SIZE + 2 * spacing.xxs;
 
-interface CapturePanelProps {
+export interface CapturePanelSlots {
+  /** Shown above the controls. */
+  readonly panelHeader?: ReactNode;
+  /** The progress of another task. It replaces the controls. */
+  readonly busyStatus?: ReactNode;
+  /** Disables the shutter and the gallery. `panelHeader` says why. */
+  readonly isCaptureDisabled?: boolean;
+}
+
+interface CapturePanelProps extends CapturePanelSlots {
   readonly camera: CameraControl;
   readonly photoImport: PhotoImport;
   readonly isTorchOn: boolean;
@@ -25,7 +34,12 @@ interface CapturePanelProps {
   readonly onHeightChange: (height: number) => void;
 }
 
-export function CapturePanel({ onHeightChange, ...actionProps }: CapturePanelProps): ReactNode {
+export function CapturePanel({
+  panelHeader,
+  busyStatus,
+  onHeightChange,
+  ...actionProps
+}: CapturePanelProps): ReactNode {
   const { t } = useLingui();
   const { panelPadding } = useLayout();
   const { state, cancelImport } = actionProps.photoImport;
@@ -41,6 +55,7 @@ export function CapturePanel({ onHeightChange, ...actionProps }: CapturePanelPro
             action={state.retry && { label: t`Try again`, onPress: state.retry }}
           />
         )}
+        {panelHeader}
         {state.status === 'importing' ? (
           <ProgressStatus
             title={t`Preparing the photo`}
@@ -49,7 +64,7 @@ export function CapturePanel({ onHeightChange, ...actionProps }: CapturePanelPro
             onCancel={cancelImport}
           />
         ) : (
-          <CaptureActions {...actionProps} />
+          busyStatus || <CaptureActions {...actionProps} />
         )}
       </View>
     </BottomPanel>
@@ -60,6 +75,7 @@ function CaptureActions({
   camera,
   photoImport: { state, startImport },
   isTorchOn,
+  isCaptureDisabled = false,
   onToggleTorch,
 }: Omit<CapturePanelProps, 'onHeightChange'>): ReactNode {
   const { t } = useLingui();
@@ -73,14 +89,22 @@ function CaptureActions({
 
   if (camera.obstacle === null) {
     return (
-      <CameraControls
-        isCameraReady={camera.isReady}
-        isCapturing={state.status === 'loading' && state.origin === 'camera'}
-        isTorchOn={isTorchOn}
-        onCapture={capturePhoto}
-        onOpenGallery={openGallery}
-        onToggleTorch={onToggleTorch}
-      />
+      // A disabled button passes its press on to this view.
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={isCaptureDisabled ? () => haptics.playFeedback('warning') : undefined}
+      >
+        <CameraControls
+          isCameraReady={camera.isReady}
+          isCaptureDisabled={isCaptureDisabled}
+          isCapturing={state.status === 'loading' && state.origin === 'camera'}
+          isTorchOn={isTorchOn}
+          onCapture={capturePhoto}
+          onOpenGallery={openGallery}
+          onToggleTorch={onToggleTorch}
+        />
+      </Pressable>
     );
   }
   return (
@@ -93,6 +117,7 @@ function CaptureActions({
         variant="secondary"
         icon={Images}
         label={t`Import from gallery`}
+        isDisabled={isCaptureDisabled}
         onPress={openGallery}
       />
     </>

@@ -13,7 +13,7 @@ export interface ImportFailure {
   readonly isRetryable?: boolean;
 }
 
-const STORAGE_FULL: ImportFailure = {
+export const STORAGE_FULL: ImportFailure = {
   title: msg`Not enough storage`,
   message: msg`Free up some space on your phone, then try again.`,
   isRetryable: true,

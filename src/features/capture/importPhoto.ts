@@ -55,15 +55,6 @@ async function preparePhoto(
   return { photo: { ...result.info, path }, data: result.data };
 }
 
-async function findUnusedName({ projects }: Storage, target: ImportTarget): Promise<string> {
-  const usedNames = new Set((await projects.listProjects()).map(({ name }) => name));
-  let ordinal = 1;
-  while (usedNames.has(target.formatProjectName(ordinal))) {
-    ordinal++;
-  }
-  return target.formatProjectName(ordinal);
-}
-
 /** Stores `source` as an uncalibrated view and returns the project's id. A failure stores nothing. */
 export async function importPhoto(
   services: ImportServices,
@@ -78,10 +69,15 @@ export async function importPhoto(
   const change = storage.sourceImages.createPhotoChange(id, target.viewLabel, photo, data);
 
   if (target.projectId === undefined) {
-    const name = await findUnusedName(storage, target);
+    const name = await storage.projects.findUnusedName('', (_, ordinal) =>
+      target.formatProjectName(ordinal),
+    );
     await storage.projects.createProject({ id, name, type: target.projectType }, change);
   } else {
-    await storage.writer.commitEdit(id, change);
+    // The project's outline was traced from the front photo, so it does not outlive that photo.
+    const deletions =
+      target.viewLabel === 'front' ? [storage.vectorDocuments.createDeletionChange(id)] : [];
+    await storage.writer.commitEdit(id, change, ...deletions);
   }
   return id;
 }

@@ -34,10 +34,11 @@ const FAILURE_TEXTS: Readonly<
 interface ExportActionsProps {
   readonly flow: ExportFlow;
   readonly hasFormat: boolean;
+  readonly obstacle?: string;
 }
 
 /** The two export buttons with their errors and the allowance, or the progress of a slow export. */
-export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNode {
+export function ExportActions({ flow, hasFormat, obstacle }: ExportActionsProps): ReactNode {
   const { t } = useLingui();
   const { isSmallPhone, isLargeText } = useLayout();
   const isPro = useIsPro();
@@ -56,6 +57,7 @@ export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNod
   }
 
   const buttonStyle = isSmallPhone || isLargeText ? styles.fittedButton : styles.equalButton;
+  const canExport = hasFormat && obstacle === undefined;
   const failure = state.step === 'idle' ? state.failure : undefined;
   const busyDestination =
     state.step === 'creating' || state.step === 'delivering' ? state.destination : null;
@@ -70,6 +72,7 @@ export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNod
           message={t(FAILURE_TEXTS[failure].message)}
         />
       )}
+      {obstacle !== undefined && <InlineNotice tone="warning" message={obstacle} />}
       {!hasFormat && (
         <InlineNotice tone="info" message={t`Choose at least one format for the ZIP pack.`} />
       )}
@@ -80,7 +83,7 @@ export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNod
           icon={FolderDown}
           label={t`Save to files`}
           isLoading={busyDestination === 'save'}
-          isDisabled={!hasFormat}
+          isDisabled={!canExport}
           onPress={() => flow.requestExport('save')}
           style={buttonStyle}
         />
@@ -88,7 +91,7 @@ export function ExportActions({ flow, hasFormat }: ExportActionsProps): ReactNod
           icon={Share}
           label={t`Share`}
           isLoading={busyDestination === 'share'}
-          isDisabled={!hasFormat}
+          isDisabled={!canExport}
           onPress={() => flow.requestExport('share')}
           style={buttonStyle}
         />

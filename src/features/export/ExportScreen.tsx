@@ -21,6 +21,9 @@ interface ExportScreenProps<Format extends string> extends ExportOptionsFormProp
   /** Fills the preview card. */
   readonly preview: ReactNode;
   readonly notices?: ReactNode;
+  /** Says why the selected formats cannot be written, and disables the export. */
+  readonly obstacle?: string;
+  readonly overlays?: ReactNode;
   /** The formatted dimension that the accuracy reminder asks the user to check. */
   readonly longestDimension: string;
   readonly createFile: FileCreator;
@@ -33,6 +36,8 @@ export function ExportScreen<Format extends string>({
   project,
   preview,
   notices,
+  obstacle,
+  overlays,
   longestDimension,
   createFile,
   onCalibrate,
@@ -66,7 +71,16 @@ export function ExportScreen<Format extends string>({
   );
 
   return (
-    <ExportFrame projectName={project.name} overlays={reminder} onClose={onClose}>
+    <ExportFrame
+      projectName={project.name}
+      overlays={
+        <>
+          {overlays}
+          {reminder}
+        </>
+      }
+      onClose={onClose}
+    >
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={{ paddingBottom: panelHeight + spacing.md }}
@@ -101,7 +115,11 @@ export function ExportScreen<Format extends string>({
       </ScrollView>
       <BottomPanel onCoveredHeightChange={setPanelHeight}>
         <View style={[columnStyle, { paddingTop: panelPadding }]}>
-          <ExportActions flow={flow} hasFormat={formProps.options.formats.length > 0} />
+          <ExportActions
+            flow={flow}
+            obstacle={obstacle}
+            hasFormat={formProps.options.formats.length > 0}
+          />
         </View>
       </BottomPanel>
     </ExportFrame>

@@ -1,6 +1,4 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import enclosureDark from '../../../assets/presets/enclosure-dark.png';
 import enclosureLight from '../../../assets/presets/enclosure-light.png';
@@ -12,9 +10,8 @@ import spurGearDark from '../../../assets/presets/spur-gear-dark.png';
 import spurGearLight from '../../../assets/presets/spur-gear-light.png';
 import type { PresetId } from '../../core/presets/parametricModel';
 import type { ColorScheme } from '../../core/rendering/colors';
-import { useTheme } from '../../ui/theme';
+import { SolidPicture } from '../../ui/artwork/SolidPicture';
 
-/** Written by `npm run render:presets`, so that showing them never waits for the engine. */
 const PICTURES: Readonly<Record<PresetId, Record<ColorScheme, number>>> = {
   l_bracket: { light: lBracketLight, dark: lBracketDark },
   spur_gear: { light: spurGearLight, dark: spurGearDark },
@@ -24,17 +21,5 @@ const PICTURES: Readonly<Record<PresetId, Record<ColorScheme, number>>> = {
 
 /** A preset with its default values, filling its parent. */
 export function PresetPicture({ preset }: { readonly preset: PresetId }): ReactNode {
-  const { scheme } = useTheme();
-  return (
-    <Image
-      source={PICTURES[preset][scheme]}
-      contentFit="contain"
-      accessibilityLabel=""
-      style={styles.picture}
-    />
-  );
+  return <SolidPicture sources={PICTURES[preset]} />;
 }
-
-const styles = StyleSheet.create({
-  picture: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-});

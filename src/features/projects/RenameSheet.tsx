@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { StorageFullError } from '../../platform/files/StorageFullError';
 import { usePlatform } from '../../platform/PlatformContext';
-import { MAX_PROJECT_NAME_LENGTH } from '../../storage/ProjectRepository';
+import { MAX_PROJECT_NAME_LENGTH } from '../../storage/projectNames';
 import { useStorage } from '../../storage/StorageContext';
 import { BottomSheet } from '../../ui/components/BottomSheet';
 import { Button } from '../../ui/components/Button';

@@ -6,9 +6,9 @@ import { StorageFullError } from '../../platform/files/StorageFullError';
 import { usePlatform } from '../../platform/PlatformContext';
 import { DamagedProjectError } from '../../storage/DamagedProjectError';
 import type { Project } from '../../storage/ProjectRepository';
+import { setsProjectScale } from '../../storage/SourceImageRepository';
 import { useStorage } from '../../storage/StorageContext';
 import { useToast } from '../../ui/components/ToastProvider';
-import { createCopyName } from './createCopyName';
 import type { ProjectEntry } from './useProjectList';
 
 /** The screen at which a project continues. */
@@ -67,7 +67,9 @@ export function useProjectActions(
     }
     try {
       const images = await sourceImages.listSourceImages(project.id);
-      const needsCalibration = images.some((image) => image.calibration === null);
+      const needsCalibration = images.some(
+        ({ viewLabel, calibration }) => setsProjectScale(viewLabel) && calibration === null,
+      );
       onOpenProject(project, needsCalibration ? 'calibration' : 'editor');
     } catch (error) {
       if (error instanceof DamagedProjectError) {
@@ -80,8 +82,7 @@ export function useProjectActions(
 
   async function duplicateProject(project: ProjectEntry): Promise<void> {
     try {
-      const existingNames = (await projects.listProjects()).map(({ name }) => name);
-      const copyName = createCopyName(project.name, existingNames, (name, copyNumber) =>
+      const copyName = await projects.findUnusedName(project.name, (name, copyNumber) =>
         copyNumber === 1 ? t`${name} copy` : t`${name} copy ${copyNumber}`,
       );
       await projects.duplicateProject(project.id, copyName);

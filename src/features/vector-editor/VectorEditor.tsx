@@ -1,6 +1,8 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import Box from 'lucide-react-native/icons/box';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Calibration } from '../../core/calibration/calibration';
 import { convertToUnit } from '../../core/units';
@@ -8,8 +10,10 @@ import { useEngine } from '../../engine/client/EngineContext';
 import { useFormat } from '../../i18n/useFormat';
 import { useStorage } from '../../storage/StorageContext';
 import { Button } from '../../ui/components/Button';
+import { IconButton } from '../../ui/components/IconButton';
 import { Screen } from '../../ui/components/Screen';
 import { TopBar } from '../../ui/components/TopBar';
+import { spacing } from '../../ui/theme';
 import { SaveFailureNotice, UnsavedChangesGuard, useAutosave, useUndoHistory } from '../editing';
 import { createDocumentSaver } from './createDocumentSaver';
 import { OutlineEditor } from './OutlineEditor';
@@ -26,6 +30,9 @@ export interface VectorEditorNavigation {
   readonly onCalibrate: () => void;
   /** Called once the document is saved. */
   readonly onExport: () => void;
+  /** Opens `make3DSheet`. Called once the document is saved. */
+  readonly onMake3D: () => void;
+  readonly make3DSheet: ReactNode;
 }
 
 interface VectorEditorProps extends VectorEditorNavigation {
@@ -38,6 +45,8 @@ export function VectorEditor({
   onBack,
   onCalibrate,
   onExport,
+  onMake3D,
+  make3DSheet,
 }: VectorEditorProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
@@ -72,10 +81,10 @@ export function VectorEditor({
     onCalibrate();
   }
 
-  async function openExport(): Promise<void> {
+  async function runAfterSave(action: () => void): Promise<void> {
     retrace.discardPendingTrace();
     if (await autosave.flushSave()) {
-      onExport();
+      action();
     }
   }
 
@@ -87,12 +96,20 @@ export function VectorEditor({
       onSubtitlePress={openCalibration}
       onBack={onBack}
       action={
-        <Button
-          isCompact
-          label={t`Export`}
-          isDisabled={contourCount === 0}
-          onPress={() => void openExport()}
-        />
+        <View style={styles.actions}>
+          <IconButton
+            icon={Box}
+            accessibilityLabel={t`Make 3D`}
+            isDisabled={drawing.closedContours.length === 0}
+            onPress={() => void runAfterSave(onMake3D)}
+          />
+          <Button
+            isCompact
+            label={t`Export`}
+            isDisabled={contourCount === 0}
+            onPress={() => void runAfterSave(onExport)}
+          />
+        </View>
       }
     />
   );
@@ -103,6 +120,7 @@ export function VectorEditor({
       overlays={
         <>
           <RetraceSheet editor={editor} />
+          {make3DSheet}
           <UnsavedChangesGuard autosave={autosave} />
         </>
       }
@@ -117,3 +135,7 @@ export function VectorEditor({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,14 +1,17 @@
+import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { getBoundsSize3 } from '../../../core/geometry/vector3';
+import { MAX_STEP_TRIANGLE_COUNT } from '../../../core/mesh/meshLimits';
 import { useEngine } from '../../../engine/client/EngineContext';
 import type { SolidFormat } from '../../../engine/protocol/solidApi';
 import { useFormat } from '../../../i18n/useFormat';
 import type { FormatChoice } from '../ExportOptionsForm';
 import { ExportScreen } from '../ExportScreen';
 import { useExportOptions } from '../useExportOptions';
+import { BrokenMeshSheet } from './BrokenMeshSheet';
 import { SolidSummary } from './SolidSummary';
 import type { SolidExportSource } from './useSolidExportSource';
 
@@ -22,6 +25,17 @@ const FORMAT_CHOICES: readonly FormatChoice<SolidFormat>[] = [
   { format: 'png', detail: msg`Picture, transparent` },
   { format: 'jpg', detail: msg`Picture, small file` },
 ];
+
+/** An imported mesh has no solid model, so these formats hold its triangles. */
+const IMPORT_FORMAT_DETAILS: Readonly<Partial<Record<SolidFormat, MessageDescriptor>>> = {
+  step: msg`Faceted, for CAD`,
+  scad: msg`One polyhedron`,
+};
+
+const IMPORT_FORMAT_CHOICES = FORMAT_CHOICES.map(({ format, detail }) => ({
+  format,
+  detail: IMPORT_FORMAT_DETAILS[format] ?? detail,
+}));
 
 const UNITLESS_FORMATS: readonly SolidFormat[] = ['stl', 'obj', 'scad'];
 
@@ -44,6 +58,10 @@ export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps):
   const options = useExportOptions<SolidFormat>('stl', 'mm');
   const { formats, isZipPack } = options;
   const unit = project.calibrated ? options.unit : 'px';
+  const isImported = solid.kind === 'imported';
+  const { triangleCount } = metrics;
+  const exceedsStepLimit =
+    isImported && formats.includes('step') && triangleCount > MAX_STEP_TRIANGLE_COUNT;
 
   function describeFileUnit(): string | undefined {
     const formatNames = UNITLESS_FORMATS.filter((format) => formats.includes(format))
@@ -60,11 +78,17 @@ export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps):
   return (
     <ExportScreen
       project={project}
-      choices={FORMAT_CHOICES}
+      choices={isImported ? IMPORT_FORMAT_CHOICES : FORMAT_CHOICES}
       options={options}
       isCalibrated={project.calibrated}
       unitDetail={describeFileUnit()}
       preview={<SolidSummary source={source} unit={unit} />}
+      obstacle={
+        exceedsStepLimit
+          ? t`STEP holds up to ${MAX_STEP_TRIANGLE_COUNT} triangles, and this mesh has ${triangleCount}. Use STL or 3MF instead.`
+          : undefined
+      }
+      overlays={<BrokenMeshSheet metrics={metrics} onCancel={onClose} />}
       longestDimension={formatLength(Math.max(...getBoundsSize3(metrics.bounds)), unit)}
       createFile={(callOptions) =>
         engine.call(

@@ -1,0 +1,121 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import { EmptyState } from '../../ui/components/EmptyState';
+import { Screen } from '../../ui/components/Screen';
+import { TopBar, useTopBarHeight } from '../../ui/components/TopBar';
+import { radius, spacing, useLayout } from '../../ui/theme';
+import { CAMERA_OBSTACLES } from './cameraObstacles';
+import { CapturePanel, MIN_PANEL_CONTENT_HEIGHT, type CapturePanelSlots } from './CapturePanel';
+import { LevelIndicator } from './LevelIndicator';
+import { useCamera, type CameraObstacle } from './useCamera';
+import { useLevel } from './useLevel';
+import type { PhotoImport } from './usePhotoImport';
+import { Viewfinder } from './Viewfinder';
+
+interface CaptureLayoutProps extends CapturePanelSlots {
+  readonly title: string;
+  /** False while another screen covers this one, which stops the camera. */
+  readonly isFocused: boolean;
+  readonly photoImport: PhotoImport;
+  readonly renderBarAction: (isLevel: boolean) => ReactNode;
+  /** Both hints are shown only over a camera image. */
+  readonly topHint?: ReactNode;
+  readonly bottomHint: ReactNode;
+  /** The height that `panelHeader` adds to the panel at rest. */
+  readonly panelHeaderHeight?: number;
+  readonly overlays?: ReactNode;
+  readonly onClose: () => void;
+}
+
+/** The camera, its level guide and its controls, for any project type. It needs the dark theme. */
+export function CaptureLayout({
+  title,
+  isFocused,
+  photoImport,
+  renderBarAction,
+  topHint,
+  bottomHint,
+  panelHeaderHeight = 0,
+  overlays,
+  onClose,
+  ...panelSlots
+}: CaptureLayoutProps): ReactNode {
+  const { Preview } = usePlatform().camera;
+  const { panelPadding, bottomPadding } = useLayout();
+  const topBarHeight = useTopBarHeight();
+  // The preview keeps this size when a notice makes the panel taller.
+  const minPanelHeight =
+    panelPadding + panelHeaderHeight + MIN_PANEL_CONTENT_HEIGHT + bottomPadding;
+  const [panelHeight, setPanelHeight] = useState(minPanelHeight);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  const camera = useCamera(isFocused);
+  const { obstacle, isRunning, isReady, previewRef, reportReady, reportError } = camera;
+  const canCapture = photoImport.state.status !== 'importing' && !panelSlots.isCaptureDisabled;
+  const level = useLevel(isReady && canCapture);
+  const hintStyle = [styles.hint, { paddingHorizontal: panelPadding }];
+
+  return (
+    <Screen overlays={overlays}>
+      {isRunning && (
+        <View
+          style={[styles.preview, { top: topBarHeight, bottom: minPanelHeight - radius.panel }]}
+        >
+          <Preview
+            ref={previewRef}
+            isTorchOn={isTorchOn}
+            onReady={reportReady}
+            onError={reportError}
+          />
+        </View>
+      )}
+      <TopBar
+        title={title}
+        backIcon="close"
+        onBack={onClose}
+        action={renderBarAction(level.isLevel === true)}
+      />
+      <View style={[styles.overlay, { marginBottom: panelHeight }]}>
+        <Viewfinder isDimmed={!isReady}>
+          {obstacle !== null && <ObstacleExplanation obstacle={obstacle} />}
+          {level.isLevel !== null && <LevelIndicator level={level} />}
+        </Viewfinder>
+        {obstacle === null && (
+          <>
+            <View style={[hintStyle, styles.topHint]}>{topHint}</View>
+            <View style={hintStyle}>{bottomHint}</View>
+          </>
+        )}
+      </View>
+      <CapturePanel
+        {...panelSlots}
+        camera={camera}
+        photoImport={photoImport}
+        isTorchOn={isTorchOn}
+        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+        onHeightChange={setPanelHeight}
+      />
+    </Screen>
+  );
+}
+
+function ObstacleExplanation({ obstacle }: { readonly obstacle: CameraObstacle }): ReactNode {
+  const { t } = useLingui();
+  const { icon, title, message } = CAMERA_OBSTACLES[obstacle];
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.explanation}>
+      <EmptyState icon={icon} title={t(title)} message={t(message)} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { position: 'absolute', start: 0, end: 0 },
+  overlay: { flex: 1, pointerEvents: 'box-none' },
+  hint: { paddingBottom: spacing.md, pointerEvents: 'none' },
+  topHint: { position: 'absolute', top: spacing.lg, start: 0, end: 0 },
+  explanation: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,93 @@
+import { useLingui } from '@lingui/react/macro';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
+
+import { getBoundsSize3 } from '../../core/geometry/vector3';
+import { decodePointList } from '../../core/mesh/decodePointList';
+import { getMeshMode } from '../../core/mesh/meshDesign';
+import { useFormat } from '../../i18n/useFormat';
+import type { ModelDimension } from '../../ui/viewer/projectDimensions';
+import { SolidViewer } from '../../ui/viewer/SolidViewer';
+import { createOverallAnchors } from './overallAnchors';
+import type { MeshSession, MeshTab } from './useMeshSession';
+
+const Z_AXIS = 2;
+/** More labels would cover the model. Every gap is still outlined. */
+const MAX_GAP_LABEL_COUNT = 3;
+
+interface MeshViewerProps extends Pick<
+  ComponentProps<typeof SolidViewer>,
+  'camera' | 'isLoading' | 'panelInsets'
+> {
+  readonly session: MeshSession;
+  readonly tab: MeshTab;
+}
+
+/** The solid with its overall sizes and open edges. The Check tab labels its gaps instead. */
+export function MeshViewer({ session, tab, ...viewerProps }: MeshViewerProps): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { design, unit, source, preview, printHelper, selectTab } = session;
+  const mesh = preview.solid?.mesh ?? null;
+  // The check and the preview arrive separately, and the markings fit only their own mesh.
+  const check = preview.solid?.source === source ? session.meshCheck.check : null;
+  const isExtrusion = getMeshMode(design) === 'extrusion';
+
+  const openEdges = useMemo(() => check && decodePointList(check.openEdgePoints), [check]);
+  const repairedTriangles = useMemo(
+    () => check?.repairReport && decodePointList(check.repairReport.addedFacePoints),
+    [check],
+  );
+
+  const sizeDimensions = useMemo((): ModelDimension[] => {
+    if (!mesh) {
+      return [];
+    }
+    const size = getBoundsSize3(mesh.bounds);
+    return createOverallAnchors(mesh).map((anchor, axis) => {
+      const isDepth = isExtrusion && axis === Z_AXIS;
+      const hasField = isDepth || !isExtrusion;
+      return {
+        id: `size-${axis}`,
+        anchor,
+        label: format.formatLengthValue(size[axis], unit),
+        variant: isDepth && tab === 'depth' ? 'selected' : 'default',
+        onPress: hasField ? () => selectTab(isDepth ? 'depth' : 'size') : undefined,
+      };
+    });
+  }, [mesh, isExtrusion, tab, unit, format, selectTab]);
+
+  const gapDimensions = useMemo(
+    () =>
+      (check?.gaps ?? []).slice(0, MAX_GAP_LABEL_COUNT).map(({ anchor }, index): ModelDimension => {
+        const ordinal = index + 1;
+        return {
+          id: `gap-${ordinal}`,
+          anchor: { kind: 'leader', point: anchor },
+          label: t`Gap ${ordinal}`,
+          variant: 'danger',
+        };
+      }),
+    [check, t],
+  );
+
+  const dimensions = tab === 'check' && gapDimensions.length > 0 ? gapDimensions : sizeDimensions;
+  const showsLayers = tab === 'print' && unit !== 'px';
+  const [width, depth, height] = mesh
+    ? getBoundsSize3(mesh.bounds).map((side) => format.formatLength(side, unit))
+    : [];
+
+  return (
+    <SolidViewer
+      {...viewerProps}
+      mesh={mesh}
+      dimensions={showsLayers ? undefined : dimensions}
+      layerMm={showsLayers ? printHelper.settings.layerMm : undefined}
+      openEdges={openEdges ?? undefined}
+      showsBackFaces={preview.solid?.metrics.isManifold === false}
+      repairedTriangles={(tab === 'check' && repairedTriangles) || undefined}
+      accessibilityLabel={
+        mesh ? t`3D model, ${width} wide, ${depth} deep, ${height} high` : t`3D model`
+      }
+    />
+  );
+}

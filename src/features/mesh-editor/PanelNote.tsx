@@ -1,0 +1,42 @@
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../ui/components/Icon';
+import { Text } from '../../ui/components/Text';
+import { useAnnouncement } from '../../ui/components/useAnnouncement';
+import { spacing } from '../../ui/theme';
+
+const TONES = {
+  info: { icon: Info, color: 'textSecondary' },
+  warning: { icon: TriangleAlert, color: 'warning' },
+} as const;
+
+interface PanelNoteProps {
+  readonly tone: keyof typeof TONES;
+  readonly message: string;
+}
+
+/** A remark in a panel that needs less room than an `InlineNotice`. */
+export function PanelNote({ tone, message }: PanelNoteProps): ReactNode {
+  const { icon, color } = TONES[tone];
+  useAnnouncement(tone === 'warning' ? message : null);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.icon}>
+        <Icon icon={icon} color={color} size={16} />
+      </View>
+      <Text variant="caption" color={color} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xxs },
+  icon: { paddingTop: 1 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,158 @@
+import { useLingui } from '@lingui/react/macro';
+import Spline from 'lucide-react-native/icons/spline';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import type { Calibration } from '../../../core/calibration/calibration';
+import type { CapturedView } from '../../../core/mesh/meshDesign';
+import { Button } from '../../../ui/components/Button';
+import { InlineNotice } from '../../../ui/components/InlineNotice';
+import { Screen } from '../../../ui/components/Screen';
+import { TopBar } from '../../../ui/components/TopBar';
+import { useAndroidBack } from '../../../ui/components/useAndroidBack';
+import { SaveFailureNotice, UnsavedChangesGuard } from '../../editing';
+import {
+  InitialTracePanel,
+  OutlineEditor,
+  RetraceSheet,
+  useOutlineEditor,
+  type OutlineEditorModel,
+} from '../../vector-editor';
+import { MeshWorkspace } from '../MeshWorkspace';
+import { PanelNote } from '../PanelNote';
+import { ToolbarButton } from '../ToolbarButton';
+import type { MeshSession } from '../useMeshSession';
+import { useViewControls } from '../views/useViewControls';
+import { DepthPanel } from './DepthPanel';
+import { useOutlineHistory } from './useOutlineHistory';
+
+const OUTLINE_TABS = ['trace', 'contours', 'nodes'] as const;
+const SKIPPED_CALIBRATION: Calibration = { reference: { method: 'none' }, thicknessMm: null };
+
+interface ExtrusionEditorProps {
+  readonly session: MeshSession;
+  readonly front: CapturedView;
+}
+
+/** The editor of a project with one photo: its outline, extruded. */
+export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): ReactNode {
+  const { t } = useLingui();
+  const [isCorrectingOutline, setIsCorrectingOutline] = useState(false);
+  const editor = useOutlineEditor({
+    photo: front.photo,
+    calibration: front.calibration ?? SKIPPED_CALIBRATION,
+    history: useOutlineHistory(session),
+  });
+  const { vectorDocument: outline, initialTrace } = editor;
+  const { source, navigation } = session;
+  const { slots, sheet } = useViewControls(
+    session,
+    outline && {
+      front: source ? { kind: 'used' } : { kind: 'retake', reason: 'noOutline' },
+    },
+  );
+
+  if (isCorrectingOutline) {
+    return (
+      <OutlineCorrection
+        session={session}
+        editor={editor}
+        onDone={() => setIsCorrectingOutline(false)}
+      />
+    );
+  }
+
+  function renderDepthRows(): ReactNode {
+    if (!outline) {
+      return <InitialTracePanel initialTrace={initialTrace} onCalibrate={navigation.onCalibrate} />;
+    }
+    return source ? (
+      <DepthPanel session={session} outline={outline} />
+    ) : (
+      <InlineNotice
+        tone="warning"
+        title={t`No closed outline to extrude`}
+        message={t`Edit the outline, or retake the photo on a plain background.`}
+        action={{ label: t`Retake`, onPress: () => navigation.onCapture('front') }}
+      />
+    );
+  }
+
+  const toolbarAction = outline && (
+    <ToolbarButton
+      icon={Spline}
+      label={t`Edit outline`}
+      onPress={() => setIsCorrectingOutline(true)}
+    />
+  );
+  const viewRows = (
+    <>
+      {slots}
+      <PanelNote tone="info" message={t`Not a flat part? Add a side and the top view.`} />
+    </>
+  );
+
+  return (
+    <MeshWorkspace
+      session={session}
+      origin={t`1 photo`}
+      modeTabs={[
+        { tab: 'depth', rows: renderDepthRows(), toolbarAction },
+        { tab: 'views', rows: viewRows },
+      ]}
+      isBuilding={initialTrace.state?.status === 'running'}
+      overlays={sheet}
+    />
+  );
+}
+
+interface OutlineCorrectionProps {
+  readonly session: MeshSession;
+  readonly editor: OutlineEditorModel;
+  readonly onDone: () => void;
+}
+
+/** The Vector Editor's tools, without kerf. */
+function OutlineCorrection({ session, editor, onDone }: OutlineCorrectionProps): ReactNode {
+  const { t } = useLingui();
+  const { project, autosave, navigation, setIsAdjusting } = session;
+
+  useEffect(() => {
+    setIsAdjusting(true);
+    return () => setIsAdjusting(false);
+  }, [setIsAdjusting]);
+
+  function finishCorrection(): void {
+    // The outline stays as the user last saw it.
+    editor.retrace.discardPendingTrace();
+    onDone();
+  }
+
+  useAndroidBack(navigation.isFocused, finishCorrection);
+
+  return (
+    <Screen
+      background="canvas"
+      overlays={
+        <>
+          <RetraceSheet editor={editor} />
+          <UnsavedChangesGuard autosave={autosave} />
+        </>
+      }
+    >
+      <OutlineEditor
+        editor={editor}
+        tabs={OUTLINE_TABS}
+        topBar={
+          <TopBar
+            title={t`Edit outline`}
+            subtitle={project.name}
+            onBack={finishCorrection}
+            action={<Button isCompact label={t`Done`} onPress={finishCorrection} />}
+          />
+        }
+        notice={<SaveFailureNotice autosave={autosave} />}
+        onCalibrate={navigation.onCalibrate}
+      />
+    </Screen>
+  );
+}

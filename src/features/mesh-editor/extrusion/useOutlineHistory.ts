@@ -1,0 +1,33 @@
+import { produce } from 'immer';
+import { useMemo } from 'react';
+
+import type { VectorDocument } from '../../../core/vector/vectorDocument';
+import type { EditHistory } from '../../editing';
+import type { MeshSession } from '../useMeshSession';
+
+type OutlineHistory = EditHistory<VectorDocument | null>;
+
+/** Presents the design's history as that of its outline, so that both editors share one undo. */
+export function useOutlineHistory({ history, editDesign }: MeshSession): OutlineHistory {
+  const { amendState } = history;
+
+  const actions = useMemo((): Pick<OutlineHistory, 'applyEdit' | 'resetState' | 'amendState'> => {
+    const amendOutline: OutlineHistory['amendState'] = (computeOutline) =>
+      amendState((design) => {
+        const outline = computeOutline(design.outline);
+        return { ...design, outline: outline && { ...outline, kerfMm: 0 } };
+      });
+    return {
+      applyEdit: (recipe, groupId) =>
+        editDesign((design) => {
+          const outline = produce(design.outline, recipe);
+          return outline === design.outline ? design : { ...design, outline };
+        }, groupId),
+      amendState: amendOutline,
+      // Each snapshot holds the calibration of its own outline, so a new trace can keep them all.
+      resetState: amendOutline,
+    };
+  }, [amendState, editDesign]);
+
+  return { ...history, ...actions, state: history.state.outline };
+}

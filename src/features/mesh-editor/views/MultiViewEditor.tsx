@@ -1,0 +1,97 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { MAX_VIEW_COUNT, VIEW_LABELS } from '../../../core/mesh/views';
+import { FieldMessage } from '../../../ui/components/FieldMessage';
+import { NumericField } from '../../../ui/components/NumericField';
+import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
+import { VIEW_TEXTS } from '../../capture';
+import { MeshWorkspace } from '../MeshWorkspace';
+import { PanelNote } from '../PanelNote';
+import type { MeshSession } from '../useMeshSession';
+import { ReconstructionStatus } from './ReconstructionStatus';
+import { RETAKE_TEXTS } from './retakeTexts';
+import { useReconstruction } from './useReconstruction';
+import { useSizeFields } from './useSizeFields';
+import { useViewControls } from './useViewControls';
+
+/** The editor of a project whose solid is the intersection of several outlines. */
+export function MultiViewEditor({ session }: { readonly session: MeshSession }): ReactNode {
+  const { t } = useLingui();
+  const reconstruction = useReconstruction(session);
+  const { outcome, task } = reconstruction;
+  const statuses = outcome?.viewStatuses ?? null;
+  const { slots, sheet } = useViewControls(session, statuses);
+  const sizeFields = useSizeFields(session);
+  const [, depthField] = sizeFields;
+  const viewCount = session.design.views.length;
+  const usedCount = VIEW_LABELS.filter((label) => statuses?.[label].kind === 'used').length;
+  const isBuilt = outcome?.status === 'built';
+
+  const status = (
+    <ReconstructionStatus
+      session={session}
+      reconstruction={reconstruction}
+      onEnterDepth={depthField.openEntry}
+    />
+  );
+  const retakeNotes = VIEW_LABELS.flatMap((label) => {
+    const viewStatus = statuses?.[label];
+    if (viewStatus?.kind !== 'retake') {
+      return [];
+    }
+    const view = t(VIEW_TEXTS[label].title);
+    const cause = t(RETAKE_TEXTS[viewStatus.reason].cause);
+    return <PanelNote key={label} tone="warning" message={t`${view}: ${cause}.`} />;
+  });
+
+  const viewRows = (
+    <>
+      {slots}
+      {retakeNotes}
+      {status}
+      {isBuilt && viewCount === MAX_VIEW_COUNT && (
+        <PanelNote tone="info" message={t`Maximum of ${MAX_VIEW_COUNT} views reached.`} />
+      )}
+      {isBuilt && (
+        <PanelNote tone="info" message={t`Pockets that no outline shows can’t be recovered.`} />
+      )}
+    </>
+  );
+  const sizeRows = (
+    <>
+      <NumericFieldRow>
+        {sizeFields.map(({ name, isTyped, openEntry, ...field }) => (
+          <NumericField {...field} key={name} isSelected={isTyped} onPress={openEntry} />
+        ))}
+      </NumericFieldRow>
+      <FieldMessage
+        isError={false}
+        message={
+          sizeFields.some(({ isTyped }) => isTyped)
+            ? t`Highlighted sizes are yours. The rest come from the photos.`
+            : t`These sizes come from the photos. Tap one to type what you measured.`
+        }
+      />
+      {status}
+    </>
+  );
+
+  return (
+    <MeshWorkspace
+      session={session}
+      origin={
+        isBuilt
+          ? t`${usedCount} of ${MAX_VIEW_COUNT} views used`
+          : t`${plural(viewCount, { one: '# view', other: '# views' })}`
+      }
+      modeTabs={[
+        { tab: 'views', rows: viewRows },
+        { tab: 'size', rows: sizeRows },
+      ]}
+      isBuilding={task?.status === 'running'}
+      overlays={sheet}
+    />
+  );
+}
