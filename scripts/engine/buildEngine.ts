@@ -23,6 +23,11 @@ const MODULE_SOURCES: readonly { name: ModuleName; entryPath: string; binaryPath
     entryPath: 'src/engine/formats/solid/step/stepEntry.ts',
     binaryPath: require.resolve('replicad-opencascadejs/wasm'),
   },
+  {
+    name: 'onnx',
+    entryPath: 'src/engine/smart-cut-out/onnxEntry.ts',
+    binaryPath: require.resolve('onnxruntime-web/ort-wasm-simd-threaded.wasm'),
+  },
 ];
 
 /** Blocks all network access. OpenCascade needs `unsafe-eval`. */

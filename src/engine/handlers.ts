@@ -4,6 +4,7 @@ import { createMultiViewHandlers } from './multi-view/multiViewHandlers';
 import { PhotoCache } from './photos/PhotoCache';
 import { createPhotoHandlers } from './photos/photoHandlers';
 import type { EngineApi } from './protocol/engineApi';
+import { createCutOutHandlers } from './smart-cut-out/cutOutHandlers';
 import { createSolidHandlers } from './solids/solidHandlers';
 import { createReferenceHandlers } from './vision/reference/referenceHandlers';
 import { createTraceHandlers } from './vision/traceHandlers';
@@ -19,6 +20,7 @@ export function createEngineHandlers(): Handlers<EngineApi> {
     ...createPhotoHandlers(photoCache),
     ...visionHandlers,
     ...createMultiViewHandlers({ photoCache, handlers: visionHandlers }),
+    ...createCutOutHandlers(photoCache),
     ...createSolidHandlers(),
     ...createVectorHandlers(),
   };

@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { formatSvgPathData, parseSvgPathData } from '../core/geometry/svgPathData';
 import type { VectorDocument, VectorPath } from '../core/vector/vectorDocument';
 import type { SqlDatabase, SqlRow } from '../platform/database/SqlDatabase';
-import { calibrationSchema, imagePointSchema } from './calibrationSchema';
+import { calibrationSchema, imagePointSchema, partGuideSchema } from './calibrationSchema';
 import { parseStoredRecord } from './DamagedProjectError';
 import type { ProjectChange, ProjectWriter } from './ProjectWriter';
 import { createDelete, createInsert, createSelect, createUpsert } from './statements';
@@ -20,6 +20,7 @@ const matrixRowSchema = ['number', 'number', 'number'] as const;
 const detailsSchema = type({
   calibration: calibrationSchema,
   subject: subjectSchema.or('null'),
+  guides: partGuideSchema.array(),
   corrections: correctionSchema.array(),
   hasManualEdits: 'boolean',
   traceSummary: {
@@ -104,9 +105,14 @@ export class VectorDocumentRepository {
   }
 }
 
-function parseDocumentRows(settingsRow: SqlRow, pathRows: readonly SqlRow[]): VectorDocument {
+export function parseDocumentRows(
+  settingsRow: SqlRow,
+  pathRows: readonly SqlRow[],
+): VectorDocument {
   const row = settingsRowSchema.assert(settingsRow);
-  const { subject, corrections, ...details } = detailsSchema.assert(JSON.parse(row.details_json));
+  const { subject, guides, corrections, ...details } = detailsSchema.assert(
+    JSON.parse(row.details_json),
+  );
   return {
     ...details,
     paths: pathRows.map(parsePathRow),
@@ -115,6 +121,7 @@ function parseDocumentRows(settingsRow: SqlRow, pathRows: readonly SqlRow[]): Ve
       smoothing: row.smoothing,
       minAreaPx2: row.min_area_px2,
       subject,
+      guides,
       corrections,
     },
     kerfMm: row.kerf_mm,

@@ -2,6 +2,8 @@ import { type } from 'arktype';
 
 export const imagePointSchema = type({ xPx: 'number', yPx: 'number' });
 
+export const partGuideSchema = type({ outline: imagePointSchema.array() });
+
 const corners = type([imagePointSchema, imagePointSchema, imagePointSchema, imagePointSchema]);
 
 export const referenceSchema = type.or(

@@ -29,6 +29,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       thickness_mm REAL,
       mm_per_px REAL,
       quarter_turn_count INTEGER NOT NULL DEFAULT 0,
+      guide_json TEXT,
       PRIMARY KEY (project_id, view_label)
     )`,
     `CREATE TABLE vector_settings (

@@ -1,6 +1,7 @@
 import type { Calibration, Photo } from '../calibration/calibration';
 import type { CsgBody } from '../geometry/csg';
 import type { LengthUnit } from '../units';
+import type { PartGuide } from '../vector/partGuide';
 import type { VectorDocument } from '../vector/vectorDocument';
 import {
   UNMEASURED_SIZE,
@@ -20,6 +21,7 @@ export interface CapturedView {
   readonly calibration: Calibration | null;
   readonly mmPerPx: number | null;
   readonly quarterTurnCount: QuarterTurnCount;
+  readonly guide?: PartGuide;
 }
 
 export interface ImportedFile {

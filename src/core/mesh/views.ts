@@ -1,4 +1,5 @@
 import type { Photo, Reference } from '../calibration/calibration';
+import type { PartGuide } from '../vector/partGuide';
 
 /** In display order. A project has each at most once. */
 export const VIEW_LABELS = ['front', 'back', 'left', 'right', 'top'] as const;
@@ -19,6 +20,8 @@ export interface View {
   readonly reference: Reference | null;
   /** Clockwise quarter turns that bring the photo upright. */
   readonly quarterTurnCount: QuarterTurnCount;
+  /** The part's rough outline, once Smart cut-out has found it. */
+  readonly guide?: PartGuide;
 }
 
 /** Overall sizes that the user typed, in the model's unit. Null leaves a size to the photos. */

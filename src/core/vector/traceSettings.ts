@@ -1,5 +1,6 @@
 import type { Matrix3 } from '../geometry/matrix3';
 import type { ImagePoint } from '../geometry/point';
+import type { PartGuide } from './partGuide';
 
 /** `part` traces the boundary of each solid region; `sketch` traces the centreline of each stroke. */
 export type TraceSubject = 'part' | 'sketch';
@@ -21,6 +22,8 @@ export interface TraceSettings {
   readonly smoothing: number;
   readonly minAreaPx2: number | null;
   readonly subject: TraceSubject | null;
+  /** With any, only the parts that they outline are traced. */
+  readonly guides: readonly PartGuide[];
   readonly corrections: readonly RegionCorrection[];
 }
 
@@ -29,6 +32,7 @@ export const DEFAULT_TRACE_SETTINGS: TraceSettings = {
   smoothing: 4,
   minAreaPx2: null,
   subject: null,
+  guides: [],
   corrections: [],
 };
 

@@ -1,5 +1,8 @@
 import type { CsgBody } from '../../core/geometry/csg';
+import type { ImagePoint } from '../../core/geometry/point';
 import type { DrawingUnit } from '../../core/units';
+import type { PartGuide } from '../../core/vector/partGuide';
+import type { MaskedImage } from '../smart-cut-out/crop';
 
 /**
  * Large WebAssembly modules that load on demand, each in a disposable Worker. Inputs and outputs
@@ -9,6 +12,14 @@ export interface EngineModules {
   readonly step: {
     readonly input: { readonly bodies: readonly CsgBody[]; readonly unit: DrawingUnit };
     readonly output: Uint8Array;
+  };
+  readonly onnx: {
+    readonly input: {
+      readonly model: Uint8Array;
+      readonly photo: MaskedImage;
+      readonly point: ImagePoint;
+    };
+    readonly output: PartGuide | null;
   };
 }
 

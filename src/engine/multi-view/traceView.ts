@@ -54,14 +54,18 @@ function isCutOff(outline: Contour, tableToImage: Matrix3, { widthPx, heightPx }
 }
 
 async function traceWithReference(
-  photo: Photo,
+  { photo, guide }: View,
   reference: Reference,
   { photoCache, handlers }: VisionServices,
   context: CallContext,
 ): Promise<ViewTrace> {
   // Without a thickness no wall is removed, so the trace is the whole silhouette.
   const { contours, summary } = await handlers.traceOutlines(
-    { photo, calibration: { reference, thicknessMm: 0 }, settings: TRACE_SETTINGS },
+    {
+      photo,
+      calibration: { reference, thicknessMm: 0 },
+      settings: { ...TRACE_SETTINGS, guides: guide ? [guide] : [] },
+    },
     context,
   );
   const measuredCamera = measureCamera(
@@ -87,29 +91,30 @@ async function traceWithReference(
 }
 
 async function traceWithDetectedCard(
-  photo: Photo,
+  view: View,
   services: VisionServices,
   context: CallContext,
 ): Promise<ViewTrace> {
-  const { candidates } = await services.handlers.detectReferences({ photo }, context);
+  const { candidates } = await services.handlers.detectReferences({ photo: view.photo }, context);
   const card = candidates.find(({ method }) => method === 'card');
-  const trace = card ? await traceWithReference(photo, card, services, context) : 'noOutline';
+  const trace = card ? await traceWithReference(view, card, services, context) : 'noOutline';
   // With nothing beside it, the rectangle that looked like a card was the part.
-  return trace === 'noOutline' ? traceWithReference(photo, NO_REFERENCE, services, context) : trace;
+  return trace === 'noOutline' ? traceWithReference(view, NO_REFERENCE, services, context) : trace;
 }
 
 /** Returns the part's outline in the photo of `view`, or the reason why the photo is unusable. */
 export async function traceView(
-  { label, photo, reference }: View,
+  view: View,
   services: VisionServices,
   context: CallContext,
 ): Promise<ViewTrace> {
+  const { label, reference } = view;
   // Skip on the front view chooses pixels. In another view, a card that is there still helps.
   const isStated = reference !== null && (label === 'front' || reference.method !== 'none');
   try {
     return await (isStated
-      ? traceWithReference(photo, reference, services, context)
-      : traceWithDetectedCard(photo, services, context));
+      ? traceWithReference(view, reference, services, context)
+      : traceWithDetectedCard(view, services, context));
   } catch (error) {
     if (
       error instanceof EngineError &&

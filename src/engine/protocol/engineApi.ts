@@ -1,3 +1,4 @@
+import type { CutOutApi } from './cutOutApi';
 import type { MeshCheckApi, MultiViewApi } from './meshApi';
 import type { PhotoApi } from './photoApi';
 import type { ReferenceApi } from './referenceApi';
@@ -7,7 +8,15 @@ import type { VectorApi } from './vectorApi';
 
 /** Every engine method takes one JSON request and gives one JSON result. Any call can be repeated. */
 export interface EngineApi
-  extends MeshCheckApi, MultiViewApi, PhotoApi, ReferenceApi, SolidApi, TraceApi, VectorApi {}
+  extends
+    CutOutApi,
+    MeshCheckApi,
+    MultiViewApi,
+    PhotoApi,
+    ReferenceApi,
+    SolidApi,
+    TraceApi,
+    VectorApi {}
 
 export type EngineMethod = keyof EngineApi;
 export type EngineRequest<Method extends EngineMethod> = Parameters<EngineApi[Method]>[0];

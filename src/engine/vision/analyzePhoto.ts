@@ -26,7 +26,7 @@ export interface PhotoAnalysis extends PhotoPixels {
   readonly histogram: readonly number[];
 }
 
-function computeHistogram({ values }: ForegroundMap): number[] {
+export function computeHistogram({ values }: ForegroundMap): number[] {
   const counts = new Int32Array(HISTOGRAM_BIN_COUNT);
   for (let cell = 0; cell < values.length; cell++) {
     counts[(values[cell] * HISTOGRAM_BIN_COUNT) >> 8]++;

@@ -3,6 +3,7 @@ import type { Handlers } from '../CallContext';
 import type { Polyline } from '../contours/Polyline';
 import type { PhotoCache } from '../photos/PhotoCache';
 import type { TraceApi } from '../protocol/traceApi';
+import { applyGuides } from '../smart-cut-out/applyGuides';
 import { analyzePhoto, type PhotoAnalysis } from './analyzePhoto';
 import { createDrawing } from './createDrawing';
 import { LastValueCache } from './LastValueCache';
@@ -27,6 +28,7 @@ const NO_UNCERTAINTY = { uncertaintyMm: null, advice: [] };
 export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> {
   const cameraCache = new LastValueCache<CameraModel | null>();
   const analysisCache = new LastValueCache<PhotoAnalysis>();
+  const guidedAnalysisCache = new LastValueCache<PhotoAnalysis>();
   const polylineCache = new LastValueCache<Polyline[]>();
   return {
     async traceOutlines({ photo, calibration, settings }, context) {
@@ -36,12 +38,16 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
       const camera = cameraCache.getValue([photo, reference], () =>
         measureCamera(image, reference, photo),
       );
-      const analysis = analysisCache.getValue([photo, reference, settings.subject], () =>
+      const analysisKey = [photo, reference, settings.subject];
+      const automaticAnalysis = analysisCache.getValue(analysisKey, () =>
         analyzePhoto(
           { image, reducedImage: photoCache.getReducedImage(image) },
           reference,
           settings.subject,
         ),
+      );
+      const analysis = guidedAnalysisCache.getValue([analysisKey, settings.guides], () =>
+        applyGuides(automaticAnalysis, settings.guides),
       );
       await context.reportProgress(ANALYZED_PROGRESS);
 
@@ -49,10 +55,12 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
       const isSketch = subject === 'sketch';
       const heightMm = calibration.thicknessMm ?? (isSketch ? 0 : TYPICAL_THICKNESS_MM);
       const regionSettings = resolveRegionSettings(analysis, settings);
-      const polylines = polylineCache.getValue([photo, calibration, subject, regionSettings], () =>
-        isSketch
-          ? traceStrokes(analysis, regionSettings)
-          : traceSilhouettes(analysis, regionSettings, computeTopToBottom(camera, heightMm)),
+      const polylines = polylineCache.getValue(
+        [photo, calibration, subject, settings.guides, regionSettings],
+        () =>
+          isSketch
+            ? traceStrokes(analysis, regionSettings)
+            : traceSilhouettes(analysis, regionSettings, computeTopToBottom(camera, heightMm)),
       );
       const drawing = createDrawing(polylines, {
         camera,
