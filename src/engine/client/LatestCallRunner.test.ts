@@ -18,3 +18,14 @@ test('a failed call does not block the next one', async () => {
 
   await expect(runner.runLatest(async () => 2)).resolves.toBe(2);
 });
+
+test('a runner with room for two calls starts no third', () => {
+  const runner = new LatestCallRunner(2);
+  const startedIndices: number[] = [];
+
+  for (const index of [0, 1, 2]) {
+    void runner.runLatest(() => new Promise(() => startedIndices.push(index)));
+  }
+
+  expect(startedIndices).toEqual([0, 1]);
+});

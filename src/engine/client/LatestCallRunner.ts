@@ -6,12 +6,14 @@ interface QueuedCall {
 }
 
 /**
- * Runs one call at a time and keeps only the newest waiting call, so that a slider never builds a
- * backlog. The running call still completes, so results keep arriving during a drag.
+ * Runs `maxRunningCount` calls at a time and keeps only the newest waiting call, so that a slider
+ * never builds a backlog. A running call still completes, so results keep arriving during a drag.
  */
 export class LatestCallRunner {
-  private isRunning = false;
+  private runningCount = 0;
   private queuedCall: QueuedCall | null = null;
+
+  constructor(private readonly maxRunningCount = 1) {}
 
   /** Rejects with `cancelled` when a newer call replaces this one before it has started. */
   runLatest<Result>(startCall: () => Promise<Result>): Promise<Result> {
@@ -21,19 +23,22 @@ export class LatestCallRunner {
         start: () =>
           void startCall()
             .then(resolve, reject)
-            .finally(() => this.startQueuedCall()),
+            .finally(() => {
+              this.runningCount--;
+              this.startQueuedCall();
+            }),
         cancel: () => reject(new EngineError('cancelled', 'A newer call replaced this call')),
       };
-      if (!this.isRunning) {
-        this.startQueuedCall();
-      }
+      this.startQueuedCall();
     });
   }
 
   private startQueuedCall(): void {
     const call = this.queuedCall;
-    this.queuedCall = null;
-    this.isRunning = call !== null;
-    call?.start();
+    if (call && this.runningCount < this.maxRunningCount) {
+      this.queuedCall = null;
+      this.runningCount++;
+      call.start();
+    }
   }
 }

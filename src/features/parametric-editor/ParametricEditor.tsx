@@ -50,7 +50,7 @@ export function ParametricEditor({ project, onBack, onExport }: ParametricEditor
   const { design } = editor;
   const { model } = design;
   const printSettings = printHelper.settings;
-  const autosave = useParametricAutosave(project, { design, printSettings }, () =>
+  const autosave = useParametricAutosave(project, { design, printSettings }, editor.isSliding, () =>
     onExport(project.id),
   );
   const source = useMemo(() => ({ kind: 'preset' as const, model }), [model]);

@@ -1,26 +1,32 @@
+import type { ParametricModel } from '../../core/presets/parametricModel';
 import type { EngineClient } from '../../engine/client/EngineClient';
-import type { SolidSource } from '../../engine/protocol/solidApi';
 import type { Storage } from '../../storage/Storage';
 import { createSolidSummarySaver } from '../editing';
 import type { ParametricContent, ParametricProject } from './useParametricProject';
 
-/** Returns the save function of a parametric project. Its first call creates a new project. */
+interface ContentSaver {
+  /** Its first call creates a new project. */
+  readonly saveContent: (content: ParametricContent) => Promise<void>;
+  /** Brings the thumbnails and print figures up to the last save, unless they already are. */
+  readonly updateSummary: () => void;
+}
+
 export function createContentSaver(
   storage: Storage,
   engine: EngineClient,
   { id, isNew, getName }: ParametricProject,
-): (content: ParametricContent) => Promise<void> {
+): ContentSaver {
   const { writer, projects, parametricModels, printEstimates } = storage;
   const saveSummary = createSolidSummarySaver(storage, engine, id);
   let isStored = !isNew;
-  let source: Extract<SolidSource, { kind: 'preset' }> | null = null;
+  let unsummarizedContent: ParametricContent | null = null;
+  let source: { readonly kind: 'preset'; readonly model: ParametricModel } | null = null;
 
-  return async ({ design, printSettings }) => {
-    const { model } = design;
-    const name = getName(model.preset);
+  async function saveContent(content: ParametricContent): Promise<void> {
+    const name = getName(content.design.model.preset);
     const changes = [
-      parametricModels.createDesignChange(id, design),
-      printEstimates.createSettingsChange(id, printSettings),
+      parametricModels.createDesignChange(id, content.design),
+      printEstimates.createSettingsChange(id, content.printSettings),
     ];
     if (isStored) {
       await writer.commitEdit(id, projects.createNameChange(id, name), ...changes);
@@ -28,9 +34,20 @@ export function createContentSaver(
       await projects.createProject({ id, name, type: 'parametric' }, ...changes);
       isStored = true;
     }
-    if (source?.model !== model) {
-      source = { kind: 'preset', model };
+    unsummarizedContent = content;
+  }
+
+  function updateSummary(): void {
+    if (unsummarizedContent === null) {
+      return;
+    }
+    const { design, printSettings } = unsummarizedContent;
+    unsummarizedContent = null;
+    if (source?.model !== design.model) {
+      source = { kind: 'preset', model: design.model };
     }
     saveSummary(source, printSettings);
-  };
+  }
+
+  return { saveContent, updateSummary };
 }

@@ -6,6 +6,9 @@ import { useAutosave, type Autosave } from '../editing';
 import { createContentSaver } from './createContentSaver';
 import type { ParametricContent, ParametricProject } from './useParametricProject';
 
+/** Thumbnails occupy the engine for up to a second, so they wait for a pause longer than a swipe's. */
+const SUMMARY_DELAY_MS = 2500;
+
 interface ParametricAutosave extends Autosave {
   /** Whether the project is new and has nothing to keep yet. */
   readonly isUntouched: boolean;
@@ -16,11 +19,14 @@ interface ParametricAutosave extends Autosave {
 export function useParametricAutosave(
   project: ParametricProject,
   { design, printSettings }: ParametricContent,
+  isSliding: boolean,
   onExport: () => void,
 ): ParametricAutosave {
   const storage = useStorage();
   const engine = useEngine();
-  const [saveContent] = useState(() => createContentSaver(storage, engine, project));
+  const [{ saveContent, updateSummary }] = useState(() =>
+    createContentSaver(storage, engine, project),
+  );
   const [exportRequestCount, setExportRequestCount] = useState(0);
   // The first export of a new project counts as a change, which is what makes autosave create it.
   const mustExist = !project.isNew || exportRequestCount > 0;
@@ -30,9 +36,17 @@ export function useParametricAutosave(
   );
   const [initialContent] = useState(content);
   const autosave = useAutosave(content, saveContent);
+  const { flushSave } = autosave;
+  const isIdle = !isSliding && !autosave.hasUnsavedChanges;
+
+  useEffect(() => {
+    const timeoutId = isIdle ? setTimeout(updateSummary, SUMMARY_DELAY_MS) : undefined;
+    return () => clearTimeout(timeoutId);
+  }, [isIdle, updateSummary]);
+  useEffect(() => () => void flushSave().then(updateSummary), [flushSave, updateSummary]);
 
   const saveAndExport = useEffectEvent(async () => {
-    if (await autosave.flushSave()) {
+    if (await flushSave()) {
       onExport();
     }
   });

@@ -76,7 +76,9 @@ export function RulerTicks(props: RulerTicksProps): ReactNode {
   const { colors } = useTheme();
   const numberStyle = useTextStyle('label', 400);
   const sideTickCount = Math.ceil(OVERSCAN_WIDTH / pitch);
-  const firstIndex = Math.round(value / tickStep) - sideTickCount;
+  // The drawn range moves by whole major intervals, so most steps of a drag redraw no path.
+  const centerIndex = Math.round(value / tickStep / majorTickInterval) * majorTickInterval;
+  const firstIndex = centerIndex - sideTickCount;
   const indices = listTickIndices(range, firstIndex, firstIndex + 2 * sideTickCount);
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (-position.get() / tickStep) * pitch }],
