@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { byteLength, fromByteArray, toByteArray } from 'base64-js';
 
 import type { Base64 } from '../src/core/base64';
 import type { FileStore } from '../src/platform/files/FileStore';
@@ -43,6 +43,21 @@ export class MemoryFileStore implements FileStore {
     }
     this.files.set(path, data);
     await this.onChange?.(path, data);
+  }
+
+  async appendFile(path: string, data: Base64): Promise<void> {
+    // Only the last group of four characters can hold padding, so the others stay as they are.
+    const storedData = this.files.get(path) ?? '';
+    const lastBytes = toByteArray(storedData.slice(-4));
+    const bytes = new Uint8Array(lastBytes.length + byteLength(data));
+    bytes.set(lastBytes);
+    bytes.set(toByteArray(data), lastBytes.length);
+    await this.writeFile(path, storedData.slice(0, -4) + fromByteArray(bytes));
+  }
+
+  async getByteCount(path: string): Promise<number | null> {
+    const data = this.files.get(path);
+    return data === undefined ? null : byteLength(data);
   }
 
   async copyFile(sourcePath: string, destinationPath: string): Promise<void> {

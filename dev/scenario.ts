@@ -15,6 +15,8 @@ export interface Scenario {
   /** `allowance`: how much of today's free allowance is left at launch. */
   readonly allowance: 'available' | 'last' | 'used';
   readonly network: 'online' | 'offline';
+  /** `download`: how a model file arrives. */
+  readonly download: 'intact' | 'slow' | 'damaged';
   /** `locale`: a BCP 47 tag that replaces the browser's languages. */
   readonly locale: string | null;
 }
@@ -43,6 +45,7 @@ export function parseScenario(query: string): Scenario {
     purchase: parseChoice('purchase', ['purchased', 'pending', 'cancelled', 'refused']),
     allowance: parseChoice('allowance', ['available', 'last', 'used']),
     network: parseChoice('network', ['online', 'offline']),
+    download: parseChoice('download', ['intact', 'slow', 'damaged']),
     locale: parameters.get('locale'),
   };
 }

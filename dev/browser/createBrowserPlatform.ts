@@ -9,6 +9,7 @@ import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createDownloadSharing } from './createDownloadSharing';
 import { createEngineAssetFetcher } from './createEngineAssetFetcher';
 import { createIframeEngineHost } from './createIframeEngineHost';
+import { createProxyDownloader } from './createProxyDownloader';
 import { createSampleCamera } from './createSampleCamera';
 import { createScenarioStore } from './createScenarioStore';
 import { createSimulatedTiltSensor } from './createSimulatedTiltSensor';
@@ -34,6 +35,7 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
     openDatabase: async () => database,
     files,
     filePicker: createBrowserFilePicker(files),
+    downloader: createProxyDownloader(files, scenario),
     createUuid: () => crypto.randomUUID(),
     EngineHost: createIframeEngineHost(scenario.engine),
     readEngineAsset: createEngineAssetFetcher(),
@@ -42,7 +44,7 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
     photoLibrary: browserPhotoLibrary,
     convertPhoto: convertPhotoOnCanvas,
     tiltSensor: createSimulatedTiltSensor(scenario.tilt),
-    sharing: createDownloadSharing(scenario.sharing, () => files.isDiskFull),
+    sharing: createDownloadSharing(scenario.sharing, files),
     subscriptions: createScenarioStore(scenario),
     ads: new FakeAdService(browserAdDialogs),
     network: new FakeNetwork(scenario.network === 'online'),

@@ -4,6 +4,7 @@ import type {
   OutgoingFile,
   SharingOutcome,
 } from '../../src/platform/sharing/FileSharing';
+import type { MemoryFileStore } from '../MemoryFileStore';
 import type { Scenario } from '../scenario';
 import { decodeBlob } from './blobs';
 
@@ -18,10 +19,10 @@ function downloadFile({ fileName, mimeType, data }: OutgoingFile): void {
 /** Both Save to files and Share become a browser download. */
 export function createDownloadSharing(
   mode: Scenario['sharing'],
-  isDiskFull: () => boolean,
+  files: MemoryFileStore,
 ): FileSharing {
   async function deliverFile(file: OutgoingFile): Promise<SharingOutcome> {
-    if (isDiskFull()) {
+    if (files.isDiskFull) {
       throw new StorageFullError(`No space left to write "${file.fileName}"`);
     }
     if (mode === 'failing') {
@@ -33,5 +34,10 @@ export function createDownloadSharing(
     return mode;
   }
 
-  return { saveFile: deliverFile, shareFile: deliverFile };
+  return {
+    saveFile: deliverFile,
+    shareFile: deliverFile,
+    saveStoredFile: async ({ path, ...file }) =>
+      deliverFile({ ...file, data: await files.readFile(path) }),
+  };
 }

@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { EngineProvider } from '../engine/client/EngineProvider';
 import { AdProvider } from '../features/ads';
+import { ModelFilesProvider } from '../features/model-files';
 import { useEntitlementRefresh, useIsPro } from '../features/subscription';
 import { usePreferences } from '../storage/StorageContext';
 import { ToastProvider } from '../ui/components/ToastProvider';
@@ -23,7 +24,9 @@ export function AppContent(): ReactElement {
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <ToastProvider>
             <FreeTierAds>
-              <RootNavigator />
+              <ModelFilesProvider>
+                <RootNavigator />
+              </ModelFilesProvider>
             </FreeTierAds>
           </ToastProvider>
         </ErrorBoundary>

@@ -1,7 +1,7 @@
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
-import { convertToUnit, type DrawingUnit } from '../core/units';
+import { BYTES_PER_MEGABYTE, convertToUnit, type DrawingUnit } from '../core/units';
 import {
   getLengthFractionDigits,
   UNIT_SYMBOLS,
@@ -24,6 +24,8 @@ export interface Format {
   /** Like `formatLength`, without the symbol. */
   formatLengthValue(lengthMm: number, unit: DrawingUnit, precision?: LengthPrecision): string;
   formatPercent(fraction: number): string;
+  /** Formats a file size in megabytes. */
+  formatByteCount(byteCount: number): string;
   /** `currencyCode` is an ISO 4217 code. Unlike measurements, prices group their digits. */
   formatCurrency(amount: number, currencyCode: string): string;
   /** Returns "Today", "Yesterday", or the day and month, with the year when it is not `now`'s. */
@@ -84,6 +86,8 @@ export function createFormat(i18n: I18n): Format {
     formatLengthValue: (lengthMm, unit, precision) =>
       formatNumber(convertToUnit(lengthMm, unit), getLengthFractionDigits(unit, precision)),
     formatPercent: (fraction) => percentFormat.format(fraction),
+    formatByteCount: (byteCount) =>
+      formatMeasurement(byteCount / BYTES_PER_MEGABYTE, 'megabyte', 1),
     formatCurrency: (amount, currency) =>
       new Intl.NumberFormat(locale, { style: 'currency', currency }).format(amount),
     formatDate,

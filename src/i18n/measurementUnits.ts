@@ -4,7 +4,7 @@ import { msg } from '@lingui/core/macro';
 import type { DrawingUnit } from '../core/units';
 
 export type MeasurementUnit =
-  DrawingUnit | 'px2' | 'cm3' | 'in3' | 'mmPerPx' | 'inPerPx' | 'degree' | 'percent';
+  DrawingUnit | 'px2' | 'cm3' | 'in3' | 'mmPerPx' | 'inPerPx' | 'degree' | 'percent' | 'megabyte';
 
 /** `fine` is for kerf, nodes and other values that are set in hundredths of a millimetre. */
 export type LengthPrecision = 'standard' | 'fine';
@@ -19,6 +19,7 @@ export const UNIT_SYMBOLS: Readonly<Record<MeasurementUnit, MessageDescriptor>> 
   mmPerPx: msg({ message: 'mm/px', context: 'unit symbol' }),
   inPerPx: msg({ message: 'in/px', context: 'unit symbol' }),
   percent: msg({ message: '%', context: 'unit symbol' }),
+  megabyte: msg({ message: 'MB', context: 'unit symbol' }),
   degree: msg({ message: '°', context: 'unit symbol' }),
 };
 

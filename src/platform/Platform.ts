@@ -1,6 +1,7 @@
 import type { AdService } from './ads/AdService';
 import type { Camera } from './camera/Camera';
 import type { SqlDatabase } from './database/SqlDatabase';
+import type { Downloader } from './downloads/Downloader';
 import type { EngineAssetReader } from './engine-host/engineAssets';
 import type { EngineHost } from './engine-host/EngineHost';
 import type { FilePicker } from './files/FilePicker';
@@ -18,6 +19,7 @@ export interface Platform {
   readonly openDatabase: () => Promise<SqlDatabase>;
   readonly files: FileStore;
   readonly filePicker: FilePicker;
+  readonly downloader: Downloader;
   readonly createUuid: () => string;
   readonly EngineHost: EngineHost;
   readonly readEngineAsset: EngineAssetReader;

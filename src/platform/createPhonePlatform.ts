@@ -6,6 +6,7 @@ import ownerConfig from '../../owner.config.json';
 import { GoogleAdService } from './ads/GoogleAdService';
 import { expoCamera } from './camera/expoCamera';
 import { openOpSqliteDatabase } from './database/openOpSqliteDatabase';
+import { createExpoDownloader } from './downloads/createExpoDownloader';
 import { readBundledEngineAsset } from './engine-host/readBundledEngineAsset';
 import { WebViewEngineHost } from './engine-host/WebViewEngineHost';
 import { createExpoFilePicker } from './files/createExpoFilePicker';
@@ -32,6 +33,7 @@ export function createPhonePlatform(): Platform {
     },
     files: new ExpoFileStore(dataDirectory),
     filePicker: createExpoFilePicker(dataDirectory),
+    downloader: createExpoDownloader(dataDirectory),
     createUuid: randomUUID,
     EngineHost: WebViewEngineHost,
     readEngineAsset: readBundledEngineAsset,

@@ -3,6 +3,7 @@ import { EntitlementStore } from './EntitlementStore';
 import { ExportLogRepository } from './ExportLogRepository';
 import { MeshRepository } from './MeshRepository';
 import { migrateDatabase } from './migrations';
+import { ModelFileRepository } from './ModelFileRepository';
 import { ParametricModelRepository } from './ParametricModelRepository';
 import { PreferenceStore } from './PreferenceStore';
 import { PrintEstimateRepository } from './PrintEstimateRepository';
@@ -21,6 +22,7 @@ export interface Storage {
   readonly parametricModels: ParametricModelRepository;
   readonly printEstimates: PrintEstimateRepository;
   readonly exportLog: ExportLogRepository;
+  readonly modelFiles: ModelFileRepository;
   readonly entitlement: EntitlementStore;
   readonly preferences: PreferenceStore;
 }
@@ -44,6 +46,7 @@ export async function openStorage({
     parametricModels: new ParametricModelRepository(database),
     printEstimates: new PrintEstimateRepository(database),
     exportLog: new ExportLogRepository(database, createUuid),
+    modelFiles: new ModelFileRepository(database),
     entitlement: await EntitlementStore.loadEntitlement(database),
     preferences: await PreferenceStore.loadPreferences(database),
   };

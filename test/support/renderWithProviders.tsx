@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createQueryClient } from '../../src/app/createQueryClient';
 import { EngineProvider } from '../../src/engine/client/EngineProvider';
+import { ModelFilesProvider } from '../../src/features/model-files/ModelFilesProvider';
 import { PaywallOpenerContext } from '../../src/features/subscription/PaywallOpenerContext';
 import { LocalizationProvider } from '../../src/i18n/LocalizationProvider';
 import { PlatformContext } from '../../src/platform/PlatformContext';
@@ -43,7 +44,9 @@ export async function renderWithProviders(element: ReactElement, services?: Test
                   <EngineProvider unsupportedNotice={null}>
                     <QueryClientProvider client={queryClient}>
                       <ToastProvider>
-                        <PaywallOpenerContext value={openPaywall}>{children}</PaywallOpenerContext>
+                        <PaywallOpenerContext value={openPaywall}>
+                          <ModelFilesProvider>{children}</ModelFilesProvider>
+                        </PaywallOpenerContext>
                       </ToastProvider>
                     </QueryClientProvider>
                   </EngineProvider>

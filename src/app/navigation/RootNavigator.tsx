@@ -19,6 +19,7 @@ import { MeshCalibrationRoute } from './MeshCalibrationRoute';
 import { MeshCaptureRoute } from './MeshCaptureRoute';
 import { MeshEditorRoute } from './MeshEditorRoute';
 import { MeshExportRoute } from './MeshExportRoute';
+import { ModelFilesRoute } from './ModelFilesRoute';
 import { ParametricEditorRoute } from './ParametricEditorRoute';
 import { ParametricExportRoute } from './ParametricExportRoute';
 import { PaywallRoute } from './PaywallRoute';
@@ -27,6 +28,9 @@ import { SettingsRoute } from './SettingsRoute';
 import { VectorEditorRoute } from './VectorEditorRoute';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
+
+/** The back swipe, which starts anywhere on the screen since iOS 26, would take over a drag. */
+const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function RootNavigator(): ReactElement {
   const direction = useLayoutDirection();
@@ -44,6 +48,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeRoute} />
           <Stack.Screen name="Settings" component={SettingsRoute} />
+          <Stack.Screen name="ModelFiles" component={ModelFilesRoute} />
           <Stack.Screen name="Licences" component={LicencesRoute} />
           <Stack.Screen
             name="Paywall"
@@ -55,13 +60,16 @@ export function RootNavigator(): ReactElement {
             component={CaptureRoute}
             options={{ animation: 'slide_from_bottom' }}
           />
-          {/* The back swipe would take over the drag of a corner. */}
           <Stack.Screen
             name="Calibration"
             component={CalibrationRoute}
-            options={{ gestureEnabled: false }}
+            options={CANVAS_SCREEN_OPTIONS}
           />
-          <Stack.Screen name="VectorEditor" component={VectorEditorRoute} />
+          <Stack.Screen
+            name="VectorEditor"
+            component={VectorEditorRoute}
+            options={CANVAS_SCREEN_OPTIONS}
+          />
           <Stack.Screen
             name="Export"
             component={ExportRoute}
@@ -75,23 +83,22 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen
             name="MeshCalibration"
             component={MeshCalibrationRoute}
-            options={{ gestureEnabled: false }}
+            options={CANVAS_SCREEN_OPTIONS}
           />
           <Stack.Screen
             name="MeshEditor"
             component={MeshEditorRoute}
-            options={{ gestureEnabled: false }}
+            options={CANVAS_SCREEN_OPTIONS}
           />
           <Stack.Screen
             name="MeshExport"
             component={MeshExportRoute}
             options={{ animation: 'slide_from_bottom' }}
           />
-          {/* The back swipe would take over the orbit. */}
           <Stack.Screen
             name="ParametricEditor"
             component={ParametricEditorRoute}
-            options={{ gestureEnabled: false }}
+            options={CANVAS_SCREEN_OPTIONS}
           />
           <Stack.Screen
             name="ParametricExport"

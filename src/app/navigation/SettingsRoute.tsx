@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { ModelFilesSettingsRow } from '../../features/model-files';
 import { SettingsScreen } from '../../features/settings';
 import type { RouteProps } from './routes';
 
 export function SettingsRoute({ navigation }: RouteProps<'Settings'>): ReactElement {
   return (
     <SettingsScreen
-      dataRows={[]}
+      dataRows={[
+        <ModelFilesSettingsRow
+          key="modelFiles"
+          onPress={() => navigation.navigate('ModelFiles')}
+        />,
+      ]}
       onOpenLicences={() => navigation.navigate('Licences')}
       onBack={() => navigation.goBack()}
     />

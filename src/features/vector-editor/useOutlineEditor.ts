@@ -3,9 +3,10 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Calibration, Photo } from '../../core/calibration/calibration';
 import type { Contour } from '../../core/geometry/contour';
 import type { DrawingUnit } from '../../core/units';
-import type { VectorDocument, VectorPath } from '../../core/vector/vectorDocument';
+import { hasScale, type VectorDocument, type VectorPath } from '../../core/vector/vectorDocument';
 import { usePlatform } from '../../platform/PlatformContext';
 import { usePreferences } from '../../storage/StorageContext';
+import { useCutOut, type CutOut } from '../model-files';
 import { createRecipe } from './document/createRecipe';
 import { classifyPaths, createDrawing, type Drawing } from './document/drawing';
 import { setContour } from './document/pathEdits';
@@ -36,12 +37,15 @@ export interface OutlineEditorModel {
   readonly cut: Cut;
   readonly initialTrace: InitialTrace;
   readonly retrace: Retrace;
+  readonly cutOut: CutOut;
   readonly selection: Selection | null;
   readonly setSelection: (selection: Selection | null) => void;
   readonly editDocument: (
     edit: (vectorDocument: VectorDocument) => VectorDocument,
     groupId?: symbol,
   ) => void;
+  /** Like `editDocument`, for an edit of the paths. It drops a pending trace. */
+  readonly editGeometry: OutlineEditorModel['editDocument'];
   /** Applies a manual edit to a path as one undo entry. */
   readonly editContour: (path: VectorPath, contour: Contour) => void;
 }
@@ -55,11 +59,24 @@ export function useOutlineEditor({
   const { units } = usePreferences();
   const initialTrace = useInitialTrace(photo, calibration, history);
   const retrace = useRetrace(photo, history);
+  const cutOut = useCutOut({
+    photo,
+    reference: calibration.reference,
+    onFound: (guide) =>
+      retrace.applySettings({
+        guides: [...retrace.settings.guides, guide],
+        subject: 'part',
+        threshold: null,
+      }),
+  });
   const [selection, setStoredSelection] = useState<Selection | null>(null);
   const vectorDocument = initialTrace.state ? null : history.state;
   const paths = vectorDocument?.paths ?? NO_PATHS;
   const drawing = useMemo(() => createDrawing(classifyPaths(paths)), [paths]);
-  const cut = useCutPlan(paths, vectorDocument?.kerfMm ?? 0);
+  const cut = useCutPlan(vectorDocument);
+  const isCalibrated = vectorDocument
+    ? hasScale(vectorDocument)
+    : calibration.reference.method !== 'none';
   const { applyEdit } = history;
   const { discardPendingTrace } = retrace;
 
@@ -73,30 +90,39 @@ export function useOutlineEditor({
     [haptics],
   );
 
+  const editGeometry = useCallback<OutlineEditorModel['editGeometry']>(
+    (edit, groupId) => {
+      // A trace that arrived after this edit would replace it without asking.
+      discardPendingTrace();
+      applyEdit(createRecipe(edit), groupId);
+    },
+    [applyEdit, discardPendingTrace],
+  );
+
   const editContour = useCallback(
     (path: VectorPath, contour: Contour) => {
       if (contour !== path.contour) {
-        // A trace that arrived after this edit would replace it without asking.
-        discardPendingTrace();
-        applyEdit(createRecipe((current) => setContour(current, path.id, contour)));
+        editGeometry((current) => setContour(current, path.id, contour));
       }
     },
-    [applyEdit, discardPendingTrace],
+    [editGeometry],
   );
 
   return {
     photo,
     history,
-    unit: calibration.reference.method === 'none' ? 'px' : units,
+    unit: isCalibrated ? units : 'px',
     vectorDocument,
     paths,
     drawing,
     cut,
     initialTrace,
     retrace,
+    cutOut,
     selection,
     setSelection,
     editDocument: (edit, groupId) => applyEdit(createRecipe(edit), groupId),
+    editGeometry,
     editContour,
   };
 }

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { Base64 } from '../../core/base64';
 import { copyFile, deleteIfPresent, readBase64Range, writeBase64File } from './fileOperations';
 import type { FileStore } from './FileStore';
+import { runFileWrite } from './runFileWrite';
 
 export class ExpoFileStore implements FileStore {
   constructor(private readonly root: Directory) {}
@@ -17,6 +18,18 @@ export class ExpoFileStore implements FileStore {
 
   async writeFile(path: string, data: Base64): Promise<void> {
     await writeBase64File(new File(this.root, path), data);
+  }
+
+  appendFile(path: string, data: Base64): Promise<void> {
+    const file = new File(this.root, path);
+    return file.exists
+      ? runFileWrite(() => file.write(data, { encoding: 'base64', append: true }))
+      : writeBase64File(file, data);
+  }
+
+  async getByteCount(path: string): Promise<number | null> {
+    const file = new File(this.root, path);
+    return file.exists ? file.size : null;
   }
 
   copyFile(sourcePath: string, destinationPath: string): Promise<void> {

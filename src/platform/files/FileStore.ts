@@ -9,6 +9,10 @@ export interface FileStore {
   /** Returns up to `byteCount` bytes from `offset`; fewer only at the end of the file. */
   readFileRange(path: string, offset: number, byteCount: number): Promise<Base64>;
   writeFile(path: string, data: Base64): Promise<void>;
+  /** Adds `data` to the end of a file, which it creates when missing. */
+  appendFile(path: string, data: Base64): Promise<void>;
+  /** Returns the size of a file, or null when it is missing. */
+  getByteCount(path: string): Promise<number | null>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its content. A missing path is no error. */
   deletePath(path: string): Promise<void>;

@@ -1,10 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { deleteIfPresent, writeBase64File } from '../files/fileOperations';
+import { COPY_CHUNK_BYTE_COUNT } from '../files/appendStoredFile';
+import { getDataDirectory } from '../files/dataDirectory';
+import { deleteIfPresent, readBase64Range, writeBase64File } from '../files/fileOperations';
 import { runFileWrite } from '../files/runFileWrite';
 import { createUnusedFileName } from './createUnusedFileName';
-import type { FileSharing } from './FileSharing';
+import type { FileSharing, SharingOutcome } from './FileSharing';
 
 /** The codes with which iOS and Android reject a dismissed directory picker. */
 const PICKER_CANCELLED_CODES: readonly unknown[] = [
@@ -31,22 +33,38 @@ function listFileNames(directory: Directory): string[] {
   return directory.list().map(({ uri }) => decodeURIComponent(uri).replace(/^.*[/:]/, ''));
 }
 
+/** Asks for a directory and lets `writeContent` fill a new file there. A failure leaves no file. */
+async function createPickedFile(
+  fileName: string,
+  writeContent: (file: File) => void | Promise<void>,
+): Promise<SharingOutcome> {
+  const directory = await pickDirectory();
+  if (directory === null) {
+    return 'cancelled';
+  }
+  const unusedName = createUnusedFileName(fileName, listFileNames(directory));
+  const file = await runFileWrite(() => directory.createFile(unusedName, GENERIC_MIME_TYPE));
+  try {
+    await runFileWrite(() => writeContent(file));
+  } catch (error) {
+    deleteIfPresent(file);
+    throw error;
+  }
+  return 'completed';
+}
+
 export const expoFileSharing: FileSharing = {
-  async saveFile({ fileName, data }) {
-    const directory = await pickDirectory();
-    if (directory === null) {
-      return 'cancelled';
-    }
-    const unusedName = createUnusedFileName(fileName, listFileNames(directory));
-    const file = await runFileWrite(() => directory.createFile(unusedName, GENERIC_MIME_TYPE));
-    try {
-      await runFileWrite(() => file.write(data, { encoding: 'base64' }));
-    } catch (error) {
-      deleteIfPresent(file);
-      throw error;
-    }
-    return 'completed';
-  },
+  saveFile: ({ fileName, data }) =>
+    createPickedFile(fileName, (file) => file.write(data, { encoding: 'base64' })),
+
+  saveStoredFile: ({ fileName, path }) =>
+    createPickedFile(fileName, async (file) => {
+      const source = new File(getDataDirectory(), path);
+      for (let offset = 0; offset < source.size; offset += COPY_CHUNK_BYTE_COUNT) {
+        const chunk = await readBase64Range(source, offset, COPY_CHUNK_BYTE_COUNT);
+        file.write(chunk, { encoding: 'base64', append: offset > 0 });
+      }
+    }),
 
   async shareFile({ fileName, mimeType, data }) {
     // The receiving app may read the file after the sheet closes, so it stays until the next share.

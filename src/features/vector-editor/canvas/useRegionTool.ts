@@ -45,7 +45,10 @@ export function useRegionTool(
     }
   }, [pending, isPainting, strokePoints]);
 
-  function createCorrection(kind: RegionTool, points: readonly Point[]): RegionCorrection {
+  function createCorrection(
+    kind: RegionCorrection['kind'],
+    points: readonly Point[],
+  ): RegionCorrection {
     const drawingToImage = invertMatrix(getImageToDrawing(editor));
     const [start] = points;
     if (kind === 'keep' || kind === 'drop') {
@@ -63,7 +66,11 @@ export function useRegionTool(
   }
 
   function addCorrection(points: readonly Point[]): void {
-    if (tool) {
+    if (tool === 'cutOut') {
+      editor.cutOut.findPartAt(
+        mapDrawingToImage(invertMatrix(getImageToDrawing(editor)), points[0]),
+      );
+    } else if (tool) {
       applySettings({ corrections: [...settings.corrections, createCorrection(tool, points)] });
     }
   }

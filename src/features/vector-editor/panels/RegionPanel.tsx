@@ -1,11 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
 import type { RegionTool } from '../tools';
+import { CutOutPanel } from './CutOutPanel';
 import { PanelHeading } from './PanelHeading';
 import type { PanelProps } from './panelProps';
 
@@ -17,14 +20,17 @@ interface RegionPanelProps extends PanelProps {
 
 /** The corrections for a photo that the automatic trace gets wrong. */
 export function RegionPanel({
-  editor: { retrace },
+  editor,
   vectorDocument: { traceSummary },
   tool,
   onToolChange,
 }: RegionPanelProps): ReactNode {
   const { t } = useLingui();
-  const { settings, applySettings } = retrace;
-  const hints: Record<RegionTool, string> = {
+  const { settings, applySettings } = editor.retrace;
+  if (tool === 'cutOut') {
+    return <CutOutPanel editor={editor} onClose={() => onToolChange('keep')} />;
+  }
+  const hints: Record<typeof tool, string> = {
     keep: t`Tap an area to include it.`,
     drop: t`Tap an area to leave it out.`,
     add: t`Paint over what is missing.`,
@@ -55,16 +61,26 @@ export function RegionPanel({
         value={tool}
         onChange={onToolChange}
       />
-      <SegmentedControl
-        accessibilityLabel={t`What the photo shows`}
-        segments={[
-          { value: 'part', label: t`Part` },
-          { value: 'sketch', label: t`Sketch` },
-        ]}
-        value={settings.subject ?? traceSummary.subject}
-        // Each subject has its own foreground map, so values chosen for the other do not carry over.
-        onChange={(subject) => applySettings({ subject, threshold: null, minAreaPx2: null })}
-      />
+      <ButtonRow>
+        <SegmentedControl
+          accessibilityLabel={t`What the photo shows`}
+          style={{ flex: 1 }}
+          segments={[
+            { value: 'part', label: t`Part` },
+            { value: 'sketch', label: t`Sketch` },
+          ]}
+          value={settings.subject ?? traceSummary.subject}
+          // Each subject has its own foreground map, so values chosen for the other do not carry over.
+          onChange={(subject) => applySettings({ subject, threshold: null, minAreaPx2: null })}
+        />
+        <Button
+          variant="secondary"
+          isCompact
+          icon={Scissors}
+          label={t`Smart cut-out`}
+          onPress={() => onToolChange('cutOut')}
+        />
+      </ButtonRow>
     </>
   );
 }

@@ -1,0 +1,94 @@
+import { useLingui } from '@lingui/react/macro';
+import Download from 'lucide-react-native/icons/download';
+import Pause from 'lucide-react-native/icons/pause';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Button } from '../../ui/components/Button';
+import { IconButton } from '../../ui/components/IconButton';
+import { ProgressBar } from '../../ui/components/ProgressBar';
+import { Text } from '../../ui/components/Text';
+import { spacing } from '../../ui/theme';
+import type { ModelFile } from './ModelFilesProvider';
+import { ModelFileStatusLine } from './ModelFileStatusLine';
+
+interface ModelFileRowProps {
+  readonly file: ModelFile;
+  readonly title: string;
+  readonly detail: string;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A model file's status, and the one action that its state allows. */
+export function ModelFileRow({ file, title, detail, style }: ModelFileRowProps): ReactNode {
+  const { manager, status } = file;
+
+  return (
+    <View style={[styles.container, style]}>
+      <View style={styles.row}>
+        <View accessible style={styles.texts}>
+          <Text variant="headline">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+          <ModelFileStatusLine file={file} />
+        </View>
+        <ModelFileAction file={file} />
+      </View>
+      {status.state === 'downloading' && (
+        <View style={styles.progress}>
+          <ProgressBar
+            accessibilityLabel={title}
+            progress={status.receivedByteCount / manager.model.sizeBytes}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function ModelFileAction({ file: { manager, status } }: { readonly file: ModelFile }): ReactNode {
+  const { t } = useLingui();
+  const startDownload = (): void => void manager.startDownload();
+  switch (status.state) {
+    case 'absent':
+      return (
+        <IconButton
+          variant="muted"
+          icon={Download}
+          accessibilityLabel={t`Download`}
+          onPress={startDownload}
+        />
+      );
+    case 'downloading':
+      return (
+        <IconButton
+          variant="muted"
+          icon={Pause}
+          accessibilityLabel={t`Pause`}
+          onPress={() => void manager.pauseDownload()}
+        />
+      );
+    case 'paused':
+      return <Button variant="secondary" isCompact label={t`Resume`} onPress={startDownload} />;
+    case 'failed':
+      return <Button variant="secondary" isCompact label={t`Retry`} onPress={startDownload} />;
+    case 'ready':
+      return (
+        <IconButton
+          variant="muted"
+          icon={Trash2}
+          accessibilityLabel={t`Delete`}
+          onPress={() => void manager.deleteFile()}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 1 },
+  progress: { paddingEnd: spacing.xxs },
+});
