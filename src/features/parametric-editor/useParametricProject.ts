@@ -5,6 +5,7 @@ import { useId } from 'react';
 import type { ParametricDesign } from '../../core/presets/parametricDesign';
 import { createModel, PRESET_IDS, type PresetId } from '../../core/presets/parametricModel';
 import { DEFAULT_PRINT_SETTINGS, type PrintSettings } from '../../core/print/printSettings';
+import { createUnusedName } from '../../storage/projectNames';
 import { useStorage } from '../../storage/StorageContext';
 import { PRESET_LABELS } from './labels';
 
@@ -39,7 +40,7 @@ export function useParametricProject(projectId?: string): UseQueryResult<Paramet
   }
 
   async function prepareProject(): Promise<ParametricProject> {
-    const usedNames = new Set((await projects.listProjects()).map(({ name }) => name));
+    const usedNames = (await projects.listProjects()).map(({ name }) => name);
     return {
       id: writer.createUuid(),
       isNew: true,
@@ -47,14 +48,10 @@ export function useParametricProject(projectId?: string): UseQueryResult<Paramet
         design: { model: createModel(PRESET_IDS[0]), inactiveModels: [] },
         printSettings: DEFAULT_PRINT_SETTINGS,
       },
-      getName: (preset) => {
-        const label = t(PRESET_LABELS[preset]);
-        let name = label;
-        for (let ordinal = 2; usedNames.has(name); ordinal++) {
-          name = `${label} ${ordinal}`;
-        }
-        return name;
-      },
+      getName: (preset) =>
+        createUnusedName(t(PRESET_LABELS[preset]), usedNames, (label, ordinal) =>
+          ordinal === 1 ? label : `${label} ${ordinal}`,
+        ),
     };
   }
 
