@@ -80,6 +80,9 @@ export function createSampleSolids({ Manifold, CrossSection }: ManifoldToplevel)
     'boss on a plate': createBox([58, 42, 8], [0, 0, 0])
       .add(createRod(14, 32, [20, 24, 0]))
       .subtract(createRod(6, 32, [20, 24, 0])),
+    'flanged bush': createRod(22, 6, [22, 22, 0])
+      .add(createRod(14, 34, [22, 22, 0]))
+      .subtract(createRod(5, 34, [22, 22, 0])),
     channel: createBox([50, 60, 28], [0, 0, 0])
       .subtract(createBox([30, 60, 28], [8, 0, 9]))
       .subtract(createRod(5, 9, [23, 20, 0])),

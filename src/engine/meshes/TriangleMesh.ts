@@ -22,7 +22,8 @@ export function countVertices({ positions }: TriangleMesh): number {
 }
 
 export function getTriangleIndex(halfEdge: number): number {
-  return Math.floor(halfEdge / 3);
+  // Truncation compiles to an integer division, which `Math.floor` does not.
+  return (halfEdge / 3) | 0;
 }
 
 /** Returns the half-edge that starts where `halfEdge` ends, in the same triangle. */
@@ -63,11 +64,13 @@ export function scaleMesh({ positions, indices }: TriangleMesh, factor: number):
 export function removeUnusedVertices(mesh: TriangleMesh): TriangleMesh {
   const usedIndices: number[] = [];
   const newIndices = new Int32Array(countVertices(mesh)).fill(-1);
-  const indices = mesh.indices.map((index) => {
+  const indices = new Uint32Array(mesh.indices.length);
+  for (let corner = 0; corner < indices.length; corner++) {
+    const index = mesh.indices[corner];
     if (newIndices[index] < 0) {
       newIndices[index] = usedIndices.push(index) - 1;
     }
-    return newIndices[index];
-  });
+    indices[corner] = newIndices[index];
+  }
   return { positions: gatherVectors(mesh.positions, usedIndices), indices };
 }

@@ -3,11 +3,11 @@ import { getVector3, offsetPoint3, subtractVectors3 } from '../../core/geometry/
 import { gatherVectors } from '../../core/rendering/displayMesh';
 import { encodeBase64 } from '../base64';
 import type { Gap, MeshCheck } from '../protocol/meshApi';
+import type { SolidMetrics } from '../protocol/solidApi';
 import { UnionFind } from '../vision/image/UnionFind';
-import { listEdges } from './edgeRings';
 import { measureMesh } from './measureMesh';
-import { findInvertedShells, findShells } from './shells';
-import { NO_TWIN, type ConnectedMesh } from './topology';
+import { findInvertedShells, findShells, labelShells } from './shells';
+import type { ConnectedMesh } from './topology';
 import { countVertices, getNextHalfEdge } from './TriangleMesh';
 
 /** Bounds the message to the viewer: 24 bytes for an edge and 36 for a face. */
@@ -42,17 +42,28 @@ function findGaps(mesh: ConnectedMesh, boundaryHalfEdges: readonly number[]): Ga
     });
 }
 
+function countInvertedShells(
+  mesh: ConnectedMesh,
+  { openEdgeCount, volumeMm3 }: SolidMetrics,
+): number {
+  if (openEdgeCount > 0) {
+    return 0;
+  }
+  return labelShells(mesh).seeds.length === 1
+    ? Number(volumeMm3 < 0)
+    : findInvertedShells(mesh, findShells(mesh, mesh.faces)).length;
+}
+
 /** Requires two oppositely directed faces on each edge, and outward normals on each shell. */
 export function checkMesh(mesh: ConnectedMesh): Omit<MeshCheck, 'repairReport'> {
-  const { positions, indices, rings, twins } = mesh;
-  const openEdges = listEdges(rings, (halfEdge) => twins[halfEdge] === NO_TWIN);
+  const { positions, indices, openEdges } = mesh;
   const boundaryHalfEdges = openEdges.filter((halfEdges) => halfEdges.length === 1).flat();
   const gaps = findGaps(mesh, boundaryHalfEdges);
-  const invertedShellCount = findInvertedShells(mesh, findShells(mesh, mesh.faces)).length;
+  const metrics = measureMesh(mesh);
+  const invertedShellCount = countInvertedShells(mesh, metrics);
   const highlightedVertices = openEdges
     .slice(0, MAX_HIGHLIGHT_COUNT)
     .flatMap(([halfEdge]) => [indices[halfEdge], indices[getNextHalfEdge(halfEdge)]]);
-  const metrics = measureMesh(mesh);
   return {
     metrics: { ...metrics, isManifold: metrics.isManifold && invertedShellCount === 0 },
     openEdgePoints: encodePointList(gatherVectors(positions, highlightedVertices)),

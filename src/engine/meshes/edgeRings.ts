@@ -1,4 +1,4 @@
-import { countVertices, getNextHalfEdge, type TriangleMesh } from './TriangleMesh';
+import { countVertices, type TriangleMesh } from './TriangleMesh';
 
 export const NO_HALF_EDGE = -1;
 
@@ -17,17 +17,24 @@ export function linkMesh(mesh: TriangleMesh): LinkedMesh {
   const listHeads = new Int32Array(vertexCount).fill(NO_HALF_EDGE);
   // An entry holds the link of its lower vertex's list until it joins its ring.
   const rings = new Int32Array(indices.length);
-  for (let halfEdge = 0; halfEdge < indices.length; halfEdge++) {
-    const lower = Math.min(indices[halfEdge], indices[getNextHalfEdge(halfEdge)]);
-    rings[halfEdge] = listHeads[lower];
-    listHeads[lower] = halfEdge;
+  const highers = new Uint32Array(indices.length);
+  for (let first = 0; first < indices.length; first += 3) {
+    let end = indices[first];
+    for (let halfEdge = first + 2; halfEdge >= first; halfEdge--) {
+      const start = indices[halfEdge];
+      const lower = start < end ? start : end;
+      highers[halfEdge] = start < end ? end : start;
+      rings[halfEdge] = listHeads[lower];
+      listHeads[lower] = halfEdge;
+      end = start;
+    }
   }
   const lastLowers = new Int32Array(vertexCount).fill(-1);
   const ringHeads = new Int32Array(vertexCount);
   for (let lower = 0; lower < vertexCount; lower++) {
     for (let halfEdge = listHeads[lower]; halfEdge !== NO_HALF_EDGE;) {
       const nextInList = rings[halfEdge];
-      const higher = indices[halfEdge] + indices[getNextHalfEdge(halfEdge)] - lower;
+      const higher = highers[halfEdge];
       if (lastLowers[higher] === lower) {
         rings[halfEdge] = rings[ringHeads[higher]];
         rings[ringHeads[higher]] = halfEdge;
@@ -46,6 +53,12 @@ export function hasTwoFaces(rings: EdgeRings, halfEdge: number): boolean {
   return rings[halfEdge] !== halfEdge && rings[rings[halfEdge]] === halfEdge;
 }
 
+/** Tells whether the edge of `halfEdge` has exactly two faces, in opposite directions. */
+export function isPaired({ indices, rings }: LinkedMesh, halfEdge: number): boolean {
+  const other = rings[halfEdge];
+  return rings[other] === halfEdge && indices[other] !== indices[halfEdge];
+}
+
 /** Returns the half-edges that are alone on their edge. */
 export function listBoundaryHalfEdges(rings: EdgeRings): number[] {
   const halfEdges: number[] = [];
@@ -57,18 +70,18 @@ export function listBoundaryHalfEdges(rings: EdgeRings): number[] {
   return halfEdges;
 }
 
-/** Returns the half-edges of each edge for which `isSelected` accepts a half-edge. */
-export function listEdges(rings: EdgeRings, isSelected: (halfEdge: number) => boolean): number[][] {
+/** Groups `halfEdges`, which hold all or none of each ring, by their edge. */
+export function groupByEdge(rings: EdgeRings, halfEdges: readonly number[]): number[][] {
   const isListed = new Uint8Array(rings.length);
   const edges: number[][] = [];
-  for (let first = 0; first < rings.length; first++) {
-    if (!isListed[first] && isSelected(first)) {
-      const halfEdges: number[] = [];
-      for (let halfEdge = first; !isListed[halfEdge]; halfEdge = rings[halfEdge]) {
-        isListed[halfEdge] = 1;
-        halfEdges.push(halfEdge);
-      }
-      edges.push(halfEdges);
+  for (const first of halfEdges) {
+    const ring: number[] = [];
+    for (let halfEdge = first; !isListed[halfEdge]; halfEdge = rings[halfEdge]) {
+      isListed[halfEdge] = 1;
+      ring.push(halfEdge);
+    }
+    if (ring.length > 0) {
+      edges.push(ring);
     }
   }
   return edges;
@@ -76,5 +89,11 @@ export function listEdges(rings: EdgeRings, isSelected: (halfEdge: number) => bo
 
 /** Returns the half-edges of each edge with more than two faces. */
 export function listSingularEdges(rings: EdgeRings): number[][] {
-  return listEdges(rings, (halfEdge) => rings[rings[halfEdge]] !== halfEdge);
+  const halfEdges: number[] = [];
+  for (let halfEdge = 0; halfEdge < rings.length; halfEdge++) {
+    if (rings[rings[halfEdge]] !== halfEdge) {
+      halfEdges.push(halfEdge);
+    }
+  }
+  return groupByEdge(rings, halfEdges);
 }

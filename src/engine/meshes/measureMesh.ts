@@ -7,10 +7,13 @@ import { countTriangles, countVertices, type TriangleMesh } from './TriangleMesh
 export function computeMeshBounds({ positions }: TriangleMesh): Bounds3 {
   const min: [number, number, number] = [Infinity, Infinity, Infinity];
   const max: [number, number, number] = [-Infinity, -Infinity, -Infinity];
-  for (let offset = 0; offset < positions.length; offset++) {
-    const axis = offset % 3;
-    min[axis] = Math.min(min[axis], positions[offset]);
-    max[axis] = Math.max(max[axis], positions[offset]);
+  for (let axis = 0; axis < 3; axis++) {
+    let [lowest, highest] = [min[axis], max[axis]];
+    for (let offset = axis; offset < positions.length; offset += 3) {
+      lowest = positions[offset] < lowest ? positions[offset] : lowest;
+      highest = positions[offset] > highest ? positions[offset] : highest;
+    }
+    [min[axis], max[axis]] = [lowest, highest];
   }
   return { min, max };
 }

@@ -2,9 +2,9 @@ import { computePointBounds } from '../../core/geometry/bounds';
 import { BoundsGrid } from '../../core/geometry/BoundsGrid';
 import { computeCrossProduct, subtractVectors } from '../../core/geometry/point';
 import { getVector3, type Vector3 } from '../../core/geometry/vector3';
-import { hasTwoFaces, type LinkedMesh } from './edgeRings';
+import { hasTwoFaces, isPaired, type LinkedMesh } from './edgeRings';
 import type { Faces } from './faces';
-import { countTriangles, getTriangleIndex, type TriangleMesh } from './TriangleMesh';
+import { getTriangleIndex, type TriangleMesh } from './TriangleMesh';
 
 export const NO_SHELL = -1;
 
@@ -31,47 +31,71 @@ export interface Shell {
   readonly isClosed: boolean;
 }
 
-export function findShells(mesh: LinkedMesh, { normals, areas }: Faces): Shells {
-  const { positions, indices, rings } = mesh;
-  const shellIndices = new Int32Array(countTriangles(mesh)).fill(NO_SHELL);
-  const stack = new Int32Array(shellIndices.length);
-
-  function fillShell(firstTriangle: number, shellIndex: number): Shell {
-    // Measuring from a vertex of the shell keeps the volume exact far from the origin.
-    const origin = getVector3(positions, indices[3 * firstTriangle]);
-    const areaVector = new Float64Array(3);
-    let area = 0;
-    let volume = 0;
-    let isClosed = true;
-    shellIndices[firstTriangle] = shellIndex;
-    stack[0] = firstTriangle;
-    for (let stackSize = 1; stackSize > 0;) {
-      const triangle = stack[--stackSize];
-      area += areas[triangle];
-      for (let axis = 0; axis < 3; axis++) {
-        const component = areas[triangle] * normals[3 * triangle + axis];
-        areaVector[axis] += component;
-        volume += (component * (positions[3 * indices[3 * triangle] + axis] - origin[axis])) / 3;
-      }
-      for (let halfEdge = 3 * triangle; halfEdge < 3 * triangle + 3; halfEdge++) {
-        const isShared = hasTwoFaces(rings, halfEdge);
+/** Labels the shells by breadth-first search. Returns the labels and each shell's first triangle. */
+export function labelShells({ rings }: LinkedMesh): { shellIndices: Int32Array; seeds: number[] } {
+  const shellIndices = new Int32Array(rings.length / 3).fill(NO_SHELL);
+  const queue = new Int32Array(shellIndices.length);
+  const seeds: number[] = [];
+  for (let seed = 0; seed < shellIndices.length; seed++) {
+    if (shellIndices[seed] !== NO_SHELL) {
+      continue;
+    }
+    const shellIndex = seeds.push(seed) - 1;
+    shellIndices[seed] = shellIndex;
+    queue[0] = seed;
+    for (let head = 0, queueLength = 1; head < queueLength; head++) {
+      for (let halfEdge = 3 * queue[head]; halfEdge < 3 * queue[head] + 3; halfEdge++) {
         const neighbour = getTriangleIndex(rings[halfEdge]);
-        isClosed &&= isShared && indices[halfEdge] !== indices[rings[halfEdge]];
-        if (isShared && shellIndices[neighbour] === NO_SHELL) {
+        if (shellIndices[neighbour] === NO_SHELL && hasTwoFaces(rings, halfEdge)) {
           shellIndices[neighbour] = shellIndex;
-          stack[stackSize++] = neighbour;
+          queue[queueLength++] = neighbour;
         }
       }
     }
-    return { firstTriangle, area, volume, projectedArea: Math.hypot(...areaVector), isClosed };
   }
+  return { shellIndices, seeds };
+}
 
-  const shells: Shell[] = [];
+export function findShells(mesh: LinkedMesh, { normals, areas }: Faces): Shells {
+  const { positions, indices } = mesh;
+  const { shellIndices, seeds } = labelShells(mesh);
+  const shellAreas = new Float64Array(seeds.length);
+  const volumes = new Float64Array(seeds.length);
+  const areaVectors = new Float64Array(3 * seeds.length);
+  const isOpen = new Uint8Array(seeds.length);
   for (let triangle = 0; triangle < shellIndices.length; triangle++) {
-    if (shellIndices[triangle] === NO_SHELL) {
-      shells.push(fillShell(triangle, shells.length));
+    const shell = shellIndices[triangle];
+    const vertex = 3 * indices[3 * triangle];
+    // Measuring from a vertex of the shell keeps the volume exact far from the origin.
+    const origin = 3 * indices[3 * seeds[shell]];
+    const area = areas[triangle];
+    const x = area * normals[3 * triangle];
+    const y = area * normals[3 * triangle + 1];
+    const z = area * normals[3 * triangle + 2];
+    shellAreas[shell] += area;
+    areaVectors[3 * shell] += x;
+    areaVectors[3 * shell + 1] += y;
+    areaVectors[3 * shell + 2] += z;
+    volumes[shell] +=
+      (x * (positions[vertex] - positions[origin]) +
+        y * (positions[vertex + 1] - positions[origin + 1]) +
+        z * (positions[vertex + 2] - positions[origin + 2])) /
+      3;
+    if (!(
+      isPaired(mesh, 3 * triangle) &&
+      isPaired(mesh, 3 * triangle + 1) &&
+      isPaired(mesh, 3 * triangle + 2)
+    )) {
+      isOpen[shell] = 1;
     }
   }
+  const shells = seeds.map((firstTriangle, shell) => ({
+    firstTriangle,
+    area: shellAreas[shell],
+    volume: volumes[shell],
+    projectedArea: Math.hypot(...getVector3(areaVectors, shell)),
+    isClosed: !isOpen[shell],
+  }));
   return { shellIndices, shells };
 }
 

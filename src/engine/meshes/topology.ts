@@ -1,4 +1,4 @@
-import { hasTwoFaces, linkMesh, listEdges, type LinkedMesh } from './edgeRings';
+import { groupByEdge, isPaired, linkMesh, type LinkedMesh } from './edgeRings';
 import { computeFaces, type Faces } from './faces';
 import { countVertices, type TriangleMesh } from './TriangleMesh';
 import { TripleIndex } from './TripleIndex';
@@ -12,44 +12,57 @@ export interface ConnectedMesh extends LinkedMesh {
   readonly twins: Int32Array;
   /** Edges without exactly two oppositely directed half-edges. */
   readonly openEdgeCount: number;
+  /** The half-edges of each of those edges. */
+  readonly openEdges: readonly (readonly number[])[];
+}
+
+/** The bits of −0, which must weld with 0. */
+const NEGATIVE_ZERO_BITS = 1 << 31;
+/** A closed mesh in an STL file repeats each vertex about this often. */
+const TYPICAL_VALENCE = 6;
+
+function normalizeBits(bits: number): number {
+  return bits === NEGATIVE_ZERO_BITS ? 0 : bits;
+}
+
+/** Returns the distinct points of `coordinates`, and the index of each point among them. */
+export function weldCorners(coordinates: Float32Array): TriangleMesh {
+  const bits = new Int32Array(coordinates.buffer, coordinates.byteOffset, coordinates.length);
+  const indices = new Uint32Array(coordinates.length / 3);
+  const vertexIndex = new TripleIndex(indices.length / TYPICAL_VALENCE);
+  for (let corner = 0; corner < indices.length; corner++) {
+    indices[corner] = vertexIndex.internTriple(
+      normalizeBits(bits[3 * corner]),
+      normalizeBits(bits[3 * corner + 1]),
+      normalizeBits(bits[3 * corner + 2]),
+    );
+  }
+  return { positions: new Float32Array(vertexIndex.copyTriples().buffer), indices };
 }
 
 /** Merges the vertices whose float32 positions are equal. */
 export function weldVertices(mesh: TriangleMesh): TriangleMesh {
-  // Adding 0 turns −0 into 0, so that equal values have equal bits.
-  const source = mesh.positions.map((coordinate) => coordinate + 0);
-  const bits = new Int32Array(source.buffer);
-  const vertexIndex = new TripleIndex(countVertices(mesh));
-  const weldedIndices = new Uint32Array(countVertices(mesh));
-  const positions = new Float32Array(source.length);
-  for (let offset = 0; offset < source.length; offset += 3) {
-    const index = vertexIndex.internTriple(bits[offset], bits[offset + 1], bits[offset + 2]);
-    weldedIndices[offset / 3] = index;
-    positions[3 * index] = source[offset];
-    positions[3 * index + 1] = source[offset + 1];
-    positions[3 * index + 2] = source[offset + 2];
-  }
-  return {
-    positions: positions.slice(0, 3 * vertexIndex.size),
-    indices: mesh.indices.map((index) => weldedIndices[index]),
-  };
+  const { positions, indices: weldedIndices } = weldCorners(mesh.positions);
+  return { positions, indices: mesh.indices.map((index) => weldedIndices[index]) };
 }
 
-function pairHalfEdges({
-  indices,
-  rings,
-}: LinkedMesh): Pick<ConnectedMesh, 'twins' | 'openEdgeCount'> {
-  const twins = new Int32Array(indices.length);
-  for (let halfEdge = 0; halfEdge < indices.length; halfEdge++) {
-    const isPaired = hasTwoFaces(rings, halfEdge) && indices[halfEdge] !== indices[rings[halfEdge]];
-    twins[halfEdge] = isPaired ? rings[halfEdge] : NO_TWIN;
+/** Completes the adjacency of a mesh whose vertices all differ. */
+export function pairHalfEdges(mesh: LinkedMesh, faces: Faces): ConnectedMesh {
+  const { positions, indices, rings } = mesh;
+  const twins = rings.slice();
+  const openHalfEdges: number[] = [];
+  for (let halfEdge = 0; halfEdge < twins.length; halfEdge++) {
+    if (!isPaired(mesh, halfEdge)) {
+      twins[halfEdge] = NO_TWIN;
+      openHalfEdges.push(halfEdge);
+    }
   }
-  const openEdges = listEdges(rings, (halfEdge) => twins[halfEdge] === NO_TWIN);
-  return { twins, openEdgeCount: openEdges.length };
+  const openEdges = groupByEdge(rings, openHalfEdges);
+  return { positions, indices, rings, faces, twins, openEdges, openEdgeCount: openEdges.length };
 }
 
 /** Welds `mesh` by position and finds its adjacency, in linear time. */
 export function connectMesh(mesh: TriangleMesh): ConnectedMesh {
   const welded = linkMesh(weldVertices(mesh));
-  return { ...welded, faces: computeFaces(welded), ...pairHalfEdges(welded) };
+  return pairHalfEdges(welded, computeFaces(welded));
 }

@@ -3,6 +3,7 @@ import type { Contour } from '../../core/geometry/contour';
 import {
   extrudeContours,
   intersectSolids,
+  subtractSolids,
   transformSolid,
   UPRIGHT_ROTATION_DEG,
   type CsgBody,
@@ -16,22 +17,27 @@ import { loadManifold } from '../solids/manifoldModule';
 import { resolveProfile } from '../solids/resolveProfile';
 import { EXPORT_TESSELLATION } from '../solids/tessellation';
 import type { Profile } from './Profile';
-import { AXES, PLANE_AXES } from './viewFrames';
+import { AXES, PLANE_AXES, type Plane } from './viewFrames';
 
-/** Relative to the size. A flat at an extent that another profile sets moves out by this. */
+/** Relative to the size. A flat at an extent that another prism sets moves out by this. */
 const RELATIVE_CLEARANCE = 0.001;
 /** Each later attempt shifts the profiles against each other by this, which parts edges that touch. */
 const SHIFT_STEP_MM = 0.013;
 const MAX_ATTEMPT_COUNT = 3;
 /** How far a prism extends beyond the solid at each end. */
-const PRISM_MARGIN = 1;
+const PRISM_MARGIN_MM = 1;
 
 export interface BuiltSolid {
   readonly bodies: readonly CsgBody[];
   readonly metrics: SolidMetrics;
 }
 
-function createPrism({ plane, contours }: Profile, length: number, margin: number): CsgNode {
+function createPrism(
+  plane: Plane,
+  contours: readonly Contour[],
+  length: number,
+  margin: number,
+): CsgNode {
   const extrusion = extrudeContours(contours, length + 2 * margin);
   switch (plane) {
     case 0:
@@ -52,39 +58,55 @@ function measureArcArea({ contours: [outline] }: Profile): number {
   return Math.abs(computeSignedArea(outline) - computeSignedArea({ ...outline, vertices }));
 }
 
-/** Keeps a flat at 0 or `length` from touching the arc of another profile along a line. */
+/**
+ * Returns, for each axis, the profile whose prism sets the solid's extent. The others clear it,
+ * because a flat that touches an arc along a line breaks a boolean operation. It is the roundest
+ * profile that shows the axis or, when none of those has an arc, the roundest one by its two ends.
+ */
+function selectExtentOwners(profiles: readonly Profile[]): Profile[] {
+  const roundestFirst = [...profiles].sort(
+    (first, second) => measureArcArea(second) - measureArcArea(first),
+  );
+  return AXES.map(
+    (axis) =>
+      roundestFirst.find((profile) => profile.plane !== axis && measureArcArea(profile) > 0) ??
+      roundestFirst[0],
+  );
+}
+
 function clearExtent(coordinate: number, length: number): number {
   const direction = Number(coordinate === length) - Number(coordinate === 0);
   return coordinate + direction * RELATIVE_CLEARANCE * length;
 }
 
+/** Intersects the outlines, then subtracts the holes, which stay separate features in SCAD and STEP. */
 async function intersectProfiles(
   profiles: readonly Profile[],
   size: readonly number[],
   shiftMm: number,
 ): Promise<CsgNode> {
   const manifold = await loadManifold();
-  // The roundest profile sets each extent, and the others clear it.
-  const roundestFirst = [...profiles].sort(
-    (first, second) => measureArcArea(second) - measureArcArea(first),
-  );
-  const owners = AXES.map((axis) => roundestFirst.find(({ plane }) => plane !== axis));
-  const prisms = profiles.map((profile) => {
-    const [moveX, moveY] = PLANE_AXES[profile.plane].map(
+  const owners = selectExtentOwners(profiles);
+  const prisms: CsgNode[] = [];
+  const drills: CsgNode[] = [];
+  for (const profile of profiles) {
+    const { plane } = profile;
+    const [moveX, moveY] = PLANE_AXES[plane].map(
       (axis) => (coordinate: number) =>
         owners[axis] === profile ? coordinate : clearExtent(coordinate, size[axis]) + shiftMm,
     );
-    const contours = profile.contours.map(({ vertices }) => ({
+    const [outline, ...holes] = profile.contours.map(({ vertices }) => ({
       vertices: vertices.map(({ x, y, bulge }) => ({ x: moveX(x), y: moveY(y), bulge })),
       closed: true,
     }));
-    return createPrism(
-      { ...profile, contours: resolveProfile(contours, manifold) },
-      size[profile.plane],
-      owners[profile.plane] ? PRISM_MARGIN : 0,
-    );
-  });
-  return prisms.length === 1 ? prisms[0] : intersectSolids(prisms);
+    const margin = owners[plane] === profile ? 0 : PRISM_MARGIN_MM;
+    prisms.push(createPrism(plane, resolveProfile([outline], manifold), size[plane], margin));
+    const holeContours = resolveProfile(holes, manifold);
+    if (holeContours.length > 0) {
+      drills.push(createPrism(plane, holeContours, size[plane], PRISM_MARGIN_MM));
+    }
+  }
+  return subtractSolids(prisms.length === 1 ? prisms[0] : intersectSolids(prisms), drills);
 }
 
 /** Intersects the prisms of `profiles` in a box of `size`. Returns null when nothing remains. */

@@ -1,3 +1,4 @@
+import { recognizeCircle } from '../../core/geometry/circle';
 import { flattenContour } from '../../core/geometry/flatten';
 import {
   carveSilhouette,
@@ -10,6 +11,8 @@ import { DistanceField } from './DistanceField';
 import { fitProfiles } from './fitProfiles';
 import type { Observation } from './Observation';
 import { placeViews, type Shape } from './placeViews';
+import type { Profile } from './Profile';
+import { computeRevolvedDepthMap, recognizeRevolution } from './revolvedDepths';
 import {
   normalizeSilhouette,
   RELATIVE_FLATTENING_TOLERANCE,
@@ -51,6 +54,7 @@ function createFields({ silhouette }: Observation): Omit<PlacedField, 'placement
 function carvePlanes(
   views: readonly PlacedField[],
   shape: Shape,
+  roundPlane: Plane | undefined,
   flushTolerance: number,
 ): Map<Plane, Silhouette> | null {
   const getPlane = ({ placement }: PlacedField): Plane =>
@@ -59,11 +63,17 @@ function carvePlanes(
     side: GRID_SIDE,
     values: mapPlanes((plane) => rasterizeSilhouette(shape[plane])),
   };
+  const planes = [...new Set(views.map(getPlane))];
+  const revolution =
+    roundPlane === undefined ? null : recognizeRevolution(masks, roundPlane, planes);
+  const radius = Math.round(flushTolerance * GRID_SIDE);
   const silhouettes = new Map<Plane, Silhouette>();
-  for (const plane of new Set(views.map(getPlane))) {
+  for (const plane of planes) {
     const silhouette = carveSilhouette(
       views.filter((view) => getPlane(view) === plane),
-      computeDepthMap(masks, plane, Math.round(flushTolerance * GRID_SIDE)),
+      revolution && plane !== revolution.axis
+        ? computeRevolvedDepthMap(revolution, plane, radius)
+        : computeDepthMap(masks, plane, radius),
     );
     if (!silhouette) {
       return null;
@@ -74,8 +84,7 @@ function carvePlanes(
 }
 
 /** A face that carving left slightly bowed would give wrong depths, so the next round takes the fitted one. */
-function createFittedShape({ silhouettes, size }: ShapeEstimate): Shape {
-  const profiles = fitProfiles(silhouettes, size);
+function createFittedShape(profiles: readonly Profile[], size: readonly number[]): Shape {
   const tolerance = RELATIVE_FLATTENING_TOLERANCE * Math.max(...size);
   return mapPlanes((plane) => {
     const contours = profiles.find((profile) => profile.plane === plane)?.contours;
@@ -97,14 +106,17 @@ export function estimateShape(
   const fields = observations.map(createFields);
   let shape = createInitialShape(observations);
   let layout = placeViews(observations, shape, assumedDepth);
+  let roundPlane: Plane | undefined;
   let silhouettes: ShapeEstimate['silhouettes'] | null = null;
   for (const flushTolerance of FLUSH_TOLERANCES) {
     const views = layout.placements.map((placement, index) => ({ placement, ...fields[index] }));
-    silhouettes = carvePlanes(views, shape, flushTolerance);
+    silhouettes = carvePlanes(views, shape, roundPlane, flushTolerance);
     if (!silhouettes) {
       return null;
     }
-    shape = createFittedShape({ silhouettes, size: layout.size });
+    const profiles = fitProfiles(silhouettes, layout.size);
+    roundPlane = profiles.find(({ contours }) => recognizeCircle(contours[0]))?.plane;
+    shape = createFittedShape(profiles, layout.size);
     layout = placeViews(observations, shape, assumedDepth);
   }
   return silhouettes && { silhouettes, size: layout.size };

@@ -64,7 +64,7 @@ export interface MeshCheck {
   readonly gaps: readonly Gap[];
   /** Open edges with more than two faces, or with two faces of opposite orientation. */
   readonly conflictingEdgeCount: number;
-  /** Closed shells whose normals point into the material. They have no open edge. */
+  /** Shells whose normals point into the material. They are counted once no edge is open. */
   readonly invertedShellCount: number;
   /** Null unless the source is a repaired import. The mesh can still be broken: see `metrics`. */
   readonly repairReport: RepairReport | null;

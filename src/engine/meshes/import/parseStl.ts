@@ -1,5 +1,7 @@
 import { EngineError } from '../../protocol/EngineError';
-import { connectMesh, type ConnectedMesh } from '../topology';
+import { linkMesh } from '../edgeRings';
+import { computeFaces } from '../faces';
+import { pairHalfEdges, weldCorners, type ConnectedMesh } from '../topology';
 import { parseAsciiStl } from './asciiStl';
 import { hasBinaryLength, parseBinaryStl } from './binaryStl';
 import { isValidCoordinate } from './stlLimits';
@@ -29,19 +31,14 @@ function parseCoordinates(bytes: Uint8Array): Float32Array {
 
 /** Reads binary or ASCII STL as a slicer does. Throws one of the `mesh…` error codes. */
 export function parseStl(bytes: Uint8Array): ConnectedMesh {
-  const positions = parseCoordinates(bytes);
-  const indices = new Uint32Array(positions.length / 3);
-  for (let offset = 0; offset < positions.length; offset++) {
-    if (!isValidCoordinate(positions[offset])) {
-      throw new EngineError('meshCorrupt', `Coordinate ${offset} is ${positions[offset]}`);
-    }
+  const mesh = linkMesh(weldCorners(parseCoordinates(bytes)));
+  const invalidCoordinate = mesh.positions.find((coordinate) => !isValidCoordinate(coordinate));
+  if (invalidCoordinate !== undefined) {
+    throw new EngineError('meshCorrupt', `The file holds the coordinate ${invalidCoordinate}`);
   }
-  for (let corner = 0; corner < indices.length; corner++) {
-    indices[corner] = corner;
+  const faces = computeFaces(mesh);
+  if (!faces.areas.some((area) => area > 0)) {
+    throw new EngineError('meshEmpty', `None of ${faces.areas.length} facets has an area`);
   }
-  const mesh = connectMesh({ positions, indices });
-  if (!mesh.faces.areas.some((area) => area > 0)) {
-    throw new EngineError('meshEmpty', `None of ${indices.length / 3} facets has an area`);
-  }
-  return mesh;
+  return pairHalfEdges(mesh, faces);
 }

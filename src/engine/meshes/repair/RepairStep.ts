@@ -1,4 +1,5 @@
-import { linkMesh, type LinkedMesh } from '../edgeRings';
+import type { LinkedMesh } from '../edgeRings';
+import { getTriangleIndex } from '../TriangleMesh';
 
 /** The mesh after one step of a repair, and how many elements that step changed. */
 export interface RepairStep {
@@ -11,15 +12,27 @@ export function removeTriangles(mesh: LinkedMesh, isRemoved: Uint8Array): Repair
   if (!isRemoved.includes(1)) {
     return { mesh, changeCount: 0 };
   }
-  const indices = new Uint32Array(mesh.indices.length);
+  const firstHalfEdges = new Int32Array(isRemoved.length);
   let indexCount = 0;
   for (let triangle = 0; triangle < isRemoved.length; triangle++) {
-    for (let corner = 0; corner < 3 && !isRemoved[triangle]; corner++) {
-      indices[indexCount++] = mesh.indices[3 * triangle + corner];
+    firstHalfEdges[triangle] = indexCount;
+    indexCount += isRemoved[triangle] ? 0 : 3;
+  }
+  const indices = new Uint32Array(indexCount);
+  const rings = new Int32Array(indexCount);
+  for (let halfEdge = 0, keptCount = 0; keptCount < indexCount; halfEdge++) {
+    if (isRemoved[getTriangleIndex(halfEdge)]) {
+      continue;
     }
+    let next = mesh.rings[halfEdge];
+    while (isRemoved[getTriangleIndex(next)]) {
+      next = mesh.rings[next];
+    }
+    indices[keptCount] = mesh.indices[halfEdge];
+    rings[keptCount++] = firstHalfEdges[getTriangleIndex(next)] + (next % 3);
   }
   return {
-    mesh: linkMesh({ positions: mesh.positions, indices: indices.subarray(0, indexCount) }),
+    mesh: { positions: mesh.positions, indices, rings },
     changeCount: isRemoved.length - indexCount / 3,
   };
 }

@@ -1,9 +1,10 @@
 import type { ManifoldToplevel, Vec2 } from 'manifold-3d';
 
 import { computeBoundingRadius, getVector3 } from '../../../core/geometry/vector3';
-import { linkMesh, type LinkedMesh } from '../edgeRings';
+import { listBoundaryHalfEdges, type LinkedMesh } from '../edgeRings';
 import { computeMeshBounds } from '../measureMesh';
 import { countVertices, getNextHalfEdge } from '../TriangleMesh';
+import { TripleIndex } from '../TripleIndex';
 import { findHoles, type HoleLoop } from './findHoles';
 import { groupHoles, projectLoop, type HoleGroup } from './holeGroups';
 import type { RepairStep } from './RepairStep';
@@ -76,6 +77,26 @@ function computeCentroid(positions: Float32Array, loop: HoleLoop): number[] {
   );
 }
 
+/** Links only the added and the boundary half-edges, because a patch shares no other edge. */
+function appendTriangles(mesh: LinkedMesh, addedIndices: readonly number[]): LinkedMesh {
+  const indices = new Uint32Array(mesh.indices.length + addedIndices.length);
+  indices.set(mesh.indices);
+  indices.set(addedIndices, mesh.indices.length);
+  const rings = new Int32Array(indices.length);
+  rings.set(mesh.rings);
+  const addedHalfEdges = addedIndices.map((_, offset) => mesh.indices.length + offset);
+  const edgeIndex = new TripleIndex(addedIndices.length);
+  const ringHeads: number[] = [];
+  for (const halfEdge of listBoundaryHalfEdges(mesh.rings).concat(addedHalfEdges)) {
+    const [start, end] = [indices[halfEdge], indices[getNextHalfEdge(halfEdge)]];
+    const edge = edgeIndex.internTriple(Math.min(start, end), Math.max(start, end), 0);
+    const head = (ringHeads[edge] ??= halfEdge);
+    rings[halfEdge] = rings[head];
+    rings[head] = halfEdge;
+  }
+  return { positions: mesh.positions, indices, rings };
+}
+
 /** Appends faces that close each hole. Counts the holes. */
 export function fillHoles(mesh: LinkedMesh, manifold: ManifoldToplevel): RepairStep {
   const loops = findHoles(mesh);
@@ -100,8 +121,5 @@ export function fillHoles(mesh: LinkedMesh, manifold: ManifoldToplevel): RepairS
   const positions = new Float32Array(mesh.positions.length + addedPositions.length);
   positions.set(mesh.positions);
   positions.set(addedPositions, mesh.positions.length);
-  const indices = new Uint32Array(mesh.indices.length + addedIndices.length);
-  indices.set(mesh.indices);
-  indices.set(addedIndices, mesh.indices.length);
-  return { mesh: linkMesh({ positions, indices }), changeCount: holes.length };
+  return { mesh: appendTriangles({ ...mesh, positions }, addedIndices), changeCount: holes.length };
 }

@@ -1,5 +1,5 @@
 import { hasTwoFaces, linkMesh, type LinkedMesh } from '../edgeRings';
-import { computeFaces } from '../faces';
+import { computeFaces, type Faces } from '../faces';
 import { computeVertexDistance, getNextHalfEdge, getTriangleIndex } from '../TriangleMesh';
 
 /** A run of caps along one edge loses at least one cap in each pass. */
@@ -37,11 +37,16 @@ function canConnect(
 /**
  * Replaces each cap (a face of three collinear vertices) and the face across its long edge by two
  * faces with area, through an edge flip. The surface and the number of faces stay the same.
+ * Returns the result with its faces.
  */
-export function flipCaps(mesh: LinkedMesh, passCount = MAX_PASS_COUNT): LinkedMesh {
-  const { areas } = computeFaces(mesh);
+export function flipCaps(
+  mesh: LinkedMesh,
+  passCount = MAX_PASS_COUNT,
+): { mesh: LinkedMesh; faces: Faces } {
+  const faces = computeFaces(mesh);
+  const { areas } = faces;
   if (passCount === 0 || !areas.includes(0)) {
-    return mesh;
+    return { mesh, faces };
   }
   const indices = mesh.indices.slice();
   const touchedVertices = new Set<number>();
@@ -67,6 +72,6 @@ export function flipCaps(mesh: LinkedMesh, passCount = MAX_PASS_COUNT): LinkedMe
     }
   });
   return touchedVertices.size === 0
-    ? mesh
+    ? { mesh, faces }
     : flipCaps(linkMesh({ positions: mesh.positions, indices }), passCount - 1);
 }

@@ -1,4 +1,4 @@
-import { hasTwoFaces, linkMesh, type LinkedMesh } from '../edgeRings';
+import { hasTwoFaces, type LinkedMesh } from '../edgeRings';
 import { countTriangles, getTriangleIndex } from '../TriangleMesh';
 
 /** Reverses the triangles whose entry in `isFlipped` is 1. */
@@ -6,14 +6,27 @@ export function flipTriangles(mesh: LinkedMesh, isFlipped: Uint8Array): LinkedMe
   if (!isFlipped.includes(1)) {
     return mesh;
   }
+  // Exchanging two vertices exchanges the first and the last half-edge.
+  const renumberHalfEdge = (halfEdge: number): number =>
+    isFlipped[getTriangleIndex(halfEdge)] ? halfEdge + 2 - 2 * (halfEdge % 3) : halfEdge;
   const indices = mesh.indices.slice();
-  for (let triangle = 0; triangle < isFlipped.length; triangle++) {
-    if (isFlipped[triangle]) {
-      indices[3 * triangle + 1] = mesh.indices[3 * triangle + 2];
-      indices[3 * triangle + 2] = mesh.indices[3 * triangle + 1];
+  const rings = mesh.rings.slice();
+  for (
+    let triangle = isFlipped.indexOf(1);
+    triangle >= 0;
+    triangle = isFlipped.indexOf(1, triangle + 1)
+  ) {
+    indices[3 * triangle + 1] = mesh.indices[3 * triangle + 2];
+    indices[3 * triangle + 2] = mesh.indices[3 * triangle + 1];
+    for (let first = 3 * triangle; first < 3 * triangle + 3; first++) {
+      let halfEdge = first;
+      do {
+        rings[renumberHalfEdge(halfEdge)] = renumberHalfEdge(mesh.rings[halfEdge]);
+        halfEdge = mesh.rings[halfEdge];
+      } while (halfEdge !== first);
     }
   }
-  return linkMesh({ positions: mesh.positions, indices });
+  return { positions: mesh.positions, indices, rings };
 }
 
 /**

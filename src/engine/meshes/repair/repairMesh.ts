@@ -3,10 +3,10 @@ import type { RepairReport } from '../../protocol/meshApi';
 import { loadManifold } from '../../solids/manifoldModule';
 import { encodePointList, MAX_HIGHLIGHT_COUNT } from '../checkMesh';
 import type { LinkedMesh } from '../edgeRings';
-import { computeFaces } from '../faces';
+import { computeFaces, type Faces } from '../faces';
 import { findInvertedShells, findShells, type Shell, type Shells } from '../shells';
-import { connectMesh, type ConnectedMesh } from '../topology';
-import { countTriangles, removeUnusedVertices } from '../TriangleMesh';
+import { connectMesh, pairHalfEdges, type ConnectedMesh } from '../topology';
+import { removeUnusedVertices } from '../TriangleMesh';
 import { fillHoles } from './fillHoles';
 import { flipCaps } from './flipCaps';
 import { findReversedTriangles, flipTriangles } from './orientFaces';
@@ -52,35 +52,67 @@ function spreadToTriangles({ shellIndices }: Shells, flagsByShell: ArrayLike<num
   return flags;
 }
 
+/** Counts among the faces that existed before the filling, which are those of `isReversed`. */
+function countChangedFaces(
+  isReversed: Uint8Array,
+  isInverted: Uint8Array,
+  isLoose: Uint8Array,
+): Pick<ClosedSurface, 'flippedFaceCount' | 'looseFaceCount'> {
+  let flippedFaceCount = 0;
+  let looseFaceCount = 0;
+  for (let triangle = 0; triangle < isReversed.length; triangle++) {
+    looseFaceCount += isLoose[triangle];
+    flippedFaceCount += isLoose[triangle] ? 0 : isReversed[triangle] ^ isInverted[triangle];
+  }
+  return { flippedFaceCount, looseFaceCount };
+}
+
+interface ClosedSurface extends Pick<RepairReport, 'flippedFaceCount' | 'filledGapCount'> {
+  readonly mesh: LinkedMesh;
+  readonly faces: Faces;
+  readonly looseFaceCount: number;
+}
+
 /** Closes the holes of `openMesh`, turns its shells outward and drops those without volume. */
-async function closeSurface(openMesh: LinkedMesh) {
+async function closeSurface(openMesh: LinkedMesh): Promise<ClosedSurface> {
   const isReversed = findReversedTriangles(openMesh);
   const oriented = flipTriangles(openMesh, isReversed);
   const filling = fillHoles(oriented, await loadManifold());
-  const filled = flipCaps(filling.mesh);
-  const shells = findShells(filled, computeFaces(filled));
+  const { mesh: filled, faces } = flipCaps(filling.mesh);
+  const shells = findShells(filled, faces);
   const flatArea = sumOverShells(shells.shells.filter(isFlat), 'area');
   const isMostlyFlat = flatArea > sumOverShells(shells.shells, 'area') / 2;
   const isInverted = spreadToTriangles(shells, findReversedShells(filled, shells));
   const isLoose = spreadToTriangles(shells, shells.shells.map(isFlat).map(Number));
 
-  const keptCount = countTriangles(openMesh);
-  let flippedFaceCount = 0;
-  let looseFaceCount = 0;
-  for (let triangle = 0; triangle < keptCount; triangle++) {
-    looseFaceCount += isLoose[triangle];
-    flippedFaceCount += isLoose[triangle] ? 0 : isReversed[triangle] ^ isInverted[triangle];
-  }
   // Sheets are no solid. They stay open, so that the check keeps reporting them.
   if (isMostlyFlat) {
-    return { mesh: openMesh, flippedFaceCount: 0, looseFaceCount: 0, filledGapCount: 0 };
+    return {
+      mesh: openMesh,
+      faces: computeFaces(openMesh),
+      flippedFaceCount: 0,
+      looseFaceCount: 0,
+      filledGapCount: 0,
+    };
   }
+  const { mesh } = removeTriangles(flipTriangles(filled, isInverted), isLoose);
   return {
-    mesh: removeTriangles(flipTriangles(filled, isInverted), isLoose).mesh,
-    flippedFaceCount,
-    looseFaceCount,
+    mesh,
+    faces: mesh === filled ? faces : computeFaces(mesh),
+    ...countChangedFaces(isReversed, isInverted, isLoose),
     filledGapCount: Math.max(0, filling.changeCount - shells.shells.filter(isFlat).length),
   };
+}
+
+/** Only a new vertex can coincide with another, so only then is the mesh welded again. */
+function connectResult(mesh: LinkedMesh, faces: Faces, original: ConnectedMesh): ConnectedMesh {
+  if (mesh.indices.length === 0) {
+    return original;
+  }
+  const compacted = removeUnusedVertices(mesh);
+  return mesh.positions.length > original.positions.length
+    ? connectMesh(compacted)
+    : pairHalfEdges({ ...compacted, rings: mesh.rings }, faces);
 }
 
 /**
@@ -92,13 +124,13 @@ export async function repairMesh(original: ConnectedMesh): Promise<Repair> {
   const cleaning = removeRedundantFaces(welding.mesh);
   const pruning = removeStraySheets(cleaning.mesh);
   const separation = separateEdges(pruning.mesh);
-  const { mesh, flippedFaceCount, looseFaceCount, filledGapCount } = await closeSurface(
+  const { mesh, faces, flippedFaceCount, looseFaceCount, filledGapCount } = await closeSurface(
     separation.mesh,
   );
   const addedIndices = mesh.indices.subarray(separation.mesh.indices.length - 3 * looseFaceCount);
   const highlightedIndices = addedIndices.subarray(0, 3 * MAX_HIGHLIGHT_COUNT);
   return {
-    mesh: mesh.indices.length > 0 ? connectMesh(removeUnusedVertices(mesh)) : original,
+    mesh: connectResult(mesh, faces, original),
     report: {
       weldedVertexCount: welding.changeCount,
       degenerateFaceCount: cleaning.changeCount - cleaning.duplicateCount,
