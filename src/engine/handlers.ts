@@ -1,3 +1,4 @@
+import { createArchiveHandlers } from './archives/archiveHandlers';
 import type { Handlers } from './CallContext';
 import { createVectorHandlers } from './formats/vectorHandlers';
 import { createMultiViewHandlers } from './multi-view/multiViewHandlers';
@@ -20,6 +21,7 @@ export function createEngineHandlers(): Handlers<EngineApi> {
     ...createPhotoHandlers(photoCache),
     ...visionHandlers,
     ...createMultiViewHandlers({ photoCache, handlers: visionHandlers }),
+    ...createArchiveHandlers(),
     ...createCutOutHandlers(photoCache),
     ...createSolidHandlers(),
     ...createVectorHandlers(),

@@ -49,7 +49,7 @@ export class ExportLogRepository {
 }
 
 /** Returns the calendar day of `date` in the phone's time zone, as YYYY-MM-DD. */
-function formatLocalDate(date: Date): string {
+export function formatLocalDate(date: Date): string {
   return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
     .map((part) => String(part).padStart(2, '0'))
     .join('-');

@@ -71,11 +71,7 @@ export class MeshRepository {
       is_repaired: Number(importedFile?.isRepaired ?? false),
       details_json: JSON.stringify(details),
     };
-    const calibrated = Number(getModelUnit(design) === 'mm');
-    const statements = [
-      createUpsert('meshes', row),
-      createUpdate('projects', { calibrated }, { id: projectId }),
-    ];
+    const statements = [createUpsert('meshes', row)];
     if (views !== savedDesign.views) {
       const images = views.map(({ label, ...view }) => ({ viewLabel: label, ...view }));
       statements.push(...this.sourceImages.createImagesChange(projectId, images).statements);
@@ -86,7 +82,11 @@ export class MeshRepository {
         : this.vectorDocuments.createDeletionChange(projectId);
       statements.push(...change.statements);
     }
-    return { statements };
+    // Last, because the outline's change sets this column too.
+    const calibrated = Number(getModelUnit(design) === 'mm');
+    return {
+      statements: [...statements, createUpdate('projects', { calibrated }, { id: projectId })],
+    };
   }
 
   createStatisticsChange(projectId: string, statistics: MeshStatistics): ProjectChange {
@@ -102,7 +102,7 @@ export class MeshRepository {
   }
 }
 
-function parseMeshRow(storedRow: SqlRow): Omit<MeshDesign, 'views' | 'outline'> {
+export function parseMeshRow(storedRow: SqlRow): Omit<MeshDesign, 'views' | 'outline'> {
   const row = meshRowSchema.assert(storedRow);
   return {
     ...meshDetailsSchema.assert(JSON.parse(row.details_json)),

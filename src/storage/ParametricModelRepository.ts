@@ -1,6 +1,6 @@
 import type { ParametricDesign } from '../core/presets/parametricDesign';
 import { PARAMETRIC_MODEL_SCHEMA } from '../core/presets/validation';
-import type { SqlDatabase } from '../platform/database/SqlDatabase';
+import type { SqlDatabase, SqlRow } from '../platform/database/SqlDatabase';
 import { parseStoredRecord } from './DamagedProjectError';
 import type { ProjectChange } from './ProjectWriter';
 import { createSelect, createUpsert } from './statements';
@@ -13,15 +13,7 @@ export class ParametricModelRepository {
     const [row] = await this.database.queryRows(
       createSelect('parametric_models', { project_id: projectId }),
     );
-    return parseStoredRecord(projectId, () => ({
-      model: PARAMETRIC_MODEL_SCHEMA.assert({
-        preset: row.preset,
-        params: JSON.parse(String(row.params_json)),
-      }),
-      inactiveModels: PARAMETRIC_MODEL_SCHEMA.array().assert(
-        JSON.parse(String(row.inactive_models_json)),
-      ),
-    }));
+    return parseStoredRecord(projectId, () => parseParametricRow(row));
   }
 
   createDesignChange(projectId: string, design: ParametricDesign): ProjectChange {
@@ -33,4 +25,16 @@ export class ParametricModelRepository {
     };
     return { statements: [createUpsert('parametric_models', row)] };
   }
+}
+
+export function parseParametricRow(row: SqlRow): ParametricDesign {
+  return {
+    model: PARAMETRIC_MODEL_SCHEMA.assert({
+      preset: row.preset,
+      params: JSON.parse(String(row.params_json)),
+    }),
+    inactiveModels: PARAMETRIC_MODEL_SCHEMA.array().assert(
+      JSON.parse(String(row.inactive_models_json)),
+    ),
+  };
 }

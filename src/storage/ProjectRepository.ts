@@ -128,7 +128,7 @@ export class ProjectRepository {
   }
 }
 
-function validateProjectName(name: string): string {
+export function validateProjectName(name: string): string {
   const trimmedName = name.trim();
   const length = [...trimmedName].length;
   if (length < 1 || length > MAX_PROJECT_NAME_LENGTH) {
@@ -139,7 +139,7 @@ function validateProjectName(name: string): string {
   return trimmedName;
 }
 
-function parseProjectRow(storedRow: SqlRow): Project {
+export function parseProjectRow(storedRow: SqlRow): Project {
   const row = projectRowSchema.assert(storedRow);
   const { light_thumbnail_path: light, dark_thumbnail_path: dark } = row;
   return {

@@ -1,4 +1,5 @@
 import type { Platform } from '../platform/Platform';
+import { BackupRepository } from './backup/BackupRepository';
 import { EntitlementStore } from './EntitlementStore';
 import { ExportLogRepository } from './ExportLogRepository';
 import { MeshRepository } from './MeshRepository';
@@ -22,6 +23,7 @@ export interface Storage {
   readonly parametricModels: ParametricModelRepository;
   readonly printEstimates: PrintEstimateRepository;
   readonly exportLog: ExportLogRepository;
+  readonly backups: BackupRepository;
   readonly modelFiles: ModelFileRepository;
   readonly entitlement: EntitlementStore;
   readonly preferences: PreferenceStore;
@@ -46,6 +48,7 @@ export async function openStorage({
     parametricModels: new ParametricModelRepository(database),
     printEstimates: new PrintEstimateRepository(database),
     exportLog: new ExportLogRepository(database, createUuid),
+    backups: new BackupRepository(database, writer),
     modelFiles: new ModelFileRepository(database),
     entitlement: await EntitlementStore.loadEntitlement(database),
     preferences: await PreferenceStore.loadPreferences(database),

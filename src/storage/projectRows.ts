@@ -19,6 +19,14 @@ export async function readProjectRows(
   return rowsByTable;
 }
 
+/** Returns each path that `rowsByTable` refer to, once. */
+export function listFilePaths(rowsByTable: ProjectRows): string[] {
+  const values = PROJECT_TABLES.flatMap(({ name, pathColumns }) =>
+    rowsByTable[name].flatMap((row) => pathColumns.map((column) => row[column])),
+  );
+  return [...new Set(values.filter((value) => typeof value === 'string'))];
+}
+
 /** Returns the change that inserts `rowsByTable` as the project `copyId`, with copies of its files. */
 export function createCopyChange(rowsByTable: ProjectRows, copyId: string): ProjectChange {
   const statements: SqlStatement[] = [];

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { PaywallOpenerContext } from '../../features/subscription';
 import { useLayoutDirection } from '../../i18n/useLayoutDirection';
 import { useTheme } from '../../ui/theme';
+import { BackupRoute } from './BackupRoute';
 import { CalibrationRoute } from './CalibrationRoute';
 import { CaptureRoute } from './CaptureRoute';
 import { ExportRoute } from './ExportRoute';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeRoute} />
           <Stack.Screen name="Settings" component={SettingsRoute} />
+          <Stack.Screen name="Backup" component={BackupRoute} />
           <Stack.Screen name="ModelFiles" component={ModelFilesRoute} />
           <Stack.Screen name="Licences" component={LicencesRoute} />
           <Stack.Screen

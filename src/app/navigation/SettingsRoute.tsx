@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackupSettingsRow } from '../../features/backup';
 import { ModelFilesSettingsRow } from '../../features/model-files';
 import { SettingsScreen } from '../../features/settings';
 import type { RouteProps } from './routes';
@@ -12,6 +13,7 @@ export function SettingsRoute({ navigation }: RouteProps<'Settings'>): ReactElem
           key="modelFiles"
           onPress={() => navigation.navigate('ModelFiles')}
         />,
+        <BackupSettingsRow key="backup" onPress={() => navigation.navigate('Backup')} />,
       ]}
       onOpenLicences={() => navigation.navigate('Licences')}
       onBack={() => navigation.goBack()}

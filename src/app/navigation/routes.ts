@@ -9,6 +9,7 @@ export type RouteParameters = {
   Home: undefined;
   Settings: undefined;
   Licences: undefined;
+  Backup: undefined;
   ModelFiles: undefined;
   Paywall: undefined;
   /** With `projectId`, the photo replaces that project's. */

@@ -8,6 +8,11 @@ export type EngineErrorCode =
   | 'fileUnreadable'
   | 'imageEmpty'
   | 'imageUnsupported'
+  | 'imageAnimated'
+  | 'imageJpegCoding'
+  | 'imageCmyk'
+  | 'imageHeic'
+  | 'imageNotReduced'
   | 'imageTruncated'
   | 'imageCorrupt'
   | 'imageTooLarge'
@@ -20,6 +25,8 @@ export type EngineErrorCode =
   | 'meshCorrupt'
   | 'meshTooLarge'
   | 'meshTooLargeForStep'
+  | 'archiveUnsupported'
+  | 'archiveCorrupt'
   | 'nothingToExport';
 
 export class EngineError extends Error {

@@ -1,3 +1,4 @@
+import type { ArchiveApi } from './archiveApi';
 import type { CutOutApi } from './cutOutApi';
 import type { MeshCheckApi, MultiViewApi } from './meshApi';
 import type { PhotoApi } from './photoApi';
@@ -9,6 +10,7 @@ import type { VectorApi } from './vectorApi';
 /** Every engine method takes one JSON request and gives one JSON result. Any call can be repeated. */
 export interface EngineApi
   extends
+    ArchiveApi,
     CutOutApi,
     MeshCheckApi,
     MultiViewApi,

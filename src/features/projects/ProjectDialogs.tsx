@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
 import { ContextMenu } from '../../ui/components/ContextMenu';
+import { BackupSheet } from '../backup';
 import type { GridMetrics } from './computeGridMetrics';
 import { DeleteSheet } from './DeleteSheet';
 import { ProjectCardContent } from './ProjectCard';
@@ -12,7 +14,7 @@ import { PROJECT_ACTION_LABELS } from './projectLabels';
 import { RenameSheet } from './RenameSheet';
 import { listAvailableActions, type ProjectActions } from './useProjectActions';
 
-const ACTION_ICONS = { rename: Pencil, duplicate: Copy, delete: Trash2 };
+const ACTION_ICONS = { rename: Pencil, duplicate: Copy, backUp: Archive, delete: Trash2 };
 
 interface ProjectDialogsProps {
   readonly actions: ProjectActions;
@@ -47,6 +49,8 @@ export function ProjectDialogs({ actions, metrics }: ProjectDialogsProps): React
       );
     case 'rename':
       return <RenameSheet isOpen={isOpen} project={project} onClose={closeDialog} />;
+    case 'backUp':
+      return <BackupSheet isOpen={isOpen} project={project} onClose={closeDialog} />;
     case 'delete':
     case 'damaged':
       return (

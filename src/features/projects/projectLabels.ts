@@ -13,5 +13,6 @@ export const PROJECT_TYPE_LABELS: Readonly<Record<ProjectType, MessageDescriptor
 export const PROJECT_ACTION_LABELS: Readonly<Record<ProjectAction, MessageDescriptor>> = {
   rename: msg`Rename`,
   duplicate: msg`Duplicate`,
+  backUp: msg`Back up`,
   delete: msg`Delete`,
 };

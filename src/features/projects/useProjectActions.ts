@@ -14,11 +14,11 @@ import type { ProjectEntry } from './useProjectList';
 /** The screen at which a project continues. */
 export type ProjectStep = 'calibration' | 'editor';
 
-export type ProjectAction = 'rename' | 'duplicate' | 'delete';
+export type ProjectAction = 'rename' | 'duplicate' | 'backUp' | 'delete';
 
 export type ProjectDialog =
   | { readonly kind: 'menu'; readonly project: ProjectEntry; readonly anchor: LayoutRectangle }
-  | { readonly kind: 'rename' | 'delete' | 'damaged'; readonly project: ProjectEntry };
+  | { readonly kind: 'rename' | 'backUp' | 'delete' | 'damaged'; readonly project: ProjectEntry };
 
 export interface ProjectActions {
   /** The latest dialog. It outlasts `isDialogOpen`, so that its exit animation has content. */
@@ -31,7 +31,7 @@ export interface ProjectActions {
 }
 
 export function listAvailableActions(project: ProjectEntry): readonly ProjectAction[] {
-  return project.type === 'damaged' ? ['delete'] : ['rename', 'duplicate', 'delete'];
+  return project.type === 'damaged' ? ['delete'] : ['rename', 'duplicate', 'backUp', 'delete'];
 }
 
 export function useProjectActions(

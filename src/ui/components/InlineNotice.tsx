@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { color: 'accent', icon: Info },
+  success: { color: 'success', icon: CircleCheck },
   warning: { color: 'warning', icon: TriangleAlert },
   error: { color: 'danger', icon: CircleAlert },
 } as const;

@@ -1,0 +1,3 @@
+export { BackupScreen } from './BackupScreen';
+export { BackupSettingsRow } from './BackupSettingsRow';
+export { BackupSheet } from './BackupSheet';
