@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,6 +26,8 @@ interface ViewSheetProps {
   readonly notice?: ReactNode;
   /** Without it, the rotation makes no difference and is not offered. */
   readonly onRotate?: (label: ViewLabel) => void;
+  /** Offered only for a view of a multi-view mesh. It closes the sheet. */
+  readonly onCutOut?: (label: ViewLabel) => void;
   readonly onRetake: (label: ViewLabel) => void;
   readonly onRemove: (label: ViewLabel) => void;
   readonly onClose: () => void;
@@ -35,6 +38,7 @@ export function ViewSheet({
   view: openView,
   notice,
   onRotate,
+  onCutOut,
   onRetake,
   onRemove,
   onClose,
@@ -77,6 +81,14 @@ export function ViewSheet({
       {notice}
       <View style={styles.buttons}>
         <Button icon={Camera} label={t`Retake`} onPress={() => closeAndRun(onRetake)} />
+        {onCutOut && (
+          <Button
+            variant="secondary"
+            icon={Scissors}
+            label={t`Smart cut-out`}
+            onPress={() => closeAndRun(onCutOut)}
+          />
+        )}
         <ButtonRow>
           {onRotate && (
             <Button

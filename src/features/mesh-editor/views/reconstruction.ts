@@ -17,11 +17,11 @@ export function createReconstructionRequest({
   typedLengths,
 }: Pick<MeshDesign, 'views' | 'typedLengths'>): ReconstructionRequest {
   return {
-    views: views.map(({ label, photo, calibration, quarterTurnCount }): View => {
+    views: views.map(({ label, photo, calibration, quarterTurnCount, guide }): View => {
       // The engine looks for a card in the other views. The front's scale is the user's to confirm.
       const frontReference = calibration?.reference ?? { method: 'none' };
       const reference = label === 'front' ? frontReference : null;
-      return { label, photo, reference, quarterTurnCount };
+      return { label, photo, reference, quarterTurnCount, guide };
     }),
     measuredSize: typedLengths[getViewsUnit({ views })].measuredSize,
   };

@@ -8,8 +8,10 @@ import {
   type ViewLabel,
   type ViewStatuses,
 } from '../../../core/mesh/views';
+import type { PartGuide } from '../../../core/vector/partGuide';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
 import { ViewSheet, ViewSlot, ViewSlotRow, type ViewSlotState } from '../../capture';
+import { CutOutSheet } from '../../model-files';
 import type { MeshSession } from '../useMeshSession';
 import { RETAKE_TEXTS } from './retakeTexts';
 
@@ -27,6 +29,10 @@ export function useViewControls(
 ): ViewControls {
   const { t } = useLingui();
   const [openLabel, setOpenLabel] = useState<ViewLabel | null>(null);
+  const [cutOutTarget, setCutOutTarget] = useState<{ label: ViewLabel; isOpen: boolean } | null>(
+    null,
+  );
+  const cutOutView = cutOutTarget && findView(views, cutOutTarget.label);
   const openStatus = openLabel && statuses?.[openLabel];
   const retakeText = openStatus?.kind === 'retake' ? RETAKE_TEXTS[openStatus.reason] : null;
 
@@ -44,17 +50,27 @@ export function useViewControls(
     );
   }
 
+  function setGuide(label: ViewLabel, guide: PartGuide | undefined): void {
+    editViews((currentViews) =>
+      currentViews.map((view) => (view.label === label ? { ...view, guide } : view)),
+    );
+  }
+
   function describeSlot(label: ViewLabel): { state: ViewSlotState; statusText: string } {
     if (!findView(views, label)) {
       return { state: 'empty', statusText: t`Add` };
     }
+    const pendingSlot = { state: 'pending', statusText: t`Waiting` } as const;
     switch (statuses?.[label]?.kind) {
       case 'used':
-        return { state: 'ready', statusText: t`Used` };
+        // No view is used without the front one.
+        return statuses.front?.kind === 'used'
+          ? { state: 'ready', statusText: t`Used` }
+          : pendingSlot;
       case 'retake':
         return { state: 'retake', statusText: t`Retake` };
       default:
-        return { state: 'pending', statusText: t`Waiting` };
+        return pendingSlot;
     }
   }
 
@@ -75,24 +91,39 @@ export function useViewControls(
   return {
     slots: <ViewSlotRow>{VIEW_LABELS.map(renderSlot)}</ViewSlotRow>,
     sheet: (
-      <ViewSheet
-        view={openLabel ? findView(views, openLabel) : undefined}
-        notice={
-          retakeText && (
-            <InlineNotice
-              tone="warning"
-              title={t(retakeText.cause)}
-              message={t(retakeText.advice)}
-            />
-          )
-        }
-        onRotate={views.length > 1 ? rotateView : undefined}
-        onRetake={navigation.onCapture}
-        onRemove={(label) =>
-          editViews((currentViews) => currentViews.filter((view) => view.label !== label))
-        }
-        onClose={() => setOpenLabel(null)}
-      />
+      <>
+        <ViewSheet
+          view={openLabel ? findView(views, openLabel) : undefined}
+          notice={
+            retakeText && (
+              <InlineNotice
+                tone="warning"
+                title={t(retakeText.cause)}
+                message={t(retakeText.advice)}
+              />
+            )
+          }
+          onRotate={views.length > 1 ? rotateView : undefined}
+          onCutOut={
+            views.length > 1 ? (label) => setCutOutTarget({ label, isOpen: true }) : undefined
+          }
+          onRetake={navigation.onCapture}
+          onRemove={(label) =>
+            editViews((currentViews) => currentViews.filter((view) => view.label !== label))
+          }
+          onClose={() => setOpenLabel(null)}
+        />
+        {cutOutView && (
+          <CutOutSheet
+            isOpen={cutOutTarget.isOpen}
+            photo={cutOutView.photo}
+            reference={cutOutView.calibration?.reference ?? null}
+            guide={cutOutView.guide}
+            onChange={(guide) => setGuide(cutOutView.label, guide)}
+            onClose={() => setCutOutTarget({ ...cutOutTarget, isOpen: false })}
+          />
+        )}
+      </>
     ),
   };
 }
