@@ -1,3 +1,4 @@
+import { clampValue } from '../image/statistics';
 import { ColorClass, type BackgroundModel } from './backgroundModel';
 import type { Scene } from './describeScene';
 import { solveMinimumCut } from './minimumCut';
@@ -5,8 +6,12 @@ import type { RegionGraph } from './RegionGraph';
 
 /** Regions of one colour class merge across mean steps below each of these in turn. */
 const MERGE_STEPS = [0.008, 0.016, 0.028];
-/** The open background absorbs its neighbours across mean steps below this, this many times. */
-const MAX_PENUMBRA_STEP = 0.03;
+/** A penumbra's mean step grows with the shadow's depth, within these limits. An edge's equals its depth. */
+const PENUMBRA_STEP_PER_DEPTH = 0.25;
+const MIN_PENUMBRA_STEP = 0.035;
+const MAX_PENUMBRA_STEP = 0.13;
+/** The boundary of a smaller region is too short for its mean step to be trusted that far. */
+const MIN_SHADOW_CELL_COUNT = 150;
 const ABSORPTION_COUNT = 3;
 /** A region is open background when this many of its cells, and this share, certainly are. */
 const MIN_OPEN_CELL_COUNT = 200;
@@ -62,15 +67,42 @@ function findOpenRegions(
   );
 }
 
+/** Merges the open background with each neighbour whose boundary is soft for that neighbour's contrast. */
+function absorbShadows(scene: Scene, partition: Partition): Partition {
+  const { graph } = partition;
+  const { relativeColors, superpixels } = scene;
+  const isOpen = findOpenRegions(scene, partition);
+  const cellCounts = sumByRegion(partition, (index) => superpixels.cellCounts[index]);
+  const lightnessSums = sumByRegion(
+    partition,
+    (index) => superpixels.cellCounts[index] * relativeColors[index * 3],
+  );
+  return contractPartition(partition, (edge) => {
+    const first = graph.firstNodes[edge];
+    const second = graph.secondNodes[edge];
+    const neighbor = isOpen[first] ? second : first;
+    const depth =
+      cellCounts[neighbor] > MIN_SHADOW_CELL_COUNT
+        ? -lightnessSums[neighbor] / cellCounts[neighbor]
+        : 0;
+    const maxStep = clampValue(
+      PENUMBRA_STEP_PER_DEPTH * depth,
+      MIN_PENUMBRA_STEP,
+      MAX_PENUMBRA_STEP,
+    );
+    return isOpen[first] + isOpen[second] > 0 && graph.getMeanStep(edge) < maxStep;
+  });
+}
+
 /**
  * Average-linkage agglomeration. Each colour class consolidates first, so that a short gap in an
  * object's edge is averaged with the rest of that edge. Then soft shadows join the background.
  */
 function mergeSuperpixels(scene: Scene, { colorClasses }: BackgroundModel): Partition {
-  let partition = {
+  let partition: Partition = {
     graph: scene.graph,
     labels: new Int32Array(colorClasses.length).map((_, index) => index),
-  } as Partition;
+  };
   for (const maxStep of MERGE_STEPS) {
     const { graph, labels } = partition;
     const classes = new Uint8Array(graph.nodeCount);
@@ -82,19 +114,9 @@ function mergeSuperpixels(scene: Scene, { colorClasses }: BackgroundModel): Part
         classes[graph.firstNodes[edge]] === classes[graph.secondNodes[edge]],
     );
   }
-  for (
-    let absorption = 0;
-    absorption < ABSORPTION_COUNT && scene.typicalStep < MAX_PENUMBRA_STEP;
-    absorption++
-  ) {
-    const { graph } = partition;
-    const isOpen = findOpenRegions(scene, partition);
-    partition = contractPartition(
-      partition,
-      (edge) =>
-        graph.getMeanStep(edge) < MAX_PENUMBRA_STEP &&
-        isOpen[graph.firstNodes[edge]] + isOpen[graph.secondNodes[edge]] > 0,
-    );
+  const absorptionCount = scene.typicalStep < MIN_PENUMBRA_STEP ? ABSORPTION_COUNT : 0;
+  for (let absorption = 0; absorption < absorptionCount; absorption++) {
+    partition = absorbShadows(scene, partition);
   }
   return partition;
 }

@@ -9,6 +9,7 @@ const NOISE_LEVELS = 5;
 /** A ramp counts as a step of this share of its slope, since a defocused edge is a steep ramp. */
 const MIN_STEP_SHARE = 0.25;
 
+const NEGLIGIBLE_GRADIENT = 0.008 ** 2;
 const STEPS_PER_LOG_UNIT = 32;
 /** Sensor noise is constant in sRGB levels, so it grows in the darks of a log image. */
 const NOISE_VARIANCES = Float32Array.from(
@@ -65,6 +66,11 @@ export function computeEdgeMaps({ width, height, colors }: LogColorImage, area: 
     const noiseVariance = NOISE_VARIANCES[(colors[offset] * STEPS_PER_LOG_UNIT) | 0];
     const gain = (horizontal + vertical) / (horizontal + vertical + noiseVariance);
     gradients[cell] = (horizontal + vertical) * gain * gain;
+    if (gradients[cell] < NEGLIGIBLE_GRADIENT) {
+      // The width of so faint an edge is noise, so it counts as half a step.
+      horizontalSteps[cell] = verticalSteps[cell] = Math.sqrt(gradients[cell] / 8);
+      continue;
+    }
     horizontalSteps[cell] =
       gain * computeStep(horizontal, multiplyDifferences(colors, offset, 3, 2));
     verticalSteps[cell] =

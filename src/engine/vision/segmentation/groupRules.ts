@@ -2,8 +2,8 @@ import { computeContrast } from './logColor';
 import { MAX_BLEEDING_SHARE, type PartModel } from './partModel';
 import { computeCompactness, Role, type RegionGroup } from './regionGroups';
 
-/** A group with less contact than this share of its perimeter does not lie on the outline. */
-const MIN_CONTACT_SHARE = 0.1;
+/** A group with less contact than this share of its perimeter is an opening with a narrow mouth. */
+const MIN_CONTACT_SHARE = 0.05;
 /** An object's edge is sharp along most of its length; a penumbra or a highlight is not. */
 const MIN_SHARP_SHARE = 0.6;
 const MIN_HOLE_EDGE_SHARE = 0.45;
@@ -43,27 +43,30 @@ function hasBackgroundColors({ litArea, shadowArea, area }: RegionGroup): boolea
   return litArea + shadowArea > MIN_BACKGROUND_SHARE * area;
 }
 
-function isFringe(group: RegionGroup, model: PartModel | null): boolean {
-  const contact = group.contacts[Role.part];
-  const width = group.area / contact;
-  return (
-    contact > MIN_FRINGE_CONTACT_SHARE * group.perimeter &&
-    group.area < MAX_FRINGE_AREA_RATIO * group.largestAdjacentPartArea &&
-    (model?.isPlain
-      ? width < MAX_PLAIN_FRINGE_WIDTH
-      : width < MAX_ASSEMBLY_FRINGE_WIDTH &&
-        group.shadowArea > MIN_FRINGE_SHADOW_SHARE * group.area)
-  );
+function isFringe(group: RegionGroup, isPlain: boolean): boolean {
+  const { contacts, perimeter, area } = group;
+  const minContact = MIN_FRINGE_CONTACT_SHARE * perimeter;
+  if (
+    contacts[Role.part] < minContact ||
+    area > MAX_FRINGE_AREA_RATIO * group.largestAdjacentPartArea
+  ) {
+    return false;
+  }
+  const width = area / contacts[Role.part];
+  return isPlain
+    ? width < MAX_PLAIN_FRINGE_WIDTH
+    : width < MAX_ASSEMBLY_FRINGE_WIDTH &&
+        contacts[Role.background] > minContact &&
+        group.shadowArea > MIN_FRINGE_SHADOW_SHARE * area;
 }
 
 /** Returns whether an undecided group is a grey or steel piece of the part's outline. */
 export function extendsPart(group: RegionGroup, model: PartModel | null): boolean {
   const contact = group.contacts[Role.background];
-  return (
+  const hasEdge =
     contact > MIN_CONTACT_SHARE * group.perimeter &&
-    group.sharpBackgroundContact > MIN_SHARP_SHARE * contact &&
-    !isFringe(group, model)
-  );
+    group.sharpBackgroundContact > MIN_SHARP_SHARE * contact;
+  return hasEdge && !isFringe(group, model?.isPlain ?? false);
 }
 
 /** Returns whether an undecided group is the background seen at the bottom of the hole beside it. */
