@@ -3,6 +3,7 @@ import {
   MAX_PHOTO_BYTE_COUNT,
   MAX_PHOTO_PIXEL_COUNT,
   MAX_STORED_SIDE_PX,
+  type ConversionReason,
 } from '../protocol/photoApi';
 import { readHeicSize } from './heicContainer';
 import { identifyImageFormat, type DecodableFormat, type ImageFormat } from './imageFormat';
@@ -34,27 +35,35 @@ function assertWithinLimits(byteCount: number, { width, height }: ImageSize): vo
 
 function assertSupportedCoding(bytes: Uint8Array, format: ImageFormat): void {
   if (format === 'webp' && isAnimatedWebp(bytes)) {
-    throw new EngineError('imageUnsupported', 'Expected a still WebP, received an animation');
+    throw new EngineError('imageAnimated', 'Expected a still WebP, received an animation');
   }
   const frame = format === 'jpeg' ? readJpegFrame(bytes) : null;
   if (frame && (!frame.isHuffmanDct || frame.bitDepth !== 8)) {
     throw new EngineError(
-      'imageUnsupported',
+      'imageJpegCoding',
       `Expected an 8-bit Huffman-coded DCT JPEG, received bitDepth ${frame.bitDepth} and isHuffmanDct ${frame.isHuffmanDct}`,
     );
   }
 }
 
+export type PhotoInspection =
+  { readonly format: DecodableFormat } | { readonly conversionReason: ConversionReason };
+
 /**
  * Decides from the header alone how a photo is imported: returns its format when the engine can
- * decode it, and null when the platform must convert it first. Throws an `image…` error otherwise.
+ * decode it, or why the platform must convert it first. Throws an `image…` error otherwise.
  */
-export function inspectPhoto(bytes: Uint8Array): DecodableFormat | null {
+export function inspectPhoto(bytes: Uint8Array): PhotoInspection {
   const format = identifyImageFormat(bytes);
   const size = SIZE_READERS[format](bytes);
   assertWithinLimits(bytes.length, size);
   assertSupportedCoding(bytes, format);
-  const isCmyk = format === 'jpeg' && readJpegFrame(bytes).componentCount === CMYK_COMPONENT_COUNT;
+  if (format === 'heic') {
+    return { conversionReason: 'heic' };
+  }
+  if (format === 'jpeg' && readJpegFrame(bytes).componentCount === CMYK_COMPONENT_COUNT) {
+    return { conversionReason: 'cmyk' };
+  }
   const isOversized = Math.max(size.width, size.height) > MAX_STORED_SIDE_PX;
-  return format === 'heic' || isCmyk || isOversized ? null : format;
+  return isOversized ? { conversionReason: 'oversized' } : { format };
 }

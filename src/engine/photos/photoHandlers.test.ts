@@ -163,13 +163,16 @@ describe('refusals', () => {
     bytes.fill(~bytes[offset], offset, offset + 1);
   const arithmeticJpeg = readFixture('baseline.jpg');
   arithmeticJpeg[arithmeticJpeg.indexOf('ffc0', 0, 'hex') + 1] = 0xc9;
+  const twelveBitJpeg = readFixture('baseline.jpg');
+  twelveBitJpeg[twelveBitJpeg.indexOf('ffc0', 0, 'hex') + 4] = 12;
   const palettePng = readFixture('palette.png');
 
   test.each([
     ['an empty file', 'imageEmpty', Buffer.alloc(0)],
     ['a PDF', 'imageUnsupported', Buffer.from('%PDF-1.7 document')],
-    ['an animated WebP', 'imageUnsupported', readFixture('animated.webp')],
-    ['an arithmetic-coded JPEG', 'imageUnsupported', arithmeticJpeg],
+    ['an animated WebP', 'imageAnimated', readFixture('animated.webp')],
+    ['an arithmetic-coded JPEG', 'imageJpegCoding', arithmeticJpeg],
+    ['a 12-bit JPEG', 'imageJpegCoding', twelveBitJpeg],
     ['a 400 MP JPEG', 'imageTooLarge', createJpegWithSize(20_000, 20_000)],
     ['a JPEG without its end', 'imageTruncated', readFixture('baseline.jpg').subarray(0, -8)],
     [

@@ -43,13 +43,17 @@ export function createPhotoHandlers(photoCache: PhotoCache): Handlers<PhotoApi> 
   return {
     async preparePhoto(request) {
       const sourceBytes = decodeBase64(request.data);
-      const format = inspectPhoto(sourceBytes);
+      const inspection = inspectPhoto(sourceBytes);
       const tags = await readExifTags(sourceBytes);
       const focalLength35Mm = request.focalLength35Mm || tags.focalLength35Mm;
-      if (format === null) {
-        return { status: 'needsConversion', focalLength35Mm };
+      if ('conversionReason' in inspection) {
+        return { status: 'needsConversion', reason: inspection.conversionReason, focalLength35Mm };
       }
-      const { bytes, image } = await createStoredPhoto(sourceBytes, format, tags.orientation);
+      const { bytes, image } = await createStoredPhoto(
+        sourceBytes,
+        inspection.format,
+        tags.orientation,
+      );
       photoCache.storeImage(request.path, image);
       return {
         status: 'ready',

@@ -15,11 +15,17 @@ export interface PreparePhotoRequest {
   readonly focalLength35Mm: number | null;
 }
 
+export type ConversionReason = 'heic' | 'cmyk' | 'oversized';
+
 export type PreparePhotoResult =
   /** `data` decodes without error, holds no metadata but its orientation, and is to be stored. */
   | { readonly status: 'ready'; readonly data: Base64; readonly info: PhotoInfo }
-  /** A HEIC, CMYK or oversized photo: convert it with the platform's compressor and call again. */
-  | { readonly status: 'needsConversion'; readonly focalLength35Mm: number | null };
+  /** Convert the photo with the platform's compressor and call again. */
+  | {
+      readonly status: 'needsConversion';
+      readonly reason: ConversionReason;
+      readonly focalLength35Mm: number | null;
+    };
 
 export interface PhotoApi {
   /** Rejects with one of the `image…` error codes. */

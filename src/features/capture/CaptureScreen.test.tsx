@@ -145,19 +145,32 @@ describe('import', () => {
     expect(photo.focalLength35Mm).toBeGreaterThan(0);
   });
 
-  test('reports a photo that the converter returns unchanged as unsupported', async () => {
+  test('names CMYK when the converter returns such a photo unchanged', async () => {
+    const cmykPhoto = readPhoto('test/fixtures/photo-formats/cmyk.jpg');
     await renderCapture((platform) => {
-      platform.photoLibrary.pickPhoto.mockResolvedValue(HEIC_PHOTO);
-      platform.convertPhoto.mockResolvedValue(HEIC_PHOTO.data);
+      platform.photoLibrary.pickPhoto.mockResolvedValue(cmykPhoto);
+      platform.convertPhoto.mockResolvedValue(cmykPhoto.data);
     });
 
     await pressButton('Gallery');
 
-    expect(await screen.findByText('This file type isn’t supported')).toBeOnTheScreen();
+    expect(await screen.findByText('This photo uses print colours (CMYK)')).toBeOnTheScreen();
+  });
+
+  test('names HEIC when the converter rejects such a photo', async () => {
+    await renderCapture((platform) => {
+      platform.photoLibrary.pickPhoto.mockResolvedValue(HEIC_PHOTO);
+      platform.convertPhoto.mockRejectedValue(new Error('decode failed'));
+    });
+
+    await pressButton('Gallery');
+
+    expect(await screen.findByText('This HEIC photo couldn’t be converted')).toBeOnTheScreen();
   });
 
   test.each([
     ['This file is empty', ''],
+    ['This image is an animation', readPhoto('test/fixtures/photo-formats/animated.webp').data],
     ['This file type isn’t supported', readPhoto('package.json').data],
     [
       'This photo is incomplete',

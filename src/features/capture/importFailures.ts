@@ -45,6 +45,26 @@ const IMAGE_FAILURES: Readonly<Partial<Record<EngineErrorCode, ImportFailure>>> 
     title: msg`This file type isn’t supported`,
     message: msg`Choose a JPEG, PNG or WebP photo, or take a new one.`,
   },
+  imageAnimated: {
+    title: msg`This image is an animation`,
+    message: msg`Save one frame as a photo, or take a new one.`,
+  },
+  imageJpegCoding: {
+    title: msg`This JPEG uses a rare encoding`,
+    message: msg`12-bit, lossless and arithmetic-coded JPEGs can’t be read. Save it as a standard JPEG or a PNG.`,
+  },
+  imageCmyk: {
+    title: msg`This photo uses print colours (CMYK)`,
+    message: msg`This phone couldn’t convert them. Save it in RGB, or take a new photo.`,
+  },
+  imageHeic: {
+    title: msg`This HEIC photo couldn’t be converted`,
+    message: msg`Save it as a JPEG, or take a new photo.`,
+  },
+  imageNotReduced: {
+    title: msg`This phone couldn’t shrink the photo`,
+    message: msg`Choose a smaller copy, or take a new photo.`,
+  },
   imageTruncated: {
     title: msg`This photo is incomplete`,
     message: msg`Part of the file is missing. Download it again, or choose another photo.`,

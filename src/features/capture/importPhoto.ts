@@ -1,8 +1,8 @@
 import type { Base64 } from '../../core/base64';
 import type { Photo } from '../../core/calibration/calibration';
 import type { EngineClient } from '../../engine/client/EngineClient';
-import { EngineError } from '../../engine/protocol/EngineError';
-import { MAX_STORED_SIDE_PX } from '../../engine/protocol/photoApi';
+import { EngineError, type EngineErrorCode } from '../../engine/protocol/EngineError';
+import { MAX_STORED_SIDE_PX, type ConversionReason } from '../../engine/protocol/photoApi';
 import { StorageFullError } from '../../platform/files/StorageFullError';
 import type { SourcePhoto } from '../../platform/photos/SourcePhoto';
 import type { Platform } from '../../platform/Platform';
@@ -25,13 +25,26 @@ export interface ImportTarget {
   readonly formatProjectName: (ordinal: number) => string;
 }
 
-async function convertPhoto({ platform }: ImportServices, data: Base64): Promise<Base64> {
+const CONVERSION_ERROR_CODES: Readonly<Record<ConversionReason, EngineErrorCode>> = {
+  heic: 'imageHeic',
+  cmyk: 'imageCmyk',
+  oversized: 'imageNotReduced',
+};
+
+async function convertPhoto(
+  { platform }: ImportServices,
+  data: Base64,
+  reason: ConversionReason,
+): Promise<Base64> {
   try {
     return await platform.convertPhoto(data, MAX_STORED_SIDE_PX);
   } catch (error) {
     throw error instanceof StorageFullError
       ? error
-      : new EngineError('imageUnsupported', `The system could not convert the photo: ${error}`);
+      : new EngineError(
+          CONVERSION_ERROR_CODES[reason],
+          `The system could not convert the photo: ${error}`,
+        );
   }
 }
 
@@ -45,12 +58,15 @@ async function preparePhoto(
   const { engine } = services;
   let result = await engine.call('preparePhoto', { ...source, path }, { signal });
   if (result.status === 'needsConversion') {
-    const data = await convertPhoto(services, source.data);
+    const data = await convertPhoto(services, source.data, result.reason);
     const { focalLength35Mm } = result;
     result = await engine.call('preparePhoto', { data, focalLength35Mm, path }, { signal });
   }
   if (result.status === 'needsConversion') {
-    throw new EngineError('imageUnsupported', 'The converted photo still needs a conversion');
+    throw new EngineError(
+      CONVERSION_ERROR_CODES[result.reason],
+      `The converted photo is still ${result.reason}`,
+    );
   }
   return { photo: { ...result.info, path }, data: result.data };
 }
