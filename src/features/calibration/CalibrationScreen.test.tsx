@@ -51,11 +51,12 @@ async function renderCalibration({ file, ...size }: typeof TWO_CARDS, stored?: C
     ...(stored ? [sourceImages.createCalibrationChange(PROJECT_ID, 'single', stored, 1)] : []),
   );
   const onSaved = jest.fn();
+  const onBack = jest.fn();
   await renderWithProviders(
     <CalibrationScreen
       projectId={PROJECT_ID}
       viewLabel="single"
-      onBack={jest.fn()}
+      onBack={onBack}
       onRetake={jest.fn()}
       onSaved={onSaved}
     />,
@@ -69,7 +70,7 @@ async function renderCalibration({ file, ...size }: typeof TWO_CARDS, stored?: C
     return sourceImages.getSourceImage(PROJECT_ID, 'single');
   }
 
-  return { ...services, saveWith };
+  return { ...services, saveWith, onBack };
 }
 
 function pressButton(name: string) {
@@ -238,5 +239,38 @@ describe('saving', () => {
     platform.setDiskFull(false);
 
     expect((await saveWith('Continue')).mmPerPx).toBe(80 / 400);
+  });
+});
+
+describe('Back', () => {
+  test('leaves at once after a detection alone', async () => {
+    const { onBack } = await renderCalibration(TWO_CARDS);
+
+    pressButton('Back');
+
+    expect(onBack).toHaveBeenCalled();
+  });
+
+  test('asks before it drops a moved point', async () => {
+    const { onBack } = await renderCalibration(BLANK, STORED_RULER);
+    await dragThroughScreenPoints([
+      { x: 500, y: 100 },
+      { x: 400, y: 100 },
+    ]);
+
+    pressButton('Back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    expect(onBack).not.toHaveBeenCalled();
+  });
+
+  test('drops a typed length once the user confirms', async () => {
+    const { onBack } = await renderCalibration(TWO_CARDS);
+    typeLength('Part thickness (optional)', '3');
+
+    pressButton('Back');
+    pressButton('Discard changes');
+
+    expect(onBack).toHaveBeenCalledTimes(1);
   });
 });

@@ -8,11 +8,13 @@ import type { SourceImage, ViewLabel } from '../../storage/SourceImageRepository
 import { useStorage } from '../../storage/StorageContext';
 import { usePhotoImage } from '../../ui/canvas/usePhotoImage';
 import { Button } from '../../ui/components/Button';
+import { ConfirmationSheet } from '../../ui/components/ConfirmationSheet';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { LoadingState } from '../../ui/components/LoadingState';
 import { Screen } from '../../ui/components/Screen';
 import type { PanelInsets } from '../../ui/components/ToolPanel';
 import { TopBar } from '../../ui/components/TopBar';
+import { useAndroidBack } from '../../ui/components/useAndroidBack';
 import { useTheme } from '../../ui/theme';
 import { CalibrationBarAction } from './CalibrationBarAction';
 import { CalibrationPanel } from './CalibrationPanel';
@@ -82,15 +84,31 @@ function CalibrationEditor({
   );
   const save = useCalibrationSave(projectId, viewLabel, onSaved);
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
+  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+  const requestExit = (): void => (model.draft.hasEdits ? setIsConfirmingExit(true) : onBack());
+  useAndroidBack(true, requestExit);
 
   return (
-    <Screen>
+    <Screen
+      overlays={
+        <ConfirmationSheet
+          isOpen={isConfirmingExit}
+          title={t`Leave without saving?`}
+          message={t`The points that you moved and the lengths that you typed will be lost.`}
+          confirmLabel={t`Discard changes`}
+          cancelLabel={t`Keep editing`}
+          isDestructive
+          onConfirm={onBack}
+          onCancel={() => setIsConfirmingExit(false)}
+        />
+      }
+    >
       <CalibrationCanvas model={model} photo={photo} image={image} panelInsets={panelInsets} />
       {/* Opaque, because the photo's edge would show through a translucent bar as a stripe. */}
       <View style={{ backgroundColor: colors.background }}>
         <TopBar
           title={t`Set the scale`}
-          onBack={onBack}
+          onBack={requestExit}
           action={<CalibrationBarAction model={model} onRetake={onRetake} />}
         />
       </View>

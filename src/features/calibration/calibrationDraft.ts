@@ -26,6 +26,8 @@ export interface CalibrationDraft {
   readonly sheetSize: SheetSize;
   readonly placements: Readonly<Record<ReferenceKind, Placement>>;
   readonly lengthsMm: Readonly<Record<LengthField, number | null>>;
+  /** True once the user has moved a handle or typed a length. */
+  readonly hasEdits: boolean;
 }
 
 export type DraftAction =
@@ -82,9 +84,16 @@ export function reduceDraft(draft: CalibrationDraft, action: DraftAction): Calib
     case 'selectSheetSize':
       return { ...draft, sheetSize: action.sheetSize };
     case 'setLength':
-      return { ...draft, lengthsMm: { ...draft.lengthsMm, [action.field]: action.lengthMm } };
+      return {
+        ...draft,
+        lengthsMm: { ...draft.lengthsMm, [action.field]: action.lengthMm },
+        hasEdits: true,
+      };
     case 'moveHandle':
-      return setPlacement(draft, draft.kind, moveHandle(placement, action.index, action.point));
+      return {
+        ...setPlacement(draft, draft.kind, moveHandle(placement, action.index, action.point)),
+        hasEdits: true,
+      };
     case 'selectCandidate':
       return { ...placeCandidate(draft, action.candidate), kind: action.candidate.method };
     case 'applyDetection':
@@ -108,6 +117,7 @@ export function createDraft(photo: PhotoInfo, calibration: Calibration): Calibra
       ruler: createDefaultPlacement('ruler', photo),
     },
     lengthsMm: { lineLength: null, width: null, height: null, thickness: thicknessMm },
+    hasEdits: false,
   };
   const restorePoints = (kind: ReferenceKind, points: readonly ImagePoint[]): CalibrationDraft => ({
     ...setPlacement(draft, kind, createStoredPlacement(points)),
