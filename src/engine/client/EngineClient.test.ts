@@ -129,6 +129,18 @@ test('a silent call rejects with timeout', async () => {
   await expect(result).rejects.toMatchObject({ code: 'timeout' });
 });
 
+test('a call outlives a suspension of the app', async () => {
+  vi.useFakeTimers();
+  const { callEngine, connectEngine } = createClient(({ value }) => value * 2);
+  const result = callEngine();
+
+  // On its return, the app runs each overdue timer once.
+  vi.runOnlyPendingTimers();
+  connectEngine();
+
+  await expect(result).resolves.toBe(4);
+});
+
 test('calls reject at once when the page has no WebAssembly', async () => {
   const { client, callEngine } = createClient(waitForever);
 

@@ -10,6 +10,7 @@ import {
 } from '../protocol/channel';
 import type { EngineMethod, EngineRequest, EngineResult } from '../protocol/engineApi';
 import { EngineError } from '../protocol/EngineError';
+import { startWatchdog } from './startWatchdog';
 
 /** The longest silence of a call. Progress restarts it, so it only has to exceed the slowest step. */
 export const CALL_TIMEOUT_MS = 120_000;
@@ -57,15 +58,11 @@ export class EngineClient {
     { signal, onProgress }: CallOptions = {},
   ): Promise<EngineResult<Method>> {
     const callId = this.nextCallId++;
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-    const restartTimeout = (): void => {
-      clearTimeout(timeoutId);
-      const message = `${method} gave no response within ${CALL_TIMEOUT_MS} ms`;
-      timeoutId = setTimeout(
-        () => this.stopHost(new EngineError('timeout', message)),
-        CALL_TIMEOUT_MS,
-      );
-    };
+    const watchdog = startWatchdog(CALL_TIMEOUT_MS, () =>
+      this.stopHost(
+        new EngineError('timeout', `${method} gave no response within ${CALL_TIMEOUT_MS} ms`),
+      ),
+    );
     const cancelCall = (): void => {
       this.pendingCalls
         .get(callId)
@@ -80,7 +77,7 @@ export class EngineClient {
             .runCall(callId, method, request)
             .then((result) => resolve(result as EngineResult<Method>), reject),
         reportProgress: (fraction) => {
-          restartTimeout();
+          watchdog.resetTimer();
           onProgress?.(fraction);
         },
         reject: (error) => {
@@ -89,7 +86,6 @@ export class EngineClient {
         },
       };
       this.pendingCalls.set(callId, pendingCall);
-      restartTimeout();
       signal?.addEventListener('abort', cancelCall);
       if (signal?.aborted || !this.isMounted) {
         cancelCall();
@@ -101,7 +97,7 @@ export class EngineClient {
         this.setHostState({ status: 'running', hostId: this.hostState.hostId + 1 });
       }
     }).finally(() => {
-      clearTimeout(timeoutId);
+      watchdog.stopTimer();
       signal?.removeEventListener('abort', cancelCall);
       this.pendingCalls.delete(callId);
     });
