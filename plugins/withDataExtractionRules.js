@@ -50,6 +50,9 @@ module.exports = function withDataExtractionRules(config) {
   return withAndroidManifest(withRulesFile(config), (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
+    // react-native-compressor's TAndroidLame allows backups, and the manifest merger fails on that.
+    AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
+    application.$['tools:replace'] = 'android:allowBackup';
     return modConfig;
   });
 };

@@ -58,6 +58,7 @@ function checkAndroidProject(projectDirectory: string): void {
 
 function checkAndroidBackupRules(manifest: string, mainDirectory: string): void {
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /<application [^>]*tools:replace="android:allowBackup"/);
   assert.match(manifest, /android:dataExtractionRules="@xml\/data_extraction_rules"/);
   const rules = readFileSync(path.join(mainDirectory, 'res/xml/data_extraction_rules.xml'), 'utf8');
   assert.doesNotMatch(rules, /<include/);
