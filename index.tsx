@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { App } from './src/app/App';
 import { createPhonePlatform } from './src/platform/createPhonePlatform';
+import { deleteTemporaryFiles } from './src/platform/files/temporaryFiles';
 
 const platform = createPhonePlatform();
 
@@ -17,4 +18,5 @@ function PhoneApp(): ReactElement {
 }
 
 void preventAutoHideAsync();
+deleteTemporaryFiles();
 registerRootComponent(PhoneApp);

@@ -7,7 +7,7 @@ import { GoogleAdService } from './ads/GoogleAdService';
 import { expoCamera } from './camera/expoCamera';
 import { openOpSqliteDatabase } from './database/openOpSqliteDatabase';
 import { createExpoDownloader } from './downloads/createExpoDownloader';
-import { readBundledEngineAsset } from './engine-host/readBundledEngineAsset';
+import { createBundledAssetReader } from './engine-host/createBundledAssetReader';
 import { WebViewEngineHost } from './engine-host/WebViewEngineHost';
 import { createExpoFilePicker } from './files/createExpoFilePicker';
 import { getDataDirectory } from './files/dataDirectory';
@@ -36,7 +36,7 @@ export function createPhonePlatform(): Platform {
     downloader: createExpoDownloader(dataDirectory),
     createUuid: randomUUID,
     EngineHost: WebViewEngineHost,
-    readEngineAsset: readBundledEngineAsset,
+    readEngineAsset: createBundledAssetReader(),
     haptics: expoHaptics,
     camera: expoCamera,
     photoLibrary: expoPhotoLibrary,

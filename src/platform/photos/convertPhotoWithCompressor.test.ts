@@ -1,8 +1,9 @@
-import { Paths } from 'expo-file-system';
 import { getImageMetaData, Image } from 'react-native-compressor';
 
+import { getTemporaryDirectory } from '../files/temporaryFiles';
 import { convertPhotoWithCompressor } from './convertPhotoWithCompressor';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 jest.mock('react-native-compressor', () => ({
   getImageMetaData: jest.fn(),
   Image: { compress: jest.fn() },
@@ -27,5 +28,5 @@ test('a failed conversion leaves no temporary file', async () => {
 
   await expect(convertPhotoWithCompressor('AAEC', 4096)).rejects.toThrow('decode failed');
 
-  expect(Paths.cache.list()).toEqual([]);
+  expect(getTemporaryDirectory('conversion').list()).toEqual([]);
 });

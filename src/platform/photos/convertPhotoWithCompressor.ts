@@ -1,15 +1,16 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { getImageMetaData, Image } from 'react-native-compressor';
 
 import type { Base64 } from '../../core/base64';
 import { deleteIfPresent, writeBase64File } from '../files/fileOperations';
+import { getTemporaryDirectory } from '../files/temporaryFiles';
 
 /** Higher adds megabytes without sharper edges; lower adds ringing to them. */
 const JPEG_QUALITY = 0.95;
 
 export async function convertPhotoWithCompressor(data: Base64, maxSidePx: number): Promise<Base64> {
-  const sourceFile = new File(Paths.cache, `conversion-${randomUUID()}`);
+  const sourceFile = new File(getTemporaryDirectory('conversion'), randomUUID());
   try {
     await writeBase64File(sourceFile, data);
     // This rejects for a file that the system cannot read. On iOS, compress would crash on it.

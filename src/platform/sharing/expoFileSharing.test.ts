@@ -1,7 +1,10 @@
 import { Directory } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
 import { StorageFullError } from '../files/StorageFullError';
 import { expoFileSharing } from './expoFileSharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const FILE = { fileName: 'part.dxf', mimeType: 'image/vnd.dxf', data: 'AAAA' };
 const ANDROID_URI = 'content://documents/tree/primary%3ACuts/document/primary%3ACuts%2Fpart.dxf';
@@ -42,4 +45,11 @@ test('a full disk leaves no partial file', async () => {
   await expect(expoFileSharing.saveFile(FILE)).rejects.toThrow(StorageFullError);
 
   expect(createdFile.delete).toHaveBeenCalled();
+});
+
+test('a shared file name with brackets gives a URI that Android can parse', async () => {
+  await expoFileSharing.shareFile({ ...FILE, fileName: 'Plate [v2].dxf' });
+
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  expect(uri).toMatch(/\/shared\/Plate%20%5Bv2%5D\.dxf$/);
 });

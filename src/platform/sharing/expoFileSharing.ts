@@ -5,6 +5,7 @@ import { COPY_CHUNK_BYTE_COUNT } from '../files/appendStoredFile';
 import { getDataDirectory } from '../files/dataDirectory';
 import { deleteIfPresent, readBase64Range, writeBase64File } from '../files/fileOperations';
 import { runFileWrite } from '../files/runFileWrite';
+import { getTemporaryDirectory } from '../files/temporaryFiles';
 import { createUnusedFileName } from './createUnusedFileName';
 import type { FileSharing, SharingOutcome } from './FileSharing';
 
@@ -67,10 +68,13 @@ export const expoFileSharing: FileSharing = {
     }),
 
   async shareFile({ fileName, mimeType, data }) {
-    // The receiving app may read the file after the sheet closes, so it stays until the next share.
-    const shareDirectory = new Directory(Paths.cache, 'shared');
+    // The receiving app may read the file after the sheet closes, so it stays until the next share
+    // or launch.
+    const shareDirectory = getTemporaryDirectory('shared');
     deleteIfPresent(shareDirectory);
-    const file = new File(shareDirectory, fileName);
+    // `join` leaves these characters unencoded, and Android's URI parser rejects them.
+    const uri = Paths.join(shareDirectory, fileName).replace(/[[\]^|{}`]/g, encodeURIComponent);
+    const file = new File(uri);
     await writeBase64File(file, data);
     await shareAsync(file.uri, { mimeType });
     return 'completed';
