@@ -1,5 +1,5 @@
 import type { Point } from '../../core/geometry/point';
-import { labelComponents } from '../vision/image/labelComponents';
+import { labelComponents, type Component } from '../vision/image/labelComponents';
 import { paintPolygon } from '../vision/image/paintRaster';
 import { createPhotoRaster } from '../vision/image/Raster';
 import { clampValue } from '../vision/image/statistics';
@@ -106,14 +106,17 @@ function measureView(
 }
 
 /** Any view's near side removes material. The far side does so only where all views agree. */
-function combineViews(views: readonly ViewDistances[]): Float32Array {
+function combineViews(views: readonly ViewDistances[]): {
+  distances: Float32Array;
+  floor: Float32Array;
+} {
   const { near, whole, floor } = views.reduce((first, second) => ({
     near: first.near.map((distance, cell) => Math.max(distance, second.near[cell])),
     whole: first.whole.map((distance, cell) => Math.min(distance, second.whole[cell])),
     floor: first.floor.map((distance, cell) => Math.max(distance, second.floor[cell])),
   }));
   const distances = near.map((distance, cell) => Math.max(distance, whole[cell]));
-  return closeSlits(distances, floor, PADDED_SIDE);
+  return { distances: closeSlits(distances, floor, PADDED_SIDE), floor };
 }
 
 /** Moves each cell-edge midpoint of `boundary` to the zero of the distances on its two sides. */
@@ -137,7 +140,7 @@ export function carveSilhouette(
   views: readonly PlacedField[],
   depthMap: DepthMap,
 ): Silhouette | null {
-  const distances = combineViews(views.map((view) => measureView(view, depthMap)));
+  const { distances, floor } = combineViews(views.map((view) => measureView(view, depthMap)));
   const mask = createPhotoRaster({ width: PADDED_SIDE, height: PADDED_SIDE, cellSizePx: 1 });
   distances.forEach((distance, cell) => (mask.values[cell] = Number(distance < 0)));
 
@@ -148,8 +151,14 @@ export function carveSilhouette(
   if (!body) {
     return null;
   }
+  // A corner that the intersection has and the part lacks also carves a hole, which no view shows.
+  const isObserved = ({ runs }: Component): boolean =>
+    runs.some(
+      (start, index) =>
+        index % 2 === 0 && floor.subarray(start, runs[index + 1]).some((value) => value > 0),
+    );
   const holes = components.filter(
-    ({ parent, cellCount }) => parent === body && cellCount >= MIN_HOLE_CELL_COUNT,
+    (hole) => hole.parent === body && hole.cellCount >= MIN_HOLE_CELL_COUNT && isObserved(hole),
   );
   return normalizeSilhouette(
     [body, ...holes].map((component) =>

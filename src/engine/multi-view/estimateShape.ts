@@ -1,4 +1,3 @@
-import { recognizeCircle } from '../../core/geometry/circle';
 import { flattenContour } from '../../core/geometry/flatten';
 import {
   carveSilhouette,
@@ -12,7 +11,7 @@ import { fitProfiles } from './fitProfiles';
 import type { Observation } from './Observation';
 import { placeViews, type Shape } from './placeViews';
 import type { Profile } from './Profile';
-import { computeRevolvedDepthMap, recognizeRevolution } from './revolvedDepths';
+import { applyRoundSections, findRoundSections } from './roundSections';
 import {
   normalizeSilhouette,
   RELATIVE_FLATTENING_TOLERANCE,
@@ -51,10 +50,16 @@ function createFields({ silhouette }: Observation): Omit<PlacedField, 'placement
   return { outlineField, nearField };
 }
 
+/** The last round's solid. The first round has no profiles yet. */
+interface Candidate {
+  readonly shape: Shape;
+  readonly profiles: readonly Profile[];
+  readonly size: readonly number[];
+}
+
 function carvePlanes(
   views: readonly PlacedField[],
-  shape: Shape,
-  roundPlane: Plane | undefined,
+  { shape, profiles, size }: Candidate,
   flushTolerance: number,
 ): Map<Plane, Silhouette> | null {
   const getPlane = ({ placement }: PlacedField): Plane =>
@@ -63,17 +68,15 @@ function carvePlanes(
     side: GRID_SIDE,
     values: mapPlanes((plane) => rasterizeSilhouette(shape[plane])),
   };
-  const planes = [...new Set(views.map(getPlane))];
-  const revolution =
-    roundPlane === undefined ? null : recognizeRevolution(masks, roundPlane, planes);
+  const roundSections = profiles.map((profile) => findRoundSections(masks, profile, size));
   const radius = Math.round(flushTolerance * GRID_SIDE);
   const silhouettes = new Map<Plane, Silhouette>();
-  for (const plane of planes) {
+  for (const plane of new Set(views.map(getPlane))) {
+    const depthMap = computeDepthMap(masks, plane, radius);
+    roundSections.forEach((sections) => applyRoundSections(depthMap, plane, sections, radius));
     const silhouette = carveSilhouette(
       views.filter((view) => getPlane(view) === plane),
-      revolution && plane !== revolution.axis
-        ? computeRevolvedDepthMap(revolution, plane, radius)
-        : computeDepthMap(masks, plane, radius),
+      depthMap,
     );
     if (!silhouette) {
       return null;
@@ -106,16 +109,15 @@ export function estimateShape(
   const fields = observations.map(createFields);
   let shape = createInitialShape(observations);
   let layout = placeViews(observations, shape, assumedDepth);
-  let roundPlane: Plane | undefined;
+  let profiles: readonly Profile[] = [];
   let silhouettes: ShapeEstimate['silhouettes'] | null = null;
   for (const flushTolerance of FLUSH_TOLERANCES) {
     const views = layout.placements.map((placement, index) => ({ placement, ...fields[index] }));
-    silhouettes = carvePlanes(views, shape, roundPlane, flushTolerance);
+    silhouettes = carvePlanes(views, { shape, profiles, size: layout.size }, flushTolerance);
     if (!silhouettes) {
       return null;
     }
-    const profiles = fitProfiles(silhouettes, layout.size);
-    roundPlane = profiles.find(({ contours }) => recognizeCircle(contours[0]))?.plane;
+    profiles = fitProfiles(silhouettes, layout.size);
     shape = createFittedShape(profiles, layout.size);
     layout = placeViews(observations, shape, assumedDepth);
   }
