@@ -29,14 +29,13 @@ export function findRegions(mask: PhotoRaster): Component[] {
 /** Erases the parts and fills the holes of `mask` below `minAreaPx2`. Returns those that remain. */
 export function removeSmallRegions(mask: PhotoRaster, minAreaPx2: number): Component[] {
   const regions = findRegions(mask);
-  const cellCounts = regions
-    .map(({ cellCount }) => cellCount)
-    .sort((first, second) => second - first);
-  const minCellCount = Math.max(
-    minAreaPx2 / mask.cellSizePx ** 2,
-    (cellCounts[MAX_REGION_COUNT] ?? 0) + 1,
+  const largeRegions = new Set(
+    regions
+      .filter(({ cellCount }) => cellCount * mask.cellSizePx ** 2 >= minAreaPx2)
+      .sort((first, second) => second.cellCount - first.cellCount)
+      .slice(0, MAX_REGION_COUNT),
   );
-  const smallRegions = regions.filter(({ cellCount }) => cellCount < minCellCount);
+  const smallRegions = regions.filter((region) => !largeRegions.has(region));
   for (const region of smallRegions) {
     // Parents come first, so a region inside a removed one takes the value that its parent now has.
     paintComponent(mask, region, region.parent ? mask.values[region.parent.firstCell] : 0);

@@ -13,6 +13,7 @@ const WALL_SPACING_CELLS = 0.8;
 /** Point spacing and search radius of the final pass. The lens blurs away any finer detail. */
 const FINE_SPACING_PX = 2;
 const FINE_RADIUS_PX = 2;
+/** A loose piece below this share of its part's area is no part of its own. */
 const MAX_DEBRIS_SHARE = 0.02;
 
 /** Returns whether `region` is a piece of wall or shadow that came loose from one of `originals`. */
@@ -33,7 +34,12 @@ function refineBoundary(view: PartView, region: Component): Polyline {
     traceBoundary(view.mask, region),
     Math.max(FINE_SPACING_PX, cellSizePx),
   );
-  const coarseBoundary = snapToEdges(view, maskPath, cellSizePx + FINE_RADIUS_PX);
+  // The mask is off by under two cells. A wider search would find a grid line beside the edge.
+  const coarseBoundary = snapToEdges(
+    view,
+    maskPath,
+    cellSizePx + Math.min(cellSizePx, FINE_RADIUS_PX),
+  );
   const finePath = createEdgePath(bridgeDetours(view, coarseBoundary), FINE_SPACING_PX);
   return { coordinates: snapToEdges(view, finePath, FINE_RADIUS_PX), closed: true };
 }
