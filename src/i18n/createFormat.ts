@@ -10,12 +10,14 @@ import {
 } from './measurementUnits';
 import type { DecimalSeparator } from './parseNumber';
 
-/** Locale-aware formatting. Every result uses Western digits and no digit grouping. */
+/** Locale-aware formatting. Every result uses Western digits, and only counts are grouped. */
 export interface Format {
   readonly decimalSeparator: DecimalSeparator;
   formatNumber(value: number, fractionDigits: number): string;
   /** Like `formatNumber`, without trailing zeros. */
   formatShortNumber(value: number, maxFractionDigits: number): string;
+  /** Formats a whole number that is never typed, with digit grouping. */
+  formatCount(count: number): string;
   formatUnit(unit: MeasurementUnit): string;
   /** Formats `value`, which is already in `unit`, followed by the unit's symbol. */
   formatMeasurement(value: number, unit: MeasurementUnit, fractionDigits: number): string;
@@ -36,6 +38,7 @@ export function createFormat(i18n: I18n): Format {
   // Hermes on iOS ignores the numberingSystem option, so the tag carries it.
   const locale = `${i18n.locale.split('-u-')[0]}-u-ca-gregory-nu-latn`;
   const decimalSeparator = new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
+  const countFormat = new Intl.NumberFormat(locale);
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
   const dayFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
   const dateFormat = new Intl.DateTimeFormat(locale, {
@@ -85,6 +88,7 @@ export function createFormat(i18n: I18n): Format {
       ),
     formatLengthValue: (lengthMm, unit, precision) =>
       formatNumber(convertToUnit(lengthMm, unit), getLengthFractionDigits(unit, precision)),
+    formatCount: (count) => countFormat.format(count),
     formatPercent: (fraction) => percentFormat.format(fraction),
     formatByteCount: (byteCount) =>
       formatMeasurement(byteCount / BYTES_PER_MEGABYTE, 'megabyte', 1),

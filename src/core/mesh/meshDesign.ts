@@ -2,7 +2,7 @@ import type { Calibration, Photo } from '../calibration/calibration';
 import type { CsgBody } from '../geometry/csg';
 import type { LengthUnit } from '../units';
 import type { PartGuide } from '../vector/partGuide';
-import type { VectorDocument } from '../vector/vectorDocument';
+import { hasScale, type VectorDocument } from '../vector/vectorDocument';
 import {
   UNMEASURED_SIZE,
   type MeasuredSize,
@@ -96,14 +96,19 @@ export function getCalibrationUnit(calibration: Calibration | null | undefined):
   return calibration && calibration.reference.method !== 'none' ? 'mm' : 'px';
 }
 
+export function getOutlineUnit(outline: VectorDocument): ModelUnit {
+  return hasScale(outline) ? 'mm' : 'px';
+}
+
 /** Returns the unit of the mesh that `design` has now, which can lag a new calibration. */
 export function getModelUnit(design: MeshDesign): ModelUnit {
   const { importedFile, reconstructedSolid, outline, views } = design;
   if (importedFile) {
     return 'mm';
   }
-  const calibration = outline?.calibration ?? findView(views, 'front')?.calibration;
-  return reconstructedSolid?.unit ?? getCalibrationUnit(calibration);
+  const outlineUnit = outline && getOutlineUnit(outline);
+  const calibration = findView(views, 'front')?.calibration;
+  return reconstructedSolid?.unit ?? outlineUnit ?? getCalibrationUnit(calibration);
 }
 
 /** Returns `design` with `views`. A return to one photo discards what several views gave. */

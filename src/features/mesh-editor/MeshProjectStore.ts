@@ -16,6 +16,8 @@ export interface MeshContent {
 /** The storage of one open mesh project. */
 export class MeshProjectStore {
   private readonly saveSolidSummary: ReturnType<typeof createSolidSummarySaver>;
+  private isSummaryPaused = false;
+  private pendingSummary: MeshContent | null = null;
 
   constructor(
     private readonly storage: Storage,
@@ -38,9 +40,18 @@ export class MeshProjectStore {
   };
 
   /** Starts to update the thumbnails and the stored figures. */
-  saveSummary({ source, printSettings }: MeshContent): void {
-    if (source) {
-      this.saveSolidSummary(source, printSettings);
+  saveSummary(content: MeshContent): void {
+    this.pendingSummary = this.isSummaryPaused ? content : null;
+    if (content.source && !this.isSummaryPaused) {
+      this.saveSolidSummary(content.source, content.printSettings);
+    }
+  }
+
+  /** Thumbnails occupy the engine for most of a second, which would stall a drag. */
+  setSummaryPaused(isPaused: boolean): void {
+    this.isSummaryPaused = isPaused;
+    if (this.pendingSummary) {
+      this.saveSummary(this.pendingSummary);
     }
   }
 

@@ -13,6 +13,11 @@ import type { MeshSession, MeshTab } from './useMeshSession';
 const Z_AXIS = 2;
 /** More labels would cover the model. Every gap is still outlined. */
 const MAX_GAP_LABEL_COUNT = 3;
+/** The top holds the manifold badge, and the left the label of the selected depth. */
+const MARGINS = {
+  regular: { top: 44, right: 26, bottom: 22, left: 52 },
+  smallPhone: { top: 22, right: 28, bottom: 8, left: 52 },
+};
 
 interface MeshViewerProps extends Pick<
   ComponentProps<typeof SolidViewer>,
@@ -81,6 +86,8 @@ export function MeshViewer({ session, tab, ...viewerProps }: MeshViewerProps): R
       {...viewerProps}
       mesh={mesh}
       dimensions={showsLayers ? undefined : dimensions}
+      framedDimensions={showsLayers ? undefined : sizeDimensions}
+      margins={MARGINS}
       layerMm={showsLayers ? printHelper.settings.layerMm : undefined}
       openEdges={openEdges ?? undefined}
       showsBackFaces={preview.solid?.metrics.isManifold === false}

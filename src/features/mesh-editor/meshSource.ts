@@ -1,4 +1,4 @@
-import { getCalibrationUnit, type MeshDesign } from '../../core/mesh/meshDesign';
+import { getOutlineUnit, type MeshDesign } from '../../core/mesh/meshDesign';
 import { MAX_EXTRUSION_DEPTH_MM, MIN_EXTRUSION_DEPTH_MM } from '../../core/mesh/meshLimits';
 import type { VectorDocument } from '../../core/vector/vectorDocument';
 import type { SolidSource } from '../../engine/protocol/solidApi';
@@ -15,11 +15,11 @@ export type SolidFields = Pick<
 
 /** Returns the depth in the unit of `outline`. Until one is typed, it is the part's thickness. */
 export function getExtrusionDepth(
-  { calibration }: VectorDocument,
+  outline: VectorDocument,
   typedLengths: MeshDesign['typedLengths'],
 ): number {
-  const unit = getCalibrationUnit(calibration);
-  const { thicknessMm } = calibration;
+  const unit = getOutlineUnit(outline);
+  const { thicknessMm } = outline.calibration;
   const initialDepth =
     unit === 'mm' && thicknessMm !== null
       ? Math.min(Math.max(thicknessMm, MIN_EXTRUSION_DEPTH_MM), MAX_EXTRUSION_DEPTH_MM)

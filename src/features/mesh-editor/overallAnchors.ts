@@ -1,18 +1,21 @@
-import { getVector3, type Vector3 } from '../../core/geometry/vector3';
+import type { Vector3 } from '../../core/geometry/vector3';
 import { FRONT, LEFT, RIGHT } from '../../core/presets/dimensions';
 import type { DisplayMesh } from '../../core/rendering/displayMesh';
 import type { LineAnchor } from '../../ui/viewer/projectDimensions';
 
-/** Returns the y of the frontmost of the mesh's leftmost points. */
+/** Share of the width within which points count as leftmost, so that a traced side counts as flat. */
+const LEFT_SIDE_TOLERANCE = 0.03;
+
+/** Returns the y of the frontmost point on the mesh's left side. */
 function findLeftmostY({ positions, bounds }: DisplayMesh): number {
-  let leftmost: Vector3 = bounds.max;
-  for (let index = 0; index < positions.length / 3; index++) {
-    const x = positions[3 * index];
-    if (x < leftmost[0] || (x === leftmost[0] && positions[3 * index + 1] < leftmost[1])) {
-      leftmost = getVector3(positions, index);
+  const maxX = bounds.min[0] + LEFT_SIDE_TOLERANCE * (bounds.max[0] - bounds.min[0]);
+  let y = bounds.max[1];
+  for (let offset = 0; offset < positions.length; offset += 3) {
+    if (positions[offset] <= maxX) {
+      y = Math.min(y, positions[offset + 1]);
     }
   }
-  return leftmost[1];
+  return y;
 }
 
 function createAnchor(start: Vector3, end: Vector3, outward: Vector3): LineAnchor {

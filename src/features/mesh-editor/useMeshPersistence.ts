@@ -14,6 +14,7 @@ export type DesignEdit = (design: MeshDesign) => MeshDesign;
 interface MeshPersistenceOptions extends MeshContent {
   readonly project: MeshProject;
   readonly isFocused: boolean;
+  readonly isAdjusting: boolean;
   readonly editDesign: (edit: DesignEdit) => void;
 }
 
@@ -36,6 +37,7 @@ export function useMeshPersistence({
   source,
   printSettings,
   isFocused,
+  isAdjusting,
   editDesign,
 }: MeshPersistenceOptions): { readonly autosave: Autosave; readonly store: MeshProjectStore } {
   const { t } = useLingui();
@@ -53,6 +55,7 @@ export function useMeshPersistence({
   const { flushSave } = autosave;
   const wasFocusedRef = useRef(isFocused);
 
+  useEffect(() => store.setSummaryPaused(isAdjusting), [store, isAdjusting]);
   useEffect(() => store.retainFiles(design), [store, design]);
   // The last save may refer to a retained file, so it comes first.
   useEffect(() => () => void flushSave().then(() => store.releaseFiles()), [store, flushSave]);

@@ -7,7 +7,6 @@ import type { DrawingUnit } from '../../core/units';
 import type { SolidSource } from '../../engine/protocol/solidApi';
 import { usePreferences } from '../../storage/StorageContext';
 import {
-  useSolidPreview,
   useUndoHistory,
   type Autosave,
   type EditHistory,
@@ -18,6 +17,7 @@ import { usePrintHelper, type PrintHelper } from '../print-estimate';
 import { useMeshCheck, type MeshCheckState } from './check/useMeshCheck';
 import { createMeshSource } from './meshSource';
 import { useMeshPersistence, type DesignEdit } from './useMeshPersistence';
+import { useMeshPreview } from './useMeshPreview';
 import type { MeshProject } from './useMeshProject';
 
 export type MeshTab = 'depth' | 'views' | 'size' | 'check' | 'print';
@@ -73,7 +73,8 @@ export function useMeshSession(
     () => createMeshSource({ importedFile, outline, typedLengths, reconstructedSolid }),
     [importedFile, outline, typedLengths, reconstructedSolid],
   );
-  const preview = useSolidPreview(source, isAdjusting ? 'draft' : 'full');
+  const modelUnit = getModelUnit(design);
+  const preview = useMeshPreview(source, modelUnit, isAdjusting ? 'draft' : 'full');
   const meshCheck = useMeshCheck(isAdjusting ? null : source);
 
   const editDesign = useCallback(
@@ -96,6 +97,7 @@ export function useMeshSession(
     source,
     printSettings: printHelper.settings,
     isFocused: navigation.isFocused,
+    isAdjusting,
     editDesign,
   });
 
@@ -116,7 +118,7 @@ export function useMeshSession(
     editDesign,
     retainFiles: (nextDesign) => store.retainFiles(nextDesign),
     autosave,
-    unit: getModelUnit(design) === 'px' ? 'px' : units,
+    unit: modelUnit === 'px' ? 'px' : units,
     source,
     preview,
     meshCheck,

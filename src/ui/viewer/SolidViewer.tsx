@@ -41,6 +41,10 @@ interface SolidViewerProps extends SolidMarkings {
   readonly accessibilityLabel: string;
   /** Memoise it: a new array fits the view again. */
   readonly dimensions?: readonly ModelDimension[];
+  /** The dimensions that the fitted view has room for. It defaults to `dimensions`. */
+  readonly framedDimensions?: readonly ModelDimension[];
+  /** A constant: the space around the fitted model, for a screen that needs more than the default. */
+  readonly margins?: typeof MARGINS;
   /** A constant. Another object turns the view to its angles. */
   readonly homeAngles?: CameraAngles;
 }
@@ -54,6 +58,8 @@ export function SolidViewer({
   panelInsets,
   accessibilityLabel,
   dimensions = NO_DIMENSIONS,
+  framedDimensions = dimensions,
+  margins = MARGINS,
   homeAngles = DEFAULT_CAMERA_ANGLES,
   layerMm,
   openEdges,
@@ -63,7 +69,7 @@ export function SolidViewer({
   const { t } = useLingui();
   const { scheme } = useTheme();
   const { width, height } = useLayout();
-  const area = useCanvasFrame(panelInsets, MARGINS);
+  const area = useCanvasFrame(panelInsets, margins);
   const geometries = useSharedValue<DimensionGeometries>({});
   const [hasFailed, setHasFailed] = useState(false);
   const [attemptIndex, setAttemptIndex] = useState(0);
@@ -74,10 +80,10 @@ export function SolidViewer({
 
   useLayoutEffect(() => {
     if (mesh && area) {
-      const extraPoints = listFramedPoints(dimensions, computeBoundingRadius(mesh.bounds));
+      const extraPoints = listFramedPoints(framedDimensions, computeBoundingRadius(mesh.bounds));
       camera.setFraming({ mesh, extraPoints, area, homeAngles }, { isImmediate: isSliding });
     }
-  }, [camera, mesh, dimensions, area, homeAngles, isSliding]);
+  }, [camera, mesh, framedDimensions, area, homeAngles, isSliding]);
 
   const scene = useMemo(
     () => ({ mesh, scheme, width, height, layerMm, openEdges, showsBackFaces, repairedTriangles }),

@@ -52,16 +52,17 @@ interface SolidExportProps extends SolidExportNavigation {
 export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps): ReactNode {
   const { project, solid, metrics } = source;
   const { t } = useLingui();
-  const { formatLength } = useFormat();
+  const { formatCount, formatLength } = useFormat();
   const engine = useEngine();
   // Not the display unit: slicers read a unitless file as millimetres.
   const options = useExportOptions<SolidFormat>('stl', 'mm');
   const { formats, isZipPack } = options;
   const unit = project.calibrated ? options.unit : 'px';
   const isImported = solid.kind === 'imported';
-  const { triangleCount } = metrics;
+  const triangleCount = formatCount(metrics.triangleCount);
+  const maxTriangleCount = formatCount(MAX_STEP_TRIANGLE_COUNT);
   const exceedsStepLimit =
-    isImported && formats.includes('step') && triangleCount > MAX_STEP_TRIANGLE_COUNT;
+    isImported && formats.includes('step') && metrics.triangleCount > MAX_STEP_TRIANGLE_COUNT;
 
   function describeFileUnit(): string | undefined {
     const formatNames = UNITLESS_FORMATS.filter((format) => formats.includes(format))
@@ -85,7 +86,7 @@ export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps):
       preview={<SolidSummary source={source} unit={unit} />}
       obstacle={
         exceedsStepLimit
-          ? t`STEP holds up to ${MAX_STEP_TRIANGLE_COUNT} triangles, and this mesh has ${triangleCount}. Use STL or 3MF instead.`
+          ? t`STEP holds up to ${maxTriangleCount} triangles, and this mesh has ${triangleCount}. Use STL or 3MF instead.`
           : undefined
       }
       overlays={<BrokenMeshSheet metrics={metrics} onCancel={onClose} />}

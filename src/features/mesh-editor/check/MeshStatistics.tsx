@@ -17,14 +17,14 @@ const UNKNOWN_PARTS: Metric['parts'] = [{ value: '–' }];
 
 export function MeshStatistics({ metrics, unit }: MeshStatisticsProps): ReactNode {
   const { t } = useLingui();
-  const { formatNumber, formatUnit } = useFormat();
+  const { formatCount, formatNumber, formatUnit } = useFormat();
 
-  function formatCount(count: number | undefined): Metric['parts'] {
-    return count === undefined ? UNKNOWN_PARTS : [{ value: formatNumber(count, 0) }];
+  function describeCount(count: number | undefined): Metric['parts'] {
+    return count === undefined ? UNKNOWN_PARTS : [{ value: formatCount(count) }];
   }
 
   /** Only a closed mesh with a scale has a volume. */
-  function formatVolume(): Metric['parts'] {
+  function describeVolume(): Metric['parts'] {
     if (!metrics?.isManifold || unit === 'px') {
       return UNKNOWN_PARTS;
     }
@@ -41,11 +41,11 @@ export function MeshStatistics({ metrics, unit }: MeshStatisticsProps): ReactNod
       metrics={[
         {
           label: t`Open edges`,
-          parts: formatCount(metrics?.openEdgeCount),
+          parts: describeCount(metrics?.openEdgeCount),
           color: metrics ? edgeColor : undefined,
         },
-        { label: t`Triangles`, parts: formatCount(metrics?.triangleCount) },
-        { label: t`Volume`, parts: formatVolume() },
+        { label: t`Triangles`, parts: describeCount(metrics?.triangleCount) },
+        { label: t`Volume`, parts: describeVolume() },
       ]}
     />
   );

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { produce } from 'immer';
 import type { ReactNode } from 'react';
 
-import { getCalibrationUnit } from '../../../core/mesh/meshDesign';
+import { getOutlineUnit } from '../../../core/mesh/meshDesign';
 import { MAX_EXTRUSION_DEPTH_MM, MIN_EXTRUSION_DEPTH_MM } from '../../../core/mesh/meshLimits';
 import { convertFromUnit, convertToUnit, type DrawingUnit } from '../../../core/units';
 import type { VectorDocument } from '../../../core/vector/vectorDocument';
@@ -52,8 +52,10 @@ export function DepthPanel({ session, outline }: DepthPanelProps): ReactNode {
     session.editDesign(
       (current) =>
         produce(current, ({ typedLengths }) => {
-          const lengths = typedLengths[getCalibrationUnit(outline.calibration)];
-          lengths.extrusionDepth = convertFromUnit(displayDepth, unit);
+          typedLengths[getOutlineUnit(outline)].extrusionDepth = convertFromUnit(
+            displayDepth,
+            unit,
+          );
         }),
       groupId,
     );

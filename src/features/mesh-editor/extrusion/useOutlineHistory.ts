@@ -1,11 +1,19 @@
 import { produce } from 'immer';
 import { useMemo } from 'react';
 
+import type { MeshDesign } from '../../../core/mesh/meshDesign';
 import type { VectorDocument } from '../../../core/vector/vectorDocument';
 import type { EditHistory } from '../../editing';
 import type { MeshSession } from '../useMeshSession';
 
 type OutlineHistory = EditHistory<VectorDocument | null>;
+
+/** A first scale brings the user's default kerf, which an extruded outline does not take. */
+function replaceOutline(design: MeshDesign, outline: VectorDocument | null): MeshDesign {
+  return outline === design.outline
+    ? design
+    : { ...design, outline: outline && { ...outline, kerfMm: 0 } };
+}
 
 /** Presents the design's history as that of its outline, so that both editors share one undo. */
 export function useOutlineHistory({ history, editDesign }: MeshSession): OutlineHistory {
@@ -13,16 +21,10 @@ export function useOutlineHistory({ history, editDesign }: MeshSession): Outline
 
   const actions = useMemo((): Pick<OutlineHistory, 'applyEdit' | 'resetState' | 'amendState'> => {
     const amendOutline: OutlineHistory['amendState'] = (computeOutline) =>
-      amendState((design) => {
-        const outline = computeOutline(design.outline);
-        return { ...design, outline: outline && { ...outline, kerfMm: 0 } };
-      });
+      amendState((design) => replaceOutline(design, computeOutline(design.outline)));
     return {
       applyEdit: (recipe, groupId) =>
-        editDesign((design) => {
-          const outline = produce(design.outline, recipe);
-          return outline === design.outline ? design : { ...design, outline };
-        }, groupId),
+        editDesign((design) => replaceOutline(design, produce(design.outline, recipe)), groupId),
       amendState: amendOutline,
       // Each snapshot holds the calibration of its own outline, so a new trace can keep them all.
       resetState: amendOutline,

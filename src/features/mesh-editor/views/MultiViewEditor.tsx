@@ -51,7 +51,7 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
       {slots}
       {retakeNotes}
       {status}
-      {isBuilt && viewCount === MAX_VIEW_COUNT && (
+      {isBuilt && usedCount === MAX_VIEW_COUNT && (
         <PanelNote tone="info" message={t`Maximum of ${MAX_VIEW_COUNT} views reached.`} />
       )}
       {isBuilt && (

@@ -23,7 +23,7 @@ export function ReconstructionStatus({
   const { t } = useLingui();
   const isSlow = useDelayedFlag(task?.status === 'running');
   const addKeptNote = (message: string): string =>
-    source ? [message, t`Your last model is kept.`].join(' ') : message;
+    source ? [message, t`This is your last model.`].join(' ') : message;
 
   if (task?.status === 'running') {
     return (
@@ -74,7 +74,7 @@ export function ReconstructionStatus({
         <InlineNotice
           tone="info"
           title={t`How deep is the part?`}
-          message={t`Measure it from front to back, or add a side or top view.`}
+          message={addKeptNote(t`Measure it front to back, or add a side or top view.`)}
           action={{ label: t`Enter depth`, onPress: onEnterDepth }}
         />
       );

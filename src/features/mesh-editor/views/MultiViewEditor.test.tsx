@@ -1,0 +1,116 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  getViewPhotoPath,
+  importView,
+  openPhotoProject,
+} from '../../../../test/support/meshEditorActions';
+import { openProjectMenu } from '../../../../test/support/openProjectMenu';
+import { findModelSize } from '../../../../test/support/parametricEditorActions';
+import {
+  getFieldValue,
+  pressButton,
+  selectTab,
+  typeValue,
+} from '../../../../test/support/vectorEditorActions';
+
+const front = getViewPhotoPath('front');
+const back = getViewPhotoPath('back');
+const right = getViewPhotoPath('right');
+
+async function openTwoViews() {
+  const services = await openPhotoProject({ front, right });
+  await screen.findByText('Mesh · 2 of 5 views used');
+  return { ...services, size: await findModelSize() };
+}
+
+function removeView(name: string): void {
+  pressButton(name);
+  pressButton('Remove');
+}
+
+test('each view shows its status, and a bad one its reason', async () => {
+  await openPhotoProject({ front, right, left: 'test/fixtures/photos/blank.jpg' });
+
+  expect(await screen.findByText('Left view: No clear outline.')).toBeOnTheScreen();
+  expect(['Front view', 'Left view', 'Top view'].map(getFieldValue)).toEqual([
+    'Used',
+    'Retake',
+    'Add',
+  ]);
+});
+
+test('front and back alone are built with the depth that the user enters', async () => {
+  await openPhotoProject({ front, back });
+  fireEvent.press(await screen.findByRole('button', { name: 'Enter depth' }));
+
+  fireEvent.changeText(screen.getByLabelText('Depth'), '40');
+  pressButton('Apply');
+
+  expect(await findModelSize()).toMatch(/ 40\.0 mm deep/);
+});
+
+test('a typed width replaces the measured one', async () => {
+  await openTwoViews();
+  selectTab('Size');
+
+  typeValue('Width', '75');
+
+  expect(await findModelSize('75')).toMatch(/^75\.0 mm wide/);
+});
+
+test('without the front view, the last mesh is kept', async () => {
+  const { size } = await openTwoViews();
+
+  removeView('Front view');
+
+  expect(await screen.findByText('Add the front view')).toBeOnTheScreen();
+  expect(await findModelSize()).toBe(size);
+});
+
+test('Undo restores a removed view after it was saved', async () => {
+  const { storage, platform, projectId } = await openTwoViews();
+  const listViews = () => storage.meshes.listViews(projectId);
+  removeView('Right view');
+  await waitFor(async () => expect(await listViews()).toHaveLength(1));
+
+  pressButton('Undo');
+
+  await waitFor(async () => expect(await listViews()).toHaveLength(2));
+  expect(platform.files.listPaths()).toContain((await listViews())[1].photo.path);
+});
+
+test('Rotate stores a quarter turn', async () => {
+  const { storage, projectId } = await openTwoViews();
+  pressButton('Right view');
+
+  pressButton('Rotate');
+
+  await waitFor(async () =>
+    expect((await storage.meshes.listViews(projectId))[1].quarterTurnCount).toBe(1),
+  );
+});
+
+test('a view that Capture adds is used', async () => {
+  const { platform } = await openTwoViews();
+  pressButton('Top view');
+  await screen.findByText('Views · 2 of 5');
+
+  await importView(platform, 3, getViewPhotoPath('top'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue', disabled: false }));
+
+  expect(await screen.findByText('Mesh · 3 of 5 views used')).toBeOnTheScreen();
+});
+
+test('a duplicate opens with the stored solid, without a new reconstruction', async () => {
+  const { size } = await openTwoViews();
+  fireEvent.press(screen.getByLabelText('Back'));
+  await screen.findByText('Projects');
+  await openProjectMenu('Block');
+  fireEvent.press(screen.getByRole('menuitem', { name: 'Duplicate' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Block copy' }));
+
+  expect(await screen.findByText(/^Mesh · \d/)).toHaveTextContent('Mesh · 2 of 5 views used');
+  expect(await findModelSize()).toBe(size);
+});
