@@ -6,6 +6,7 @@ import {
   type TestServices,
 } from '../../../test/support/renderWithProviders';
 import { storeVectorProject } from '../../../test/support/storedVectorProject';
+import { recordExports } from '../../../test/support/subscriptionFixtures';
 import { EngineError } from '../../engine/protocol/EngineError';
 import { StorageFullError } from '../../platform/files/StorageFullError';
 import type { Project } from '../../storage/ProjectRepository';
@@ -38,7 +39,7 @@ function TestExport({ project }: { readonly project: Project }) {
 }
 
 async function renderExport() {
-  await renderWithProviders(
+  return renderWithProviders(
     <TestExport project={await services.storage.projects.getProject(projectId)} />,
     services,
   );
@@ -180,5 +181,91 @@ describe('after the reminder was seen', () => {
       expect(screen.queryByRole('alert')).toBeNull();
       expect(services.platform.sharing.shareFile).not.toHaveBeenCalled();
     });
+  });
+});
+
+describe('with one free export left', () => {
+  let openPaywall: jest.Mock;
+
+  beforeEach(async () => {
+    await services.storage.projects.markAccuracyReminderSeen(projectId);
+    await recordExports(services.storage, 4);
+    ({ openPaywall } = await renderExport());
+  });
+
+  test('the export empties the allowance row', async () => {
+    await pressButton('Share');
+
+    expect(screen.getByText('No free exports left today')).toBeOnTheScreen();
+  });
+
+  test('a double tap makes the fifth export only', async () => {
+    const button = screen.getByRole('button', { name: 'Save to files' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(services.platform.sharing.saveFile).toHaveBeenCalledTimes(1);
+    expect(openPaywall).not.toHaveBeenCalled();
+  });
+
+  test('the toast shares the fifth file without counting it or creating another', async () => {
+    await pressButton('Save to files');
+
+    await pressButton('Share');
+
+    expect(services.platform.sharing.shareFile).toHaveBeenCalledWith(FILE);
+    expect(createFile).toHaveBeenCalledTimes(1);
+    expect(await listLoggedFormats()).toHaveLength(5);
+  });
+
+  test('a failed export leaves it available', async () => {
+    services.platform.sharing.saveFile.mockRejectedValue(new StorageFullError('Disk full'));
+
+    await pressButton('Save to files');
+
+    expect(screen.getByText('1 of 5 free exports left today')).toBeOnTheScreen();
+  });
+});
+
+describe('with no free export left', () => {
+  beforeEach(() => recordExports(services.storage, 5));
+
+  test.each(['Save to files', 'Share'])(
+    '%s opens the Paywall, before the reminder',
+    async (label) => {
+      const { openPaywall } = await renderExport();
+
+      await pressButton(label);
+
+      expect(openPaywall).toHaveBeenCalledTimes(1);
+      expect(screen.queryByText('Measure before you cut')).toBeNull();
+    },
+  );
+
+  test('an open screen exports again once the logged day has passed', async () => {
+    await services.storage.projects.markAccuracyReminderSeen(projectId);
+    await renderExport();
+    await services.platform.database.runTransaction([
+      { sql: "UPDATE export_log SET local_date = '2000-01-01'" },
+    ]);
+
+    await pressButton('Share');
+
+    expect(services.platform.sharing.shareFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('Pro sees no allowance', async () => {
+    await services.storage.entitlement.checkEntitlement(async () => ({
+      isPro: true,
+      plan: 'weekly',
+      expiresAt: null,
+    }));
+
+    await renderExport();
+
+    expect(screen.queryByText(/free exports/)).toBeNull();
   });
 });

@@ -20,6 +20,9 @@ import { PlanChooser } from './PlanChooser';
 import { usePlans } from './usePlans';
 import { usePurchase } from './usePurchase';
 
+/** The fraction of the screen's height that keeps a toast visible above a panel that scrolls. */
+const MAX_TOAST_CLEARANCE = 0.7;
+
 interface PaywallPanelProps {
   readonly onClose: () => void;
 }
@@ -27,11 +30,11 @@ interface PaywallPanelProps {
 export function PaywallPanel({ onClose }: PaywallPanelProps): ReactNode {
   const { t } = useLingui();
   const { colors, elevation } = useTheme();
-  const { panelPadding, bottomPadding } = useLayout();
+  const { height: screenHeight, panelPadding, bottomPadding } = useLayout();
   const openUrl = useUrlOpener();
   const { isRestoring, restorePurchases } = useRestore();
   const [height, setHeight] = useState(0);
-  useToastClearance(height);
+  useToastClearance(Math.min(height, MAX_TOAST_CLEARANCE * screenHeight));
 
   return (
     <View

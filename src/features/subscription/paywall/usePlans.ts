@@ -14,7 +14,11 @@ export function usePlans(): UseQueryResult<Plan[]> {
   });
 }
 
-function loadPlans(subscriptions: SubscriptionService, signal: AbortSignal): Promise<Plan[]> {
+/** Rejects after `PLANS_TIMEOUT_MS`. `signal` stops the timer when the Paywall closes. */
+export function loadPlans(
+  subscriptions: SubscriptionService,
+  signal: AbortSignal,
+): Promise<Plan[]> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new Error(`getPlans did not settle within ${PLANS_TIMEOUT_MS} ms`)),
