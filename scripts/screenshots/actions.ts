@@ -12,6 +12,13 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** Opens the keyboard of the selected field `label`, and applies `text`. */
+export async function typeValue(page: Page, label: string, text: string): Promise<void> {
+  await pressButton(page, label);
+  await page.getByRole('textbox', { name: label }).fill(text);
+  await pressButton(page, 'Apply');
+}
+
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }

@@ -104,7 +104,13 @@ export class SourceImageRepository {
     ];
     if (setsProjectScale(viewLabel)) {
       const calibrated = Number(calibration.reference.method !== 'none');
-      statements.push(createUpdate('projects', { calibrated }, { id: projectId }));
+      // Skipping Calibration again leaves a scale that was typed in the editor.
+      statements.push({
+        sql: `UPDATE projects SET calibrated = ? OR EXISTS (
+          SELECT 1 FROM vector_settings WHERE project_id = projects.id AND has_typed_scale = 1
+        ) WHERE id = ?`,
+        parameters: [calibrated, projectId],
+      });
     }
     return { statements };
   }

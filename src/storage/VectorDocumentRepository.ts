@@ -1,12 +1,12 @@
 import { type } from 'arktype';
 
 import { formatSvgPathData, parseSvgPathData } from '../core/geometry/svgPathData';
-import type { VectorDocument, VectorPath } from '../core/vector/vectorDocument';
+import { hasScale, type VectorDocument, type VectorPath } from '../core/vector/vectorDocument';
 import type { SqlDatabase, SqlRow } from '../platform/database/SqlDatabase';
 import { calibrationSchema, imagePointSchema, partGuideSchema } from './calibrationSchema';
 import { parseStoredRecord } from './DamagedProjectError';
 import type { ProjectChange, ProjectWriter } from './ProjectWriter';
-import { createDelete, createInsert, createSelect, createUpsert } from './statements';
+import { createDelete, createInsert, createSelect, createUpdate, createUpsert } from './statements';
 
 const subjectSchema = type("'part' | 'sketch'");
 
@@ -16,6 +16,7 @@ const correctionSchema = type.or(
 );
 
 const matrixRowSchema = ['number', 'number', 'number'] as const;
+const matrixSchema = type([...matrixRowSchema, ...matrixRowSchema, ...matrixRowSchema]);
 
 const detailsSchema = type({
   calibration: calibrationSchema,
@@ -23,8 +24,12 @@ const detailsSchema = type({
   guides: partGuideSchema.array(),
   corrections: correctionSchema.array(),
   hasManualEdits: 'boolean',
+  router: type({ bitDiameterMm: 'number > 0', hasDogbones: 'boolean' }).or('null'),
+  fitClearanceMm: 'number >= 0',
+  traceToDrawing: matrixSchema,
+  typedPathIds: 'string[]',
   traceSummary: {
-    imageToDrawing: [...matrixRowSchema, ...matrixRowSchema, ...matrixRowSchema],
+    imageToDrawing: matrixSchema,
     threshold: 'number',
     minAreaPx2: 'number',
     subject: subjectSchema,
@@ -40,6 +45,7 @@ const settingsRowSchema = type({
   smoothing: 'number',
   min_area_px2: 'number | null',
   kerf_mm: 'number >= 0',
+  has_typed_scale: '0 | 1',
   details_json: 'string',
 });
 
@@ -75,8 +81,14 @@ export class VectorDocumentRepository {
     };
   }
 
+  /** Returns the change that makes the project's badge follow a typed scale and its undo. */
+  createScaleChange(projectId: string, vectorDocument: VectorDocument): ProjectChange {
+    const calibrated = Number(hasScale(vectorDocument));
+    return { statements: [createUpdate('projects', { calibrated }, { id: projectId })] };
+  }
+
   createDocumentChange(projectId: string, vectorDocument: VectorDocument): ProjectChange {
-    const { paths, traceSettings, kerfMm, ...details } = vectorDocument;
+    const { paths, traceSettings, kerfMm, hasTypedScale, ...details } = vectorDocument;
     const { threshold, smoothing, minAreaPx2, ...otherSettings } = traceSettings;
     const settingsRow = {
       project_id: projectId,
@@ -84,6 +96,7 @@ export class VectorDocumentRepository {
       smoothing,
       min_area_px2: minAreaPx2,
       kerf_mm: kerfMm,
+      has_typed_scale: Number(hasTypedScale),
       details_json: JSON.stringify({ ...details, ...otherSettings }),
     };
     const pathRows = paths.map((path, index) => ({
@@ -125,6 +138,7 @@ export function parseDocumentRows(
       corrections,
     },
     kerfMm: row.kerf_mm,
+    hasTypedScale: row.has_typed_scale === 1,
   };
 }
 

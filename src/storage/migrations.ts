@@ -38,6 +38,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       smoothing INTEGER NOT NULL,
       min_area_px2 INTEGER,
       kerf_mm REAL NOT NULL,
+      has_typed_scale INTEGER NOT NULL DEFAULT 0,
       details_json TEXT NOT NULL
     )`,
     `CREATE TABLE vector_paths (

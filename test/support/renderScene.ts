@@ -21,6 +21,8 @@ export type Paint = (x: number, y: number) => Color;
 export interface SceneObject extends SceneRectangle {
   readonly cornerRadiusMm: number;
   readonly paint: Paint;
+  /** Replaces the rounded rectangle: the signed distance of a point from the edge, negative inside. */
+  readonly measureShapeDistanceMm?: (point: Point) => number;
   /** Displacement of the object's shadow on the table. */
   readonly shadowOffset?: Point;
 }
@@ -87,7 +89,13 @@ export function renderScene({ camera, table, objects }: Scene): RgbaImage {
   const frames = objects.map(createLocalFrame);
   const data = new Uint8ClampedArray(width * height * 4).fill(255);
   const measureCoverage = (object: SceneObject, local: Point): number =>
-    Math.min(1, Math.max(0, 0.5 - measureDistanceMm(object, local) / rampMm));
+    Math.min(
+      1,
+      Math.max(
+        0,
+        0.5 - (object.measureShapeDistanceMm?.(local) ?? measureDistanceMm(object, local)) / rampMm,
+      ),
+    );
   let color: Color = [0, 0, 0];
   const blendColor = (other: Color, coverage: number, light: number): void => {
     const blend = (channel: number): number =>

@@ -2,7 +2,7 @@ import type { Calibration } from '../../src/core/calibration/calibration';
 import { createCircle, createPolygon } from '../../src/core/geometry/contour';
 import { createVectorPaths } from '../../src/core/vector/createVectorPaths';
 import { DEFAULT_TRACE_SETTINGS } from '../../src/core/vector/traceSettings';
-import type { VectorDocument } from '../../src/core/vector/vectorDocument';
+import { UNADJUSTED_FIELDS, type VectorDocument } from '../../src/core/vector/vectorDocument';
 import type { Storage } from '../../src/storage/Storage';
 
 export const RULER_CALIBRATION: Calibration = {
@@ -19,6 +19,7 @@ export const RULER_CALIBRATION: Calibration = {
 
 /** A 50 mm square with a 10 mm hole. */
 export const PLATE_DOCUMENT: VectorDocument = {
+  ...UNADJUSTED_FIELDS,
   paths: createVectorPaths([
     createPolygon([
       { x: 0, y: 0 },

@@ -13,11 +13,22 @@ export function selectTab(name: string): void {
   fireEvent.press(screen.getByRole('tab', { name }));
 }
 
+export function openCadTool(name: string): void {
+  selectTab('Contours');
+  pressButton('Tools');
+  pressButton(name);
+}
+
+/** Applies `text` in the open entry `label`. */
+export function applyEntry(label: string, text: string): void {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  pressButton('Apply');
+}
+
 /** Opens the keyboard of the field `label`, which must be selected, and applies `text`. */
 export function typeValue(label: string, text: string): void {
   pressButton(label);
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  pressButton('Apply');
+  applyEntry(label, text);
 }
 
 /** Waits for the canvas, and returns the overall size that it announces. */

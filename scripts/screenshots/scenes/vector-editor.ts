@@ -5,9 +5,11 @@ import {
   openSampleCalibration,
   pressButton,
   setDiskFull,
+  typeValue,
   waitForText,
 } from '../actions';
 import { SMALL_PHONE_SIZE } from '../openPreview';
+import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
 /** Where the Nodes tab of a 390 × 844 screen centres a selected node that was out of view. */
@@ -18,16 +20,6 @@ async function openEditor(page: Page, calibrationButton = 'Continue'): Promise<v
   await openSampleCalibration(page);
   await pressButton(page, calibrationButton);
   await waitForText(page, 'Threshold');
-}
-
-async function selectTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
-
-async function typeValue(page: Page, label: string, text: string): Promise<void> {
-  await pressButton(page, label);
-  await page.getByRole('textbox', { name: label }).fill(text);
-  await pressButton(page, 'Apply');
 }
 
 async function holdSlider(page: Page, distance: number): Promise<void> {

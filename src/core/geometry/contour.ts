@@ -62,3 +62,10 @@ export function reverseContour({ vertices, closed }: Contour): Contour {
     }),
   };
 }
+
+/** Returns the contour of consecutive `segments`. */
+export function joinSegments(segments: readonly Segment[], closed: boolean): Contour {
+  const vertices = segments.map(({ start: { x, y }, bulge }) => ({ x, y, bulge }));
+  const endVertices = segments.slice(-1).map(({ end: { x, y } }) => ({ x, y, bulge: 0 }));
+  return { vertices: closed ? vertices : [...vertices, ...endVertices], closed };
+}

@@ -59,6 +59,20 @@ export function createScaling(factorX: number, factorY: number = factorX): Matri
   return [factorX, 0, 0, 0, factorY, 0, 0, 0, 1];
 }
 
+/** Returns the reflection in the line through `origin` at `angleRad`. */
+export function createReflection(origin: Point, angleRad: number): Matrix3 {
+  const cosine = Math.cos(2 * angleRad);
+  const sine = Math.sin(2 * angleRad);
+  const offsetX = origin.x - cosine * origin.x - sine * origin.y;
+  const offsetY = origin.y - sine * origin.x + cosine * origin.y;
+  return [cosine, sine, offsetX, sine, -cosine, offsetY, 0, 0, 1];
+}
+
+/** Returns the factor by which the similarity `matrix` multiplies lengths. */
+export function getSimilarityScale(matrix: Matrix3): number {
+  return Math.hypot(matrix[0], matrix[3]);
+}
+
 export function transformPoint(matrix: Matrix3, { x, y }: Point): Point {
   const weight = matrix[6] * x + matrix[7] * y + matrix[8];
   return {

@@ -46,3 +46,9 @@ export function createPolarPoint(origin: Point, distance: number, angleRad: numb
     y: origin.y + distance * Math.sin(angleRad),
   };
 }
+
+export function findNearestPoint(points: readonly Point[], target: Point): Point | undefined {
+  return [...points].sort(
+    (first, second) => computeDistance(first, target) - computeDistance(second, target),
+  )[0];
+}

@@ -10,10 +10,19 @@ export function getDefaultKerfMode(contour: Contour, depth: number): KerfMode {
   return depth % 2 === 0 ? 'outside' : 'inside';
 }
 
+export function formatPathId(pathNumber: number): string {
+  return `path-${pathNumber}`;
+}
+
+/** Returns the number above that of every id in `paths`. */
+export function getNextPathNumber(paths: readonly VectorPath[]): number {
+  return paths.reduce((next, { id }) => Math.max(next, Number(/\d*$/.exec(id)?.[0]) + 1), 1);
+}
+
 /** Returns one enabled path for each of `contours`, in the same order, with its default kerf side. */
 export function createVectorPaths(contours: readonly Contour[]): VectorPath[] {
   return computeNesting(contours).map(({ depth }, index) => ({
-    id: `path-${index + 1}`,
+    id: formatPathId(index + 1),
     contour: contours[index],
     enabled: true,
     kerfMode: getDefaultKerfMode(contours[index], depth),

@@ -7,6 +7,7 @@ import { renderDrawing } from '../rasterizer/renderDrawing';
 import { formatDxf } from './dxf';
 import { encodeJpeg, encodePng } from './imageEncoders';
 import { packageFiles, type EncodedFile } from './packageFiles';
+import { encodeTemplate } from './pdf/encodeTemplate';
 import { formatSvg } from './svg';
 
 const MIME_TYPES: Record<VectorFormat, string> = {
@@ -14,18 +15,27 @@ const MIME_TYPES: Record<VectorFormat, string> = {
   dxf: 'image/vnd.dxf',
   png: 'image/png',
   jpg: 'image/jpeg',
+  pdf: 'application/pdf',
 };
 
 async function encodeCutPaths(
   cutPaths: readonly CutPath[],
   format: VectorFormat,
-  { unit, projectName, isDxfLinesOnly }: VectorExportRequest,
+  { paths, unit, projectName, isDxfLinesOnly, paperSize = 'a4' }: VectorExportRequest,
 ): Promise<Uint8Array> {
   switch (format) {
     case 'svg':
       return new TextEncoder().encode(formatSvg(cutPaths, { unit, title: projectName }));
     case 'dxf':
       return new TextEncoder().encode(formatDxf(cutPaths, { unit, isLinesOnly: isDxfLinesOnly }));
+    case 'pdf': {
+      if (unit === 'px') {
+        throw new RangeError('unit must be mm or in for the format pdf, received px');
+      }
+      // The real part is laid on the print, so it shows the drawing and not the cut.
+      const contours = paths.filter(({ enabled }) => enabled).map(({ contour }) => contour);
+      return encodeTemplate(contours, { unit, paperSize, title: projectName });
+    }
     case 'png':
     case 'jpg': {
       const contours = cutPaths.map(({ contour }) => contour);
@@ -41,12 +51,12 @@ export async function exportVector(
   context: CallContext,
 ): Promise<ExportedFile> {
   // Kerf is a physical length, so it has no meaning in an uncalibrated drawing.
-  const kerfMm = request.unit === 'px' ? 0 : request.kerfMm;
-  const { cutPaths } = await computeCutPlan({ paths: request.paths, kerfMm });
+  const cutRequest = request.unit === 'px' ? { paths: request.paths, kerfMm: 0 } : request;
+  const { cutPaths } = await computeCutPlan(cutRequest);
   if (cutPaths.length === 0) {
     throw new EngineError(
       'nothingToExport',
-      `None of ${request.paths.length} paths is enabled and remains at kerfMm ${kerfMm}`,
+      `None of ${request.paths.length} paths is enabled and remains at kerfMm ${cutRequest.kerfMm}`,
     );
   }
   const files: EncodedFile[] = [];

@@ -5,7 +5,7 @@ import type { ExportedFile } from '../protocol/exportedFile';
 import { createFileName } from './fileName';
 
 /** Formats that are compressed already, and are stored in an archive as they are. */
-const COMPRESSED_EXTENSIONS = ['png', 'jpg', '3mf'];
+const COMPRESSED_EXTENSIONS = ['png', 'jpg', 'pdf', '3mf'];
 
 export interface EncodedFile {
   /** Without the dot. */

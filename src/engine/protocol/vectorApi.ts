@@ -1,15 +1,13 @@
+import type { PaperSize } from '../../core/calibration/calibration';
+import type { Line } from '../../core/geometry/carrier';
 import type { Contour } from '../../core/geometry/contour';
+import type { Point } from '../../core/geometry/point';
 import type { Thumbnails } from '../../core/rendering/thumbnail';
 import type { DrawingUnit } from '../../core/units';
-import type { VectorPath } from '../../core/vector/vectorDocument';
+import type { CutRequest } from '../../core/vector/cutRequest';
 import type { ExportedFile } from './exportedFile';
 
-export type VectorFormat = 'svg' | 'dxf' | 'png' | 'jpg';
-
-export interface CutRequest {
-  readonly paths: readonly VectorPath[];
-  readonly kerfMm: number;
-}
+export type VectorFormat = 'svg' | 'dxf' | 'png' | 'jpg' | 'pdf';
 
 export interface CutPath {
   /** An offset can split one path into several cut paths, which then share its id. */
@@ -22,6 +20,12 @@ export interface CutPlan {
   /** The enabled paths with kerf applied, innermost first. */
   readonly cutPaths: readonly CutPath[];
   readonly collapsedPathIds: readonly string[];
+  /** The enabled paths with fit clearance and dogbones, which is the part that the cut leaves. */
+  readonly finishedPaths: readonly CutPath[];
+  /** Where a closed path crosses itself or another. */
+  readonly crossings: readonly Point[];
+  /** The edges that a router bit cannot reach, or where a laser's kerf reaches into another contour. */
+  readonly unreachableEdges: readonly Contour[];
 }
 
 export interface VectorExportRequest extends CutRequest {
@@ -32,10 +36,14 @@ export interface VectorExportRequest extends CutRequest {
   readonly unit: DrawingUnit;
   /** Replaces arcs and circles with lines, for importers that drop arcs. */
   readonly isDxfLinesOnly: boolean;
+  /** The sheet of a PDF. It defaults to A4. */
+  readonly paperSize?: PaperSize;
 }
 
 export interface VectorApi {
   computeCutPlan(request: CutRequest): CutPlan;
+  /** Best first. The intact side is on the left of each. */
+  findSymmetryAxes(request: { readonly contours: readonly Contour[] }): Line[];
   exportVector(request: VectorExportRequest): ExportedFile;
   renderVectorThumbnails(request: { readonly contours: readonly Contour[] }): Thumbnails;
 }

@@ -25,7 +25,7 @@ export interface ExportOptionsFormProps<Format extends string> {
   readonly isCalibrated: boolean;
   /** Says which unit the selected formats are written in. */
   readonly unitDetail?: string;
-  /** A further `SettingsRow` with an option of one format. */
+  /** One further `SettingsRow`, or an array of them, with the options of single formats. */
   readonly formatRow?: ReactNode;
 }
 
@@ -42,7 +42,7 @@ export function ExportOptionsForm<Format extends string>({
   return (
     <>
       <View role={options.isZipPack ? 'group' : 'radiogroup'} accessibilityLabel={t`Format`}>
-        <Grid columnCount={isLargeText ? 1 : 2}>
+        <Grid columnCount={isLargeText ? 1 : 2} fillsLastRow>
           {choices.map(({ format, detail }) => (
             <FormatOption
               key={format}

@@ -8,11 +8,16 @@ import { useState, type ReactNode } from 'react';
 import type { VectorDocument } from '../../core/vector/vectorDocument';
 import { TopBarBacking } from '../../ui/canvas/TopBarBacking';
 import { usePhotoImage } from '../../ui/canvas/usePhotoImage';
+import { InlineNotice } from '../../ui/components/InlineNotice';
 import type { PanelInsets } from '../../ui/components/ToolPanel';
 import { ToolTabBar } from '../../ui/components/ToolTabBar';
 import { useTopBarHeight } from '../../ui/components/TopBar';
 import { useAndroidBack } from '../../ui/components/useAndroidBack';
 import { EditorPanel, type EntryRequest } from '../editing';
+import type { CadTool } from './cad/cadTool';
+import { CadPanel } from './cad/panels/CadPanel';
+import { useCadTools } from './cad/useCadTools';
+import { useLengthEntries, type EntryOpener } from './cad/useLengthEntries';
 import { EditorCanvas } from './canvas/EditorCanvas';
 import { useEditorViewport } from './canvas/useEditorViewport';
 import { ContoursPanel } from './panels/ContoursPanel';
@@ -36,6 +41,19 @@ interface OutlineEditorProps {
   readonly onCalibrate: () => void;
 }
 
+interface OpenEntry {
+  readonly request: EntryRequest;
+  readonly dimensionId?: string;
+}
+
+/** Returns the tab whose canvas `tool` works on. A hole is edited on the canvas where it was tapped. */
+function getCanvasTab(tab: EditorTab, tool: CadTool | null): EditorTab {
+  if (!tool || tool.kind === 'hole') {
+    return tab;
+  }
+  return tool.kind === 'bridge' ? 'nodes' : 'contours';
+}
+
 /** The canvas and the tool panel of outline editing. Its parent is a `Screen`. */
 export function OutlineEditor({
   editor,
@@ -51,11 +69,15 @@ export function OutlineEditor({
   const [chosenRegionTool, setRegionTool] = useState<RegionTool | null>(null);
   const [isPhotoOn, setIsPhotoOn] = useState(false);
   const [isAdviceDismissed, setIsAdviceDismissed] = useState(false);
-  const [entry, setEntry] = useState<EntryRequest | null>(null);
+  const [entry, setEntry] = useState<OpenEntry | null>(null);
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
   const { image, isUnreadable } = usePhotoImage(editor.photo.path);
   const topBarHeight = useTopBarHeight();
-  const viewport = useEditorViewport(editor, panelInsets);
+  const openEntry: EntryOpener = (request, dimensionId) => setEntry({ request, dimensionId });
+  const lengthEntries = useLengthEntries(editor, openEntry);
+  const cadTools = useCadTools(editor);
+  const { tool, holePath } = cadTools;
+  const viewport = useEditorViewport(editor, panelInsets, holePath?.hole.center);
   // Without a contour, only the Trace tab has something to offer.
   const tab = paths.length > 0 ? chosenTab : 'trace';
   const regionTool = vectorDocument ? chosenRegionTool : null;
@@ -82,7 +104,17 @@ export function OutlineEditor({
   }
 
   function renderTabPanel(currentDocument: VectorDocument): ReactNode {
-    const props = { editor, vectorDocument: currentDocument, openEntry: setEntry, onCalibrate };
+    const props = {
+      editor,
+      vectorDocument: currentDocument,
+      cadTools,
+      lengthEntries,
+      openEntry,
+      onCalibrate,
+    };
+    if (tool) {
+      return <CadPanel {...props} tool={tool} />;
+    }
     switch (tab) {
       case 'contours':
         return <ContoursPanel {...props} />;
@@ -117,9 +149,15 @@ export function OutlineEditor({
     },
   };
   const toolbar = vectorDocument && (
-    <EditorToolbar editor={editor} viewport={viewport} tab={tab} {...toggles} />
+    <EditorToolbar
+      editor={editor}
+      viewport={viewport}
+      tab={tool ? null : tab}
+      onOpenTools={() => cadTools.openTool({ kind: 'menu' })}
+      {...toggles}
+    />
   );
-  const tabBar = (
+  const tabBar = !tool && (
     <ToolTabBar
       tabs={tabs.map((value) => ({ value, ...tabItems[value] }))}
       value={tab}
@@ -133,8 +171,11 @@ export function OutlineEditor({
       <EditorCanvas
         editor={editor}
         viewport={viewport}
-        tab={tab}
+        tab={getCanvasTab(tab, tool)}
         regionTool={regionTool}
+        cadTools={cadTools}
+        lengthEntries={lengthEntries}
+        typedDimensionId={entry?.dimensionId}
         image={image}
         isPhotoOn={isPhotoOn}
         panelHeight={panelInsets?.bottom ?? 0}
@@ -143,13 +184,19 @@ export function OutlineEditor({
       <TopBarBacking topBarHeight={topBarHeight} />
       {topBar}
       <EditorPanel
-        entry={vectorDocument && entry}
+        entry={vectorDocument && entry && entry.request}
         onCloseEntry={() => setEntry(null)}
         toolbar={toolbar}
         tabBar={tabBar}
         onInsetsChange={setPanelInsets}
       >
         {notice}
+        {editor.cut.crossings.length > 0 && (
+          <InlineNotice
+            tone="error"
+            message={t`Lines cross at the red marks. Undo, or move them apart.`}
+          />
+        )}
         {vectorDocument ? (
           renderTabPanel(vectorDocument)
         ) : (

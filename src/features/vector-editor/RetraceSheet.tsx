@@ -12,7 +12,7 @@ export function RetraceSheet({ editor }: { readonly editor: OutlineEditorModel }
     <ConfirmationSheet
       isOpen={retrace.pending?.status === 'unconfirmed' && !retrace.isAdjusting}
       title={t`Trace again?`}
-      message={t`A new trace replaces the nodes that you edited. Undo brings them back.`}
+      message={t`A new trace replaces your edits to nodes and holes. Undo brings them back.`}
       confirmLabel={t`Trace again`}
       cancelLabel={t`Keep my edits`}
       onConfirm={retrace.runPendingTrace}

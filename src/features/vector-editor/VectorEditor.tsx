@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Calibration } from '../../core/calibration/calibration';
+import { getSimilarityScale } from '../../core/geometry/matrix3';
 import { convertToUnit } from '../../core/units';
 import { useEngine } from '../../engine/client/EngineContext';
 import { useFormat } from '../../i18n/useFormat';
@@ -53,7 +54,7 @@ export function VectorEditor({
   const saveDocument = createDocumentSaver(useStorage(), useEngine(), project.id);
   const history = useUndoHistory(project.initialDocument);
   const autosave = useAutosave(history.state, saveDocument);
-  const { photo, calibration, mmPerPx } = project.sourceImage;
+  const { photo, calibration, mmPerPx: tracedMmPerPx } = project.sourceImage;
   const editor = useOutlineEditor({
     photo,
     calibration: calibration ?? SKIPPED_CALIBRATION,
@@ -63,9 +64,12 @@ export function VectorEditor({
   const contourCount = Math.max(0, drawing.contours.length - cut.collapsedPathIds.size);
 
   function getSubtitle(): string {
-    if (unit === 'px' || mmPerPx === null) {
+    if (unit === 'px') {
       return t`Uncalibrated`;
     }
+    // Without a reference, a trace measures 1 unit to the pixel.
+    const typedFactor = vectorDocument ? getSimilarityScale(vectorDocument.traceToDrawing) : 1;
+    const mmPerPx = (tracedMmPerPx ?? 1) * typedFactor;
     const scale =
       unit === 'in'
         ? format.formatMeasurement(convertToUnit(mmPerPx, unit), 'inPerPx', 4)

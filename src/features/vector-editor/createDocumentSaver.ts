@@ -34,6 +34,7 @@ export function createDocumentSaver(
     await writer.commitEdit(
       projectId,
       vectorDocuments.createDocumentChange(projectId, vectorDocument),
+      vectorDocuments.createScaleChange(projectId, vectorDocument),
     );
     if (vectorDocument.paths !== thumbnailPaths) {
       void saveThumbnails(vectorDocument.paths);

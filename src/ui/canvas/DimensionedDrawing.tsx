@@ -4,6 +4,7 @@ import { View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 're
 
 import { computeBounds } from '../../core/geometry/bounds';
 import type { Contour } from '../../core/geometry/contour';
+import type { Point } from '../../core/geometry/point';
 import type { DrawingUnit } from '../../core/units';
 import { useFormat } from '../../i18n/useFormat';
 import { useTheme } from '../theme';
@@ -14,6 +15,7 @@ import {
   findExtremes,
   useProjectedDimensions,
 } from './dimensions/drawingDimensions';
+import { RingLayer } from './RingLayer';
 import { useViewport } from './useViewport';
 import type { ScreenRect } from './viewTransform';
 
@@ -22,13 +24,19 @@ const MARGINS = { top: 56, side: 56, bottom: 18 };
 
 interface DimensionedDrawingProps {
   readonly contours: readonly Contour[];
+  readonly faultPoints: readonly Point[];
   readonly unit: DrawingUnit;
   /** Must give the view a size. */
   readonly style: StyleProp<ViewStyle>;
 }
 
 /** A static drawing of `contours`, fitted to the view, with its overall width and height. */
-export function DimensionedDrawing({ contours, unit, style }: DimensionedDrawingProps): ReactNode {
+export function DimensionedDrawing({
+  contours,
+  faultPoints,
+  unit,
+  style,
+}: DimensionedDrawingProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { formatLength } = useFormat();
@@ -68,6 +76,7 @@ export function DimensionedDrawing({ contours, unit, style }: DimensionedDrawing
             widthPt={1.5}
             fillColor={colors.accentSubtle}
           />
+          <RingLayer viewport={viewport} points={faultPoints} color={colors.danger} />
         </DimensionedCanvas>
       )}
     </View>

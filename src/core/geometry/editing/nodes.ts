@@ -3,6 +3,7 @@ import { computeDistance, type Point } from '../point';
 import { computeBulgeThrough, computeSegmentDistance, computeSegmentPoint } from '../segment';
 import { setBulges } from './setBulges';
 import {
+  computeTurnAngle,
   getAdjacentSegmentIndices,
   getJoint,
   isNodeSmooth,
@@ -11,10 +12,12 @@ import {
 } from './tangency';
 
 /** Nodes closer than this would give a segment without a direction. */
-const MIN_SEGMENT_LENGTH_MM = 1e-4;
+export const MIN_SEGMENT_LENGTH_MM = 1e-4;
+/** A larger turn would also merge a shallow corner that the part really has. */
+const STRAIGHT_TOLERANCE_RAD = Math.PI / 180;
 
 /** Returns whether `contour` still is a path: two nodes, and an arc or a third node when closed. */
-function isDrawable({ vertices, closed }: Contour): boolean {
+export function isDrawable({ vertices, closed }: Contour): boolean {
   if (!closed || vertices.length !== 2) {
     return vertices.length >= 2;
   }
@@ -66,6 +69,16 @@ export function deleteNode(contour: Contour, nodeIndex: number): Contour | null 
   return isDrawable(result) ? result : null;
 }
 
+/** Removes a node between two lines that continue each other. Otherwise returns `contour`. */
+export function removeStraightNode(contour: Contour, nodeIndex: number): Contour {
+  const joint = getJoint(contour, nodeIndex);
+  const isStraight =
+    joint?.incoming.bulge === 0 &&
+    joint.outgoing.bulge === 0 &&
+    Math.abs(computeTurnAngle(contour, nodeIndex)) <= STRAIGHT_TOLERANCE_RAD;
+  return (isStraight ? deleteNode(contour, nodeIndex) : null) ?? contour;
+}
+
 /**
  * Bends a segment into the arc through `point`, or into a line when `point` is within
  * `snapDistance` of the chord. Returns `contour` itself when it would enclose no area.
@@ -83,6 +96,6 @@ export function bendSegment(
   return isDrawable(result) ? result : contour;
 }
 
-function clampBulge(bulge: number): number {
+export function clampBulge(bulge: number): number {
   return Math.max(-MAX_BULGE, Math.min(MAX_BULGE, bulge));
 }

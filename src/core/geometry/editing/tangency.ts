@@ -4,7 +4,7 @@ import { computeTangentAngle } from '../segment';
 import { setBulges } from './setBulges';
 
 /** Largest change of direction at a node that counts as smooth. Fitted arcs meet within about 1°. */
-const SMOOTH_TOLERANCE_RAD = (2 * Math.PI) / 180;
+export const SMOOTH_TOLERANCE_RAD = (2 * Math.PI) / 180;
 /** Bulge of an arc of about 337°. Beyond it the radius grows without bound. */
 export const MAX_BULGE = 10;
 

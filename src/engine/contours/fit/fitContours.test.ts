@@ -11,6 +11,7 @@ import {
   getSegments,
   type Contour,
 } from '../../../core/geometry/contour';
+import { findCrossings } from '../../../core/geometry/findCrossings';
 import { computeDistance, createPolarPoint, type Point } from '../../../core/geometry/point';
 import {
   computeArc,
@@ -19,7 +20,6 @@ import {
 } from '../../../core/geometry/segment';
 import { createPolyline, getPoints, type Polyline } from '../Polyline';
 import { wrapAngle } from './curve';
-import { findCrossings } from './findCrossings';
 import { fitContours } from './fitContours';
 
 const PIXEL_SIZE_MM = 0.1;

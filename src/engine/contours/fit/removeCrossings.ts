@@ -4,12 +4,12 @@ import {
   type Contour,
   type Vertex,
 } from '../../../core/geometry/contour';
+import { findCrossings, type Crossing } from '../../../core/geometry/findCrossings';
 import {
   computeSegmentLength,
   computeSegmentPoint,
   findNearestFraction,
 } from '../../../core/geometry/segment';
-import { findCrossings, type Crossing } from './findCrossings';
 
 const CROSSING_TOLERANCE_PX = 0.05;
 /** A shorter loop is an artefact of a corner. A longer one lies beyond a thin neck of the part. */

@@ -1,20 +1,27 @@
-import { msg, plural } from '@lingui/core/macro';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { PaperSize } from '../../../core/calibration/calibration';
 import { computeBounds } from '../../../core/geometry/bounds';
+import {
+  countPages,
+  layoutTemplate,
+  MAX_TEMPLATE_PAGE_COUNT,
+} from '../../../core/vector/templateLayout';
 import { useEngine } from '../../../engine/client/EngineContext';
 import type { VectorFormat } from '../../../engine/protocol/vectorApi';
 import { useFormat } from '../../../i18n/useFormat';
 import { usePreferences } from '../../../storage/StorageContext';
 import { DimensionedDrawing } from '../../../ui/canvas/DimensionedDrawing';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
-import { SettingsRow } from '../../../ui/components/SettingsRow';
-import { Switch } from '../../../ui/components/Switch';
 import type { FormatChoice } from '../ExportOptionsForm';
 import { ExportScreen } from '../ExportScreen';
 import { useExportOptions } from '../useExportOptions';
+import { CutNotices } from './CutNotices';
+import { PaperRow } from './PaperRow';
+import { SwitchRow } from './SwitchRow';
 import type { VectorExportSource } from './useVectorExportSource';
 
 const FORMAT_CHOICES: readonly FormatChoice<VectorFormat>[] = [
@@ -22,89 +29,136 @@ const FORMAT_CHOICES: readonly FormatChoice<VectorFormat>[] = [
   { format: 'dxf', detail: msg`CNC routers and CAD` },
   { format: 'png', detail: msg`Picture, transparent` },
   { format: 'jpg', detail: msg`Picture, small file` },
+  { format: 'pdf', detail: msg`Full-size print, to check against the real part` },
 ];
 
 interface VectorExportProps {
   readonly source: VectorExportSource;
+  readonly hasBitOffset: boolean;
+  readonly onBitOffsetChange: (hasBitOffset: boolean) => void;
   readonly onCalibrate: () => void;
   readonly onClose: () => void;
 }
 
-export function VectorExport({ source, onCalibrate, onClose }: VectorExportProps): ReactNode {
+export function VectorExport({
+  source,
+  hasBitOffset,
+  onBitOffsetChange,
+  ...navigation
+}: VectorExportProps): ReactNode {
   const { project, isCalibrated, cutRequest, cutPlan } = source;
   const { t } = useLingui();
   const { formatLength } = useFormat();
+  const { units } = usePreferences();
   const engine = useEngine();
-  const options = useExportOptions<VectorFormat>('dxf', usePreferences().units);
+  const options = useExportOptions<VectorFormat>('dxf', units);
   const [isDxfLinesOnly, setIsDxfLinesOnly] = useState(false);
-  const contours = useMemo(() => cutPlan.cutPaths.map(({ contour }) => contour), [cutPlan]);
-  const bounds = useMemo(() => computeBounds(contours), [contours]);
+  const [paperSize, setPaperSize] = useState<PaperSize>(units === 'in' ? 'letter' : 'a4');
+  const [acceptsCrossings, setAcceptsCrossings] = useState(false);
+  const cutContours = useMemo(() => cutPlan.cutPaths.map(({ contour }) => contour), [cutPlan]);
+  const drawnContours = useMemo(
+    () => cutRequest.paths.filter(({ enabled }) => enabled).map(({ contour }) => contour),
+    [cutRequest],
+  );
 
   const { formats, isZipPack } = options;
   const unit = isCalibrated ? options.unit : 'px';
-  const kerf = formatLength(cutRequest.kerfMm, unit, 'fine');
-  const isKerfApplied =
-    cutRequest.kerfMm > 0 &&
-    cutRequest.paths.some((path) => path.enabled && path.kerfMode !== 'none');
-  const collapsedCount = cutPlan.collapsedPathIds.length;
+  const hasDxf = formats.includes('dxf');
+  const hasPdf = formats.includes('pdf');
+  const isPdfOnly = hasPdf && formats.length === 1;
+  const contours = isPdfOnly ? drawnContours : cutContours;
+  const bounds = useMemo(() => computeBounds(contours), [contours]);
+  const pageCount = hasPdf
+    ? countPages(layoutTemplate(computeBounds(drawnContours), paperSize))
+    : 0;
+  const isBlockedByCrossings = cutPlan.crossings.length > 0 && !acceptsCrossings;
 
+  function getObstacle(): string | undefined {
+    if (hasPdf && !isCalibrated) {
+      return t`A full-size print needs a scale. Calibrate first.`;
+    }
+    if (pageCount > MAX_TEMPLATE_PAGE_COUNT) {
+      return t`This part is too large to print at full size.`;
+    }
+    return isBlockedByCrossings
+      ? t`Fix the crossing in the editor, or choose “Allow” above.`
+      : undefined;
+  }
+
+  const allowAction = { label: t`Allow`, onPress: () => setAcceptsCrossings(true) };
   const notices = (
     <>
-      {collapsedCount > 0 && (
+      {cutPlan.crossings.length > 0 && (
         <InlineNotice
-          tone="warning"
-          message={t`${plural(collapsedCount, {
-            one: '# contour is too small for this kerf and is left out.',
-            other: '# contours are too small for this kerf and are left out.',
-          })}`}
+          tone="error"
+          title={t`Lines cross at the red marks`}
+          message={t`The part would not be cut as one clean piece.`}
+          action={acceptsCrossings ? undefined : allowAction}
         />
       )}
-      {isKerfApplied && (
+      {!isPdfOnly && <CutNotices source={source} unit={unit} />}
+      {hasPdf && isCalibrated && (
         <InlineNotice
           tone="info"
-          message={t`The ${kerf} kerf is included. Cut on the line, with no offset in your cutting software.`}
+          message={t`Print at 100% and check the 100 mm bar. The PDF has no kerf, so the real part should cover it.`}
         />
       )}
     </>
   );
 
-  const hasDxf = formats.includes('dxf');
-  const linesOnlyRow = (
-    <SettingsRow
-      title={t`Lines-only DXF`}
-      detail={t`For programs that drop arcs`}
-      control={
-        <Switch
-          accessibilityLabel={t`Lines-only DXF`}
-          isOn={isDxfLinesOnly && hasDxf}
-          isDisabled={!hasDxf}
-          onChange={setIsDxfLinesOnly}
-        />
-      }
-    />
-  );
+  // An array, because the list draws a divider between its direct children.
+  const formatRows = [
+    hasPdf && isCalibrated && (
+      <PaperRow key="paper" paperSize={paperSize} pageCount={pageCount} onChange={setPaperSize} />
+    ),
+    cutRequest.router && !isPdfOnly && (
+      <SwitchRow
+        key="bitOffset"
+        title={t`Offset for the bit`}
+        detail={t`Switch off if your CAM software does it`}
+        isOn={hasBitOffset}
+        onChange={onBitOffsetChange}
+      />
+    ),
+    !isPdfOnly && (
+      <SwitchRow
+        key="linesOnly"
+        title={t`Lines-only DXF`}
+        detail={t`For programs that drop arcs`}
+        isOn={isDxfLinesOnly && hasDxf}
+        isDisabled={!hasDxf}
+        onChange={setIsDxfLinesOnly}
+      />
+    ),
+  ];
+  const fileOptions = { formats, isZipPack, unit, isDxfLinesOnly, paperSize } as const;
 
   return (
     <ExportScreen
+      {...navigation}
       project={project}
       choices={FORMAT_CHOICES}
       options={options}
       isCalibrated={isCalibrated}
-      formatRow={linesOnlyRow}
+      formatRow={formatRows}
       preview={
-        <DimensionedDrawing contours={contours} unit={unit} style={StyleSheet.absoluteFill} />
+        <DimensionedDrawing
+          contours={contours}
+          faultPoints={cutPlan.crossings}
+          unit={unit}
+          style={StyleSheet.absoluteFill}
+        />
       }
       notices={notices}
+      obstacle={getObstacle()}
       longestDimension={formatLength(Math.max(bounds.width, bounds.height), unit)}
       createFile={(callOptions) =>
         engine.call(
           'exportVector',
-          { ...cutRequest, projectName: project.name, formats, isZipPack, unit, isDxfLinesOnly },
+          { ...cutRequest, ...fileOptions, projectName: project.name },
           callOptions,
         )
       }
-      onCalibrate={onCalibrate}
-      onClose={onClose}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/components/Button';
@@ -23,7 +23,8 @@ export function VectorExportScreen({
   onClose,
 }: VectorExportScreenProps): ReactNode {
   const { t } = useLingui();
-  const { data: source, isPending, refetch } = useVectorExportSource(projectId);
+  const [hasBitOffset, setHasBitOffset] = useState(true);
+  const { data: source, isPending, refetch } = useVectorExportSource(projectId, hasBitOffset);
 
   if (isPending) {
     return (
@@ -64,7 +65,15 @@ export function VectorExportScreen({
       </ExportFrame>
     );
   }
-  return <VectorExport source={source} onCalibrate={onCalibrate} onClose={onClose} />;
+  return (
+    <VectorExport
+      source={source}
+      hasBitOffset={hasBitOffset}
+      onBitOffsetChange={setHasBitOffset}
+      onCalibrate={onCalibrate}
+      onClose={onClose}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { createCutRequest, type CutRequest } from '../../../core/vector/cutRequest';
+import { hasScale } from '../../../core/vector/vectorDocument';
 import { useEngine } from '../../../engine/client/EngineContext';
-import type { CutPlan, CutRequest } from '../../../engine/protocol/vectorApi';
+import type { CutPlan } from '../../../engine/protocol/vectorApi';
 import type { Project } from '../../../storage/ProjectRepository';
 import { useStorage } from '../../../storage/StorageContext';
 
@@ -13,23 +15,27 @@ export interface VectorExportSource {
   readonly cutPlan: CutPlan;
 }
 
-/** Loads the last saved drawing of a project, and the cut paths that its files will hold. */
-export function useVectorExportSource(projectId: string): UseQueryResult<VectorExportSource> {
+/**
+ * Loads the last saved drawing of a project, and the cut paths that its files will hold. Without
+ * `hasBitOffset`, a router's paths stay on the part's edge, for CAM programs that offset them.
+ */
+export function useVectorExportSource(
+  projectId: string,
+  hasBitOffset: boolean,
+): UseQueryResult<VectorExportSource> {
   const { projects, vectorDocuments } = useStorage();
   const engine = useEngine();
 
   return useQuery({
-    queryKey: ['vectorExportSource', projectId],
+    queryKey: ['vectorExportSource', projectId, hasBitOffset],
+    placeholderData: keepPreviousData,
     structuralSharing: false,
     queryFn: async ({ signal }) => {
       const vectorDocument = await vectorDocuments.getDocument(projectId);
       const project = await projects.getProject(projectId);
-      const isCalibrated =
-        vectorDocument !== null && vectorDocument.calibration.reference.method !== 'none';
-      const cutRequest = {
-        paths: vectorDocument?.paths ?? [],
-        kerfMm: isCalibrated ? vectorDocument.kerfMm : 0,
-      };
+      const isCalibrated = vectorDocument !== null && hasScale(vectorDocument);
+      const request = vectorDocument ? createCutRequest(vectorDocument) : { paths: [], kerfMm: 0 };
+      const cutRequest = hasBitOffset ? request : { ...request, kerfMm: 0 };
       const cutPlan = await engine.call('computeCutPlan', cutRequest, { signal });
       return { project, isCalibrated, cutRequest, cutPlan };
     },

@@ -5,17 +5,25 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { findContourIndexAt } from '../../../core/geometry/editing/hitTest';
+import type { Point } from '../../../core/geometry/point';
 import { useFormat } from '../../../i18n/useFormat';
 import { DimensionedCanvas } from '../../../ui/canvas/DimensionedCanvas';
 import { useProjectedDimensions } from '../../../ui/canvas/dimensions/drawingDimensions';
 import { GridLayer } from '../../../ui/canvas/GridLayer';
 import { HoleMarkLayer } from '../../../ui/canvas/HoleMarkLayer';
 import { PhotoLayer } from '../../../ui/canvas/PhotoLayer';
+import { RingLayer } from '../../../ui/canvas/RingLayer';
 import type { Viewport } from '../../../ui/canvas/useViewport';
 import { useViewportGesture } from '../../../ui/canvas/useViewportGesture';
 import { mapFromScreen, type ScreenPoint } from '../../../ui/canvas/viewTransform';
 import { useTopBarHeight } from '../../../ui/components/TopBar';
 import { useLayout, useTheme } from '../../../ui/theme';
+import { findAppliedBridge } from '../cad/bridgeActions';
+import { HoleLayer, MirrorLayers, ReplacedLayer } from '../cad/ToolLayers';
+import type { CadTools } from '../cad/useCadTools';
+import { useHoleDrag } from '../cad/useHoleDrag';
+import type { LengthEntries } from '../cad/useLengthEntries';
+import { findHolePath } from '../document/holeEdits';
 import type { EditorTab, RegionTool } from '../tools';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 import { ContoursLayers } from './ContoursLayers';
@@ -29,12 +37,17 @@ import { BRUSH_RADIUS_PT, useRegionTool } from './useRegionTool';
 
 /** A tap this close to an edge picks its contour. More would steal taps from a narrow part. */
 const EDGE_HIT_DISTANCE_PT = 10;
+/** Half of a 44 pt touch target. */
+const SNAP_DISTANCE_PT = 22;
 
 interface EditorCanvasProps {
   readonly editor: OutlineEditorModel;
   readonly viewport: Viewport;
   readonly tab: EditorTab;
   readonly regionTool: RegionTool | null;
+  readonly cadTools: CadTools;
+  readonly lengthEntries: LengthEntries;
+  readonly typedDimensionId: string | undefined;
   readonly image: SkImage | null;
   readonly isPhotoOn: boolean;
   readonly panelHeight: number;
@@ -47,6 +60,9 @@ export function EditorCanvas({
   viewport,
   tab,
   regionTool,
+  cadTools,
+  lengthEntries,
+  typedDimensionId,
   image,
   isPhotoOn,
   panelHeight,
@@ -59,30 +75,53 @@ export function EditorCanvas({
   const topBarHeight = useTopBarHeight();
   const { photo, paths, drawing, cut, vectorDocument, selection, unit, retrace } = editor;
   const { bounds, roundHoles } = getMeasuredDrawing(editor, tab);
-  const dimensions = useDimensions(editor, tab);
+  const { tool, holePath, mirror } = cadTools;
+  const dimensions = useDimensions(editor, {
+    tab,
+    cadTools,
+    lengthEntries: isLocked ? null : lengthEntries,
+    typedDimensionId,
+  });
   const geometries = useProjectedDimensions(viewport, regionTool ? [] : dimensions);
   const nodeTool = useNodeTool(editor, viewport, tab === 'nodes');
   const regionControls = useRegionTool(editor, viewport, regionTool);
+  const holeDrag = useHoleDrag(editor, viewport, holePath);
+
+  /** A hole opens its tool, except where a tap has another use: to switch it off, or to see its cut. */
+  function selectContourAt(point: Point, scale: number): void {
+    const isChoosingContours = tab === 'contours' && !tool;
+    const candidates = paths.filter(({ enabled }) => enabled || isChoosingContours);
+    const contours = candidates.map(({ contour }) => contour);
+    const index = findContourIndexAt(contours, point, EDGE_HIT_DISTANCE_PT / scale);
+    const pathId = index === null ? undefined : candidates[index].id;
+    const tappedHole = isChoosingContours || tab === 'kerf' ? null : findHolePath(drawing, pathId);
+    if (tappedHole) {
+      cadTools.openHole(tappedHole);
+    } else if (tool?.kind === 'hole') {
+      cadTools.openTool(null);
+    } else if (!tool) {
+      editor.setSelection(pathId === undefined ? null : { pathId, nodeIndex: null });
+    }
+  }
 
   function handleTap(screenPoint: ScreenPoint): void {
     const transform = viewport.getTransform();
     const point = mapFromScreen(transform, screenPoint);
     if (regionTool) {
       regionControls.correctRegionAt(point);
-    } else if (!nodeTool.selectNodeAt(point)) {
-      const candidates = paths.filter(({ enabled }) => enabled || tab === 'contours');
-      const index = findContourIndexAt(
-        candidates.map(({ contour }) => contour),
-        point,
-        EDGE_HIT_DISTANCE_PT / transform.scale,
-      );
-      editor.setSelection(
-        index === null ? null : { pathId: candidates[index].id, nodeIndex: null },
-      );
+      return;
+    }
+    const isHandled = tool
+      ? cadTools.handleTap({ point, snapDistance: SNAP_DISTANCE_PT / transform.scale })
+      : nodeTool.selectNodeAt(point);
+    if (!isHandled) {
+      selectContourAt(point, transform.scale);
     }
   }
 
-  const { dragHandler } = regionTool ? regionControls : nodeTool;
+  const tabControls = regionTool ? regionControls : nodeTool;
+  // Without a selected hole, its handler leaves every drag to the view.
+  const { dragHandler } = tool ? holeDrag : tabControls;
   const gesture = useViewportGesture(viewport, isLocked ? {} : { dragHandler, onTap: handleTap });
 
   const source = image && { image, photo, imageToContent: getImageToDrawing(editor) };
@@ -92,6 +131,8 @@ export function EditorCanvas({
   const traceState = editor.initialTrace.state;
   const overallWidth = formatLength(bounds?.width ?? 0, unit);
   const overallHeight = formatLength(bounds?.height ?? 0, unit);
+  const bridge = tool?.kind === 'bridge' ? findAppliedBridge(editor, tool) : null;
+  const pickedPoints = cadTools.measurement ? [] : cadTools.snaps.map(({ point }) => point);
   const layerProps = { viewport, colors, drawing, isOverPhoto };
 
   return (
@@ -128,16 +169,26 @@ export function EditorCanvas({
               {isOverPhoto && <PhotoLayer viewport={viewport} {...source} />}
             </>
           )}
-          {tab === 'contours' && (
+          {mirror.axis && (
+            <MirrorLayers
+              {...layerProps}
+              axis={mirror.axis}
+              sourceContours={drawing.contours}
+              mirroredContours={mirror.contours}
+            />
+          )}
+          {tab === 'contours' && !mirror.axis && (
             <ContoursLayers
               {...layerProps}
               paths={paths}
-              selectedPath={paths.find(({ id }) => id === selection?.pathId)}
+              selectedPath={tool ? undefined : paths.find(({ id }) => id === selection?.pathId)}
             />
           )}
           {tab === 'kerf' && vectorDocument && (
             <KerfLayers {...layerProps} vectorDocument={vectorDocument} cut={cut} />
           )}
+          {bridge && <ReplacedLayer {...layerProps} contours={[bridge.source]} />}
+          {holePath && <HoleLayer {...layerProps} hole={holePath.hole} offset={holeDrag.offset} />}
           <HoleMarkLayer viewport={viewport} holes={roundHoles} color={colors.textSecondary} />
           {tab === 'nodes' && (
             <NodeLayer
@@ -147,6 +198,8 @@ export function EditorCanvas({
               canvasRect={{ x: 0, y: 0, width, height }}
             />
           )}
+          <RingLayer viewport={viewport} points={pickedPoints} color={colors.accent} />
+          <RingLayer viewport={viewport} points={cut.crossings} color={colors.danger} />
           {regionTool && (
             <Path
               path={regionControls.strokePathData}

@@ -15,6 +15,7 @@ import type { Drawing } from '../document/drawing';
 import type { Cut } from '../useCutPlan';
 
 const CUT_WIDTH_PT = 2;
+const UNREACHABLE_WIDTH_PT = 3.5;
 const PART_DASH_PT = [4, 3] as const;
 /** A smaller offset is drawn at this distance, so that its side can be seen. */
 const MIN_OFFSET_PT = 2.5;
@@ -81,12 +82,13 @@ function ExaggeratedCut({
   );
 }
 
-/** The drawing of the Kerf tab: the cut path, and the part as a dashed line. */
+/** The drawing of the Kerf tab: the cut path, the part as a dashed line, and what the tool misses. */
 export function KerfLayers(props: KerfLayersProps): ReactNode {
-  const { viewport, colors, vectorDocument, drawing, cut, isOverPhoto } = props;
+  const { viewport, colors, drawing, cut, isOverPhoto } = props;
+  const finishedDrawing = cut.finishedDrawing ?? drawing;
   const { transform } = viewport;
-  const offsetMm = vectorDocument.kerfMm / 2;
-  const canExaggerate = cut.drawing !== null && !isOverPhoto;
+  const offsetMm = cut.kerfMm / 2;
+  const canExaggerate = cut.drawing !== null && offsetMm > 0 && !isOverPhoto;
   const exaggeratedOpacity = useDerivedValue<number>(() =>
     canExaggerate && offsetMm * transform.get().scale < MIN_OFFSET_PT ? 1 : 0,
   );
@@ -106,18 +108,25 @@ export function KerfLayers(props: KerfLayersProps): ReactNode {
       </Group>
       {canExaggerate && (
         <Group opacity={exaggeratedOpacity}>
-          <ExaggeratedCut {...props} />
+          <ExaggeratedCut {...props} drawing={finishedDrawing} />
         </Group>
       )}
       {cut.drawing && (
         <ContourLayer
           viewport={viewport}
-          contours={drawing.contours}
+          contours={(offsetMm > 0 ? finishedDrawing : drawing).contours}
           color={colors.textSecondary}
           widthPt={1}
           dashPt={PART_DASH_PT}
         />
       )}
+      <ContourLayer
+        viewport={viewport}
+        contours={cut.unreachableEdges}
+        color={colors.warning}
+        widthPt={UNREACHABLE_WIDTH_PT}
+        haloColor={colors.warningSubtle}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 
 import { computeBounds, getBoundsCenter } from '../../../core/geometry/bounds';
 import { recognizeCircle } from '../../../core/geometry/circle';
+import { MIN_SEGMENT_LENGTH_MM } from '../../../core/geometry/editing/nodes';
 import { convertToUnit } from '../../../core/units';
 import { getLengthFractionDigits } from '../../../i18n/measurementUnits';
 import { useFormat } from '../../../i18n/useFormat';
@@ -9,7 +10,10 @@ import {
   createOverallDimensions,
   type DrawingDimension,
 } from '../../../ui/canvas/dimensions/drawingDimensions';
+import type { CadTools } from '../cad/useCadTools';
+import type { LengthEntries } from '../cad/useLengthEntries';
 import type { Drawing } from '../document/drawing';
+import { findHolePath } from '../document/holeEdits';
 import type { EditorTab } from '../tools';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 
@@ -22,13 +26,26 @@ export function getMeasuredDrawing({ drawing, cut }: OutlineEditorModel, tab: Ed
   return tab === 'kerf' ? (cut.drawing ?? drawing) : drawing;
 }
 
-export function useDimensions(editor: OutlineEditorModel, tab: EditorTab): DrawingDimension[] {
+export interface DimensionOptions {
+  readonly tab: EditorTab;
+  readonly cadTools: CadTools;
+  /** Null makes the labels read-only. */
+  readonly lengthEntries: LengthEntries | null;
+  readonly typedDimensionId: string | undefined;
+}
+
+export function useDimensions(
+  editor: OutlineEditorModel,
+  { tab, cadTools, lengthEntries, typedDimensionId }: DimensionOptions,
+): DrawingDimension[] {
   const { t } = useLingui();
   const format = useFormat();
   const { unit, selection, paths, cut, vectorDocument } = editor;
-  const { extremes, roundHoles } = getMeasuredDrawing(editor, tab);
+  const { tool, measurement, openHole } = cadTools;
+  const { extremes, bounds, roundHoles } = getMeasuredDrawing(editor, tab);
   const uncertaintyMm = vectorDocument?.traceSummary.uncertaintyMm ?? null;
-
+  // The Kerf tab measures the cut path, which a caliper cannot.
+  const entries = tab === 'kerf' ? null : lengthEntries;
   const hasCollapseMarkers = tab === 'kerf' && cut.collapsedPathIds.size > 0;
 
   function formatOverallLength(lengthMm: number): string {
@@ -46,6 +63,47 @@ export function useDimensions(editor: OutlineEditorModel, tab: EditorTab): Drawi
     return `Ø ${formatLength(2 * radiusMm, unit)}`;
   }
 
+  function createTypedOverallDimensions(): DrawingDimension[] {
+    if (!extremes || !bounds || tab === 'nodes' || tool?.kind === 'mirror') {
+      return [];
+    }
+    const accessibilityLabels = { width: t`Type the width`, height: t`Type the height` };
+    return createOverallDimensions(extremes, formatOverallLength).map((dimension) => {
+      const id = dimension.id === 'width' ? 'width' : 'height';
+      return {
+        ...dimension,
+        variant: id === typedDimensionId ? 'selected' : 'default',
+        accessibilityLabel: accessibilityLabels[id],
+        onPress:
+          entries && bounds[id] > 0 ? () => entries.typeScalingLength(id, bounds[id]) : undefined,
+      };
+    });
+  }
+
+  function createMeasuredDimensions(): DrawingDimension[] {
+    if (!measurement || measurement.length < MIN_SEGMENT_LENGTH_MM) {
+      return [];
+    }
+    const { start, end, length } = measurement;
+    return [
+      {
+        id: 'distance',
+        label: format.formatLength(length, unit, 'fine'),
+        variant: 'selected',
+        accessibilityLabel: t`Type the distance`,
+        onPress: entries ? () => entries.typeScalingLength('distance', length) : undefined,
+        anchor: { kind: 'distance', start, end },
+      },
+    ];
+  }
+
+  function typeDiameter(pathId: string): void {
+    const holePath = findHolePath(editor.drawing, pathId);
+    if (holePath) {
+      entries?.typeDiameter(holePath, openHole(holePath));
+    }
+  }
+
   function createHoleDimensions(): DrawingDimension[] {
     const selectedPathId = selection?.nodeIndex === null ? selection.pathId : null;
     const labelCount = tab === 'trace' || tab === 'kerf' ? MAX_HOLE_LABEL_COUNT : 0;
@@ -55,11 +113,15 @@ export function useDimensions(editor: OutlineEditorModel, tab: EditorTab): Drawi
     return holes.map(({ pathId, circle }, index) => ({
       id: `diameter-${index}`,
       label: formatDiameter(circle.radius),
-      variant: tab !== 'nodes' && pathId === selectedPathId ? 'selected' : 'default',
+      variant: pathId === selectedPathId ? 'selected' : 'default',
+      accessibilityLabel: t`Type the diameter`,
+      onPress: entries ? () => typeDiameter(pathId) : undefined,
       anchor: {
         kind: 'diameter',
         circle,
-        hasLeader: (index === 0 && !hasCollapseMarkers) || pathId === selectedPathId,
+        hasLeader:
+          (index === 0 && !hasCollapseMarkers && selectedPathId === null) ||
+          pathId === selectedPathId,
       },
     }));
   }
@@ -81,7 +143,8 @@ export function useDimensions(editor: OutlineEditorModel, tab: EditorTab): Drawi
   }
 
   return [
-    ...(extremes && tab !== 'nodes' ? createOverallDimensions(extremes, formatOverallLength) : []),
+    ...createTypedOverallDimensions(),
+    ...createMeasuredDimensions(),
     ...createHoleDimensions(),
     ...(hasCollapseMarkers ? createCollapseMarkers() : []),
   ];

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 
 import { computePointBounds } from '../../../core/geometry/bounds';
 import { transformPoint, type Matrix3 } from '../../../core/geometry/matrix3';
+import type { Point } from '../../../core/geometry/point';
 import { useCanvasFrame } from '../../../ui/canvas/useCanvasFrame';
 import { revealPoint, useViewport, type Viewport } from '../../../ui/canvas/useViewport';
 import type { PanelInsets } from '../../../ui/components/ToolPanel';
@@ -23,10 +24,11 @@ export function getImageToDrawing({ vectorDocument }: OutlineEditorModel): Matri
   return vectorDocument?.traceSummary.imageToDrawing ?? UNRECTIFIED_MATRIX;
 }
 
-/** Fits the drawing, or the photo when there is none, and keeps the selected node in view. */
+/** Fits the drawing, or the photo when there is none, and keeps the selected node or hole in view. */
 export function useEditorViewport(
   editor: OutlineEditorModel,
   panelInsets: PanelInsets | null,
+  selectedHoleCenter: Point | undefined,
 ): Viewport {
   const { photo, drawing, paths, selection } = editor;
   const frame = useCanvasFrame(panelInsets, drawing.bounds ? DRAWING_MARGINS : PHOTO_MARGINS);
@@ -39,12 +41,12 @@ export function useEditorViewport(
   const viewport = useViewport({ bounds, frame, yAxis: 'up', imageToContent });
 
   const selectedNode = findSelectedNode(paths, selection);
-  const vertex = selectedNode?.path.contour.vertices[selectedNode.nodeIndex];
+  const focus = selectedNode?.path.contour.vertices[selectedNode.nodeIndex] ?? selectedHoleCenter;
   useEffect(() => {
-    if (vertex && frame) {
-      revealPoint(viewport, vertex, frame);
+    if (focus && frame) {
+      revealPoint(viewport, focus, frame);
     }
-  }, [viewport, vertex, frame]);
+  }, [viewport, focus, frame]);
 
   return viewport;
 }

@@ -1,11 +1,16 @@
 import type { Calibration } from '../../../core/calibration/calibration';
 import { invertMatrix, multiplyMatrices, type Matrix3 } from '../../../core/geometry/matrix3';
+import { transformContour } from '../../../core/geometry/transformContour';
 import { createVectorPaths } from '../../../core/vector/createVectorPaths';
-import type { TraceSettings } from '../../../core/vector/traceSettings';
-import type { VectorDocument } from '../../../core/vector/vectorDocument';
+import type { TraceSettings, TraceSummary } from '../../../core/vector/traceSettings';
+import {
+  hasScale,
+  UNADJUSTED_FIELDS,
+  type VectorDocument,
+} from '../../../core/vector/vectorDocument';
 import type { TraceResult } from '../../../engine/protocol/traceApi';
 import { carryOverChoices } from './carryOverChoices';
-import { transformPaths } from './pathEdits';
+import { getOrientation, transformKeepingTypedSizes, transformSummary } from './placement';
 
 function areValuesEqual(first: unknown, second: unknown): boolean {
   if (typeof first !== 'object' || typeof second !== 'object' || !first || !second) {
@@ -24,29 +29,35 @@ export function areCalibrationsEqual(first: Calibration, second: Calibration): b
   return areValuesEqual(first, second);
 }
 
-/** Returns the transform from the coordinates of `vectorDocument` to those of the trace `result`. */
-function computeCoordinateChange(vectorDocument: VectorDocument, result: TraceResult): Matrix3 {
+/** Returns the transform from the coordinates of `vectorDocument` to those of `summary`. */
+function computeCoordinateChange(vectorDocument: VectorDocument, summary: TraceSummary): Matrix3 {
   return multiplyMatrices(
-    result.summary.imageToDrawing,
+    summary.imageToDrawing,
     invertMatrix(vectorDocument.traceSummary.imageToDrawing),
   );
 }
 
-/** Replaces the paths of `vectorDocument` with a new trace. This discards manual edits. */
+/**
+ * Replaces the paths of `vectorDocument` with a new trace. This discards manual edits, and keeps
+ * the part's orientation and typed scale.
+ */
 export function applyRetrace(
   vectorDocument: VectorDocument,
   traceSettings: TraceSettings,
-  result: TraceResult,
+  { contours, summary }: TraceResult,
 ): VectorDocument {
+  const { paths, traceToDrawing, hasTypedScale } = vectorDocument;
+  const traceSummary = transformSummary(summary, traceToDrawing, hasTypedScale);
   return {
     ...vectorDocument,
     paths: carryOverChoices(
-      vectorDocument.paths,
-      createVectorPaths(result.contours),
-      computeCoordinateChange(vectorDocument, result),
+      paths,
+      createVectorPaths(contours.map((contour) => transformContour(contour, traceToDrawing))),
+      computeCoordinateChange(vectorDocument, traceSummary),
     ),
     traceSettings,
-    traceSummary: result.summary,
+    traceSummary,
+    typedPathIds: [],
     hasManualEdits: false,
   };
 }
@@ -59,25 +70,44 @@ export interface CalibratedTrace {
 }
 
 /**
- * Returns the document for the first trace under a calibration. Manually edited contours of
- * `previous` are transformed into it and kept. An uncalibrated document has no kerf.
+ * Returns the document for the first trace under a calibration, which replaces a typed scale.
+ * Manually edited contours of `previous` are transformed into it and kept. An uncalibrated document
+ * has no kerf.
  */
 export function applyCalibration(
   previous: VectorDocument | null,
   { calibration, traceSettings, result, defaultKerfMm }: CalibratedTrace,
 ): VectorDocument {
-  const hadKerf = previous !== null && previous.calibration.reference.method !== 'none';
-  const calibratedKerfMm = hadKerf ? previous.kerfMm : defaultKerfMm;
-  const kerfMm = calibration.reference.method === 'none' ? 0 : calibratedKerfMm;
-  const traced = { calibration, kerfMm, traceSettings, traceSummary: result.summary };
+  const isCalibrated = calibration.reference.method !== 'none';
+  const initialKerfMm = isCalibrated ? defaultKerfMm : 0;
   if (!previous) {
-    return { ...traced, paths: createVectorPaths(result.contours), hasManualEdits: false };
+    return {
+      ...UNADJUSTED_FIELDS,
+      paths: createVectorPaths(result.contours),
+      calibration,
+      kerfMm: initialKerfMm,
+      traceSettings,
+      traceSummary: result.summary,
+      hasManualEdits: false,
+    };
   }
-  return previous.hasManualEdits
-    ? {
-        ...previous,
-        ...traced,
-        paths: transformPaths(previous.paths, computeCoordinateChange(previous, result)),
-      }
-    : { ...applyRetrace(previous, traceSettings, result), ...traced };
+  const keepsUnit = isCalibrated && hasScale(previous);
+  const recalibrated = {
+    ...previous,
+    ...(!keepsUnit && { kerfMm: initialKerfMm, typedPathIds: [] }),
+    calibration,
+    traceToDrawing: getOrientation(previous),
+    hasTypedScale: false,
+  };
+  if (!previous.hasManualEdits) {
+    return applyRetrace(recalibrated, traceSettings, result);
+  }
+  const traceSummary = transformSummary(result.summary, recalibrated.traceToDrawing, false);
+  const change = computeCoordinateChange(previous, traceSummary);
+  return {
+    ...recalibrated,
+    paths: transformKeepingTypedSizes(recalibrated, change),
+    traceSettings,
+    traceSummary,
+  };
 }

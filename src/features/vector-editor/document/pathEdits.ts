@@ -60,7 +60,17 @@ export function setKerfMode(
   return { ...vectorDocument, paths };
 }
 
-/** Replaces the contour of a path, which is a manual edit. */
+/** Replaces the paths, which is a manual edit. */
+export function replacePaths(
+  vectorDocument: VectorDocument,
+  paths: readonly VectorPath[],
+): VectorDocument {
+  const pathIds = new Set(paths.map(({ id }) => id));
+  const typedPathIds = vectorDocument.typedPathIds.filter((id) => pathIds.has(id));
+  return { ...vectorDocument, paths, typedPathIds, hasManualEdits: true };
+}
+
+/** Replaces the contour of a path, whose size then no longer counts as typed. */
 export function setContour(
   vectorDocument: VectorDocument,
   pathId: string,
@@ -69,5 +79,6 @@ export function setContour(
   const paths = vectorDocument.paths.map((path) =>
     path.id === pathId ? { ...path, contour } : path,
   );
-  return { ...vectorDocument, paths, hasManualEdits: true };
+  const typedPathIds = vectorDocument.typedPathIds.filter((id) => id !== pathId);
+  return { ...replacePaths(vectorDocument, paths), typedPathIds };
 }

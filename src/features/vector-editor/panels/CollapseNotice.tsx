@@ -19,6 +19,9 @@ export function CollapseNotice({ editor }: { readonly editor: OutlineEditorModel
   useEffect(() => haptics.playFeedback('warning'), [haptics]);
 
   function getMessage(): string {
+    if (editor.vectorDocument?.router) {
+      return t`The bit is too wide to cut there. Choose a smaller one, or drill by hand.`;
+    }
     if (count > 1) {
       return t`They are too small for this kerf. Lower the kerf to bring them back.`;
     }

@@ -13,6 +13,7 @@ import type { EditorTab } from '../tools';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 import { KerfLegend } from './KerfLegend';
 import { NodeStepper } from './NodeStepper';
+import { ToolsButton } from './ToolsButton';
 
 interface Toggle {
   readonly isOn: boolean;
@@ -22,7 +23,9 @@ interface Toggle {
 interface EditorToolbarProps {
   readonly editor: OutlineEditorModel;
   readonly viewport: Viewport;
-  readonly tab: EditorTab;
+  /** Null while a CAD tool is open. */
+  readonly tab: EditorTab | null;
+  readonly onOpenTools: () => void;
   /** Both toggles are absent when the photo is unreadable. */
   readonly photoToggle?: Toggle;
   readonly regionToggle?: Toggle;
@@ -32,6 +35,7 @@ export function EditorToolbar({
   editor,
   viewport,
   tab,
+  onOpenTools,
   photoToggle,
   regionToggle,
 }: EditorToolbarProps): ReactNode {
@@ -47,6 +51,9 @@ export function EditorToolbar({
           <Spinner color="textSecondary" />
         </View>
       );
+    }
+    if (tab === 'contours') {
+      return <ToolsButton onPress={onOpenTools} />;
     }
     if (tab === 'nodes') {
       return <NodeStepper editor={editor} />;

@@ -1,37 +1,47 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { convertFromUnit, convertToUnit, type LengthUnit } from '../../../core/units';
-import { MAX_KERF_MM } from '../../../core/vector/vectorDocument';
-import { getLengthFractionDigits } from '../../../i18n/measurementUnits';
-import { useFormat } from '../../../i18n/useFormat';
+import type { RouterSettings } from '../../../core/vector/vectorDocument';
 import { Button } from '../../../ui/components/Button';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
-import { NumericField } from '../../../ui/components/NumericField';
-import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
-import { RulerSlider } from '../../../ui/slider/RulerSlider';
-import type { SliderRange } from '../../../ui/slider/sliderScale';
+import { SegmentedControl } from '../../../ui/components/SegmentedControl';
 import { CollapseNotice } from './CollapseNotice';
+import { LaserControls } from './LaserControls';
 import { PanelHeading } from './PanelHeading';
 import type { PanelProps } from './panelProps';
+import { RouterControls } from './RouterControls';
 
-const MAX_KERF_IN = Math.floor(convertToUnit(MAX_KERF_MM, 'in') * 1000) / 1000;
-const RANGES: Readonly<Record<LengthUnit, SliderRange>> = {
-  mm: { min: 0, max: MAX_KERF_MM, step: 0.01, tickStep: 0.01, majorTickInterval: 10 },
-  in: { min: 0, max: MAX_KERF_IN, step: 0.001, tickStep: 0.001, majorTickInterval: 10 },
-};
+const DEFAULT_ROUTER: RouterSettings = { bitDiameterMm: 3.175, hasDogbones: false };
 
-export function KerfPanel({
-  editor,
-  vectorDocument,
-  openEntry,
-  onCalibrate,
-}: PanelProps): ReactNode {
+/** The most important fault of the cut, if it has one. */
+function CutNotice({ editor, vectorDocument: { router } }: PanelProps): ReactNode {
   const { t } = useLingui();
-  const format = useFormat();
-  const { unit, cut, history, editDocument } = editor;
+  const { cut } = editor;
 
-  if (unit === 'px') {
+  if (cut.hasFailed) {
+    return (
+      <InlineNotice
+        tone="error"
+        message={t`The cut path couldn’t be updated.`}
+        action={{ label: t`Retry`, onPress: cut.retryCut }}
+      />
+    );
+  }
+  if (cut.collapsedPathIds.size > 0) {
+    return <CollapseNotice editor={editor} />;
+  }
+  const message = router
+    ? t`This bit can’t reach the marked edges.`
+    : t`The marked edges are closer together than the kerf.`;
+  return cut.unreachableEdges.length > 0 && <InlineNotice tone="warning" message={message} />;
+}
+
+export function KerfPanel(props: PanelProps): ReactNode {
+  const { editor, vectorDocument, onCalibrate } = props;
+  const { t } = useLingui();
+  const { router } = vectorDocument;
+
+  if (editor.unit === 'px') {
     return (
       <>
         <PanelHeading
@@ -43,45 +53,23 @@ export function KerfPanel({
     );
   }
 
-  const range = RANGES[unit];
-  const kerf = convertToUnit(vectorDocument.kerfMm, unit);
-  const fractionDigits = getLengthFractionDigits(unit, 'fine');
-  const isOddStep = Math.round(kerf / range.step) % 2 === 1;
-  const field = { label: t`Kerf width`, value: kerf, unit, fractionDigits };
-  const setKerf = (value: number, groupId?: symbol): void =>
-    editDocument((current) => ({ ...current, kerfMm: convertFromUnit(value, unit) }), groupId);
-
   return (
     <>
-      {cut.hasFailed && (
-        <InlineNotice
-          tone="error"
-          message={t`The cut path couldn’t be updated.`}
-          action={{ label: t`Retry`, onPress: cut.retryCut }}
-        />
-      )}
-      {cut.collapsedPathIds.size > 0 && <CollapseNotice editor={editor} />}
-      <NumericFieldRow>
-        <NumericField
-          {...field}
-          isSelected
-          onPress={() => openEntry({ ...field, min: range.min, max: range.max, onApply: setKerf })}
-        />
-        <NumericField
-          {...field}
-          label={t`Offset per side`}
-          value={kerf / 2}
-          fractionDigits={fractionDigits + (isOddStep ? 1 : 0)}
-        />
-      </NumericFieldRow>
-      <RulerSlider
-        label={field.label}
-        value={kerf}
-        valueText={format.formatMeasurement(kerf, unit, fractionDigits)}
-        range={range}
-        formatTick={(value) => format.formatNumber(value, 2)}
-        onChange={(value) => setKerf(value, history.getGroupId())}
-        onChangeEnd={history.endGroup}
+      <CutNotice {...props} />
+      {router ? <RouterControls {...props} router={router} /> : <LaserControls {...props} />}
+      <SegmentedControl
+        accessibilityLabel={t`Cutting tool`}
+        segments={[
+          { value: 'laser', label: t`Laser or blade` },
+          { value: 'router', label: t`Router` },
+        ]}
+        value={router ? 'router' : 'laser'}
+        onChange={(machine) =>
+          editor.editDocument((current) => ({
+            ...current,
+            router: machine === 'router' ? DEFAULT_ROUTER : null,
+          }))
+        }
       />
     </>
   );

@@ -21,13 +21,15 @@ import { SegmentedControl } from '../../../ui/components/SegmentedControl';
 import { spacing } from '../../../ui/theme';
 import { findSelectedNode, type SelectedNode } from '../document/selection';
 import type { OutlineEditorModel } from '../useOutlineEditor';
+import { NodeRepairs } from './NodeRepairs';
 import { PanelHeading } from './PanelHeading';
 import type { PanelProps } from './panelProps';
 
 /** Largest typed coordinate in each unit. It only catches typing mistakes. */
 const MAX_COORDINATE = { mm: 5000, in: 200, px: 10_000 };
 
-export function NodesPanel({ editor, openEntry }: PanelProps): ReactNode {
+export function NodesPanel(props: PanelProps): ReactNode {
+  const { editor, openEntry } = props;
   const { t } = useLingui();
   const { paths, selection, unit, editContour } = editor;
   const node = findSelectedNode(paths, selection);
@@ -72,6 +74,7 @@ export function NodesPanel({ editor, openEntry }: PanelProps): ReactNode {
       ) : (
         <PanelHeading title={t`Pick a node`} detail={t`Tap or drag a square, or use the arrows.`} />
       )}
+      <NodeRepairs {...props} />
     </>
   );
 }

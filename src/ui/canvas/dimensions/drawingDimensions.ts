@@ -4,13 +4,13 @@ import { findExtremePoints } from '../../../core/geometry/bounds';
 import type { Circle } from '../../../core/geometry/circle';
 import { getSegments, type Contour } from '../../../core/geometry/contour';
 import type { Point } from '../../../core/geometry/point';
+import { RING_RADIUS_PT } from '../RingLayer';
 import type { Viewport } from '../useViewport';
 import { mapToScreen, type ScreenPoint, type ViewTransform } from '../viewTransform';
 import type { Dimension, DimensionGeometries, DimensionGeometry } from './dimension';
 
 /** Distance between the part and its overall dimension lines. */
 export const DIMENSION_OFFSET_PT = 27;
-const RING_RADIUS_PT = 9;
 /** Room that a leader and its label need. With less on the left, the leader goes to the right. */
 const LEADER_CLEARANCE_PT = 110;
 /** Points this close to an extreme count as equally extreme, such as both ends of an edge. */
@@ -28,6 +28,7 @@ export interface Extremes {
 export type DimensionAnchor =
   | { readonly kind: 'width' | 'height'; readonly extremes: Extremes }
   | { readonly kind: 'diameter'; readonly circle: Circle; readonly hasLeader: boolean }
+  | { readonly kind: 'distance'; readonly start: Point; readonly end: Point }
   | { readonly kind: 'marker'; readonly point: Point };
 
 export interface DrawingDimension extends Dimension {
@@ -89,6 +90,14 @@ function projectAnchor(anchor: DimensionAnchor, transform: ViewTransform): Dimen
     const center = mapToScreen(transform, anchor.point);
     const direction = chooseLeaderDirection(center, RING_RADIUS_PT);
     return { kind: 'leader', center, radius: RING_RADIUS_PT, direction, hasRing: true };
+  }
+  if (anchor.kind === 'distance') {
+    const start = mapToScreen(transform, anchor.start);
+    const end = mapToScreen(transform, anchor.end);
+    // A label that does not fit on the line moves away from the features: up, or right of a steep line.
+    const isSteep = Math.abs(end.y - start.y) > Math.abs(end.x - start.x);
+    const startFeature = isSteep ? { ...start, x: start.x - 1 } : { ...start, y: start.y + 1 };
+    return { kind: 'linear', start, end, startFeature, endFeature: end, isLabelUpright: true };
   }
   if (anchor.kind === 'diameter') {
     const center = mapToScreen(transform, anchor.circle.center);

@@ -1,8 +1,8 @@
-import { getSegments, type Contour } from '../../../core/geometry/contour';
-import { flattenSegment } from '../../../core/geometry/flatten';
-import { interpolatePoints, type Point } from '../../../core/geometry/point';
+import { getSegments, type Contour, type Segment } from './contour';
+import { flattenSegment } from './flatten';
+import { interpolatePoints, type Point } from './point';
 
-/** A point where two segments of one contour cross. `firstIndex` is the smaller segment index. */
+/** A point where two segments cross. `firstIndex` is the smaller segment index. */
 export interface Crossing {
   readonly firstIndex: number;
   readonly secondIndex: number;
@@ -21,20 +21,39 @@ function computeSide({ start, end }: Chord, point: Point): number {
   return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
 }
 
+function isOverlappingAlongY(first: Chord, second: Chord): boolean {
+  return (
+    Math.min(first.start.y, first.end.y) <= Math.max(second.start.y, second.end.y) &&
+    Math.min(second.start.y, second.end.y) <= Math.max(first.start.y, first.end.y)
+  );
+}
+
+function isSuccessor(first: Chord, second: Chord): boolean {
+  return first.start.x === second.end.x && first.start.y === second.end.y;
+}
+
+/** An end that lies on the other chord counts as right of it, so a crossing at a node counts once. */
 function intersectChords(first: Chord, second: Chord): Point | null {
+  if (
+    !isOverlappingAlongY(first, second) ||
+    isSuccessor(first, second) ||
+    isSuccessor(second, first)
+  ) {
+    return null;
+  }
   const startSide = computeSide(first, second.start);
   const endSide = computeSide(first, second.end);
   const isCrossing =
-    startSide * endSide < 0 &&
-    computeSide(second, first.start) * computeSide(second, first.end) < 0;
+    startSide > 0 !== endSide > 0 &&
+    computeSide(second, first.start) > 0 !== computeSide(second, first.end) > 0;
   return isCrossing
     ? interpolatePoints(second.start, second.end, startSide / (startSide - endSide))
     : null;
 }
 
-/** Finds the self-intersections of `contour`, flattened to `tolerance`, by a sweep along x. */
-export function findCrossings(contour: Contour, tolerance: number): Crossing[] {
-  const chords = getSegments(contour)
+/** Finds the intersections of `segments`, flattened to `tolerance`, by a sweep along x. */
+export function findSegmentCrossings(segments: readonly Segment[], tolerance: number): Crossing[] {
+  const chords = segments
     .flatMap((segment, segmentIndex) =>
       flattenSegment(segment, { tolerance }).map((start, index, points): Chord => {
         const end = points[index + 1] ?? segment.end;
@@ -61,4 +80,9 @@ export function findCrossings(contour: Contour, tolerance: number): Crossing[] {
     }
   });
   return crossings;
+}
+
+/** Finds the self-intersections of `contour`. */
+export function findCrossings(contour: Contour, tolerance: number): Crossing[] {
+  return findSegmentCrossings(getSegments(contour), tolerance);
 }

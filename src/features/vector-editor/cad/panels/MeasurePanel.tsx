@@ -1,0 +1,59 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { MIN_SEGMENT_LENGTH_MM } from '../../../../core/geometry/editing/nodes';
+import { NumericFieldRow } from '../../../../ui/components/NumericFieldRow';
+import { LengthField } from '../../panels/LengthField';
+import type { PanelProps } from '../../panels/panelProps';
+import type { ScalingDimensionId } from '../useLengthEntries';
+import { ToolHeading } from './ToolHeading';
+
+export function MeasurePanel({ editor, cadTools, lengthEntries }: PanelProps): ReactNode {
+  const { t } = useLingui();
+  const { unit, drawing } = editor;
+  const { snaps, measurement } = cadTools;
+  const steps = [
+    t`Tap a node, a hole or an edge.`,
+    t`Tap the other end.`,
+    t`Tap the distance to type your own reading.`,
+  ];
+
+  function renderScalingField(id: ScalingDimensionId, label: string, length?: number): ReactNode {
+    const canScale = length !== undefined && length >= MIN_SEGMENT_LENGTH_MM;
+    return (
+      <LengthField
+        label={label}
+        lengthMm={length ?? null}
+        unit={unit}
+        isSelected={id === 'distance' && canScale}
+        onPress={canScale ? () => lengthEntries.typeScalingLength(id, length) : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ToolHeading cadTools={cadTools} title={t`Measure`} detail={steps[snaps.length]} />
+      {measurement ? (
+        <NumericFieldRow>
+          {renderScalingField('distance', t`Distance`, measurement.length)}
+          <LengthField
+            label={t`Horizontal`}
+            lengthMm={Math.abs(measurement.end.x - measurement.start.x)}
+            unit={unit}
+          />
+          <LengthField
+            label={t`Vertical`}
+            lengthMm={Math.abs(measurement.end.y - measurement.start.y)}
+            unit={unit}
+          />
+        </NumericFieldRow>
+      ) : (
+        <NumericFieldRow>
+          {renderScalingField('width', t`Overall width`, drawing.bounds?.width)}
+          {renderScalingField('height', t`Overall height`, drawing.bounds?.height)}
+        </NumericFieldRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { useLingui } from '@lingui/react/macro';
+
+import { isSlot } from '../../../core/geometry/hole';
+import { convertFromUnit, convertToUnit, type DrawingUnit } from '../../../core/units';
+import { getLengthFractionDigits } from '../../../i18n/measurementUnits';
+import { useFormat } from '../../../i18n/useFormat';
+import { usePreferences } from '../../../storage/StorageContext';
+import type { EntryRequest } from '../../editing';
+import { resizeHoles, type HolePath, type HoleSize } from '../document/holeEdits';
+import { rescaleDocument } from '../document/placement';
+import type { OutlineEditorModel } from '../useOutlineEditor';
+import type { HoleTool } from './cadTool';
+
+/** Both limits only catch typing mistakes. */
+const LENGTH_RANGE_MM = { min: 0.1, max: 5000 };
+
+/** A value to type. `dimensionId` names the dimension on the canvas that shows it. */
+export type EntryOpener = (request: EntryRequest, dimensionId?: string) => void;
+
+export type ScalingDimensionId = 'width' | 'height' | 'distance';
+
+/** An entry whose values are stored lengths, whatever unit they are typed in. */
+interface LengthRequest {
+  readonly label: string;
+  readonly lengthMm: number | null;
+  readonly minMm?: number;
+  readonly maxMm?: number;
+  readonly hint?: string;
+  readonly validate?: (lengthMm: number) => string | null;
+  readonly onApply: (lengthMm: number) => void;
+}
+
+export interface LengthEntries {
+  readonly typeLength: (request: LengthRequest) => void;
+  /** Asks for the true value of `currentLength`, and rescales the part to it. */
+  readonly typeScalingLength: (dimensionId: ScalingDimensionId, currentLength: number) => void;
+  readonly typeDiameter: (holePath: HolePath, tool: HoleTool) => void;
+  /** Resizes the hole, and its equals when `tool` says so. */
+  readonly applyHoleSize: (holePath: HolePath, tool: HoleTool, size: HoleSize) => void;
+}
+
+function createEntryRequest(request: LengthRequest, unit: DrawingUnit): EntryRequest {
+  const { label, lengthMm, hint, validate, onApply } = request;
+  return {
+    label,
+    hint,
+    unit,
+    value: lengthMm === null ? null : convertToUnit(lengthMm, unit),
+    fractionDigits: getLengthFractionDigits(unit, 'fine'),
+    min: convertToUnit(request.minMm ?? LENGTH_RANGE_MM.min, unit),
+    max: convertToUnit(request.maxMm ?? LENGTH_RANGE_MM.max, unit),
+    validate: (value) => validate?.(convertFromUnit(value, unit)) ?? null,
+    onApply: (value) => onApply(convertFromUnit(value, unit)),
+  };
+}
+
+/** The typed dimensions, which both the panels and the labels on the canvas open. */
+export function useLengthEntries(
+  editor: OutlineEditorModel,
+  openEntry: EntryOpener,
+): LengthEntries {
+  const { t } = useLingui();
+  const { formatLength } = useFormat();
+  const { units, defaultKerfMm } = usePreferences();
+  const { unit, drawing, vectorDocument, editGeometry } = editor;
+
+  const typeLength = (request: LengthRequest): void => openEntry(createEntryRequest(request, unit));
+
+  function typeScalingLength(dimensionId: ScalingDimensionId, currentLength: number): void {
+    const labels = { width: t`Overall width`, height: t`Overall height`, distance: t`Distance` };
+    const longestSide = Math.max(drawing.bounds?.width ?? 0, drawing.bounds?.height ?? 0);
+    const request: LengthRequest = {
+      label: labels[dimensionId],
+      lengthMm: unit === 'px' ? null : currentLength,
+      maxMm: (LENGTH_RANGE_MM.max * currentLength) / longestSide,
+      hint:
+        unit === 'px'
+          ? t`Measure it on the real part. This gives the drawing its scale.`
+          : t`Measure it on the real part. Everything scales with it, except typed holes.`,
+      onApply: (lengthMm) =>
+        editGeometry((current) =>
+          rescaleDocument(current, lengthMm / currentLength, defaultKerfMm),
+        ),
+    };
+    openEntry(createEntryRequest(request, units), dimensionId);
+  }
+
+  function applyHoleSize({ pathId }: HolePath, tool: HoleTool, size: HoleSize): void {
+    const pathIds = tool.appliesToEqual ? tool.equalPathIds : [pathId];
+    editGeometry((current) => resizeHoles(current, pathIds, size));
+  }
+
+  function typeDiameter(holePath: HolePath, tool: HoleTool): void {
+    const { pathId, hole } = holePath;
+    const diameter = formatLength(hole.diameter, unit, 'fine');
+    const isTraced = !isSlot(hole) && !vectorDocument?.typedPathIds.includes(pathId);
+    typeLength({
+      label: isSlot(hole) ? t`Slot width` : t`Hole diameter`,
+      lengthMm: hole.diameter,
+      hint: isTraced ? t`Traced at ${diameter}. Becomes an exact circle.` : undefined,
+      validate: (lengthMm) =>
+        isSlot(hole) && lengthMm >= hole.length ? t`A slot must be longer than it is wide.` : null,
+      onApply: (lengthMm) => applyHoleSize(holePath, tool, { diameter: lengthMm }),
+    });
+  }
+
+  return { typeLength, typeScalingLength, typeDiameter, applyHoleSize };
+}
