@@ -1,4 +1,4 @@
-import { computePointBounds } from '../../core/geometry/bounds';
+import { computePointBounds, type Bounds } from '../../core/geometry/bounds';
 import { BoundsGrid } from '../../core/geometry/BoundsGrid';
 import { computeCrossProduct, subtractVectors } from '../../core/geometry/point';
 import { getVector3, type Vector3 } from '../../core/geometry/vector3';
@@ -140,7 +140,7 @@ export function findCavityParents(
   if (probes.length === 0 || !shells.some(({ volume }) => volume > 0)) {
     return new Map(probes.map(({ shellIndex }) => [shellIndex, NO_SHELL]));
   }
-  const computeFootprint = (points: readonly Vector3[]) =>
+  const computeFootprint = (points: readonly Vector3[]): Bounds =>
     computePointBounds(points.map(([x, y]) => ({ x, y })));
   const side = Math.min(MAX_GRID_SIDE, Math.ceil(Math.sqrt(probes.length)));
   const grid = new BoundsGrid<number>(

@@ -1,6 +1,6 @@
 import { groupByEdge, isPaired, linkMesh, type LinkedMesh } from './edgeRings';
 import { computeFaces, type Faces } from './faces';
-import { countVertices, type TriangleMesh } from './TriangleMesh';
+import type { TriangleMesh } from './TriangleMesh';
 import { TripleIndex } from './TripleIndex';
 
 export const NO_TWIN = -1;

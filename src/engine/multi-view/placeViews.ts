@@ -94,7 +94,10 @@ function computeGeometricMean(values: readonly number[]): number {
  * Solves for the three sizes, and for the scale of each view that does not share the front view's
  * unit, by least squares on the logarithms of the extents.
  */
-function reconcileExtents(placements: readonly Placement[], assumedDepth: number) {
+function reconcileExtents(
+  placements: readonly Placement[],
+  assumedDepth: number,
+): Omit<Layout, 'placements'> & { readonly scales: readonly number[] } {
   const isFrontCalibrated = placements.some(
     ({ observation }) => observation.label === 'front' && observation.isCalibrated,
   );

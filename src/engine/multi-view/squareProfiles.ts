@@ -4,7 +4,6 @@ import {
   createPolygon,
   getSegments,
   reverseContour,
-  type Contour,
   type Segment,
   type Vertex,
 } from '../../core/geometry/contour';
