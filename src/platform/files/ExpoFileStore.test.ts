@@ -1,6 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 
 import { ExpoFileStore } from './ExpoFileStore';
+import { StorageFullError } from './StorageFullError';
 
 // jest-expo's mock of the native module keeps files in memory.
 function createStore() {
@@ -35,4 +36,12 @@ test('deleting a directory removes its files', async () => {
 
 test('deleting a missing path is no error', async () => {
   await expect(createStore().deletePath('projects/missing')).resolves.toBeUndefined();
+});
+
+test('an append that cannot fit is refused before the native write', async () => {
+  const store = createStore();
+  await store.writeFile('backup.zip', 'AAEC');
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(2);
+
+  await expect(store.appendFile('backup.zip', 'AwQF')).rejects.toThrow(StorageFullError);
 });

@@ -1,9 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Base64 } from '../../core/base64';
-import { copyFile, deleteIfPresent, readBase64Range, writeBase64File } from './fileOperations';
+import {
+  appendBase64File,
+  copyFile,
+  deleteIfPresent,
+  readBase64Range,
+  writeBase64File,
+} from './fileOperations';
 import type { FileStore } from './FileStore';
-import { runFileWrite } from './runFileWrite';
 
 export class ExpoFileStore implements FileStore {
   constructor(private readonly root: Directory) {}
@@ -22,9 +27,7 @@ export class ExpoFileStore implements FileStore {
 
   appendFile(path: string, data: Base64): Promise<void> {
     const file = new File(this.root, path);
-    return file.exists
-      ? runFileWrite(() => file.write(data, { encoding: 'base64', append: true }))
-      : writeBase64File(file, data);
+    return file.exists ? appendBase64File(file, data) : writeBase64File(file, data);
   }
 
   async getByteCount(path: string): Promise<number | null> {

@@ -1,9 +1,10 @@
 import { Asset } from 'expo-asset';
-import { File, type Directory } from 'expo-file-system';
+import { File, Paths, type Directory } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 
 import type { Base64 } from '../../core/base64';
 import { runFileWrite } from './runFileWrite';
+import { StorageFullError } from './StorageFullError';
 
 export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
@@ -33,6 +34,18 @@ export function writeBase64File(file: File, data: Base64): Promise<void> {
     file.create({ intermediates: true, overwrite: true });
     file.write(data, { encoding: 'base64' });
   });
+}
+
+/** Adds `data` to the end of the existing `file`. */
+export async function appendBase64File(file: File, data: Base64): Promise<void> {
+  // On iOS, appending to a full disk raises an Objective-C exception instead of throwing an error.
+  const { availableDiskSpace } = Paths;
+  if (availableDiskSpace < data.length) {
+    throw new StorageFullError(
+      `Appending needs about ${data.length} bytes, and availableDiskSpace is ${availableDiskSpace}`,
+    );
+  }
+  await runFileWrite(() => file.write(data, { encoding: 'base64', append: true }));
 }
 
 /** Copies `source` natively, and creates the missing parent directories of `destination`. */

@@ -3,7 +3,12 @@ import { shareAsync } from 'expo-sharing';
 
 import { COPY_CHUNK_BYTE_COUNT } from '../files/appendStoredFile';
 import { getDataDirectory } from '../files/dataDirectory';
-import { deleteIfPresent, readBase64Range, writeBase64File } from '../files/fileOperations';
+import {
+  appendBase64File,
+  deleteIfPresent,
+  readBase64Range,
+  writeBase64File,
+} from '../files/fileOperations';
 import { runFileWrite } from '../files/runFileWrite';
 import { getTemporaryDirectory } from '../files/temporaryFiles';
 import { createUnusedFileName } from './createUnusedFileName';
@@ -63,7 +68,10 @@ export const expoFileSharing: FileSharing = {
       const source = new File(getDataDirectory(), path);
       for (let offset = 0; offset < source.size; offset += COPY_CHUNK_BYTE_COUNT) {
         const chunk = await readBase64Range(source, offset, COPY_CHUNK_BYTE_COUNT);
-        file.write(chunk, { encoding: 'base64', append: offset > 0 });
+        // Some of Android's document providers cannot append, and a small file needs no second chunk.
+        await (offset === 0
+          ? file.write(chunk, { encoding: 'base64' })
+          : appendBase64File(file, chunk));
       }
     }),
 
