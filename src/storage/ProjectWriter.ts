@@ -74,9 +74,7 @@ export class ProjectWriter {
     return this.enqueueTask(async () => {
       try {
         for (const file of changes.flatMap(({ newFiles = [] }) => newFiles)) {
-          await ('data' in file
-            ? this.files.writeFile(file.path, file.data)
-            : this.files.copyFile(file.sourcePath, file.path));
+          await this.storeFile(file);
         }
         await this.database.runTransaction(changes.flatMap(({ statements }) => statements));
         this.listeners.forEach((listener) => listener());
@@ -111,6 +109,15 @@ export class ProjectWriter {
   async deleteOrphanFiles(): Promise<void> {
     for (const projectId of await this.files.listNames(PROJECTS_DIRECTORY)) {
       await this.enqueueTask(() => this.deleteUnreferencedFiles(projectId));
+    }
+  }
+
+  /** The copy of a missing file is missing too, so a project that lost its photo can be duplicated. */
+  private async storeFile(file: NewFile): Promise<void> {
+    if ('data' in file) {
+      await this.files.writeFile(file.path, file.data);
+    } else if ((await this.files.getByteCount(file.sourcePath)) !== null) {
+      await this.files.copyFile(file.sourcePath, file.path);
     }
   }
 

@@ -10,6 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findView } from '../../core/mesh/meshDesign';
+import { hasEngineErrorCode } from '../../engine/protocol/EngineError';
 import { TopBarBacking } from '../../ui/canvas/TopBarBacking';
 import { Button } from '../../ui/components/Button';
 import { CanvasToolbar } from '../../ui/components/CanvasToolbar';
@@ -175,6 +176,10 @@ function BuildFailureNotice({ session }: { readonly session: MeshSession }): Rea
     session.meshCheck.retryCheck();
   }
 
+  if (hasEngineErrorCode(session.preview.error, 'fileUnreadable')) {
+    const message = t`This project’s STL file is missing. Replace it with your own copy.`;
+    return <InlineNotice tone="error" message={message} />;
+  }
   return (
     <InlineNotice
       tone="error"

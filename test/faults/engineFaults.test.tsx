@@ -1,0 +1,138 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createModel } from '../../src/core/presets/parametricModel';
+import { changeAppState } from '../support/changeAppState';
+import { findModelSize, storeParametricProject } from '../support/parametricEditorActions';
+import { readPhoto } from '../support/readPhoto';
+import { renderApp } from '../support/renderApp';
+import { createTestServices } from '../support/renderWithProviders';
+import { RULER_CALIBRATION, storeVectorProject } from '../support/storedVectorProject';
+import { findOutlineSize, pressButton } from '../support/vectorEditorActions';
+import { createInterruptibleHost } from './createInterruptibleHost';
+
+async function findAndPress(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function createServices() {
+  const host = createInterruptibleHost();
+  const { platform, storage } = await createTestServices();
+  return { host, storage, platform: { ...platform, EngineHost: host.EngineHost } };
+}
+
+/** Each `start…` function resolves while its engine call is under way. */
+async function startTrace() {
+  const services = await createServices();
+  const { projects, sourceImages } = services.storage;
+  const { data } = readPhoto('test/fixtures/photos/two-cards.jpg');
+  const path = sourceImages.createPhotoPath('part');
+  const photo = { path, widthPx: 900, heightPx: 1200, focalLength35Mm: null };
+  await projects.createProject(
+    { id: 'part', name: 'Part', type: 'vector' },
+    sourceImages.createPhotoChange('part', 'single', photo, data),
+    sourceImages.createCalibrationChange('part', 'single', RULER_CALIBRATION, 0.1),
+  );
+  services.host.holdNextCall('traceOutlines');
+  await renderApp(services);
+  await findAndPress(/^Part/);
+  await services.host.waitForHeldCall();
+  return services;
+}
+
+async function startRebuild() {
+  const services = await createServices();
+  await storeParametricProject(services.storage, createModel('enclosure', { widthMm: 55 }));
+  services.host.holdNextCall('previewSolid');
+  await renderApp(services);
+  await findAndPress(/^Part/);
+  await services.host.waitForHeldCall();
+  return services;
+}
+
+async function startExport() {
+  const services = await createServices();
+  await storeVectorProject(services.storage);
+  services.host.holdNextCall('exportVector');
+  await renderApp(services);
+  await findAndPress(/^Plate/);
+  await findOutlineSize();
+  pressButton('Export');
+  await findAndPress('Save to files');
+  await findAndPress('Continue export');
+  await services.host.waitForHeldCall();
+  return services;
+}
+
+describe('when the engine process dies', () => {
+  test('Retry finishes a trace', async () => {
+    const { host } = await startTrace();
+
+    await host.killProcess();
+    await findAndPress('Retry');
+
+    expect((await findOutlineSize()).width).toBeGreaterThan(0);
+  });
+
+  test('Retry finishes a rebuild', async () => {
+    const { host } = await startRebuild();
+
+    await host.killProcess();
+    await findAndPress('Retry');
+
+    expect(await findModelSize()).toContain('55');
+  });
+
+  describe('during an export', () => {
+    beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation());
+    afterEach(() => jest.mocked(console.warn).mockRestore());
+
+    test('no file is written and no export is counted', async () => {
+      const { host, platform, storage } = await startExport();
+
+      await host.killProcess();
+
+      await screen.findByText('Couldn’t create the file');
+      expect(platform.sharing.saveFile).not.toHaveBeenCalled();
+      expect(await storage.exportLog.countAllExports()).toBe(0);
+    });
+
+    test('the next attempt counts once', async () => {
+      const { host, storage } = await startExport();
+
+      await host.killProcess();
+      await findAndPress('Save to files');
+
+      await screen.findByText(/^Saved /);
+      expect(await storage.exportLog.countAllExports()).toBe(1);
+    });
+  });
+});
+
+describe('after the app was in the background', () => {
+  async function leaveAndReturn(host: ReturnType<typeof createInterruptibleHost>) {
+    await changeAppState('background');
+    await changeAppState('active');
+    await host.releaseCall();
+  }
+
+  test('a trace finishes by itself', async () => {
+    await leaveAndReturn((await startTrace()).host);
+
+    expect((await findOutlineSize()).width).toBeGreaterThan(0);
+  });
+
+  test('a rebuild finishes by itself', async () => {
+    await leaveAndReturn((await startRebuild()).host);
+
+    expect(await findModelSize()).toContain('55');
+  });
+
+  test('an export finishes by itself and counts once', async () => {
+    const { host, storage } = await startExport();
+
+    await leaveAndReturn(host);
+
+    await screen.findByText(/^Saved /);
+    await waitFor(async () => expect(await storage.exportLog.countAllExports()).toBe(1));
+  });
+});
