@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 
@@ -44,7 +44,10 @@ jest.mock('react-native-google-mobile-ads', () => ({
   AdsConsentPrivacyOptionsRequirementStatus: { REQUIRED: 'REQUIRED' },
   MobileAds: () => ({ initialize: mockInitializeAds }),
 }));
+jest.mock('../../assets/engine/onnx-binary.wasm', () => 2);
 jest.mock('../../assets/engine/step-binary.wasm', () => 1);
+// jest-expo has no mock of the light sensor, which expo-sensors loads on Android.
+jest.mock('expo-sensors', () => ({ Accelerometer: {} }));
 jest.mock('react-native-compressor', () => ({ Image: {} }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock(
@@ -69,15 +72,24 @@ beforeAll(async () => {
   PhoneApp = getComponent();
 });
 
-test('the phone entry opens Home without the APIs that Hermes lacks', async () => {
+/** Resolves when Home is shown and the last start-up step, the ad SDK, has finished. */
+async function launchApp() {
+  mockStartupSteps.length = 0;
+  mockInitializeAds.mockClear();
   render(<PhoneApp />);
+  await screen.findByText('No projects yet');
+  await waitFor(() => expect(mockInitializeAds).toHaveBeenCalled());
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+}
 
-  expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+test('the phone entry opens Home without the APIs that Hermes lacks', async () => {
+  await launchApp();
+
+  expect(screen.getByText('No projects yet')).toBeOnTheScreen();
 });
 
 test('the phone entry loads the engine page from an https origin', async () => {
-  render(<PhoneApp />);
-  await screen.findByText('No projects yet');
+  await launchApp();
 
   expect(screen.UNSAFE_getByType('WebView').props.source).toEqual({
     html: '<!doctype html>',
@@ -86,10 +98,7 @@ test('the phone entry loads the engine page from an https origin', async () => {
 });
 
 test('only iOS excludes the data directory from backups, before the database opens', async () => {
-  mockStartupSteps.length = 0;
-
-  render(<PhoneApp />);
-  await screen.findByText('No projects yet');
+  await launchApp();
 
   expect(mockStartupSteps).toEqual(
     Platform.select({
@@ -100,9 +109,7 @@ test('only iOS excludes the data directory from backups, before the database ope
 });
 
 test('the phone entry starts the ad SDK for a store account without a subscription', async () => {
-  mockInitializeAds.mockClear();
+  await launchApp();
 
-  render(<PhoneApp />);
-
-  await waitFor(() => expect(mockInitializeAds).toHaveBeenCalledTimes(1));
+  expect(mockInitializeAds).toHaveBeenCalledTimes(1);
 });

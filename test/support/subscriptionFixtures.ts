@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Storage } from '../../src/storage/Storage';
 import { createTestServices, type TestServices } from './renderWithProviders';
@@ -48,5 +48,6 @@ export async function openPlateExport(services: TestServices): Promise<void> {
 }
 
 export async function pressWhenShown(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }

@@ -77,7 +77,11 @@ export const scenes: Scene[] = [
     size: SMALL_PHONE_SIZE,
     scenario: { purchase: 'cancelled', allowance: 'used' },
     async run({ page, saveScreenshot }) {
-      await openPaywall(page);
+      await pressButton(page, /^Parametric/);
+      await pressButton(page, 'Export');
+      await waitForText(page, 'No free exports left today');
+      await saveScreenshot('export');
+      await pressButton(page, 'Share');
       await waitForText(page, PLANS_TEXT);
       await saveScreenshot('plans');
       await page.getByRole('radio', { name: /^Weekly/ }).click();

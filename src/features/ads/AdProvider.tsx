@@ -18,20 +18,27 @@ export function AdProvider({ isEnabled, children }: AdProviderProps): ReactNode 
   const [isOnline, setIsOnline] = useState(false);
   useEffect(() => network.subscribeToConnectivity(setIsOnline), [network]);
 
-  const { data: consentStatus } = useQuery({
+  const { data: consentStatus, error: consentError } = useQuery({
     queryKey: CONSENT_QUERY_KEY,
     queryFn: () => ads.gatherConsent(),
     enabled: isEnabled && isOnline,
     staleTime: Infinity,
   });
   const canRequestAds = isEnabled && isOnline && consentStatus?.canRequestAds === true;
-  const { isSuccess: isSdkStarted } = useQuery({
+  const { isSuccess: isSdkStarted, error: sdkError } = useQuery({
     queryKey: ['adSdk'],
     queryFn: () => ads.init().then(() => null),
     enabled: canRequestAds,
     staleTime: Infinity,
   });
   useConsentMirror(consentStatus?.answer);
+
+  const startError = consentError ?? sdkError;
+  useEffect(() => {
+    if (startError !== null) {
+      console.warn('Could not start the ads', startError);
+    }
+  }, [startError]);
 
   const canShowAds = canRequestAds && isSdkStarted;
   const adState = useMemo(() => ({ canShowAds, consentStatus }), [canShowAds, consentStatus]);

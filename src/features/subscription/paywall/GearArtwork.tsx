@@ -75,5 +75,5 @@ export function GearArtwork(): ReactNode {
 const styles = StyleSheet.create({
   artwork: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   // The picture has a transparent margin for its shadow, which may leave the screen.
-  picture: { position: 'absolute', top: '23%', bottom: '3%', start: '-4%', end: '-4%' },
+  picture: { position: 'absolute', top: '20%', bottom: 0, start: '-4%', end: '-4%' },
 });
