@@ -12,6 +12,7 @@ const LOAD_TIMEOUT_MS = 180_000;
 const ACTION_TIMEOUT_MS = 60_000;
 
 export interface PreviewOptions {
+  readonly url?: string;
   readonly size?: { readonly width: number; readonly height: number };
   readonly pixelRatio?: number;
   readonly colorScheme?: 'light' | 'dark';
@@ -22,6 +23,9 @@ export interface Preview {
   readonly page: Page;
   /** The console errors and uncaught exceptions so far. */
   readonly errors: readonly string[];
+  readonly warnings: readonly string[];
+  /** Of the page, its frames and its Workers. */
+  readonly requestUrls: readonly string[];
 }
 
 async function loadApp(page: Page, url: string): Promise<void> {
@@ -32,7 +36,13 @@ async function loadApp(page: Page, url: string): Promise<void> {
 /** Opens the running preview as a fresh install. Close it with `page.context().close()`. */
 export async function openPreview(
   browser: Browser,
-  { size = PHONE_SIZE, pixelRatio = 2, colorScheme = 'light', scenario = {} }: PreviewOptions = {},
+  {
+    url = PREVIEW_URL,
+    size = PHONE_SIZE,
+    pixelRatio = 2,
+    colorScheme = 'light',
+    scenario = {},
+  }: PreviewOptions = {},
 ): Promise<Preview> {
   const context = await browser.newContext({
     viewport: size,
@@ -45,18 +55,24 @@ export async function openPreview(
 
   const page = await context.newPage();
   const errors: string[] = [];
+  const warnings: string[] = [];
+  const requestUrls: string[] = [];
+  context.on('request', (request) => requestUrls.push(request.url()));
+  page.on('websocket', (socket) => requestUrls.push(socket.url()));
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
     if (message.type() === 'error') {
       errors.push(message.text());
+    } else if (message.type() === 'warning') {
+      warnings.push(message.text());
     }
   });
 
-  const url = new URL(PREVIEW_URL);
+  const pageUrl = new URL(url);
   for (const [name, value] of Object.entries({ ...scenario, frame: 'none' })) {
-    url.searchParams.set(name, String(value));
+    pageUrl.searchParams.set(name, String(value));
   }
   const startFailure = new Promise<never>((_resolve, reject) => page.once('pageerror', reject));
-  await Promise.race([loadApp(page, url.href), startFailure]);
-  return { page, errors };
+  await Promise.race([loadApp(page, pageUrl.href), startFailure]);
+  return { page, errors, warnings, requestUrls };
 }
