@@ -55,7 +55,7 @@ describe('editing', () => {
 
     pressButton('Height, 32.0');
 
-    expect(screen.getByRole('slider', { name: 'Height' })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: 'Height' })).toBeOnTheScreen();
   });
 
   test('a value typed in inches is converted exactly', async () => {

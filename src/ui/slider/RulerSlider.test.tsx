@@ -43,7 +43,7 @@ async function dragRuler(translationX: number) {
 }
 
 function expectValue(text: string) {
-  expect(screen.getByRole('slider', { name: 'Kerf' })).toHaveAccessibilityValue({ text });
+  expect(screen.getByRole('adjustable', { name: 'Kerf' })).toHaveAccessibilityValue({ text });
 }
 
 afterEach(() => jest.useRealTimers());
@@ -81,7 +81,7 @@ test('a held button repeats until it is released', async () => {
 test('a screen reader can adjust the value', async () => {
   await renderSlider(0.2);
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 

@@ -66,7 +66,8 @@ export function RulerSlider({
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS gives `role="slider"` no trait, so VoiceOver could not change the value.
+          accessibilityRole="adjustable"
           accessibilityLabel={label}
           aria-valuetext={valueText}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
