@@ -6,7 +6,7 @@ import {
   visitCells,
   type Component,
 } from '../vision/image/labelComponents';
-import { paintPolygon } from '../vision/image/paintRaster';
+import { paintPolygon, paintStroke } from '../vision/image/paintRaster';
 import { createPhotoRaster, type PhotoRaster } from '../vision/image/Raster';
 import { thresholdMap } from '../vision/outline/selectRegions';
 import { convertToLogColor } from '../vision/segmentation/logColor';
@@ -17,6 +17,8 @@ import { segmentGuidedPart, type GuideZones } from './segmentGuidedPart';
 /** Margins around a guide, as shares of the square root of its area: its error, and its context. */
 const REACH_SHARE = 0.12;
 const CONTEXT_SHARE = 0.4;
+/** The width of the rim, in the same measure. It must fit inside a gasket's wall. */
+const RIM_SHARE = 0.04;
 /** The automatic region is kept when this share of it is within reach, and it fills this share of the guide. */
 const MIN_CONTAINED_SHARE = 0.98;
 const MIN_FILLED_SHARE = 0.8;
@@ -41,7 +43,9 @@ function createZones(grid: PhotoRaster, { outline }: PartGuide): GuideZones {
   rasterizeSearchArea(grid, WHOLE_PHOTO).values.forEach((value, cell) => {
     context.values[cell] &= value;
   });
-  return { guide, reach: dilateRaster(guide, Math.ceil(REACH_SHARE * size)), context };
+  const rim = createPhotoRaster(grid);
+  paintStroke(rim, outline, Math.ceil(RIM_SHARE * size) * grid.cellSizePx, 1);
+  return { guide, rim, reach: dilateRaster(guide, Math.ceil(REACH_SHARE * size)), context };
 }
 
 /** Returns the regions of the automatic segmentation that make up the guided part, or null. */

@@ -1,5 +1,4 @@
-import type { PhotoRaster } from '../vision/image/Raster';
-import { createPhotoRaster } from '../vision/image/Raster';
+import { createPhotoRaster, type PhotoRaster } from '../vision/image/Raster';
 import { clampValue } from '../vision/image/statistics';
 import {
   computeLogDensity,
@@ -10,18 +9,21 @@ import {
 import { computeEdgeMaps } from '../vision/segmentation/edgeMaps';
 import type { LogColorImage } from '../vision/segmentation/logColor';
 import { solveMinimumCut } from '../vision/segmentation/minimumCut';
+import { isSameMaterial } from '../vision/segmentation/partModel';
 import { buildRegionGraph, type RegionGraph } from '../vision/segmentation/RegionGraph';
 import { findSuperpixels, type Superpixels } from '../vision/segmentation/superpixels';
 
-const PART_CLUSTER_COUNT = 5;
+const PART_CLUSTER_COUNT = 6;
 /** Clutter has more colours than a part. */
 const BACKGROUND_CLUSTER_COUNT = 12;
 const COLOR_SAMPLE_COUNT = 2500;
 const ITERATION_COUNT = 3;
 /** A log-likelihood ratio of this size counts as certain. */
 const CERTAIN_LOG_RATIO = 3;
-/** A colour below this log density is unknown to a mixture, however far below it lies. */
-const MIN_LOG_DENSITY = -6;
+/** Log density of a colour that only a hole shows. A higher value opens more holes, also false ones. */
+const UNSEEN_LOG_DENSITY = -3;
+/** A smaller share of the part's colours is taken for clutter. A higher value loses a tool's blade. */
+const MIN_MATERIAL_SHARE = 0.2;
 /** Evidence for a cell inside the guide, and against one outside it. Colour evidence spans ±1. */
 const INSIDE_GAIN = 0.15;
 const OUTSIDE_COST = 0.45;
@@ -32,10 +34,12 @@ const FLAT_CUT_COST = 6;
 const EDGE_CUT_COST = 0.3;
 const EDGE_STEP = 0.05;
 
-/** Three nested masks around one part. */
+/** The masks around one part. */
 export interface GuideZones {
   /** The guide's own outline, filled. */
   readonly guide: PhotoRaster;
+  /** A band along that outline. Its inner half is material even when the part has holes. */
+  readonly rim: PhotoRaster;
   /** Every cell that can belong to the part. */
   readonly reach: PhotoRaster;
   /** Also holds the surroundings, which teach the background's colours. */
@@ -60,23 +64,35 @@ function computeCutCosts(graph: RegionGraph): Float64Array {
   });
 }
 
-/** Returns the evidence, from −1 to 1, that each superpixel has the colour of `partCellCounts`. */
+function fitMixture(
+  colors: Float32Array,
+  weights: Float32Array,
+  clusterCount: number,
+): ColorCluster[] {
+  return fitColorMixture(colors, drawSamples(weights, COLOR_SAMPLE_COUNT), clusterCount);
+}
+
+/** Drops the colours of clutter that the guide touches: those of no substantial material. */
+function selectMaterials(clusters: readonly ColorCluster[]): ColorCluster[] {
+  return clusters.filter(({ mean }) => {
+    const material = clusters.filter((other) => isSameMaterial(mean, other.mean));
+    return material.reduce((share, { weight }) => share + weight, 0) >= MIN_MATERIAL_SHARE;
+  });
+}
+
+/** Returns the evidence, from −1 to 1, that each superpixel has a colour of the part. */
 function scoreColors(
   { colors, cellCounts }: Superpixels,
-  partCellCounts: Float32Array,
+  partWeights: Float32Array,
+  backgroundWeights: Float32Array,
 ): Float32Array {
-  const fitMixture = (weights: Float32Array, clusterCount: number): ColorCluster[] =>
-    fitColorMixture(colors, drawSamples(weights, COLOR_SAMPLE_COUNT), clusterCount);
-  const partClusters = fitMixture(partCellCounts, PART_CLUSTER_COUNT);
-  const backgroundClusters = fitMixture(
-    cellCounts.map((cellCount, index) => cellCount - partCellCounts[index]),
-    BACKGROUND_CLUSTER_COUNT,
-  );
+  const partClusters = selectMaterials(fitMixture(colors, partWeights, PART_CLUSTER_COUNT));
+  const backgroundClusters = fitMixture(colors, backgroundWeights, BACKGROUND_CLUSTER_COUNT);
   return cellCounts.map((_, index) => {
-    const [partDensity, backgroundDensity] = [partClusters, backgroundClusters].map((clusters) =>
-      Math.max(MIN_LOG_DENSITY, computeLogDensity(clusters, colors, index)),
-    );
-    return clampValue((partDensity - backgroundDensity) / CERTAIN_LOG_RATIO, -1, 1);
+    const logRatio =
+      computeLogDensity(partClusters, colors, index) -
+      Math.max(UNSEEN_LOG_DENSITY, computeLogDensity(backgroundClusters, colors, index));
+    return clampValue(logRatio / CERTAIN_LOG_RATIO, -1, 1);
   });
 }
 
@@ -99,16 +115,25 @@ export function segmentGuidedPart(image: LogColorImage, zones: GuideZones): Phot
       OUTSIDE_COST * (reachCellCounts[index] - guideCellCounts[index]) -
       CONTEXT_COST * (cellCount - reachCellCounts[index]),
   );
-  let partCellCounts = guideCellCounts;
+  const rimCellCounts = countCoveredCells(superpixels, zones.rim);
+  let selection: Uint8Array = Uint8Array.from(cellCounts, (cellCount, index) =>
+    Number(2 * guideCellCounts[index] > cellCount),
+  );
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    const scores = scoreColors(superpixels, partCellCounts);
+    // The inside of the guide may be a hole, so the first colours come from its rim alone.
+    const partWeights = (iteration === 0 ? rimCellCounts : cellCounts).map(
+      (cellCount, index) => cellCount * selection[index],
+    );
+    const backgroundWeights = cellCounts.map(
+      (cellCount, index) => cellCount * (1 - selection[index]),
+    );
+    const scores = scoreColors(superpixels, partWeights, backgroundWeights);
     const gains = positionGains.map((gain, index) => gain + scores[index] * cellCounts[index]);
-    const selection = solveMinimumCut(graph, gains, cutCosts);
-    partCellCounts = cellCounts.map((cellCount, index) => cellCount * selection[index]);
+    selection = solveMinimumCut(graph, gains, cutCosts);
   }
   const mask = createPhotoRaster(zones.guide);
   labels.forEach((label, cell) => {
-    mask.values[cell] = Number(label >= 0 && partCellCounts[label] > 0);
+    mask.values[cell] = Number(label >= 0 && selection[label] === 1);
   });
   return mask;
 }

@@ -42,7 +42,7 @@ export interface PartModel {
   readonly textureLogRatios: Float32Array | null;
 }
 
-function isSameMaterial(first: Color, second: Color): boolean {
+export function isSameMaterial(first: Color, second: Color): boolean {
   return (
     Math.abs(first[0] - second[0]) < MAX_MATERIAL_LIGHTNESS_RANGE &&
     Math.hypot(first[1] - second[1], first[2] - second[2]) < MAX_MATERIAL_CHROMA_RANGE
