@@ -6,6 +6,7 @@ interface ScreenPoint {
 }
 
 const DRAG_STEP_COUNT = 6;
+const LONG_PRESS_DURATION_MS = 700;
 
 /** Presses the button with the accessibility label `name` on the screen that is showing. */
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -56,4 +57,15 @@ export async function openSampleCalibration(page: Page): Promise<void> {
 export async function openCapture(page: Page): Promise<void> {
   await pressButton(page, /^Vector/);
   await waitForText(page, 'New vector');
+}
+
+export async function openMenu(page: Page, projectName: string): Promise<void> {
+  await page
+    .getByRole('button', { name: projectName, exact: true })
+    .click({ delay: LONG_PRESS_DURATION_MS });
+}
+
+export async function chooseMenuItem(page: Page, projectName: string, name: string): Promise<void> {
+  await openMenu(page, projectName);
+  await page.getByRole('menuitem', { name }).click();
 }

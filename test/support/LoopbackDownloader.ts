@@ -38,7 +38,9 @@ export class LoopbackDownloader implements Downloader {
     const response = await new Promise<IncomingMessage>((resolve, reject) => {
       const clientRequest = get({ host: '127.0.0.1', port, path, headers, agent: false }, resolve);
       clientRequest.on('error', reject);
-      signal.addEventListener('abort', () => clientRequest.destroy());
+      const destroyRequest = () => clientRequest.destroy();
+      signal.addEventListener('abort', destroyRequest);
+      clientRequest.on('close', () => signal.removeEventListener('abort', destroyRequest));
     });
     const {
       statusCode = 0,

@@ -1,4 +1,7 @@
-/** Runs the built engine page in Chromium and in WebKitGTK, and compares both with Node. */
+/**
+ * Usage: npm run -s check:engine-page [-- MODEL_PATH]. Runs the built engine page in Chromium and in
+ * WebKitGTK, and compares both with Node. With the U²-Netp file, that includes Smart cut-out.
+ */
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -15,11 +18,13 @@ import { ENGINE_PAGE_PATH, ENGINE_WORKER_PATH } from '../../engine/enginePaths';
 import { readEngineAsset } from '../../engine/readEngineAsset';
 import { startNodeWorker } from '../../engine/startNodeWorker';
 import { launchBrowser } from '../../screenshots/launchBrowser';
-import { runEngineScenario } from './runEngineScenario';
+import { MODEL_PATH, runEngineScenario } from './runEngineScenario';
 
 const OUTCOME_TIMEOUT_MS = 300_000;
 
 const photoData = readFileSync('assets/samples/gasket.jpg', 'base64');
+const [modelPath] = process.argv.slice(2);
+const modelData = modelPath ? readFileSync(modelPath, 'base64') : '';
 const [harnessFile] = buildSync({
   entryPoints: [path.join(__dirname, 'harnessEntry.ts')],
   bundle: true,
@@ -51,6 +56,8 @@ async function readResponseBody({ pathname, searchParams }: URL): Promise<string
       return readFileSync(ENGINE_PAGE_PATH);
     case '/photo':
       return photoData;
+    case '/model':
+      return modelData;
     case '/asset':
       return readEngineAsset(
         path.basename(getParameter('name')),
@@ -86,7 +93,7 @@ async function runInBrowser(openBrowser: OpenBrowser): Promise<unknown> {
 async function runInNode(): Promise<object> {
   const engine = new EngineClient(
     {
-      readFile: async () => photoData,
+      readFile: async (filePath) => (filePath === MODEL_PATH ? modelData : photoData),
       readFileRange: () => Promise.reject(new Error('The scenario stores no mesh file')),
       readAsset: readEngineAsset,
     },
@@ -97,7 +104,7 @@ async function runInNode(): Promise<object> {
     onError: (error) => assert.fail(error),
   });
   engine.openConnection(worker.postMessage);
-  return runEngineScenario(engine, photoData).finally(worker.terminate);
+  return runEngineScenario(engine, photoData, modelData !== '').finally(worker.terminate);
 }
 
 async function checkEnginePage(): Promise<void> {

@@ -7,8 +7,14 @@ import type { EngineClient } from '../../../src/engine/client/EngineClient';
 import type { ExportedFile } from '../../../src/engine/protocol/exportedFile';
 import { unzipSync } from 'fflate';
 
+export const MODEL_PATH = 'model.onnx';
+
 /** Uses each WebAssembly module of the engine. Returns figures that every JavaScript engine must agree on. */
-export async function runEngineScenario(engine: EngineClient, photoData: string): Promise<object> {
+export async function runEngineScenario(
+  engine: EngineClient,
+  photoData: string,
+  hasModel: boolean,
+): Promise<object> {
   const path = 'sample.photo';
   const prepared = await engine.call('preparePhoto', {
     data: photoData,
@@ -20,10 +26,13 @@ export async function runEngineScenario(engine: EngineClient, photoData: string)
   }
   const photo = { ...prepared.info, path };
   const { candidates } = await engine.call('detectReferences', { photo });
+  const point = { xPx: photo.widthPx / 2, yPx: photo.heightPx / 2 };
+  const cutOutRequest = { photo, reference: candidates[0], point, modelPath: MODEL_PATH };
+  const guide = hasModel ? (await engine.call('findPartGuide', cutOutRequest)).guide : null;
   const { contours } = await engine.call('traceOutlines', {
     photo,
     calibration: { reference: candidates[0], thicknessMm: null },
-    settings: DEFAULT_TRACE_SETTINGS,
+    settings: { ...DEFAULT_TRACE_SETTINGS, guides: guide ? [guide] : [] },
   });
   const packOptions = { projectName: 'Part', isZipPack: true, unit: 'mm' } as const;
   const vectorPack = await engine.call('exportVector', {
@@ -40,6 +49,7 @@ export async function runEngineScenario(engine: EngineClient, photoData: string)
   });
   const { width, height } = computeBounds(contours);
   return {
+    hasGuide: guide !== null,
     contourCount: contours.length,
     sizeMm: [width.toFixed(1), height.toFixed(1)],
     fileNames: [vectorPack, solidPack].flatMap(listPackedFileNames),

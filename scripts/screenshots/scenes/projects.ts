@@ -4,20 +4,8 @@ import { openSampleCalibration, pressButton, setDiskFull, waitForText } from '..
 import { SMALL_PHONE_SIZE } from '../openPreview';
 import type { Scene, SceneContext } from '../Scene';
 
-const LONG_PRESS_DURATION_MS = 700;
 const SAMPLE_NAME = 'Sample gasket';
 const TABLET_SIZE = { width: 1024, height: 768 };
-
-async function openMenu(page: Page, projectName: string): Promise<void> {
-  await page
-    .getByRole('button', { name: projectName, exact: true })
-    .click({ delay: LONG_PRESS_DURATION_MS });
-}
-
-async function chooseMenuItem(page: Page, projectName: string, name: string): Promise<void> {
-  await openMenu(page, projectName);
-  await page.getByRole('menuitem', { name }).click();
-}
 
 async function finishCalibration(page: Page, buttonName: string): Promise<void> {
   await pressButton(page, buttonName);

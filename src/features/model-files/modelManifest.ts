@@ -2,7 +2,7 @@ import { type } from 'arktype';
 
 import manifest from './manifest.json';
 
-const httpsUrlSchema = type(/^https:\/\/\S+$/);
+const httpsUrlSchema = type('string').matching(/^https:\/\/\S+$/);
 
 const manifestEntrySchema = type({
   id: "'u2netp'",
@@ -15,7 +15,7 @@ const manifestEntrySchema = type({
   projectUrl: httpsUrlSchema,
 });
 
-export type ManifestEntry = Omit<typeof manifestEntrySchema.infer, 'url'> & { url: string };
+export type ManifestEntry = typeof manifestEntrySchema.infer;
 
 export type ModelId = ManifestEntry['id'];
 

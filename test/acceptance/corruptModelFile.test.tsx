@@ -1,0 +1,26 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { MODEL_MANIFEST } from '../../src/features/model-files/modelManifest';
+import { createTestPlatform } from '../support/createTestPlatform';
+import { ModelFileServer } from '../support/ModelFileServer';
+import { renderApp } from '../support/renderApp';
+
+const server = new ModelFileServer(Buffer.alloc(MODEL_MANIFEST[0].sizeBytes, 'corrupt'));
+
+afterAll(() => server.stopListening());
+
+test('Acceptance check 12: a download with a wrong hash ends as failed, and its file is deleted', async () => {
+  const platform = await createTestPlatform();
+  platform.downloader.port = await server.startListening();
+  await renderApp({ platform });
+  fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Model files' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Download' }));
+
+  expect(await screen.findByText('Damaged download, file deleted')).toBeOnTheScreen();
+  expect(
+    await platform.database.queryRows({ sql: 'SELECT state, local_path FROM model_files' }),
+  ).toEqual([{ state: 'failed', local_path: null }]);
+  expect(platform.files.listPaths()).toEqual([]);
+});
