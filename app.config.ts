@@ -2,16 +2,13 @@ import type { ExpoConfig } from 'expo/config';
 
 import ownerConfig from './owner.config.json';
 import packageManifest from './package.json';
+import permissionPrompts from './src/i18n/permissionPrompts.json';
 
 /** The theme's `background` colours, so that the splash screen leads into Home without a flash. */
 const LIGHT_BACKGROUND = '#F6F5F1';
 const DARK_BACKGROUND = '#0C0D10';
 
-const CAMERA_USAGE =
-  'Photo CAD uses the camera to photograph the part that you want to trace. Photos stay on this phone.';
-const PHOTOS_USAGE = 'Photo CAD traces the photo that you choose. It stays on this phone.';
-const TRACKING_USAGE =
-  'This lets ads in the free version be more relevant. Your photos and projects are never shared.';
+const englishPrompts = permissionPrompts.en.ios;
 
 const { adMob } = ownerConfig;
 
@@ -22,6 +19,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
+  locales: permissionPrompts,
   ios: {
     bundleIdentifier: ownerConfig.bundleId,
     supportsTablet: true,
@@ -50,7 +48,7 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: CAMERA_USAGE,
+        cameraPermission: englishPrompts.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
@@ -60,8 +58,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: CAMERA_USAGE,
-        photosPermission: PHOTOS_USAGE,
+        cameraPermission: englishPrompts.NSCameraUsageDescription,
+        photosPermission: englishPrompts.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -75,7 +73,8 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_BACKGROUND },
       },
     ],
-    'expo-localization',
+    // The root view mirrors the layout by the app's language. I18nManager would follow the phone's.
+    ['expo-localization', { supportedLocales: Object.keys(permissionPrompts), supportsRTL: false }],
     [
       'react-native-google-mobile-ads',
       {
@@ -83,7 +82,7 @@ const config: ExpoConfig = {
         iosAppId: adMob.ios.appId,
         // Without this the SDK reports each launch, before consent and for Pro too.
         delayAppMeasurementInit: true,
-        userTrackingUsageDescription: TRACKING_USAGE,
+        userTrackingUsageDescription: englishPrompts.NSUserTrackingUsageDescription,
         skAdNetworkItems: adMob.skAdNetworkIds,
       },
     ],

@@ -21,7 +21,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{js,cjs}', ...TEST_FILES],
+    // Metro has no other synchronous way to evaluate only the active language's catalog.
+    files: ['**/*.{js,cjs}', 'src/i18n/languages.ts', ...TEST_FILES],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -3,7 +3,7 @@ import { formatter } from '@lingui/format-po';
 
 export default defineConfig({
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: ['en', 'tr', 'es', 'de', 'ru', 'ar', 'fr', 'ja'],
   catalogs: [
     {
       path: '<rootDir>/src/i18n/locales/{locale}/messages',

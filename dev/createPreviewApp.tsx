@@ -3,6 +3,8 @@ import type { ComponentType, ReactElement } from 'react';
 import { App } from '../src/app/App';
 import { applyAllowanceScenario } from './applyAllowanceScenario';
 import { createBrowserPlatform } from './browser/createBrowserPlatform';
+import { simulateLargeText } from './browser/simulateLargeText';
+import { DirectionProvider } from './frame/DirectionProvider';
 import { PhoneScreen } from './frame/PhoneScreen';
 import { parseScenario } from './scenario';
 
@@ -11,11 +13,16 @@ export async function createPreviewApp(): Promise<ComponentType> {
   const scenario = parseScenario(window.location.search);
   const platform = await createBrowserPlatform(scenario);
   await applyAllowanceScenario(platform, scenario.allowance);
+  if (scenario.text === 'large') {
+    simulateLargeText();
+  }
 
   return function PreviewApp(): ReactElement {
     return (
       <PhoneScreen>
-        <App platform={platform} />
+        <DirectionProvider>
+          <App platform={platform} />
+        </DirectionProvider>
       </PhoneScreen>
     );
   };

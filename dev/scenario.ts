@@ -19,6 +19,8 @@ export interface Scenario {
   readonly download: 'intact' | 'slow' | 'damaged';
   /** `locale`: a BCP 47 tag that replaces the browser's languages. */
   readonly locale: string | null;
+  /** `text`: `large` is the phone's 200% text size. */
+  readonly text: 'standard' | 'large';
 }
 
 /** Parses a query string. The first choice of each parameter is its default. */
@@ -47,5 +49,6 @@ export function parseScenario(query: string): Scenario {
     network: parseChoice('network', ['online', 'offline']),
     download: parseChoice('download', ['intact', 'slow', 'damaged']),
     locale: parameters.get('locale'),
+    text: parseChoice('text', ['standard', 'large']),
   };
 }

@@ -7,6 +7,7 @@ import { LocalizationProvider } from '../i18n/LocalizationProvider';
 import { useLayoutDirection } from '../i18n/useLayoutDirection';
 import { usePlatform } from '../platform/PlatformContext';
 import { ThemeProvider, useTheme } from '../ui/theme';
+import { usePhoneLanguageTags } from './usePhoneLanguageTags';
 
 interface AppearanceProviderProps {
   /** Without it, the app follows the system. */
@@ -23,11 +24,12 @@ export function AppearanceProvider({
   children,
 }: AppearanceProviderProps): ReactElement {
   const { system } = usePlatform();
+  const phoneLanguageTags = usePhoneLanguageTags();
   useEffect(() => system.setColorScheme(scheme ?? null), [scheme, system]);
 
   return (
     <LocalizationProvider
-      preferredLanguageTags={prioritizeLanguage(system.getLocales(), languageCode)}
+      preferredLanguageTags={prioritizeLanguage(phoneLanguageTags, languageCode)}
     >
       <ThemeProvider scheme={scheme}>
         <RootView>{children}</RootView>
@@ -39,5 +41,9 @@ export function AppearanceProvider({
 function RootView({ children }: { readonly children: ReactNode }): ReactElement {
   const direction = useLayoutDirection();
   const { colors } = useTheme();
-  return <View style={{ flex: 1, direction, backgroundColor: colors.background }}>{children}</View>;
+  return (
+    <View testID="app-root" style={{ flex: 1, direction, backgroundColor: colors.background }}>
+      {children}
+    </View>
+  );
 }

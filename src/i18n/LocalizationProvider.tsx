@@ -1,11 +1,9 @@
-import './polyfills';
-
-import { setupI18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { useMemo, type ReactNode } from 'react';
 
 import { createFormat } from './createFormat';
-import { resolveLanguage, selectLanguageTag } from './languages';
+import { createI18n } from './createI18n';
+import { selectLanguageTag } from './languages';
 import { FormatContext } from './useFormat';
 
 interface LocalizationProviderProps {
@@ -20,14 +18,7 @@ export function LocalizationProvider({
   children,
 }: LocalizationProviderProps): ReactNode {
   const languageTag = selectLanguageTag(preferredLanguageTags);
-  const i18n = useMemo(
-    () =>
-      setupI18n({
-        locale: languageTag,
-        messages: { [languageTag]: resolveLanguage(languageTag).messages },
-      }),
-    [languageTag],
-  );
+  const i18n = useMemo(() => createI18n(languageTag), [languageTag]);
   const format = useMemo(() => createFormat(i18n), [i18n]);
 
   return (

@@ -2,6 +2,7 @@ import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
 import { BYTES_PER_MEGABYTE, convertToUnit, type DrawingUnit } from '../core/units';
+import { getFormatLocale, resolveLanguage } from './languages';
 import {
   getLengthFractionDigits,
   UNIT_SYMBOLS,
@@ -9,6 +10,9 @@ import {
   type MeasurementUnit,
 } from './measurementUnits';
 import type { DecimalSeparator } from './parseNumber';
+
+/** Keeps a minus sign on the left of its digits in right-to-left text. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** Locale-aware formatting. Every result uses Western digits, and only counts are grouped. */
 export interface Format {
@@ -35,8 +39,9 @@ export interface Format {
 }
 
 export function createFormat(i18n: I18n): Format {
-  // Hermes on iOS ignores the numberingSystem option, so the tag carries it.
-  const locale = `${i18n.locale.split('-u-')[0]}-u-ca-gregory-nu-latn`;
+  const locale = getFormatLocale(i18n.locale);
+  const isRightToLeft = resolveLanguage(i18n.locale).direction === 'rtl';
+  const minusSign = isRightToLeft ? `${LEFT_TO_RIGHT_MARK}-` : '-';
   const decimalSeparator = new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
   const countFormat = new Intl.NumberFormat(locale);
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
@@ -47,10 +52,14 @@ export function createFormat(i18n: I18n): Format {
     year: 'numeric',
   });
 
+  function localizeDecimal(asciiDecimal: string): string {
+    return asciiDecimal.replace('.', decimalSeparator).replace(/^-/, minusSign);
+  }
+
   function formatNumber(value: number, fractionDigits: number): string {
     // The second conversion drops the sign of a negative value that rounds to zero.
     const rounded = Number(value.toFixed(fractionDigits));
-    return rounded.toFixed(fractionDigits).replace('.', decimalSeparator);
+    return localizeDecimal(rounded.toFixed(fractionDigits));
   }
 
   function formatUnit(unit: MeasurementUnit): string {
@@ -77,7 +86,7 @@ export function createFormat(i18n: I18n): Format {
     decimalSeparator,
     formatNumber,
     formatShortNumber: (value, maxFractionDigits) =>
-      String(Number(value.toFixed(maxFractionDigits))).replace('.', decimalSeparator),
+      localizeDecimal(String(Number(value.toFixed(maxFractionDigits)))),
     formatUnit,
     formatMeasurement,
     formatLength: (lengthMm, unit, precision) =>

@@ -36,7 +36,7 @@ const MM_PER_UNIT: Readonly<Partial<Record<TypedUnit, number>>> = {
 const UNIT_SUFFIXES: readonly (readonly [RegExp, TypedUnit])[] = [
   [/(mm|мм|مم)$/, 'mm'],
   [/(cm|см|سم)$/, 'cm'],
-  [/(inches|inch|in|"|”|′′|'')$/, 'in'],
+  [/(inches|inch|in|inç|pulg|zoll|po|дюйм|بوصة|インチ|"|”|′′|'')$/, 'in'],
   [/px2$/, 'px2'],
   [/px$/, 'px'],
   [/(°|deg)$/, 'degree'],

@@ -1,0 +1,28 @@
+import { Dimensions } from 'react-native';
+
+import { LARGE_TEXT_FONT_SCALE, MAX_FONT_SCALE } from '../../src/ui/theme';
+
+/** react-native-web gives each outermost Text this attribute. */
+const TEXT_SELECTOR = '[dir="auto"]';
+/** The tab bar, and the canvases and sliders, which are the views that never mirror. */
+const LIMITED_CONTAINER_SELECTOR =
+  '[role="tab"], [data-testid="app-root"] [style*="direction: ltr"]';
+
+function reportFontScale(): void {
+  Dimensions.get('window').fontScale = MAX_FONT_SCALE;
+}
+
+/**
+ * Approximates the phone's largest text setting, which a browser lacks. `maxFontSizeMultiplier` does
+ * not reach the page, so only text in `LIMITED_CONTAINER_SELECTOR` stops at its lower limit.
+ */
+export function simulateLargeText(): void {
+  reportFontScale();
+  Dimensions.addEventListener('change', reportFontScale);
+
+  const styleElement = document.createElement('style');
+  styleElement.textContent = `
+    ${TEXT_SELECTOR} { zoom: ${MAX_FONT_SCALE}; }
+    :is(${LIMITED_CONTAINER_SELECTOR}) ${TEXT_SELECTOR} { zoom: ${LARGE_TEXT_FONT_SCALE}; }`;
+  document.head.append(styleElement);
+}
