@@ -133,7 +133,7 @@ export function MeshCaptureScreen({
   }
 
   function getTitle(): string {
-    if (!isNewProject) {
+    if (!isNewProject || (isSmallPhone && viewCount > 0)) {
       return t`Views · ${viewCount} of ${MAX_VIEW_COUNT}`;
     }
     return viewCount === 0 ? t`New mesh` : t`New mesh · ${viewCount} of ${MAX_VIEW_COUNT}`;

@@ -18,7 +18,7 @@ import { radius, spacing, useLayout, useTheme } from '../../../ui/theme';
 import { ViewPhoto } from './ViewPhoto';
 import { VIEW_TEXTS } from './viewTexts';
 
-const PHOTO_HEIGHT = { regular: 260, smallPhone: 150 };
+const PHOTO_HEIGHT = { regular: 240, smallPhone: 96 };
 
 interface ViewSheetProps {
   /** The sheet is open while there is one. */

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { produce } from 'immer';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { getOutlineUnit } from '../../../core/mesh/meshDesign';
 import { MAX_EXTRUSION_DEPTH_MM, MIN_EXTRUSION_DEPTH_MM } from '../../../core/mesh/meshLimits';
@@ -40,13 +40,16 @@ interface DepthPanelProps {
 export function DepthPanel({ session, outline }: DepthPanelProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { design, unit, history, preview } = session;
+  const { design, unit, history, preview, setIsAdjusting } = session;
   const range = DEPTH_RANGES[unit];
   const value = convertToUnit(getExtrusionDepth(outline, design.typedLengths), unit);
   // A typed depth such as 6.35 mm keeps its second decimal.
   const isRounded = Number(value.toFixed(getLengthFractionDigits(unit))) !== value;
   const fractionDigits = getLengthFractionDigits(unit, isRounded ? 'fine' : 'standard');
   const field = { label: t`Extrusion depth`, value, unit, fractionDigits };
+
+  // A second finger can switch tabs during a drag, which then never ends.
+  useEffect(() => () => setIsAdjusting(false), [setIsAdjusting]);
 
   function setDepth(displayDepth: number, groupId?: symbol): void {
     session.editDesign(
@@ -90,11 +93,11 @@ export function DepthPanel({ session, outline }: DepthPanelProps): ReactNode {
         range={range}
         formatTick={(tick) => format.formatShortNumber(tick, MAX_TICK_FRACTION_DIGITS)}
         onChange={(depth) => {
-          session.setIsAdjusting(true);
+          setIsAdjusting(true);
           setDepth(depth, history.getGroupId());
         }}
         onChangeEnd={() => {
-          session.setIsAdjusting(false);
+          setIsAdjusting(false);
           history.endGroup();
         }}
       />
