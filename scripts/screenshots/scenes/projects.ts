@@ -1,6 +1,13 @@
 import type { Page } from 'playwright-core';
 
-import { openSampleCalibration, pressButton, setDiskFull, waitForText } from '../actions';
+import {
+  chooseMenuItem,
+  openMenu,
+  openSampleCalibration,
+  pressButton,
+  setDiskFull,
+  waitForText,
+} from '../actions';
 import { SMALL_PHONE_SIZE } from '../openPreview';
 import type { Scene, SceneContext } from '../Scene';
 

@@ -15,20 +15,21 @@ import { ModelFileStatusLine } from './ModelFileStatusLine';
 
 interface ModelFileRowProps {
   readonly file: ModelFile;
-  readonly title: string;
+  readonly title?: string;
   readonly detail: string;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A model file's status, and the one action that its state allows. */
 export function ModelFileRow({ file, title, detail, style }: ModelFileRowProps): ReactNode {
+  const { t } = useLingui();
   const { manager, status } = file;
 
   return (
     <View style={[styles.container, style]}>
       <View style={styles.row}>
         <View accessible style={styles.texts}>
-          <Text variant="headline">{title}</Text>
+          {title !== undefined && <Text variant="headline">{title}</Text>}
           <Text variant="caption" color="textSecondary">
             {detail}
           </Text>
@@ -39,7 +40,7 @@ export function ModelFileRow({ file, title, detail, style }: ModelFileRowProps):
       {status.state === 'downloading' && (
         <View style={styles.progress}>
           <ProgressBar
-            accessibilityLabel={title}
+            accessibilityLabel={t`Downloading`}
             progress={status.receivedByteCount / manager.model.sizeBytes}
           />
         </View>

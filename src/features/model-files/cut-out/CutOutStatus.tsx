@@ -16,7 +16,6 @@ export function CutOutStatus({ cutOut }: { readonly cutOut: CutOut }): ReactNode
   const format = useFormat();
   const { modelFile, state } = cutOut;
   const size = format.formatByteCount(modelFile.manager.model.sizeBytes);
-  const downloadTitle = t`Download required (${size})`;
   const downloadDetail = t`It runs on this phone; your photos are never sent.`;
 
   if (modelFile.status.state === 'absent') {
@@ -24,21 +23,14 @@ export function CutOutStatus({ cutOut }: { readonly cutOut: CutOut }): ReactNode
       <InlineNotice
         tone="info"
         icon={Download}
-        title={downloadTitle}
+        title={t`Download required (${size})`}
         message={downloadDetail}
         action={{ label: t`Download`, onPress: () => void modelFile.manager.startDownload() }}
       />
     );
   }
   if (modelFile.status.state !== 'ready') {
-    return (
-      <ModelFileRow
-        file={modelFile}
-        title={downloadTitle}
-        detail={downloadDetail}
-        style={styles.row}
-      />
-    );
+    return <ModelFileRow file={modelFile} detail={downloadDetail} style={styles.row} />;
   }
   switch (state.kind) {
     case 'idle':

@@ -2,11 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
+import { spacing } from '../../../ui/theme';
 import type { RegionTool } from '../tools';
 import { CutOutPanel } from './CutOutPanel';
 import { PanelHeading } from './PanelHeading';
@@ -61,10 +62,10 @@ export function RegionPanel({
         value={tool}
         onChange={onToolChange}
       />
-      <ButtonRow>
+      <View style={styles.row}>
         <SegmentedControl
           accessibilityLabel={t`What the photo shows`}
-          style={{ flex: 1 }}
+          style={styles.subject}
           segments={[
             { value: 'part', label: t`Part` },
             { value: 'sketch', label: t`Sketch` },
@@ -78,9 +79,17 @@ export function RegionPanel({
           isCompact
           icon={Scissors}
           label={t`Smart cut-out`}
+          style={styles.cutOut}
           onPress={() => onToolChange('cutOut')}
         />
-      </ButtonRow>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long label moves the button to its own line.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  subject: { flexGrow: 1, flexBasis: 130 },
+  cutOut: { flexGrow: 1 },
+});
