@@ -17,6 +17,8 @@ const ITERATION_COUNT = 2;
 const MIN_FLOOR_SHARE = 0.3;
 /** A part below this log lightness, relative to the background, has walls that look like its top. */
 const MAX_DARK_LIGHTNESS = -0.3;
+/** A core that grey pieces extend by more than this factor belongs to an assembled object. */
+const MAX_PLAIN_GROWTH = 1.1;
 
 function scoreForeignColors({ background }: Regions): Float32Array {
   return background.logDensities.map((logDensity, index) => {
@@ -123,6 +125,10 @@ function addWalls(regions: Regions, selection: Uint8Array, { mainColor }: PartMo
   });
 }
 
+function countCells({ cellCounts }: Regions, selection: Uint8Array): number {
+  return cellCounts.reduce((sum, count, region) => sum + count * selection[region], 0);
+}
+
 function removeStains(regions: Regions, selection: Uint8Array): Uint8Array {
   const grouping = groupRegions(regions, selection);
   const [mainPart] = grouping.groups
@@ -137,8 +143,9 @@ export function classifyRegions(regions: Regions): Uint8Array {
   const hull = findHull(regions, foreignScores);
   const { core, model } = findCore(regions, addFaceScores(regions, hull, foreignScores));
   const body = extendCore(regions, core, hull, model);
-  if (!model?.isPlain) {
-    return removeStains(regions, fillHighlights(regions, body, model));
+  const hasOtherMaterial = countCells(regions, body) > MAX_PLAIN_GROWTH * countCells(regions, core);
+  if (!model?.isPlain || hasOtherMaterial) {
+    return removeStains(regions, fillHighlights(regions, body, null));
   }
   const topFace = fillHighlights(regions, completeHoles(regions, body), model);
   const isDark = model.mainColor[0] < MAX_DARK_LIGHTNESS;

@@ -80,9 +80,11 @@ export function fitPartModel(regions: Regions, selection: Uint8Array): PartModel
     sumWeights(otherClusters) < MAX_OTHER_SHARE && sumWeights(lighterMaterials) < MAX_LIGHTER_SHARE;
   const isMargin = (cluster: ColorCluster): boolean =>
     (isPlain && cluster.mean[0] < mainColor[0]) || isBackgroundLike(cluster);
+  const textureLogRatios = scoreRoughness(regions.scene, weights);
+  const patternRange = textureLogRatios ? MAX_MATERIAL_LIGHTNESS_RANGE : MIN_WALL_DARKENING;
   const isTopFace = ({ weight, mean }: ColorCluster): boolean =>
     weight > MAX_MINOR_SHARE ||
-    (weight > MAX_STRAY_SHARE && Math.abs(mean[0] - mainColor[0]) < MIN_WALL_DARKENING);
+    (weight > MAX_STRAY_SHARE && Math.abs(mean[0] - mainColor[0]) < patternRange);
   const clusters = allClusters.filter((cluster) => isTopFace(cluster) || !isMargin(cluster));
   const minLightness = Math.min(
     ...clusters.filter(({ weight }) => weight > MAX_MINOR_SHARE).map(({ mean }) => mean[0]),
@@ -92,7 +94,7 @@ export function fitPartModel(regions: Regions, selection: Uint8Array): PartModel
     mainColor,
     isPlain,
     maxWallLightness: isPlain ? minLightness - MIN_WALL_DARKENING : -Infinity,
-    textureLogRatios: scoreRoughness(regions.scene, weights),
+    textureLogRatios,
   };
 }
 

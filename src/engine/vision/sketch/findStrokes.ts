@@ -20,6 +20,8 @@ const FAINT_THRESHOLD_FRACTION = 0.5;
 const MIN_FAINT_COVERAGE = 0.8;
 /** An open mark shorter than this many stroke widths is a dot. */
 const MIN_STROKE_WIDTHS = 2;
+/** About a quarter of a photo. More ink is noise above too low a threshold, and takes seconds to thin. */
+const MAX_INK_CELL_COUNT = 200_000;
 
 export interface Strokes {
   /** Skeleton lines in photo pixels, accurate to about one cell of the ink map. */
@@ -46,8 +48,19 @@ function hasInkAlong(
   return inkCount >= MIN_FAINT_COVERAGE * stepCount;
 }
 
+export function countInkCells({ values }: PhotoRaster, threshold: number): number {
+  let count = 0;
+  for (let cell = 0; cell < values.length; cell++) {
+    count += values[cell] > threshold ? 1 : 0;
+  }
+  return count;
+}
+
 /** Reduces the ink above `threshold` to one line for each pen stroke. */
 export function findStrokes(inkMap: PhotoRaster, threshold: number): Strokes {
+  if (countInkCells(inkMap, threshold) > MAX_INK_CELL_COUNT) {
+    return { polylines: [], strokeWidthPx: 0 };
+  }
   const skeleton = computeSkeleton(inkMap, threshold);
   const { strokeWidthPx } = skeleton;
   const longSidePx = Math.max(inkMap.width, inkMap.height) * inkMap.cellSizePx;

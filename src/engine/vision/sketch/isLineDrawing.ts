@@ -1,5 +1,5 @@
 import { computePolylineLength } from '../../contours/Polyline';
-import { findStrokes } from './findStrokes';
+import { countInkCells, findStrokes } from './findStrokes';
 import type { InkMap } from './inkMap';
 
 /** Paper is at least this bright (0–255), and fills at least this much of the search area. */
@@ -17,10 +17,7 @@ const MAX_OBJECT_AREA_RATIO = 0.4;
 /** Returns whether the photo shows long, thin strokes on light paper, and no solid object. */
 export function isLineDrawing(inkMap: InkMap): boolean {
   const { width, height, cellSizePx, automaticThreshold, paper } = inkMap;
-  const inkCellCount = inkMap.values.reduce(
-    (count, value) => count + (value > automaticThreshold ? 1 : 0),
-    0,
-  );
+  const inkCellCount = countInkCells(inkMap, automaticThreshold);
   if (
     paper.brightness < MIN_PAPER_BRIGHTNESS ||
     paper.coverage < MIN_PAPER_COVERAGE ||
