@@ -50,6 +50,13 @@ test('front and back alone are built with the depth that the user enters', async
   expect(await findModelSize()).toMatch(/ 40\.0 mm deep/);
 });
 
+test('a top view that contradicts the front gives no solid, and says so', async () => {
+  await openPhotoProject({ front, top: right });
+
+  expect(await screen.findByText('These views don’t overlap')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+});
+
 test('a typed width replaces the measured one', async () => {
   await openTwoViews();
   selectTab('Size');
