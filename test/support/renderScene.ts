@@ -18,9 +18,12 @@ export type Color = readonly [number, number, number];
 /** Gives the sRGB colour at a point in mm from the centre of a surface. */
 export type Paint = (x: number, y: number) => Color;
 
+const DEFAULT_WALL_COLOR: Color = [128, 128, 128];
+
 export interface SceneObject extends SceneRectangle {
   readonly cornerRadiusMm: number;
   readonly paint: Paint;
+  readonly wallColor?: Color;
   /** Replaces the rounded rectangle: the signed distance of a point from the edge, negative inside. */
   readonly measureShapeDistanceMm?: (point: Point) => number;
   /** Displacement of the object's shadow on the table. */
@@ -123,7 +126,11 @@ export function renderScene({ camera, table, objects }: Scene): RgbaImage {
         );
       }
       if (wallCoverage > topCoverage) {
-        blendColor([128, 128, 128], (wallCoverage - topCoverage) / (1 - topCoverage), 1);
+        blendColor(
+          object.wallColor ?? DEFAULT_WALL_COLOR,
+          (wallCoverage - topCoverage) / (1 - topCoverage),
+          1,
+        );
       }
       if (topCoverage > 0) {
         blendColor(object.paint(top.x, top.y), topCoverage, 1);

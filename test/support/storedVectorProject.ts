@@ -61,7 +61,12 @@ export async function storeVectorProject(
   await projects.createProject(
     { id, name, type: 'vector' },
     sourceImages.createPhotoChange(id, 'single', photo, btoa('photo')),
-    sourceImages.createCalibrationChange(id, 'single', vectorDocument.calibration, 0.1),
+    sourceImages.createCalibrationChange(
+      id,
+      'single',
+      vectorDocument.calibration,
+      vectorDocument.calibration.reference.method === 'none' ? null : 0.1,
+    ),
     vectorDocuments.createDocumentChange(id, vectorDocument),
     writer.createThumbnailChange(id, { light: btoa('light'), dark: btoa('dark') }),
   );

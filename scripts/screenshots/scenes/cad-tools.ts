@@ -1,6 +1,11 @@
 import type { Page } from 'playwright-core';
 
-import { BROKEN_BRACKET_PHOTO_PATH } from '../../../test/support/bracketShape';
+import { computeBounds, getBoundsCenter } from '../../../src/core/geometry/bounds';
+import {
+  BRACKET_WIDTH_MM,
+  BROKEN_BRACKET_PHOTO_PATH,
+  INTACT_BRACKET,
+} from '../../../test/support/bracketShape';
 import {
   dragAndHold,
   openCapture,
@@ -13,6 +18,8 @@ import { SMALL_PHONE_SIZE } from '../openPreview';
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
+/** The width into which a 390 pt screen fits the drawing. */
+const FRAME_WIDTH_PT = 286;
 const CAMERA_DURATION_MS = 700;
 /** A tap is reported once it cannot be the first of a double tap. */
 const TAP_DELAY_MS = 500;
@@ -36,7 +43,7 @@ async function chooseOption(page: Page, name: string | RegExp): Promise<void> {
 }
 
 /**
- * Returns the screen position of a point of the intact bracket, in millimetres from its centre. The
+ * Returns the screen position of a point of the intact bracket. The
  * fitted drawing is as wide as its frame, and the height label is level with its centre.
  */
 async function locateBracketPoint(page: Page, x: number, y: number) {
@@ -47,10 +54,11 @@ async function locateBracketPoint(page: Page, x: number, y: number) {
   if (!widthLabel || !heightLabel) {
     throw new Error('The overall dimensions are not visible');
   }
-  const scale = 286 / 96;
+  const centerY = getBoundsCenter(computeBounds(INTACT_BRACKET)).y;
+  const scale = FRAME_WIDTH_PT / BRACKET_WIDTH_MM;
   return {
     x: widthLabel.x + widthLabel.width / 2 + x * scale,
-    y: heightLabel.y + heightLabel.height / 2 - (y - 1) * scale,
+    y: heightLabel.y + heightLabel.height / 2 - (y - centerY) * scale,
   };
 }
 
@@ -118,6 +126,7 @@ async function showCutting(context: SceneContext): Promise<void> {
   await typeValue(page, 'Kerf width', '0.2');
   await saveScreenshot('laser');
   await chooseOption(page, 'Router');
+  await chooseOption(page, '4 mm');
   await waitForText(page, 'can’t reach');
   await saveScreenshot('router');
   await page.getByRole('switch', { name: 'Dogbones' }).click();
@@ -133,7 +142,7 @@ async function showSmallPhone(context: SceneContext): Promise<void> {
   const { page, saveScreenshot } = context;
   await openBracket(page);
   await mirrorBracket(context);
-  await pressButton(page, 'Contour 3');
+  await pressButton(page, 'Contour 5');
   await page.getByLabel('Type the diameter').click();
   await saveScreenshot('diameter');
   await pressButton(page, 'Apply');

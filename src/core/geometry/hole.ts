@@ -1,16 +1,20 @@
 import { computeSignedArea } from './area';
 import { computeBounds, getBoundsCenter } from './bounds';
 import { createLineThrough } from './carrier';
-import { recognizeCircle } from './circle';
-import { createCircle, getSegments, type Contour } from './contour';
-import { flattenContour } from './flatten';
+import { recognizeCircle, type Circle } from './circle';
+import { createCircle, getSegments, type Contour, type Segment } from './contour';
 import { computeDistance, createPolarPoint, interpolatePoints, type Point } from './point';
-import { computeSegmentPoint } from './segment';
+import { computeTotalLength, sampleSegments } from './sampleSegments';
+import { computeArc, computeSegmentLength, computeSegmentPoint } from './segment';
 
 /** How far the bulge of a traced slot's end may be from a semicircle's 1. */
 const SLOT_BULGE_TOLERANCE = 0.15;
 /** Largest relative radial error of a contour that counts as round. A hexagon has 0.1. */
 const ROUNDNESS_TOLERANCE = 0.08;
+/** A lower share accepts larger chips, and also takes a keyhole for a round one. */
+const MIN_RIM_SHARE = 0.7;
+/** Prime, so that the samples cannot all miss the corners of a regular polygon. */
+const RIM_SAMPLE_COUNT = 61;
 
 /** A round hole, or a slot with semicircular ends. */
 export interface Hole {
@@ -79,16 +83,41 @@ export function recognizeHole(contour: Contour): Hole | null {
   return circle ? createRoundHole(circle.center, 2 * circle.radius) : recognizeSlot(contour);
 }
 
-/** Like `recognizeHole`, but a roughly round contour gives the circle of the same area. */
+/** Returns the share of the length of `segments` that lies on `circle`. */
+function computeRimShare(segments: readonly Segment[], { center, radius }: Circle): number {
+  const samples = sampleSegments(segments, computeTotalLength(segments) / RIM_SAMPLE_COUNT);
+  const rimSamples = samples.filter(
+    ({ point }) =>
+      Math.abs(computeDistance(point, center) - radius) <= ROUNDNESS_TOLERANCE * radius,
+  );
+  return rimSamples.length / samples.length;
+}
+
+/**
+ * Like `recognizeHole`, but also gives a circle for a round contour with a chip or a burr, which is
+ * that of its longest arc, and for a roughly round one, which has the same area.
+ */
 export function estimateHole(contour: Contour): Hole | null {
   const exactHole = recognizeHole(contour);
   const radius = Math.sqrt(Math.abs(computeSignedArea(contour)) / Math.PI);
   if (exactHole || !contour.closed || radius === 0) {
     return exactHole;
   }
-  const center = getBoundsCenter(computeBounds([contour]));
-  const isRound = flattenContour(contour, { tolerance: radius / 100 }).every(
-    (point) => Math.abs(computeDistance(point, center) - radius) <= ROUNDNESS_TOLERANCE * radius,
+  const segments = getSegments(contour);
+  const longestArc = computeArc(
+    segments.reduce((longest, segment) =>
+      computeSegmentLength(segment) > computeSegmentLength(longest) ? segment : longest,
+    ),
   );
-  return isRound ? createRoundHole(center, 2 * radius) : null;
+  if (
+    longestArc &&
+    Math.abs(longestArc.sweepRad) > Math.PI &&
+    computeRimShare(segments, longestArc) >= MIN_RIM_SHARE
+  ) {
+    return createRoundHole(longestArc.center, 2 * longestArc.radius);
+  }
+  const center = getBoundsCenter(computeBounds([contour]));
+  return computeRimShare(segments, { center, radius }) === 1
+    ? createRoundHole(center, 2 * radius)
+    : null;
 }

@@ -6,6 +6,8 @@ import type { TraceSettings, TraceSummary } from './traceSettings';
 export const MAX_KERF_MM = 2;
 export const MAX_FIT_CLEARANCE_MM = 2;
 export const BIT_DIAMETER_RANGE_MM = { min: 0.5, max: 12.7 } as const;
+/** Shows a 1/8 inch bit exactly in both units: 3.175 and 0.125. */
+export const BIT_FRACTION_DIGITS = 3;
 
 export interface RouterSettings {
   readonly bitDiameterMm: number;

@@ -76,10 +76,14 @@ export function OutlineEditor({
   const openEntry: EntryOpener = (request, dimensionId) => setEntry({ request, dimensionId });
   const lengthEntries = useLengthEntries(editor, openEntry);
   const cadTools = useCadTools(editor);
-  const { tool, holePath } = cadTools;
-  const viewport = useEditorViewport(editor, panelInsets, holePath?.hole.center);
+  const { tool, holePath, mirror } = cadTools;
   // Without a contour, only the Trace tab has something to offer.
   const tab = paths.length > 0 ? chosenTab : 'trace';
+  const routerPaths = tab === 'kerf' && vectorDocument?.router ? editor.cut.drawing : null;
+  const viewport = useEditorViewport(editor, panelInsets, {
+    previewContours: mirror.axis ? mirror.contours : routerPaths?.contours,
+    selectedHoleCenter: holePath?.hole.center,
+  });
   const regionTool = vectorDocument ? chosenRegionTool : null;
   useAndroidBack(regionTool !== null, () => setRegionTool(null));
 
@@ -192,10 +196,7 @@ export function OutlineEditor({
       >
         {notice}
         {editor.cut.crossings.length > 0 && (
-          <InlineNotice
-            tone="error"
-            message={t`Lines cross at the red marks. Undo, or move them apart.`}
-          />
+          <InlineNotice tone="error" message={t`Lines cross at the red marks. Undo or fix this.`} />
         )}
         {vectorDocument ? (
           renderTabPanel(vectorDocument)

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Calibration } from '../../core/calibration/calibration';
 import { getSimilarityScale } from '../../core/geometry/matrix3';
-import { convertToUnit } from '../../core/units';
 import { useEngine } from '../../engine/client/EngineContext';
 import { useFormat } from '../../i18n/useFormat';
 import { useStorage } from '../../storage/StorageContext';
@@ -70,10 +69,8 @@ export function VectorEditor({
     // Without a reference, a trace measures 1 unit to the pixel.
     const typedFactor = vectorDocument ? getSimilarityScale(vectorDocument.traceToDrawing) : 1;
     const mmPerPx = (tracedMmPerPx ?? 1) * typedFactor;
-    const scale =
-      unit === 'in'
-        ? format.formatMeasurement(convertToUnit(mmPerPx, unit), 'inPerPx', 4)
-        : format.formatMeasurement(mmPerPx, 'mmPerPx', 3);
+    const { valueText, unitText } = format.formatScale(mmPerPx, unit);
+    const scale = `${valueText} ${unitText}`;
     return vectorDocument
       ? t`${scale} · ${plural(contourCount, { one: '# contour', other: '# contours' })}`
       : scale;

@@ -1,6 +1,6 @@
 import { createLineThrough, getCarrier, projectOntoLine, type Carrier } from '../carrier';
 import { getSegments, type Contour, type Segment } from '../contour';
-import { recognizeHole } from '../hole';
+import { estimateHole, type Hole } from '../hole';
 import { computeDistance, createPolarPoint, findNearestPoint, type Point } from '../point';
 import { computeSegmentPoint, findNearestFraction } from '../segment';
 
@@ -40,8 +40,7 @@ export function snapToEdge(
 }
 
 /** A hole offers its centre in place of its nodes, which lie at arbitrary points of its rim. */
-function listPointSnaps(contour: Contour, hasMidpoints: boolean): Snap[] {
-  const hole = recognizeHole(contour);
+function listPointSnaps(contour: Contour, hole: Hole | null, hasMidpoints: boolean): Snap[] {
   if (hole) {
     return [{ kind: 'center', point: hole.center }];
   }
@@ -62,9 +61,11 @@ export function snapPoint(
   const edge = snapToEdge(contours.flatMap(getSegments), point, maxDistance);
   const edgeDistance = edge ? computeDistance(edge.point, point) : maxDistance;
   const reach = Math.min(maxDistance, edgeDistance + POINT_PREFERENCE_RATIO * maxDistance);
-  const pointSnaps = contours.flatMap((contour) => listPointSnaps(contour, hasMidpoints));
-  const enclosingHole = contours
-    .map(recognizeHole)
+  const holes = contours.map(estimateHole);
+  const pointSnaps = contours.flatMap((contour, index) =>
+    listPointSnaps(contour, holes[index], hasMidpoints),
+  );
+  const enclosingHole = holes
     .filter((hole) => hole !== null)
     .filter(({ center, diameter }) => computeDistance(center, point) < diameter / 2)
     .sort((first, second) => first.diameter - second.diameter)

@@ -57,8 +57,12 @@ export class PdfPen {
     }
   }
 
+  /** Sums single characters, because the library measures with kerning and draws without. */
   measureText(text: string): number {
-    return this.font.widthOfTextAtSize(text, FONT_SIZE_MM);
+    return [...text].reduce(
+      (width, character) => width + this.font.widthOfTextAtSize(character, FONT_SIZE_MM),
+      0,
+    );
   }
 
   /** The font has the glyphs of Windows-1252 only. */

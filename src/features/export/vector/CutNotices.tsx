@@ -2,7 +2,8 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import type { DrawingUnit } from '../../../core/units';
+import { convertToUnit, type DrawingUnit } from '../../../core/units';
+import { BIT_FRACTION_DIGITS } from '../../../core/vector/vectorDocument';
 import { useFormat } from '../../../i18n/useFormat';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
 import type { VectorExportSource } from './useVectorExportSource';
@@ -15,14 +16,15 @@ interface CutNoticesProps {
 /** How the cut paths in a file differ from the drawing. */
 export function CutNotices({ source: { cutRequest, cutPlan }, unit }: CutNoticesProps): ReactNode {
   const { t } = useLingui();
-  const { formatLength } = useFormat();
+  const { formatLength, formatMeasurement } = useFormat();
   const { paths, kerfMm, fitClearanceMm = 0, router } = cutRequest;
   const collapsedCount = cutPlan.collapsedPathIds.length;
   const kerf = formatLength(kerfMm, unit, 'fine');
+  const bit = formatMeasurement(convertToUnit(kerfMm, unit), unit, BIT_FRACTION_DIGITS);
   const clearance = formatLength(fitClearanceMm, unit, 'fine');
   const isOffset = kerfMm > 0 && paths.some((path) => path.enabled && path.kerfMode !== 'none');
   const offsetMessage = router
-    ? t`The paths are the centre of a ${kerf} bit. Cut on the line, with no offset in your CAM software.`
+    ? t`The paths are the centre of a ${bit} bit. Cut on the line, with no offset in your CAM software.`
     : t`The ${kerf} kerf is included. Cut on the line, with no offset in your cutting software.`;
   const reachMessage = router
     ? t`The bit can’t reach some edges. The Kerf tab marks them.`

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PaperSize } from '../../../core/calibration/calibration';
+import { DEFAULT_PAPER_SIZES } from '../../../core/calibration/calibration';
 import { computeBounds } from '../../../core/geometry/bounds';
 import {
   countPages,
@@ -22,7 +22,7 @@ import { useExportOptions } from '../useExportOptions';
 import { CutNotices } from './CutNotices';
 import { PaperRow } from './PaperRow';
 import { SwitchRow } from './SwitchRow';
-import type { VectorExportSource } from './useVectorExportSource';
+import { applyBitOffsetChoice, type VectorExportSource } from './useVectorExportSource';
 
 const FORMAT_CHOICES: readonly FormatChoice<VectorFormat>[] = [
   { format: 'svg', detail: msg`Laser and vinyl cutters` },
@@ -46,14 +46,14 @@ export function VectorExport({
   onBitOffsetChange,
   ...navigation
 }: VectorExportProps): ReactNode {
-  const { project, isCalibrated, cutRequest, cutPlan } = source;
+  const { project, isCalibrated, savedRequest, cutRequest, cutPlan } = source;
   const { t } = useLingui();
   const { formatLength } = useFormat();
   const { units } = usePreferences();
   const engine = useEngine();
   const options = useExportOptions<VectorFormat>('dxf', units);
   const [isDxfLinesOnly, setIsDxfLinesOnly] = useState(false);
-  const [paperSize, setPaperSize] = useState<PaperSize>(units === 'in' ? 'letter' : 'a4');
+  const [paperSize, setPaperSize] = useState(DEFAULT_PAPER_SIZES[units]);
   const [acceptsCrossings, setAcceptsCrossings] = useState(false);
   const cutContours = useMemo(() => cutPlan.cutPaths.map(({ contour }) => contour), [cutPlan]);
   const drawnContours = useMemo(
@@ -80,9 +80,7 @@ export function VectorExport({
     if (pageCount > MAX_TEMPLATE_PAGE_COUNT) {
       return t`This part is too large to print at full size.`;
     }
-    return isBlockedByCrossings
-      ? t`Fix the crossing in the editor, or choose “Allow” above.`
-      : undefined;
+    return isBlockedByCrossings ? t`Fix the crossing, or choose “Allow” above.` : undefined;
   }
 
   const allowAction = { label: t`Allow`, onPress: () => setAcceptsCrossings(true) };
@@ -92,7 +90,7 @@ export function VectorExport({
         <InlineNotice
           tone="error"
           title={t`Lines cross at the red marks`}
-          message={t`The part would not be cut as one clean piece.`}
+          message={t`The part won’t be cut in one piece.`}
           action={acceptsCrossings ? undefined : allowAction}
         />
       )}
@@ -131,6 +129,7 @@ export function VectorExport({
       />
     ),
   ];
+  const fileRequest = applyBitOffsetChoice(savedRequest, hasBitOffset);
   const fileOptions = { formats, isZipPack, unit, isDxfLinesOnly, paperSize } as const;
 
   return (
@@ -155,7 +154,7 @@ export function VectorExport({
       createFile={(callOptions) =>
         engine.call(
           'exportVector',
-          { ...cutRequest, ...fileOptions, projectName: project.name },
+          { ...fileRequest, ...fileOptions, projectName: project.name },
           callOptions,
         )
       }

@@ -101,6 +101,16 @@ test('with a kerf, the user is told to cut on the line', async () => {
   expect(screen.getByText(/0\.20 mm.*Cut on the line/)).toBeOnTheScreen();
 });
 
+test('a file saved directly after the bit offset is switched off has no offset', async () => {
+  await renderExport({ router: { bitDiameterMm: 3, hasDogbones: false } });
+  pressControl('radio', 'SVG');
+
+  pressControl('switch', 'Offset for the bit');
+  const { content } = await saveFile();
+
+  expect(content.toString()).toContain('width="50mm"');
+});
+
 test('a hole that the kerf collapses is reported', async () => {
   const paths = createVectorPaths([
     PLATE_DOCUMENT.paths[0].contour,

@@ -11,14 +11,19 @@ export interface VectorExportSource {
   readonly project: Project;
   /** Whether the paths are in millimetres. The project's flag can be ahead of them. */
   readonly isCalibrated: boolean;
+  /** The request of the saved drawing, with the bit's offset. */
+  readonly savedRequest: CutRequest;
+  /** The request of `cutPlan`. Both trail `hasBitOffset` while a new plan is computed. */
   readonly cutRequest: CutRequest;
   readonly cutPlan: CutPlan;
 }
 
-/**
- * Loads the last saved drawing of a project, and the cut paths that its files will hold. Without
- * `hasBitOffset`, a router's paths stay on the part's edge, for CAM programs that offset them.
- */
+/** Without `hasBitOffset`, a router's paths stay on the part's edge, for CAM programs that offset them. */
+export function applyBitOffsetChoice(request: CutRequest, hasBitOffset: boolean): CutRequest {
+  return hasBitOffset ? request : { ...request, kerfMm: 0 };
+}
+
+/** Loads the last saved drawing of a project, and the cut paths that its files will hold. */
 export function useVectorExportSource(
   projectId: string,
   hasBitOffset: boolean,
@@ -34,10 +39,12 @@ export function useVectorExportSource(
       const vectorDocument = await vectorDocuments.getDocument(projectId);
       const project = await projects.getProject(projectId);
       const isCalibrated = vectorDocument !== null && hasScale(vectorDocument);
-      const request = vectorDocument ? createCutRequest(vectorDocument) : { paths: [], kerfMm: 0 };
-      const cutRequest = hasBitOffset ? request : { ...request, kerfMm: 0 };
+      const savedRequest = vectorDocument
+        ? createCutRequest(vectorDocument)
+        : { paths: [], kerfMm: 0 };
+      const cutRequest = applyBitOffsetChoice(savedRequest, hasBitOffset);
       const cutPlan = await engine.call('computeCutPlan', cutRequest, { signal });
-      return { project, isCalibrated, cutRequest, cutPlan };
+      return { project, isCalibrated, savedRequest, cutRequest, cutPlan };
     },
   });
 }

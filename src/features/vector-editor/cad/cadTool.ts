@@ -8,9 +8,10 @@ export interface CanvasTap {
   readonly snapDistance: number;
 }
 
-/** Edits the selected hole. */
+/** Edits a hole for as long as it is selected. */
 export interface HoleTool {
   readonly kind: 'hole';
+  readonly pathId: string;
   /** The holes that had its size when the tool opened, its own id included. */
   readonly equalPathIds: readonly string[];
   readonly appliesToEqual: boolean;

@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 
 import { computeLineOffset } from '../../../core/geometry/carrier';
 import { getSegments } from '../../../core/geometry/contour';
-import { measureBetween, snapToEdge, type Snap } from '../../../core/geometry/editing/snap';
+import { snapToEdge, type Snap } from '../../../core/geometry/editing/snap';
 import { IDENTITY_MATRIX } from '../../../core/geometry/matrix3';
-import { computeDistance, type Point } from '../../../core/geometry/point';
+import type { Point } from '../../../core/geometry/point';
 import { formatPathId, getNextPathNumber } from '../../../core/vector/createVectorPaths';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useAndroidBack } from '../../../ui/components/useAndroidBack';
@@ -20,14 +20,9 @@ import { alignEdge } from '../document/placement';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 import { pickBridgeNode } from './bridgeActions';
 import type { AddHoleTool, CadTool, CanvasTap, HoleTool, MirrorTool } from './cadTool';
+import { measureSnaps, type Measurement } from './measurement';
 import { appendTap, snapTaps } from './tapPair';
 import { useMirrorPreview, type MirrorPreview } from './useMirrorPreview';
-
-export interface Measurement {
-  readonly start: Point;
-  readonly end: Point;
-  readonly length: number;
-}
 
 export interface CadTools {
   readonly tool: CadTool | null;
@@ -47,14 +42,6 @@ export interface CadTools {
   readonly handleTap: (tap: CanvasTap) => boolean;
 }
 
-function measureSnaps([first, second]: readonly Snap[]): Measurement | null {
-  if (!first || !second) {
-    return null;
-  }
-  const [start, end] = measureBetween(first, second);
-  return { start, end, length: computeDistance(start, end) };
-}
-
 /** The state of the CAD tools, of which at most one is open. */
 export function useCadTools(editor: OutlineEditorModel): CadTools {
   const { haptics } = usePlatform();
@@ -62,7 +49,10 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
   const [chosenTool, setTool] = useState<CadTool | null>(null);
   const traceToDrawing = vectorDocument?.traceToDrawing ?? IDENTITY_MATRIX;
   const holePath = useMemo(
-    () => (chosenTool?.kind === 'hole' ? findHolePath(drawing, selection?.pathId) : null),
+    () =>
+      chosenTool?.kind === 'hole' && chosenTool.pathId === selection?.pathId
+        ? findHolePath(drawing, chosenTool.pathId)
+        : null,
     [chosenTool, drawing, selection],
   );
   // An undo or a new trace can remove what a tool works on.
@@ -86,7 +76,7 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
       return tool;
     }
     const equalPathIds = [...new Set([pathId, ...findEqualHoleIds(drawing, hole)])];
-    const holeTool: HoleTool = { kind: 'hole', equalPathIds, appliesToEqual: false };
+    const holeTool: HoleTool = { kind: 'hole', pathId, equalPathIds, appliesToEqual: false };
     setSelection({ pathId, nodeIndex: null });
     setTool(holeTool);
     return holeTool;
@@ -147,6 +137,7 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
     }
   }
 
-  const measurement = tool?.kind === 'measure' ? measureSnaps(snaps) : null;
+  const measurement =
+    vectorDocument && tool?.kind === 'measure' ? measureSnaps(vectorDocument, snaps) : null;
   return { tool, holePath, snaps, measurement, mirror, setTool, openTool, openHole, handleTap };
 }

@@ -10,6 +10,7 @@ import { resizeHoles, type HolePath, type HoleSize } from '../document/holeEdits
 import { rescaleDocument } from '../document/placement';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 import type { HoleTool } from './cadTool';
+import type { ScalingLength } from './measurement';
 
 /** Both limits only catch typing mistakes. */
 const LENGTH_RANGE_MM = { min: 0.1, max: 5000 };
@@ -32,8 +33,11 @@ interface LengthRequest {
 
 export interface LengthEntries {
   readonly typeLength: (request: LengthRequest) => void;
-  /** Asks for the true value of `currentLength`, and rescales the part to it. */
-  readonly typeScalingLength: (dimensionId: ScalingDimensionId, currentLength: number) => void;
+  /** Asks for the true value of a length, and rescales the part to it. */
+  readonly typeScalingLength: (
+    dimensionId: ScalingDimensionId,
+    scalingLength: ScalingLength,
+  ) => void;
   readonly typeDiameter: (holePath: HolePath, tool: HoleTool) => void;
   /** Resizes the hole, and its equals when `tool` says so. */
   readonly applyHoleSize: (holePath: HolePath, tool: HoleTool, size: HoleSize) => void;
@@ -66,20 +70,25 @@ export function useLengthEntries(
 
   const typeLength = (request: LengthRequest): void => openEntry(createEntryRequest(request, unit));
 
-  function typeScalingLength(dimensionId: ScalingDimensionId, currentLength: number): void {
+  function typeScalingLength(
+    dimensionId: ScalingDimensionId,
+    { length, scalableLength }: ScalingLength,
+  ): void {
+    const fixedLength = length - scalableLength;
     const labels = { width: t`Overall width`, height: t`Overall height`, distance: t`Distance` };
     const longestSide = Math.max(drawing.bounds?.width ?? 0, drawing.bounds?.height ?? 0);
     const request: LengthRequest = {
       label: labels[dimensionId],
-      lengthMm: unit === 'px' ? null : currentLength,
-      maxMm: (LENGTH_RANGE_MM.max * currentLength) / longestSide,
+      lengthMm: unit === 'px' ? null : length,
+      minMm: Math.max(0, fixedLength) + LENGTH_RANGE_MM.min,
+      maxMm: fixedLength + (LENGTH_RANGE_MM.max * scalableLength) / longestSide,
       hint:
         unit === 'px'
           ? t`Measure it on the real part. This gives the drawing its scale.`
           : t`Measure it on the real part. Everything scales with it, except typed holes.`,
       onApply: (lengthMm) =>
         editGeometry((current) =>
-          rescaleDocument(current, lengthMm / currentLength, defaultKerfMm),
+          rescaleDocument(current, (lengthMm - fixedLength) / scalableLength, defaultKerfMm),
         ),
     };
     openEntry(createEntryRequest(request, units), dimensionId);

@@ -189,12 +189,16 @@ export function EditorCanvas({
           )}
           {bridge && <ReplacedLayer {...layerProps} contours={[bridge.source]} />}
           {holePath && <HoleLayer {...layerProps} hole={holePath.hole} offset={holeDrag.offset} />}
-          <HoleMarkLayer viewport={viewport} holes={roundHoles} color={colors.textSecondary} />
+          <HoleMarkLayer
+            viewport={viewport}
+            holes={mirror.axis ? [] : roundHoles}
+            color={colors.textSecondary}
+          />
           {tab === 'nodes' && (
             <NodeLayer
               viewport={viewport}
               colors={colors}
-              tool={nodeTool}
+              tool={tool ? { ...nodeTool, bendHandles: [] } : nodeTool}
               canvasRect={{ x: 0, y: 0, width, height }}
             />
           )}

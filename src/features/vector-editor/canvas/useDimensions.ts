@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { computeBounds, getBoundsCenter } from '../../../core/geometry/bounds';
 import { recognizeCircle } from '../../../core/geometry/circle';
 import { MIN_SEGMENT_LENGTH_MM } from '../../../core/geometry/editing/nodes';
+import { isSlot } from '../../../core/geometry/hole';
 import { convertToUnit } from '../../../core/units';
 import { getLengthFractionDigits } from '../../../i18n/measurementUnits';
 import { useFormat } from '../../../i18n/useFormat';
@@ -10,8 +11,9 @@ import {
   createOverallDimensions,
   type DrawingDimension,
 } from '../../../ui/canvas/dimensions/drawingDimensions';
+import { canRescale, createOverallLength, type ScalingLength } from '../cad/measurement';
 import type { CadTools } from '../cad/useCadTools';
-import type { LengthEntries } from '../cad/useLengthEntries';
+import type { LengthEntries, ScalingDimensionId } from '../cad/useLengthEntries';
 import type { Drawing } from '../document/drawing';
 import { findHolePath } from '../document/holeEdits';
 import type { EditorTab } from '../tools';
@@ -63,6 +65,15 @@ export function useDimensions(
     return `Ø ${formatLength(2 * radiusMm, unit)}`;
   }
 
+  function createScalingHandler(
+    id: ScalingDimensionId,
+    scalingLength: ScalingLength,
+  ): (() => void) | undefined {
+    return entries && canRescale(scalingLength)
+      ? () => entries.typeScalingLength(id, scalingLength)
+      : undefined;
+  }
+
   function createTypedOverallDimensions(): DrawingDimension[] {
     if (!extremes || !bounds || tab === 'nodes' || tool?.kind === 'mirror') {
       return [];
@@ -74,8 +85,7 @@ export function useDimensions(
         ...dimension,
         variant: id === typedDimensionId ? 'selected' : 'default',
         accessibilityLabel: accessibilityLabels[id],
-        onPress:
-          entries && bounds[id] > 0 ? () => entries.typeScalingLength(id, bounds[id]) : undefined,
+        onPress: createScalingHandler(id, createOverallLength(bounds[id])),
       };
     });
   }
@@ -91,7 +101,7 @@ export function useDimensions(
         label: format.formatLength(length, unit, 'fine'),
         variant: 'selected',
         accessibilityLabel: t`Type the distance`,
-        onPress: entries ? () => entries.typeScalingLength('distance', length) : undefined,
+        onPress: createScalingHandler('distance', measurement),
         anchor: { kind: 'distance', start, end },
       },
     ];
@@ -110,6 +120,12 @@ export function useDimensions(
     const holes = roundHoles.filter(
       ({ pathId }, index) => index < labelCount || pathId === selectedPathId,
     );
+    // A hole that is only roughly round has no exact circle to label until its size is typed.
+    const edited = cadTools.holePath;
+    if (edited && !isSlot(edited.hole) && !holes.some(({ pathId }) => pathId === edited.pathId)) {
+      const { center, diameter } = edited.hole;
+      holes.push({ pathId: edited.pathId, circle: { center, radius: diameter / 2 } });
+    }
     return holes.map(({ pathId, circle }, index) => ({
       id: `diameter-${index}`,
       label: formatDiameter(circle.radius),

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
-import { computePointBounds } from '../../../core/geometry/bounds';
+import { computeBounds, computePointBounds } from '../../../core/geometry/bounds';
+import type { Contour } from '../../../core/geometry/contour';
 import { transformPoint, type Matrix3 } from '../../../core/geometry/matrix3';
 import type { Point } from '../../../core/geometry/point';
 import { useCanvasFrame } from '../../../ui/canvas/useCanvasFrame';
@@ -24,11 +25,17 @@ export function getImageToDrawing({ vectorDocument }: OutlineEditorModel): Matri
   return vectorDocument?.traceSummary.imageToDrawing ?? UNRECTIFIED_MATRIX;
 }
 
+interface ViewportTargets {
+  /** Memoised contours that reach beyond the drawing, and are fitted with it. */
+  readonly previewContours: readonly Contour[] | undefined;
+  readonly selectedHoleCenter: Point | undefined;
+}
+
 /** Fits the drawing, or the photo when there is none, and keeps the selected node or hole in view. */
 export function useEditorViewport(
   editor: OutlineEditorModel,
   panelInsets: PanelInsets | null,
-  selectedHoleCenter: Point | undefined,
+  { previewContours, selectedHoleCenter }: ViewportTargets,
 ): Viewport {
   const { photo, drawing, paths, selection } = editor;
   const frame = useCanvasFrame(panelInsets, drawing.bounds ? DRAWING_MARGINS : PHOTO_MARGINS);
@@ -37,7 +44,11 @@ export function useEditorViewport(
     const corners = [0, photo.widthPx].flatMap((x) => [0, photo.heightPx].map((y) => ({ x, y })));
     return computePointBounds(corners.map((corner) => transformPoint(imageToContent, corner)));
   }, [photo, imageToContent]);
-  const bounds = drawing.bounds ?? photoBounds;
+  const previewBounds = useMemo(
+    () => previewContours && computeBounds([...drawing.contours, ...previewContours]),
+    [drawing, previewContours],
+  );
+  const bounds = previewBounds ?? drawing.bounds ?? photoBounds;
   const viewport = useViewport({ bounds, frame, yAxis: 'up', imageToContent });
 
   const selectedNode = findSelectedNode(paths, selection);

@@ -54,15 +54,18 @@ export function isOnMaterial({ cutPaths }: Drawing, point: Point, ignoredPathId?
   return enclosingPaths.length % 2 === 1;
 }
 
-/** Returns a hole in proportion to the part, and no wider than its smallest round hole. */
+/** Returns a hole of whole millimetres, like the part's smallest unless that is out of proportion. */
 export function createDefaultHole(
   { roundHoles, bounds }: Drawing,
   center: Point,
   shape: 'round' | 'slot',
 ): Hole {
   const shortSide = Math.min(bounds?.width ?? 0, bounds?.height ?? 0);
-  const maxDiameter = Math.max(1, Math.round(DEFAULT_DIAMETER_RATIO * shortSide));
-  const diameter = Math.min(maxDiameter, 2 * (roundHoles.at(-1)?.circle.radius ?? Infinity));
+  const smallestDiameter = 2 * (roundHoles.at(-1)?.circle.radius ?? Infinity);
+  const diameter = Math.max(
+    1,
+    Math.round(Math.min(DEFAULT_DIAMETER_RATIO * shortSide, smallestDiameter)),
+  );
   const length = shape === 'slot' ? DEFAULT_SLOT_LENGTH_RATIO * diameter : diameter;
   return { ...createRoundHole(center, diameter), length };
 }

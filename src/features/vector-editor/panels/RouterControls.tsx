@@ -1,12 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
+import { convertFromUnit, convertToUnit } from '../../../core/units';
 import {
   BIT_DIAMETER_RANGE_MM,
+  BIT_FRACTION_DIGITS,
   MAX_FIT_CLEARANCE_MM,
   type RouterSettings,
 } from '../../../core/vector/vectorDocument';
 import { useFormat } from '../../../i18n/useFormat';
+import { NumericField } from '../../../ui/components/NumericField';
 import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
 import { Switch } from '../../../ui/components/Switch';
 import { LengthField } from './LengthField';
@@ -29,6 +32,7 @@ export function RouterControls({
   editor: { unit, editDocument },
   vectorDocument: { fitClearanceMm },
   lengthEntries: { typeLength },
+  openEntry,
   router,
 }: RouterControlsProps): ReactNode {
   const { t } = useLingui();
@@ -37,17 +41,22 @@ export function RouterControls({
     label: formatMeasurement(sizeMm, 'mm', 0),
     sizeMm,
   }));
-  const bitField = { label: t`Bit diameter`, lengthMm: router.bitDiameterMm };
+  const bitField = {
+    label: t`Bit diameter`,
+    value: convertToUnit(router.bitDiameterMm, unit),
+    unit,
+    fractionDigits: BIT_FRACTION_DIGITS,
+  };
   const clearanceField = { label: t`Fit clearance`, lengthMm: fitClearanceMm };
   const changeRouter = (changes: Partial<RouterSettings>): void =>
     editDocument((current) => ({ ...current, router: { ...router, ...changes } }));
 
   const typeBitDiameter = (): void =>
-    typeLength({
+    openEntry({
       ...bitField,
-      minMm: BIT_DIAMETER_RANGE_MM.min,
-      maxMm: BIT_DIAMETER_RANGE_MM.max,
-      onApply: (bitDiameterMm) => changeRouter({ bitDiameterMm }),
+      min: convertToUnit(BIT_DIAMETER_RANGE_MM.min, unit),
+      max: convertToUnit(BIT_DIAMETER_RANGE_MM.max, unit),
+      onApply: (diameter) => changeRouter({ bitDiameterMm: convertFromUnit(diameter, unit) }),
     });
 
   const typeClearance = (): void =>
@@ -62,7 +71,7 @@ export function RouterControls({
   return (
     <>
       <NumericFieldRow>
-        <LengthField {...bitField} unit={unit} isSelected onPress={typeBitDiameter} />
+        <NumericField {...bitField} isSelected onPress={typeBitDiameter} />
         <LengthField {...clearanceField} unit={unit} onPress={typeClearance} />
       </NumericFieldRow>
       <SizeChoices
@@ -71,7 +80,7 @@ export function RouterControls({
         sizeMm={router.bitDiameterMm}
         onChange={(bitDiameterMm) => changeRouter({ bitDiameterMm })}
       />
-      <PanelHeading title={t`Dogbones`} detail={t`Clear the inside corners for square parts.`}>
+      <PanelHeading title={t`Dogbones`} detail={t`Clears inside corners so a square part fits.`}>
         <Switch
           accessibilityLabel={t`Dogbones`}
           isOn={router.hasDogbones}

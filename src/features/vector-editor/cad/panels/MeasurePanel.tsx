@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { MIN_SEGMENT_LENGTH_MM } from '../../../../core/geometry/editing/nodes';
 import { NumericFieldRow } from '../../../../ui/components/NumericFieldRow';
 import { LengthField } from '../../panels/LengthField';
 import type { PanelProps } from '../../panels/panelProps';
+import { canRescale, createOverallLength, type ScalingLength } from '../measurement';
 import type { ScalingDimensionId } from '../useLengthEntries';
 import { ToolHeading } from './ToolHeading';
 
@@ -18,15 +18,19 @@ export function MeasurePanel({ editor, cadTools, lengthEntries }: PanelProps): R
     t`Tap the distance to type your own reading.`,
   ];
 
-  function renderScalingField(id: ScalingDimensionId, label: string, length?: number): ReactNode {
-    const canScale = length !== undefined && length >= MIN_SEGMENT_LENGTH_MM;
+  function renderScalingField(
+    id: ScalingDimensionId,
+    label: string,
+    scalingLength: ScalingLength,
+  ): ReactNode {
+    const canScale = canRescale(scalingLength);
     return (
       <LengthField
         label={label}
-        lengthMm={length ?? null}
+        lengthMm={scalingLength.length}
         unit={unit}
         isSelected={id === 'distance' && canScale}
-        onPress={canScale ? () => lengthEntries.typeScalingLength(id, length) : undefined}
+        onPress={canScale ? () => lengthEntries.typeScalingLength(id, scalingLength) : undefined}
       />
     );
   }
@@ -36,7 +40,7 @@ export function MeasurePanel({ editor, cadTools, lengthEntries }: PanelProps): R
       <ToolHeading cadTools={cadTools} title={t`Measure`} detail={steps[snaps.length]} />
       {measurement ? (
         <NumericFieldRow>
-          {renderScalingField('distance', t`Distance`, measurement.length)}
+          {renderScalingField('distance', t`Distance`, measurement)}
           <LengthField
             label={t`Horizontal`}
             lengthMm={Math.abs(measurement.end.x - measurement.start.x)}
@@ -50,8 +54,16 @@ export function MeasurePanel({ editor, cadTools, lengthEntries }: PanelProps): R
         </NumericFieldRow>
       ) : (
         <NumericFieldRow>
-          {renderScalingField('width', t`Overall width`, drawing.bounds?.width)}
-          {renderScalingField('height', t`Overall height`, drawing.bounds?.height)}
+          {renderScalingField(
+            'width',
+            t`Overall width`,
+            createOverallLength(drawing.bounds?.width ?? 0),
+          )}
+          {renderScalingField(
+            'height',
+            t`Overall height`,
+            createOverallLength(drawing.bounds?.height ?? 0),
+          )}
         </NumericFieldRow>
       )}
     </>

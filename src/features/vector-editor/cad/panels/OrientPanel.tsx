@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
+import VerticalMirror from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import HorizontalMirror from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import type { ReactNode } from 'react';
 
@@ -42,13 +42,13 @@ export function OrientPanel({ editor, cadTools, openEntry }: PanelProps): ReactN
         columnCount={4}
         actions={[
           {
-            label: t`Flip sideways`,
-            icon: FlipHorizontal2,
+            label: t`Flip left–right`,
+            icon: VerticalMirror,
             onPress: () => transformPart(createScaling(-1, 1)),
           },
           {
-            label: t`Flip over`,
-            icon: FlipVertical2,
+            label: t`Flip up–down`,
+            icon: HorizontalMirror,
             onPress: () => transformPart(createScaling(1, -1)),
           },
           {

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Bandage from 'lucide-react-native/icons/bandage';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import VerticalMirror from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import RectangleHorizontalPlus from 'lucide-react-native/icons/rectangle-horizontal-plus';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
@@ -17,7 +17,7 @@ export function ToolMenu({ cadTools }: PanelProps): ReactNode {
   const { t } = useLingui();
   const entries: { label: string; icon: IconComponent; tool: CadTool }[] = [
     { label: t`Measure`, icon: RulerDimensionLine, tool: MEASURE_TOOL },
-    { label: t`Mirror repair`, icon: FlipHorizontal2, tool: MIRROR_TOOL },
+    { label: t`Mirror repair`, icon: VerticalMirror, tool: MIRROR_TOOL },
     { label: t`Bridge a gap`, icon: Bandage, tool: BRIDGE_TOOL },
     { label: t`Flip and rotate`, icon: RotateCwSquare, tool: { kind: 'orient' } },
     { label: t`Add hole`, icon: CirclePlus, tool: { kind: 'addHole', shape: 'round' } },

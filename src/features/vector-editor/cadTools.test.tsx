@@ -1,0 +1,273 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/support/renderWithProviders';
+import { PLATE_DOCUMENT, storeVectorProject } from '../../../test/support/storedVectorProject';
+import {
+  applyEntry,
+  dragOnCanvas,
+  findOutlineSize,
+  getFieldValue,
+  openCadTool,
+  openPlateProject,
+  pressButton,
+  selectTab,
+  tapCanvas,
+  typeValue,
+} from '../../../test/support/vectorEditorActions';
+import { createCircle } from '../../core/geometry/contour';
+import { parseSvgPathData } from '../../core/geometry/svgPathData';
+import type { LengthUnit } from '../../core/units';
+import { createVectorPaths } from '../../core/vector/createVectorPaths';
+import type { VectorDocument } from '../../core/vector/vectorDocument';
+
+/** Without a layout one unit is one point, so the features are further apart than a touch target. */
+const PANEL_DOCUMENT: VectorDocument = {
+  ...PLATE_DOCUMENT,
+  paths: createVectorPaths([
+    ...parseSvgPathData('M0 0 L500 0 L500 220 L460 250 L420 300 L0 300 Z'),
+    createCircle({ x: 100, y: 100 }, 3.2),
+    createCircle({ x: 400, y: 100 }, 3.25),
+  ]),
+};
+const UNCALIBRATED_DOCUMENT: VectorDocument = {
+  ...PANEL_DOCUMENT,
+  calibration: { reference: { method: 'none' }, thicknessMm: null },
+};
+
+async function openPanel({ vectorDocument = PANEL_DOCUMENT, units = 'mm' as LengthUnit } = {}) {
+  const services = await createTestServices();
+  const { storage } = services;
+  const projectId = await storeVectorProject(storage, { vectorDocument });
+  await storage.preferences.updatePreferences({ units });
+  await openPlateProject(services);
+  await findOutlineSize();
+
+  async function leaveEditor() {
+    pressButton('Back');
+    await waitFor(() => expect(screen.queryByLabelText(/^Outline, /)).not.toBeOnTheScreen());
+    return {
+      project: await storage.projects.getProject(projectId),
+      savedDocument: await storage.vectorDocuments.getDocument(projectId),
+    };
+  }
+  return { ...services, projectId, leaveEditor };
+}
+
+function typeOverallWidth(text: string): void {
+  pressButton('Type the width');
+  applyEntry('Overall width', text);
+}
+
+describe('a hole', () => {
+  test('takes a clearance size, with all equal holes', async () => {
+    await openPanel();
+    await tapCanvas({ x: 100, y: 100 });
+
+    fireEvent.press(screen.getByRole('switch', { name: 'All equal holes' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'M6 screw · 6.60 mm' }));
+
+    expect(screen.getAllByText('Ø 6.6')).toHaveLength(2);
+  });
+
+  test('takes a diameter in inches', async () => {
+    await openPanel({ units: 'in' });
+    await tapCanvas({ x: 100, y: 100 });
+
+    typeValue('Hole diameter', '3/8');
+
+    expect(screen.getByText('Ø 0.375')).toBeOnTheScreen();
+  });
+
+  test('follows a drag', async () => {
+    await openPanel();
+    await tapCanvas({ x: 100, y: 100 });
+
+    await dragOnCanvas([100, 120, 140].map((x) => ({ x, y: 100 })));
+
+    expect(getFieldValue('From left')).toBe('140.00 mm');
+  });
+
+  test('cannot be typed off the part', async () => {
+    await openPanel();
+    await tapCanvas({ x: 100, y: 100 });
+
+    typeValue('From left', '600');
+
+    expect(screen.getByText('That is off the part.')).toBeOnTheScreen();
+  });
+
+  test('can be deleted', async () => {
+    await openPanel();
+    await tapCanvas({ x: 100, y: 100 });
+
+    pressButton('Delete hole');
+
+    expect(screen.getByText(/· 2 contours$/)).toBeOnTheScreen();
+  });
+
+  test('is added as a slot where the part is tapped', async () => {
+    await openPanel();
+    openCadTool('Add slot');
+
+    await tapCanvas({ x: 250, y: 180 });
+
+    expect(['Slot length', 'From bottom'].map(getFieldValue)).toEqual(['18.00 mm', '180.00 mm']);
+  });
+});
+
+describe('a typed length', () => {
+  test('between two holes rescales the part', async () => {
+    await openPanel();
+    openCadTool('Measure');
+    await tapCanvas({ x: 101, y: 100 });
+    await tapCanvas({ x: 400, y: 99 });
+
+    typeValue('Distance', '150');
+
+    expect(await findOutlineSize()).toEqual({ width: 250, height: 150 });
+  });
+
+  test('calibrates an uncalibrated project', async () => {
+    const { leaveEditor } = await openPanel({ vectorDocument: UNCALIBRATED_DOCUMENT });
+
+    typeOverallWidth('50');
+
+    expect(screen.getByText(/^0.100 mm\/px/)).toBeOnTheScreen();
+    expect((await leaveEditor()).project.calibrated).toBe(true);
+  });
+
+  test('is one undo step, which removes the scale again', async () => {
+    await openPanel({ vectorDocument: UNCALIBRATED_DOCUMENT });
+    typeOverallWidth('50');
+
+    pressButton('Undo');
+
+    expect(screen.getByLabelText('Outline, 500 px wide and 300 px high')).toBeOnTheScreen();
+  });
+
+  test('stays when Calibration is skipped again', async () => {
+    const { leaveEditor, storage, projectId } = await openPanel({
+      vectorDocument: UNCALIBRATED_DOCUMENT,
+    });
+    typeOverallWidth('50');
+    await leaveEditor();
+    const { calibration } = UNCALIBRATED_DOCUMENT;
+
+    await act(() =>
+      storage.writer.commitEdit(
+        projectId,
+        storage.sourceImages.createCalibrationChange(projectId, 'single', calibration, null),
+      ),
+    );
+
+    expect((await storage.projects.getProject(projectId)).calibrated).toBe(true);
+  });
+});
+
+test('an axis from a pair of holes keeps the side of the first', async () => {
+  const { leaveEditor } = await openPanel();
+  openCadTool('Mirror repair');
+  fireEvent.press(screen.getByRole('radio', { name: 'From a pair' }));
+  await tapCanvas({ x: 100, y: 100 });
+  await tapCanvas({ x: 400, y: 100 });
+
+  pressButton('Mirror');
+
+  expect((await leaveEditor()).savedDocument?.paths[0].contour.vertices).toHaveLength(4);
+});
+
+describe('two taps around a chip', () => {
+  async function bridgeChip() {
+    const context = await openPanel();
+    openCadTool('Bridge a gap');
+    await tapCanvas({ x: 500, y: 220 });
+    await tapCanvas({ x: 420, y: 300 });
+    return context;
+  }
+
+  test('restore the corner', async () => {
+    const { leaveEditor } = await bridgeChip();
+
+    expect((await leaveEditor()).savedDocument?.paths[0].contour.vertices).toContainEqual({
+      x: expect.closeTo(500, 6),
+      y: expect.closeTo(300, 6),
+      bulge: 0,
+    });
+  });
+
+  test('and a change of shape are one undo step', async () => {
+    await bridgeChip();
+    fireEvent.press(screen.getByRole('radio', { name: 'Arc' }));
+
+    pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+});
+
+test('a corner is rounded to a typed radius', async () => {
+  const { leaveEditor } = await openPanel();
+  selectTab('Nodes');
+  pressButton('Next node');
+  pressButton('Round corner');
+
+  applyEntry('Corner radius', '12');
+
+  expect((await leaveEditor()).savedDocument?.paths[0].contour.vertices[0]).toEqual({
+    x: expect.closeTo(0, 6),
+    y: expect.closeTo(12, 6),
+    bulge: expect.closeTo(Math.tan(Math.PI / 8), 6),
+  });
+});
+
+test('a quarter turn exchanges width and height', async () => {
+  await openPanel();
+  openCadTool('Flip and rotate');
+
+  pressButton('Rotate 90°');
+
+  expect(await findOutlineSize()).toEqual({ width: 300, height: 500 });
+});
+
+test('router settings and the fit clearance are saved', async () => {
+  const { leaveEditor } = await openPanel();
+  selectTab('Kerf');
+  fireEvent.press(screen.getByRole('radio', { name: 'Router' }));
+
+  fireEvent.press(screen.getByRole('radio', { name: '1/4″' }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Dogbones' }));
+  typeValue('Fit clearance', '0.25');
+
+  expect((await leaveEditor()).savedDocument).toMatchObject({
+    router: { bitDiameterMm: 6.35, hasDogbones: true },
+    fitClearanceMm: 0.25,
+  });
+});
+
+describe('an edit that makes the outline cross itself', () => {
+  async function crossOutline() {
+    await openPanel();
+    selectTab('Nodes');
+    pressButton('Next node');
+    typeValue('Y', '400');
+    await screen.findByText(/^Lines cross at the red marks/);
+  }
+
+  test('is no longer reported after Undo', async () => {
+    await crossOutline();
+
+    pressButton('Undo');
+
+    await waitFor(() => expect(screen.queryByText(/^Lines cross/)).not.toBeOnTheScreen());
+  });
+
+  test('is exported only after the user allows it', async () => {
+    await crossOutline();
+    pressButton('Export');
+    expect(await screen.findByRole('button', { name: 'Save to files' })).toBeDisabled();
+
+    pressButton('Allow');
+
+    expect(screen.getByRole('button', { name: 'Save to files' })).toBeEnabled();
+  });
+});
