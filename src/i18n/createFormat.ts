@@ -29,6 +29,8 @@ export interface Format {
   formatLength(lengthMm: number, unit: DrawingUnit, precision?: LengthPrecision): string;
   /** Like `formatLength`, without the symbol. */
   formatLengthValue(lengthMm: number, unit: DrawingUnit, precision?: LengthPrecision): string;
+  /** Returns the number and the symbol of a photo's scale, in `unit` per pixel. */
+  formatScale(mmPerPx: number, unit: DrawingUnit): { valueText: string; unitText: string };
   formatPercent(fraction: number): string;
   /** Formats a file size in megabytes. */
   formatByteCount(byteCount: number): string;
@@ -98,6 +100,10 @@ export function createFormat(i18n: I18n): Format {
     formatLengthValue: (lengthMm, unit, precision) =>
       formatNumber(convertToUnit(lengthMm, unit), getLengthFractionDigits(unit, precision)),
     formatCount: (count) => countFormat.format(count),
+    formatScale: (mmPerPx, unit) => ({
+      valueText: formatNumber(convertToUnit(mmPerPx, unit), unit === 'in' ? 4 : 3),
+      unitText: formatUnit(unit === 'in' ? 'inPerPx' : 'mmPerPx'),
+    }),
     formatPercent: (fraction) => percentFormat.format(fraction),
     formatByteCount: (byteCount) =>
       formatMeasurement(byteCount / BYTES_PER_MEGABYTE, 'megabyte', 1),

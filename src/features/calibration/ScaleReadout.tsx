@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../i18n/useFormat';
+import { usePreferences } from '../../storage/StorageContext';
 import { Text } from '../../ui/components/Text';
 import { spacing, useLayout } from '../../ui/theme';
-
-const SCALE_FRACTION_DIGITS = 3;
 
 interface ScaleReadoutProps {
   readonly mmPerPx: number | null;
@@ -19,8 +18,10 @@ export function ScaleReadout({ mmPerPx, layout }: ScaleReadoutProps): ReactNode 
   const format = useFormat();
   const { isSmallPhone } = useLayout();
   const isCell = layout === 'cell';
-  const valueText = mmPerPx === null ? '–' : format.formatNumber(mmPerPx, SCALE_FRACTION_DIGITS);
-  const unitText = format.formatUnit('mmPerPx');
+  const { units } = usePreferences();
+  const scale = format.formatScale(mmPerPx ?? 0, units);
+  const valueText = mmPerPx === null ? '–' : scale.valueText;
+  const { unitText } = scale;
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/renderApp';
 import { createTestServices, type TestServices } from '../../../test/support/renderWithProviders';
@@ -36,7 +36,8 @@ test('a chosen language is stored', async () => {
   await openSettings();
 
   await pressWhenShown('Language');
-  await pressWhenShown('English', 'radio');
+  // A query by role would also match the first choice, whose detail names the phone's language.
+  await act(async () => fireEvent.press(screen.getByLabelText('English')));
 
   await expectStoredPreferences({ language: 'en' });
 });
