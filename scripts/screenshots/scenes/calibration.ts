@@ -118,6 +118,22 @@ const PHONE_SCENES: Scene[] = [
 ];
 
 export const scenes: Scene[] = [
+  {
+    name: 'exit',
+    async run({ page, saveScreenshot }) {
+      await openCapture(page);
+      await pickGalleryPhoto(page, 'test/fixtures/photo-formats/animated.webp');
+      await waitForText(page, 'This image is an animation');
+      await saveScreenshot('animation');
+      await pickGalleryPhoto(page, 'dev/photos/bracket.jpg');
+      await waitForText(page, 'Card found');
+      await pressButton(page, 'Part thickness (optional)');
+      await typeLength(page, 'Part thickness (optional)', '3');
+      await pressButton(page, 'Back');
+      await waitForText(page, 'Leave without saving?');
+      await saveScreenshot('question');
+    },
+  },
   ...PHONE_SCENES,
   { name: 'gallery', run: showGalleryStates },
   ...PHONE_SCENES.map((scene) => ({
