@@ -37,7 +37,7 @@ export function createCluster(
 }
 
 /** Returns the squared Mahalanobis distance of colour number `index` of `colors`. */
-export function computeSquaredDistance(
+function computeSquaredDistance(
   { mean, precision }: ColorCluster,
   colors: Float32Array,
   index: number,

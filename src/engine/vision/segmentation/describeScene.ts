@@ -1,5 +1,5 @@
 import { labelComponents, paintComponent } from '../image/labelComponents';
-import { createPhotoRaster, type PhotoRaster } from '../image/Raster';
+import type { PhotoRaster, Raster } from '../image/Raster';
 import type { ReducedImage } from '../image/reduceImage';
 import { computeMedian, computeQuantile } from '../image/statistics';
 import { computeEdgeMaps, type EdgeMaps } from './edgeMaps';
@@ -37,12 +37,8 @@ export interface Scene {
   readonly isTextured: boolean;
 }
 
-/** Returns the cells of `searchArea` near or between the outlier tiles. The rest is background. */
-function findActiveArea(
-  searchArea: PhotoRaster,
-  grid: TileGrid,
-  { outlierTiles }: Illumination,
-): PhotoRaster {
+/** Returns the mask of the tiles near an outlier. The rest is background, and is not examined. */
+function findActiveTiles(grid: TileGrid, { outlierTiles }: Illumination): Raster {
   const largeGroups = createTileMask(grid, outlierTiles, 0);
   const groups = labelComponents(largeGroups).filter(({ value }) => value);
   const specks = groups.filter(({ cellCount }) => cellCount <= MAX_SPECK_TILE_COUNT);
@@ -54,22 +50,26 @@ function findActiveArea(
   createTileMask(grid, outlierTiles, SPECK_CONTEXT_RADIUS).values.forEach((value, index) => {
     activeTiles.values[index] |= value;
   });
+  return activeTiles;
+}
+
+/** Returns the cells of `searchArea` that lie in the set tiles of `tileMask`. */
+function restrictToTiles(searchArea: PhotoRaster, tileMask: Raster, tileSide: number): PhotoRaster {
   const { width, height } = searchArea;
-  const activeArea = createPhotoRaster(searchArea);
+  const values = searchArea.values.slice();
   for (let y = 0; y < height; y++) {
-    const tileRow = Math.floor(y / grid.tileSide) * grid.columnCount;
-    for (let column = 0; column < grid.columnCount; column++) {
-      const end = y * width + Math.min(width, (column + 1) * grid.tileSide);
-      for (
-        let cell = y * width + column * grid.tileSide;
-        activeTiles.values[tileRow + column] && cell < end;
-        cell++
-      ) {
-        activeArea.values[cell] = searchArea.values[cell];
+    const firstTile = Math.floor(y / tileSide) * tileMask.width;
+    for (let column = 0; column < tileMask.width; column++) {
+      if (!tileMask.values[firstTile + column]) {
+        values.fill(
+          0,
+          y * width + column * tileSide,
+          y * width + Math.min(width, (column + 1) * tileSide),
+        );
       }
     }
   }
-  return activeArea;
+  return { ...searchArea, values };
 }
 
 /** Returns the steps of a sparse sample of the cells that are certainly background. */
@@ -87,12 +87,17 @@ function sampleBackgroundSteps(
   return steps;
 }
 
+/** Estimates the illumination, and divides whatever deviates from it into superpixels. */
 export function describeScene(reducedImage: ReducedImage, searchArea: PhotoRaster): Scene {
   const image = convertToLogColor(reducedImage);
   const grid = measureTiles(image, searchArea);
   const illumination = estimateIllumination(grid);
   const { field, backgroundTiles } = illumination;
-  const activeArea = findActiveArea(searchArea, grid, illumination);
+  const activeArea = restrictToTiles(
+    searchArea,
+    findActiveTiles(grid, illumination),
+    grid.tileSide,
+  );
   const edgeMaps = computeEdgeMaps(image, activeArea);
   const superpixels = findSuperpixels(image, edgeMaps.gradients, activeArea);
   const { count, colors, centers, cellCounts } = superpixels;

@@ -22,7 +22,7 @@ export interface SearchArea {
 export const WHOLE_PHOTO: SearchArea = { includedPolygon: null, excludedPolygon: null };
 
 /** Moves each side of the convex `corners` outwards by `distancePx`, or inwards when negative. */
-export function offsetQuadrilateral(corners: Quadrilateral, distancePx: number): Quadrilateral {
+function offsetQuadrilateral(corners: Quadrilateral, distancePx: number): Quadrilateral {
   const directions = computeSideVectors(corners).map(({ x, y }) => {
     const length = Math.hypot(x, y);
     return { x: x / length, y: y / length };
