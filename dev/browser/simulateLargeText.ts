@@ -23,6 +23,8 @@ export function simulateLargeText(): void {
   const styleElement = document.createElement('style');
   styleElement.textContent = `
     ${TEXT_SELECTOR} { zoom: ${MAX_FONT_SCALE}; }
-    :is(${LIMITED_CONTAINER_SELECTOR}) ${TEXT_SELECTOR} { zoom: ${LARGE_TEXT_FONT_SCALE}; }`;
+    :is(${LIMITED_CONTAINER_SELECTOR}) ${TEXT_SELECTOR} { zoom: ${LARGE_TEXT_FONT_SCALE}; }
+    /* Zoom would also scale the offsets of the slider's numbers. */
+    [role="slider"] ${TEXT_SELECTOR} { zoom: 1 !important; }`;
   document.head.append(styleElement);
 }

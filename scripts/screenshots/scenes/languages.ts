@@ -69,6 +69,8 @@ async function showMainScreens(context: SceneContext, code: string): Promise<voi
   await waitForText(page, translateText('Manifold'));
   await showTabs(context, translateText, 'mesh', ['Depth', 'Check']);
   await pressLabel('Back');
+  await waitForText(page, translateText('Nodes'));
+  await pressLabel('Back');
 
   await saveScreenshot('home');
   await pressLabel('New');

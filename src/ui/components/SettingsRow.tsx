@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, useLayout } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -33,6 +33,8 @@ export function SettingsRow({
   isAction = false,
   isLoading = false,
 }: SettingsRowProps): ReactNode {
+  const { isLargeText } = useLayout();
+  const valueText = value !== undefined && <Text color="textSecondary">{value}</Text>;
   const content = (
     <>
       {icon && <Icon icon={icon} color="textSecondary" />}
@@ -43,8 +45,9 @@ export function SettingsRow({
             {detail}
           </Text>
         )}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && <Text color="textSecondary">{value}</Text>}
+      {!isLargeText && valueText}
       {control}
     </>
   );
