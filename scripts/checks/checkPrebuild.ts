@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import ownerConfig from '../../owner.config.json';
+import permissionPrompts from '../../src/i18n/permissionPrompts.json';
 
 const EXPECTED_ANDROID_PERMISSIONS = ['BILLING', 'CAMERA', 'INTERNET', 'VIBRATE'];
 const EXPECTED_BLOCKED_PERMISSIONS = [
@@ -83,6 +84,17 @@ function checkIosProject(projectDirectory: string): void {
   assert.match(infoPlist, /<key>GADDelayAppMeasurementInit<\/key>\s*<true\/>/);
 }
 
+function checkLanguages(projectDirectory: string): void {
+  const readProjectFile = (filePath: string): string =>
+    readFileSync(path.join(projectDirectory, filePath), 'utf8');
+  const localesConfig = readProjectFile('android/app/src/main/res/xml/locales_config.xml');
+  for (const [code, { ios }] of Object.entries(permissionPrompts)) {
+    assert(localesConfig.includes(`"${code}"`), `locales_config.xml lacks ${code}`);
+    const strings = readProjectFile(`ios/PhotoCAD/Supporting/${code}.lproj/InfoPlist.strings`);
+    assert(strings.includes(ios.NSCameraUsageDescription), `${code}.lproj lacks the camera prompt`);
+  }
+}
+
 /** The app throws at launch when a local module is not linked. */
 function checkAutolinking(projectDirectory: string): void {
   for (const [platform, moduleNames] of Object.entries(EXPECTED_LOCAL_MODULES)) {
@@ -110,6 +122,7 @@ try {
   });
   checkAndroidProject(projectDirectory);
   checkIosProject(projectDirectory);
+  checkLanguages(projectDirectory);
   checkAutolinking(projectDirectory);
   console.log('The native projects have the expected permissions, settings and modules');
 } finally {
