@@ -1,4 +1,5 @@
 import type { ImagePoint } from '../geometry/point';
+import type { LengthUnit } from '../units';
 
 /** ISO/IEC 7810 ID-1. */
 export const CARD_SIZE = {
@@ -14,6 +15,12 @@ export const PAPER_SIZES = {
 } as const;
 
 export type PaperSize = keyof typeof PAPER_SIZES;
+
+/** The sheet that a user of each display unit most likely has. */
+export const DEFAULT_PAPER_SIZES: Readonly<Record<LengthUnit, PaperSize>> = {
+  mm: 'a4',
+  in: 'letter',
+};
 
 /**
  * Intersections of a reference's straight edges, in order around it. Either direction and any

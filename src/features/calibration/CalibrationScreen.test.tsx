@@ -4,6 +4,7 @@ import { dragThroughScreenPoints, tapScreenPoint } from '../../../test/support/c
 import { readPhoto } from '../../../test/support/readPhoto';
 import { createTestServices, renderWithProviders } from '../../../test/support/renderWithProviders';
 import type { Calibration } from '../../core/calibration/calibration';
+import type { LengthUnit } from '../../core/units';
 import { CalibrationScreen } from './CalibrationScreen';
 
 // No layout runs under jest, so the canvas maps one photo pixel to one screen point.
@@ -41,8 +42,13 @@ const STORED_ROUGH_CARD: Calibration = {
   thicknessMm: null,
 };
 
-async function renderCalibration({ file, ...size }: typeof TWO_CARDS, stored?: Calibration) {
+async function renderCalibration(
+  { file, ...size }: typeof TWO_CARDS,
+  stored?: Calibration,
+  units: LengthUnit = 'mm',
+) {
   const services = await createTestServices();
+  await services.storage.preferences.updatePreferences({ units });
   const { projects, sourceImages } = services.storage;
   const photo = { ...size, focalLength35Mm: 27, path: sourceImages.createPhotoPath(PROJECT_ID) };
   await projects.createProject(
@@ -121,6 +127,14 @@ describe('detection', () => {
 
     expect(screen.getByText('Card not found')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('an undetected sheet starts as US Letter when the display unit is inches', async () => {
+    await renderCalibration(BLANK, STORED_RULER, 'in');
+
+    selectSegment('Paper');
+
+    expect(screen.getByRole('radio', { name: 'US Letter' })).toBeChecked();
   });
 
   test('a blank photo is reported as blank', async () => {

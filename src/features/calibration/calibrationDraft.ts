@@ -106,11 +106,15 @@ export function reduceDraft(draft: CalibrationDraft, action: DraftAction): Calib
 }
 
 /** Returns the draft that shows `calibration`. The method `none` leaves every reference unplaced. */
-export function createDraft(photo: PhotoInfo, calibration: Calibration): CalibrationDraft {
+export function createDraft(
+  photo: PhotoInfo,
+  calibration: Calibration,
+  defaultSheetSize: SheetSize = 'a4',
+): CalibrationDraft {
   const { reference, thicknessMm } = calibration;
   const draft: CalibrationDraft = {
     kind: 'card',
-    sheetSize: 'a4',
+    sheetSize: defaultSheetSize,
     placements: {
       card: createDefaultPlacement('card', photo),
       paper: createDefaultPlacement('paper', photo),

@@ -1,10 +1,15 @@
 import { useEffect, useMemo, useReducer } from 'react';
 
-import type { Calibration, Photo } from '../../core/calibration/calibration';
+import {
+  DEFAULT_PAPER_SIZES,
+  type Calibration,
+  type Photo,
+} from '../../core/calibration/calibration';
 import { createQuadrilateral, validateQuadrilateral } from '../../core/calibration/quadrilateral';
 import { useEngine } from '../../engine/client/EngineContext';
 import { hasEngineErrorCode } from '../../engine/protocol/EngineError';
 import { usePlatform } from '../../platform/PlatformContext';
+import { usePreferences } from '../../storage/StorageContext';
 import {
   createDraft,
   reduceDraft,
@@ -78,7 +83,11 @@ function useCornerSnapping(
 /** Holds the calibration that the user is editing, and improves it with the engine's results. */
 export function useCalibrationDraft(photo: Photo, initial: Calibration): CalibrationModel {
   const { haptics } = usePlatform();
-  const [draft, dispatch] = useReducer(reduceDraft, createDraft(photo, initial));
+  const { units } = usePreferences();
+  const [draft, dispatch] = useReducer(
+    reduceDraft,
+    createDraft(photo, initial, DEFAULT_PAPER_SIZES[units]),
+  );
   const evaluation = useMemo(() => evaluateDraft(draft, photo), [draft, photo]);
   const detectionControl = useDetection(photo, ({ candidates }) =>
     dispatch({ type: 'applyDetection', candidates }),
