@@ -4,22 +4,8 @@ import { DEFAULT_CAMERA_ANGLES } from '../../core/rendering/camera';
 import type { DisplayMesh } from '../../core/rendering/displayMesh';
 import type { LeaderAnchor, LineAnchor } from '../../ui/viewer/projectDimensions';
 
-/** Share of the width within which points count as leftmost, so that a traced side counts as flat. */
-const LEFT_SIDE_TOLERANCE = 0.03;
 /** Below this ratio of height to diagonal, a dimension line has no room for its arrowheads. */
 const THIN_PART_RATIO = 0.11;
-
-/** Returns the y of the frontmost point on the mesh's left side. */
-function findLeftmostY({ positions, bounds }: DisplayMesh): number {
-  const maxX = bounds.min[0] + LEFT_SIDE_TOLERANCE * (bounds.max[0] - bounds.min[0]);
-  let y = bounds.max[1];
-  for (let offset = 0; offset < positions.length; offset += 3) {
-    if (positions[offset] <= maxX) {
-      y = Math.min(y, positions[offset + 1]);
-    }
-  }
-  return y;
-}
 
 /** Returns the outline's furthest point from the default camera, at the height of the top face. */
 function findRearPoint({ positions, bounds }: DisplayMesh): Vector3 {
@@ -43,8 +29,7 @@ function createHeightAnchor(mesh: DisplayMesh): LineAnchor | LeaderAnchor {
   if (height < THIN_PART_RATIO * Math.hypot(width, depth)) {
     return { kind: 'leader', point: findRearPoint(mesh) };
   }
-  const y = findLeftmostY(mesh);
-  return createAnchor([min[0], y, min[2]], [min[0], y, max[2]], LEFT);
+  return createAnchor(min, [min[0], min[1], max[2]], LEFT);
 }
 
 function createAnchor(start: Vector3, end: Vector3, outward: Vector3): LineAnchor {
