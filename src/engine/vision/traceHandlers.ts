@@ -19,6 +19,8 @@ import { estimateUncertainty } from './uncertainty';
 
 /** The middle of the common sheet thicknesses, for a part whose thickness the user did not give. */
 const TYPICAL_THICKNESS_MM = 2;
+/** Less is assumed for its walls, because erasing a wall that is not there dents the holes. */
+const ASSUMED_WALL_HEIGHT_MM = 1;
 /** Shares of a first trace's time that have passed after decoding and after segmentation. */
 const DECODED_PROGRESS = 0.3;
 const ANALYZED_PROGRESS = 0.85;
@@ -54,13 +56,14 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
       const { subject, histogram } = analysis;
       const isSketch = subject === 'sketch';
       const heightMm = calibration.thicknessMm ?? (isSketch ? 0 : TYPICAL_THICKNESS_MM);
+      const wallHeightMm = calibration.thicknessMm ?? ASSUMED_WALL_HEIGHT_MM;
       const regionSettings = resolveRegionSettings(analysis, settings);
       const polylines = polylineCache.getValue(
         [photo, calibration, subject, settings.guides, regionSettings],
         () =>
           isSketch
             ? traceStrokes(analysis, regionSettings)
-            : traceSilhouettes(analysis, regionSettings, computeTopToBottom(camera, heightMm)),
+            : traceSilhouettes(analysis, regionSettings, computeTopToBottom(camera, wallHeightMm)),
       );
       const drawing = createDrawing(polylines, {
         camera,
