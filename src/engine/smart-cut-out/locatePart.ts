@@ -13,8 +13,8 @@ import {
   type MaskedImage,
 } from './crop';
 
-/** Each pass is one inference, which takes seconds. */
-const MAX_PASS_COUNT = 3;
+/** Each pass is one inference, which takes seconds. Most parts need two; a long one among others, four. */
+const MAX_PASS_COUNT = 4;
 /** Side of the first crop, as a share of the photo's short side. It holds a typical part. */
 const FIRST_CROP_SHARE = 0.7;
 /** A crop without an object at the point is too busy, so the next one shrinks by this factor. */
