@@ -19,6 +19,8 @@ export function EditorPanel({ entry, onCloseEntry, ...panelProps }: EditorPanelP
   return (
     <ToolPanel onInsetsChange={panelProps.onInsetsChange}>
       <NumericEntry
+        // A tap on the canvas can replace the open entry, whose text must not carry over.
+        key={[entry.label, entry.value].join()}
         {...entry}
         onApply={(value) => {
           entry.onApply(value);

@@ -48,6 +48,23 @@ test.each([
   expect(onApply).not.toHaveBeenCalled();
 });
 
+test.each([
+  { unit: 'in', fractionDigits: 3, value: 1 / 16 },
+  { unit: 'mm', fractionDigits: 2, value: 1.588 },
+] as const)('Apply without typing keeps $value $unit', async (props) => {
+  const { onApply } = await renderEntry(props);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+
+  expect(onApply).toHaveBeenCalledWith(props.value);
+});
+
+test('a measured value opens with the decimals of its field', async () => {
+  await renderEntry({ value: 1.2345678 });
+
+  expect(screen.getByLabelText('Kerf')).toHaveDisplayValue('1.23');
+});
+
 test('a refused value plays the error haptic', async () => {
   const { platform } = await renderEntry();
 

@@ -24,6 +24,12 @@ import { useNumericValidation, type NumericRules } from './useNumericValidation'
 
 const MAX_TEXT_LENGTH = 16;
 
+/** Enough for 1/32 in and for 1.588 mm. More would lengthen values that were measured, not typed. */
+const EXTRA_FRACTION_DIGIT_COUNTS = [1, 2];
+
+/** Above the residue of a unit conversion, and below any typed difference. */
+const ROUNDING_TOLERANCE = 1e-9;
+
 /** Room for the caret after the last character. */
 const CARET_WIDTH = 2;
 
@@ -56,7 +62,7 @@ export function NumericEntry({
   const { rangeText, validateText } = useNumericValidation(rules);
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(
-    value === null ? '' : format.formatNumber(value, rules.fractionDigits),
+    value === null ? '' : format.formatNumber(value, countInitialDigits(value, rules)),
   );
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   useAndroidBack(true, onCancel);
@@ -132,6 +138,15 @@ export function NumericEntry({
       {message !== undefined && <FieldMessage message={message} isError={errorMessage !== null} />}
     </View>
   );
+}
+
+/** Adds the decimals that a typed value such as 1/16 in needs, so that Apply does not round it. */
+function countInitialDigits(value: number, { fractionDigits }: NumericRules): number {
+  const extraCounts = fractionDigits === 0 ? [] : EXTRA_FRACTION_DIGIT_COUNTS;
+  const exactCount = [0, ...extraCounts]
+    .map((extraCount) => fractionDigits + extraCount)
+    .find((count) => Math.abs(Number(value.toFixed(count)) - value) < ROUNDING_TOLERANCE);
+  return exactCount ?? fractionDigits;
 }
 
 function getKeyboardType({ min, unit, fractionDigits }: NumericRules): KeyboardTypeOptions {
