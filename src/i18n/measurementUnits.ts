@@ -35,3 +35,9 @@ export function getLengthFractionDigits(
 ): number {
   return LENGTH_FRACTION_DIGITS[unit][precision];
 }
+
+/** Like `getLengthFractionDigits`, with the fine precision for a typed length such as 6.35 mm. */
+export function getTypedLengthFractionDigits(length: number, unit: DrawingUnit): number {
+  const isRounded = Number(length.toFixed(getLengthFractionDigits(unit))) !== length;
+  return getLengthFractionDigits(unit, isRounded ? 'fine' : 'standard');
+}

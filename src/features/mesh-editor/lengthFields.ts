@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 
 import { convertToUnit, type DrawingUnit } from '../../core/units';
-import { getLengthFractionDigits } from '../../i18n/measurementUnits';
+import { getLengthFractionDigits, getTypedLengthFractionDigits } from '../../i18n/measurementUnits';
 
 /** In the order of the x, y and z axes. */
 export const SIZE_FIELDS = [
@@ -23,4 +23,10 @@ export function describeLength(length: number | null, unit: DrawingUnit): Displa
     unit,
     fractionDigits: getLengthFractionDigits(unit),
   };
+}
+
+/** Like `describeLength`, for a length that the user typed. */
+export function describeTypedLength(length: number, unit: DrawingUnit): DisplayLength {
+  const value = convertToUnit(length, unit);
+  return { value, unit, fractionDigits: getTypedLengthFractionDigits(value, unit) };
 }

@@ -4,7 +4,7 @@ import {
   type NumericParameterName,
 } from '../../core/presets/parameter';
 import { convertFromUnit, convertToUnit, type LengthUnit } from '../../core/units';
-import { getLengthFractionDigits } from '../../i18n/measurementUnits';
+import { getLengthFractionDigits, getTypedLengthFractionDigits } from '../../i18n/measurementUnits';
 import type { SliderRange } from '../../ui/slider/sliderScale';
 
 const STEPS_PER_INCH = 1000;
@@ -80,10 +80,8 @@ export function createParameterScale(
 
 /** Returns the decimals to show: one more than usual for a typed value such as 6.35 mm. */
 export function countFractionDigits(scale: ParameterScale, displayValue: number): number {
-  const isRounded = Number(displayValue.toFixed(scale.fractionDigits)) !== displayValue;
-  return scale.unit === 'mm' && isRounded
-    ? getLengthFractionDigits('mm', 'fine')
-    : scale.fractionDigits;
+  const typedDigits = scale.unit ? getTypedLengthFractionDigits(displayValue, scale.unit) : 0;
+  return Math.max(scale.fractionDigits, typedDigits);
 }
 
 /** Moves a slider's `value` across the gap between 0 and an optional parameter's minimum. */

@@ -6,7 +6,7 @@ import { getOutlineUnit } from '../../../core/mesh/meshDesign';
 import { MAX_EXTRUSION_DEPTH_MM, MIN_EXTRUSION_DEPTH_MM } from '../../../core/mesh/meshLimits';
 import { convertFromUnit, convertToUnit, type DrawingUnit } from '../../../core/units';
 import type { VectorDocument } from '../../../core/vector/vectorDocument';
-import { getLengthFractionDigits } from '../../../i18n/measurementUnits';
+import { getTypedLengthFractionDigits } from '../../../i18n/measurementUnits';
 import { useFormat } from '../../../i18n/useFormat';
 import { Button } from '../../../ui/components/Button';
 import { NumericField } from '../../../ui/components/NumericField';
@@ -43,9 +43,7 @@ export function DepthPanel({ session, outline }: DepthPanelProps): ReactNode {
   const { design, unit, history, preview, setIsAdjusting } = session;
   const range = DEPTH_RANGES[unit];
   const value = convertToUnit(getExtrusionDepth(outline, design.typedLengths), unit);
-  // A typed depth such as 6.35 mm keeps its second decimal.
-  const isRounded = Number(value.toFixed(getLengthFractionDigits(unit))) !== value;
-  const fractionDigits = getLengthFractionDigits(unit, isRounded ? 'fine' : 'standard');
+  const fractionDigits = getTypedLengthFractionDigits(value, unit);
   const field = { label: t`Extrusion depth`, value, unit, fractionDigits };
 
   // A second finger can switch tabs during a drag, which then never ends.

@@ -5,7 +5,12 @@ import { getBoundsSize3 } from '../../../core/geometry/vector3';
 import type { MeasuredSize } from '../../../core/mesh/views';
 import { convertFromUnit, type DrawingUnit } from '../../../core/units';
 import { usePreferences } from '../../../storage/StorageContext';
-import { describeLength, SIZE_FIELDS, type DisplayLength } from '../lengthFields';
+import {
+  describeLength,
+  describeTypedLength,
+  SIZE_FIELDS,
+  type DisplayLength,
+} from '../lengthFields';
 import type { MeshSession } from '../useMeshSession';
 import { getViewsUnit } from './reconstruction';
 
@@ -45,9 +50,12 @@ export function useSizeFields({ design, preview, editDesign, setEntry }: MeshSes
   }
 
   return SIZE_FIELDS.map(({ name, label }, axis) => {
-    const isTyped = measuredSize[name] !== null;
+    const typedLength = measuredSize[name];
+    const isTyped = typedLength !== null;
     const field = {
-      ...describeLength(measuredSize[name] ?? builtSize?.[axis] ?? null, unit),
+      ...(isTyped
+        ? describeTypedLength(typedLength, unit)
+        : describeLength(builtSize?.[axis] ?? null, unit)),
       label: t(label),
     };
     function clearSize(): void {
