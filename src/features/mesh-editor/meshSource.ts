@@ -1,8 +1,9 @@
-import { getOutlineUnit, type MeshDesign } from '../../core/mesh/meshDesign';
+import { getModelUnit, getOutlineUnit, type MeshDesign } from '../../core/mesh/meshDesign';
 import { MAX_EXTRUSION_DEPTH_MM, MIN_EXTRUSION_DEPTH_MM } from '../../core/mesh/meshLimits';
 import type { VectorDocument } from '../../core/vector/vectorDocument';
 import type { SolidSource } from '../../engine/protocol/solidApi';
 import type { Storage } from '../../storage/Storage';
+import type { SavedSolid } from '../export';
 
 /** For a part of unknown thickness. The two look alike in a photo of about 0.1 mm/px. */
 const DEFAULT_DEPTHS = { mm: 5, px: 50 };
@@ -44,10 +45,11 @@ export function createMeshSource(fields: SolidFields): SolidSource | null {
     : null;
 }
 
-export async function loadMeshSolid({ meshes }: Storage, projectId: string): Promise<SolidSource> {
-  const source = createMeshSource(await meshes.getDesign(projectId));
-  if (!source) {
+export async function loadMeshSolid({ meshes }: Storage, projectId: string): Promise<SavedSolid> {
+  const design = await meshes.getDesign(projectId);
+  const solid = createMeshSource(design);
+  if (!solid) {
     throw new Error(`Mesh project ${projectId} has no solid`);
   }
-  return source;
+  return { solid, isCalibrated: getModelUnit(design) === 'mm' };
 }

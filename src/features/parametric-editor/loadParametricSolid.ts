@@ -1,10 +1,10 @@
-import type { SolidSource } from '../../engine/protocol/solidApi';
 import type { Storage } from '../../storage/Storage';
+import type { SavedSolid } from '../export';
 
 export async function loadParametricSolid(
   { parametricModels }: Storage,
   projectId: string,
-): Promise<SolidSource> {
+): Promise<SavedSolid> {
   const { model } = await parametricModels.getDesign(projectId);
-  return { kind: 'preset', model };
+  return { solid: { kind: 'preset', model }, isCalibrated: true };
 }

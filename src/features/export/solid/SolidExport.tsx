@@ -50,14 +50,14 @@ interface SolidExportProps extends SolidExportNavigation {
 }
 
 export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps): ReactNode {
-  const { project, solid, metrics } = source;
+  const { project, solid, isCalibrated, metrics } = source;
   const { t } = useLingui();
   const { formatCount, formatLength } = useFormat();
   const engine = useEngine();
   // Not the display unit: slicers read a unitless file as millimetres.
   const options = useExportOptions<SolidFormat>('stl', 'mm');
   const { formats, isZipPack } = options;
-  const unit = project.calibrated ? options.unit : 'px';
+  const unit = isCalibrated ? options.unit : 'px';
   const isImported = solid.kind === 'imported';
   const triangleCount = formatCount(metrics.triangleCount);
   const maxTriangleCount = formatCount(MAX_STEP_TRIANGLE_COUNT);
@@ -81,7 +81,7 @@ export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps):
       project={project}
       choices={isImported ? IMPORT_FORMAT_CHOICES : FORMAT_CHOICES}
       options={options}
-      isCalibrated={project.calibrated}
+      isCalibrated={isCalibrated}
       unitDetail={describeFileUnit()}
       preview={<SolidSummary source={source} unit={unit} />}
       obstacle={

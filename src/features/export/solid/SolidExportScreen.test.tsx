@@ -21,7 +21,7 @@ async function renderExport(model = createModel('enclosure')) {
   await renderWithProviders(
     <SolidExportScreen
       projectId={projectId}
-      loadSolid={async () => ({ kind: 'preset', model })}
+      loadSolid={async () => ({ solid: { kind: 'preset', model }, isCalibrated: true })}
       onClose={jest.fn()}
     />,
     services,

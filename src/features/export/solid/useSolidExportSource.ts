@@ -7,12 +7,17 @@ import type { Project } from '../../../storage/ProjectRepository';
 import type { Storage } from '../../../storage/Storage';
 import { useStorage } from '../../../storage/StorageContext';
 
-/** Reads the solid of one type of project, as it was last saved. */
-export type SolidLoader = (storage: Storage, projectId: string) => Promise<SolidSource>;
-
-export interface SolidExportSource {
-  readonly project: Project;
+export interface SavedSolid {
   readonly solid: SolidSource;
+  /** Whether `solid` is in millimetres. The project's flag can be ahead of it. */
+  readonly isCalibrated: boolean;
+}
+
+/** Reads the solid of one type of project, as it was last saved. */
+export type SolidLoader = (storage: Storage, projectId: string) => Promise<SavedSolid>;
+
+export interface SolidExportSource extends SavedSolid {
+  readonly project: Project;
   readonly metrics: SolidMetrics;
   readonly thumbnails: Thumbnails;
 }
@@ -28,13 +33,13 @@ export function useSolidExportSource(
     queryKey: ['solidExportSource', projectId],
     structuralSharing: false,
     queryFn: async ({ signal }) => {
-      const source = await loadSolid(storage, projectId);
+      const { solid: source, isCalibrated } = await loadSolid(storage, projectId);
       const [project, { metrics }, thumbnails] = await Promise.all([
         storage.projects.getProject(projectId),
         engine.call('previewSolid', { source, quality: 'full' }, { signal }),
         engine.call('renderSolidThumbnails', { source }, { signal }),
       ]);
-      return { project, solid: source, metrics, thumbnails };
+      return { project, solid: source, isCalibrated, metrics, thumbnails };
     },
   });
 }

@@ -21,7 +21,7 @@ export async function createMeshFromVector(
     views: [
       { label: 'front', photo: { ...photo, path }, calibration, mmPerPx, quarterTurnCount: 0 },
     ],
-    outline: vectorDocument && { ...vectorDocument, kerfMm: 0 },
+    outline: vectorDocument && { ...vectorDocument, kerfMm: 0, router: null, fitClearanceMm: 0 },
   };
 
   await projects.createProject(
