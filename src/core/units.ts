@@ -1,4 +1,5 @@
 export const MM_PER_INCH = 25.4;
+export const MM3_PER_CM3 = 1000;
 export const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** A physical unit that the user can choose. */

@@ -66,6 +66,11 @@ export interface Calibration {
   readonly thicknessMm: number | null;
 }
 
+export const NO_REFERENCE: Reference = { method: 'none' };
+
+/** Stands for the calibration of a photo that has none stored. */
+export const SKIPPED_CALIBRATION: Calibration = { reference: NO_REFERENCE, thicknessMm: null };
+
 /** Size of the upright photo, and the 35 mm equivalent focal length when the file stated one. */
 export interface PhotoInfo {
   readonly widthPx: number;

@@ -1,9 +1,9 @@
+import { MM3_PER_CM3 } from '../units';
 import type { PrintGeometry, ShellSurface } from './printGeometry';
 import { DENSITIES_GCM3, type PrintSettings } from './printSettings';
 import { computePrintSeconds } from './printTime';
 import { computeExtrusionSpacing, countSolidLayers } from './slicerProfile';
 
-const MM3_PER_CM3 = 1000;
 const MM_PER_METRE = 1000;
 const SECONDS_PER_MINUTE = 60;
 const FILAMENT_CROSS_SECTION_MM2 = Math.PI * (1.75 / 2) ** 2;

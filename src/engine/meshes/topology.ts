@@ -41,7 +41,7 @@ export function weldCorners(coordinates: Float32Array): TriangleMesh {
 }
 
 /** Merges the vertices whose float32 positions are equal. */
-export function weldVertices(mesh: TriangleMesh): TriangleMesh {
+function weldVertices(mesh: TriangleMesh): TriangleMesh {
   const { positions, indices: weldedIndices } = weldCorners(mesh.positions);
   return { positions, indices: mesh.indices.map((index) => weldedIndices[index]) };
 }

@@ -1,8 +1,8 @@
+import { clampValue } from '../../core/clampValue';
 import type { Point } from '../../core/geometry/point';
 import { labelComponents, type Component } from '../vision/image/labelComponents';
 import { paintPolygon } from '../vision/image/paintRaster';
 import { createPhotoRaster } from '../vision/image/Raster';
-import { clampValue } from '../vision/image/statistics';
 import { traceBoundary } from '../vision/image/traceBoundary';
 import { closeSlits } from './closeSlits';
 import type { DepthMap } from './depthMap';

@@ -1,4 +1,4 @@
-import type { Photo, Reference } from '../../core/calibration/calibration';
+import { NO_REFERENCE, type Photo, type Reference } from '../../core/calibration/calibration';
 import { computeImageToPlane, getLensPrior, type Camera } from '../../core/calibration/camera';
 import { computeSignedArea } from '../../core/geometry/area';
 import { computeBounds } from '../../core/geometry/bounds';
@@ -23,7 +23,6 @@ import type { TableOutline } from './Observation';
 import { selectPart } from './selectPart';
 
 const TRACE_SETTINGS: TraceSettings = { ...DEFAULT_TRACE_SETTINGS, subject: 'part' };
-const NO_REFERENCE: Reference = { method: 'none' };
 /** A part that covers less of the photo is a speck. */
 const MIN_PHOTO_AREA_FRACTION = 5e-4;
 /** An outline this near to the photo's border, relative to its long side, follows that border. */

@@ -1,7 +1,8 @@
+import { clampValue } from '../../core/clampValue';
 import type { ImagePoint } from '../../core/geometry/point';
+import { computeMedian } from '../../core/statistics';
 import type { Raster } from '../vision/image/Raster';
 import type { ReducedImage } from '../vision/image/reduceImage';
-import { clampValue, computeMedian } from '../vision/image/statistics';
 
 /** The model's input and output are squares of this many samples a side. */
 export const MODEL_SIDE = 320;

@@ -1,5 +1,5 @@
+import { clampValue } from '../../core/clampValue';
 import { createPhotoRaster, type PhotoRaster } from '../vision/image/Raster';
-import { clampValue } from '../vision/image/statistics';
 import {
   computeLogDensity,
   drawSamples,

@@ -1,3 +1,4 @@
+import { clampValue } from '../../core/clampValue';
 import { getModelUnit, getOutlineUnit, type MeshDesign } from '../../core/mesh/meshDesign';
 import { MAX_EXTRUSION_DEPTH_MM, MIN_EXTRUSION_DEPTH_MM } from '../../core/mesh/meshLimits';
 import type { VectorDocument } from '../../core/vector/vectorDocument';
@@ -23,7 +24,7 @@ export function getExtrusionDepth(
   const { thicknessMm } = outline.calibration;
   const initialDepth =
     unit === 'mm' && thicknessMm !== null
-      ? Math.min(Math.max(thicknessMm, MIN_EXTRUSION_DEPTH_MM), MAX_EXTRUSION_DEPTH_MM)
+      ? clampValue(thicknessMm, MIN_EXTRUSION_DEPTH_MM, MAX_EXTRUSION_DEPTH_MM)
       : DEFAULT_DEPTHS[unit];
   return typedLengths[unit].extrusionDepth ?? initialDepth;
 }

@@ -1,6 +1,6 @@
-import { MM_PER_INCH, type LengthUnit } from '../../core/units';
+import { clampValue } from '../../core/clampValue';
+import { MM3_PER_CM3, MM_PER_INCH, type LengthUnit } from '../../core/units';
 
-const MM3_PER_CM3 = 1000;
 /** A volume is shown with this many significant digits, as far as the decimals allow. */
 const SIGNIFICANT_DIGITS = 3;
 const MAX_FRACTION_DIGITS = 3;
@@ -17,6 +17,6 @@ export function convertVolume(volumeMm3: number, lengthUnit: LengthUnit): Displa
   return {
     value,
     unit: lengthUnit === 'in' ? 'in3' : 'cm3',
-    fractionDigits: Math.min(MAX_FRACTION_DIGITS, Math.max(0, SIGNIFICANT_DIGITS - integerDigits)),
+    fractionDigits: clampValue(SIGNIFICANT_DIGITS - integerDigits, 0, MAX_FRACTION_DIGITS),
   };
 }

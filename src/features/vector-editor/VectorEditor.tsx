@@ -4,7 +4,7 @@ import Box from 'lucide-react-native/icons/box';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Calibration } from '../../core/calibration/calibration';
+import { SKIPPED_CALIBRATION } from '../../core/calibration/calibration';
 import { getSimilarityScale } from '../../core/geometry/matrix3';
 import { useEngine } from '../../engine/client/EngineContext';
 import { useFormat } from '../../i18n/useFormat';
@@ -23,7 +23,6 @@ import { useOutlineEditor } from './useOutlineEditor';
 import type { VectorProject } from './useVectorProject';
 
 const TABS: readonly EditorTab[] = ['trace', 'contours', 'nodes', 'kerf'];
-const SKIPPED_CALIBRATION: Calibration = { reference: { method: 'none' }, thicknessMm: null };
 
 export interface VectorEditorNavigation {
   readonly onBack: () => void;

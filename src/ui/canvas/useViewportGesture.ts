@@ -3,17 +3,15 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { DOUBLE_TAP_DISTANCE_PT, DRAG_THRESHOLD_PT } from '../gestureThresholds';
 import type { Viewport } from './useViewport';
 import { createAnchoredTransform, mapFromScreen, type ScreenPoint } from './viewTransform';
 
 /** Zoom limits, as multiples of the fitted scale. */
 const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 60;
-/** Movement that turns a touch into a drag. Smaller feels more direct but loses shaky taps. */
-const DRAG_THRESHOLD_PT = 4;
 /** A single tap is reported only after this delay, so a longer one makes selection feel slow. */
 const DOUBLE_TAP_DELAY_MS = 200;
-const DOUBLE_TAP_DISTANCE_PT = 24;
 
 /** Takes over one-finger drags. Every member is a worklet. */
 export interface DragHandler {

@@ -2,6 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 
+import { clampValue } from '../../core/clampValue';
 import type { MeasurementUnit } from '../../i18n/measurementUnits';
 import { parseNumber, type ParseFailureCause } from '../../i18n/parseNumber';
 import { useFormat } from '../../i18n/useFormat';
@@ -74,7 +75,7 @@ export function useNumericValidation({
     if (!result.isValid) {
       return { isValid: false, message: t(PARSE_FAILURE_MESSAGES[result.cause]) };
     }
-    const value = Math.min(Math.max(result.value, min), max);
+    const value = clampValue(result.value, min, max);
     const isUnexpectedFraction = fractionDigits === 0 && !Number.isInteger(result.value);
     const message =
       findRangeError(result.value) ??

@@ -1,3 +1,4 @@
+import { clampValue } from '../../core/clampValue';
 import type { CameraAngles, OrbitCamera } from '../../core/rendering/camera';
 import type { ScreenPoint } from '../canvas/viewTransform';
 import { EASING } from '../theme';
@@ -90,7 +91,7 @@ export class CameraController {
     this.isFitted = false;
     this.moveCamera((camera) => {
       const zoom = camera.focalLength / this.fittedFocalLength;
-      const nextZoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom * factor));
+      const nextZoom = clampValue(zoom * factor, MIN_ZOOM, MAX_ZOOM);
       return zoomCamera(camera, nextZoom / zoom, focus);
     });
   }

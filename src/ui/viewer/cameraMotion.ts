@@ -1,3 +1,4 @@
+import { clampValue } from '../../core/clampValue';
 import {
   computeBoundingRadius,
   getBoundsCenter3,
@@ -84,7 +85,7 @@ export function orbitCamera(camera: OrbitCamera, change: ScreenPoint): OrbitCame
   return {
     ...camera,
     azimuthRad: camera.azimuthRad - change.x * ORBIT_RAD_PER_PT,
-    elevationRad: Math.min(MAX_ELEVATION_RAD, Math.max(-MAX_ELEVATION_RAD, elevationRad)),
+    elevationRad: clampValue(elevationRad, -MAX_ELEVATION_RAD, MAX_ELEVATION_RAD),
   };
 }
 

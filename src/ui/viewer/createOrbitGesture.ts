@@ -1,10 +1,7 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
+import { DOUBLE_TAP_DISTANCE_PT, DRAG_THRESHOLD_PT } from '../gestureThresholds';
 import type { CameraController } from './CameraController';
-
-/** Movement that turns a touch into a drag. Smaller feels more direct but loses shaky taps. */
-const DRAG_THRESHOLD_PT = 4;
-const DOUBLE_TAP_DISTANCE_PT = 24;
 
 /** One finger orbits, two pan and zoom, and a double tap fits. All run on the JavaScript thread. */
 export function createOrbitGesture(camera: CameraController): ComposedGesture {

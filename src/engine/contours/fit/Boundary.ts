@@ -1,4 +1,4 @@
-import { computeQuantile } from '../../vision/image/statistics';
+import { computeQuantile } from '../../../core/statistics';
 import { countPoints, resamplePolyline, type Polyline } from '../Polyline';
 import { RangeMoments } from './RangeMoments';
 

@@ -1,5 +1,5 @@
 import { computeBoundingRadius } from '../../../core/geometry/vector3';
-import { computeMedian } from '../../vision/image/statistics';
+import { computeMedian } from '../../../core/statistics';
 import { linkMesh, listBoundaryHalfEdges, type LinkedMesh } from '../edgeRings';
 import { computeMeshBounds } from '../measureMesh';
 import { computeVertexDistance, countVertices, getNextHalfEdge } from '../TriangleMesh';

@@ -8,8 +8,8 @@ import {
   subtractVectors,
   type Point,
 } from '../../../core/geometry/point';
+import { computeMedian } from '../../../core/statistics';
 import { createPolyline, getPoints } from '../../contours/Polyline';
-import { computeMedian } from '../image/statistics';
 import { computeContrast, NOISE_CONTRAST, sampleColors } from './edgeProfile';
 import { isPainted, MIN_RESOLVED_WALL_PX, type PartView } from './wallGeometry';
 

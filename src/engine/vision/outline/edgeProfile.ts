@@ -1,5 +1,5 @@
+import { clampValue } from '../../../core/clampValue';
 import type { RgbaImage } from '../../photos/RgbaImage';
-import { clampValue } from '../image/statistics';
 
 /** Contrast in sRGB levels that sensor noise and JPEG give a flat surface. */
 export const NOISE_CONTRAST = 6;

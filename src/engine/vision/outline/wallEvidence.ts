@@ -1,4 +1,4 @@
-import { clampValue } from '../image/statistics';
+import { clampValue } from '../../../core/clampValue';
 import { smoothCyclic, type EdgePath } from './EdgePath';
 import { combineChannels, sampleColors, scoreContrast } from './edgeProfile';
 import { findBestStates } from './findBestStates';

@@ -1,4 +1,5 @@
 import { computeImageToPlane, type Camera } from '../../../core/calibration/camera';
+import { clampValue } from '../../../core/clampValue';
 import {
   IDENTITY_MATRIX,
   invertMatrix,
@@ -9,7 +10,6 @@ import {
 import type { Point } from '../../../core/geometry/point';
 import type { RgbaImage } from '../../photos/RgbaImage';
 import { findCell, type PhotoRaster } from '../image/Raster';
-import { clampValue } from '../image/statistics';
 import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
 import { convertToIntensity, sampleColors } from './edgeProfile';
 

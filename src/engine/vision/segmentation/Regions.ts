@@ -1,4 +1,4 @@
-import { clampValue } from '../image/statistics';
+import { clampValue } from '../../../core/clampValue';
 import { ColorClass, type BackgroundModel } from './backgroundModel';
 import type { Scene } from './describeScene';
 import { solveMinimumCut } from './minimumCut';

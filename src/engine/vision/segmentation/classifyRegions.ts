@@ -1,4 +1,4 @@
-import { clampValue } from '../image/statistics';
+import { clampValue } from '../../../core/clampValue';
 import { ColorClass, UNKNOWN_LOG_DENSITY } from './backgroundModel';
 import { extendsPart, isHoleFloor, isObject, showsBackground } from './groupRules';
 import { CERTAIN_LOG_RATIO, fitPartModel, scoreColors, type PartModel } from './partModel';

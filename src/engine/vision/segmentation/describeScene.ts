@@ -1,7 +1,7 @@
+import { computeMedian, computeQuantile } from '../../../core/statistics';
 import { labelComponents, paintComponent } from '../image/labelComponents';
 import type { PhotoRaster, Raster } from '../image/Raster';
 import type { ReducedImage } from '../image/reduceImage';
-import { computeMedian, computeQuantile } from '../image/statistics';
 import { computeEdgeMaps, type EdgeMaps } from './edgeMaps';
 import { estimateIllumination, type Illumination } from './illumination';
 import { convertToLogColor } from './logColor';

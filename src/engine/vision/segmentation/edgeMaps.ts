@@ -1,5 +1,5 @@
+import { clampValue } from '../../../core/clampValue';
 import type { Raster } from '../image/Raster';
-import { clampValue } from '../image/statistics';
 import type { LogColorImage } from './logColor';
 
 /** Chroma is noisier than lightness in a JPEG, and spans a larger range. */

@@ -1,8 +1,9 @@
+import { clampValue } from '../../../core/clampValue';
+import { computeQuantile } from '../../../core/statistics';
 import { applyMajorityFilter } from '../image/majorityFilter';
 import { paintPolygon } from '../image/paintRaster';
 import { createPhotoRaster, type PhotoRaster } from '../image/Raster';
 import type { ReducedImage } from '../image/reduceImage';
-import { clampValue, computeQuantile } from '../image/statistics';
 import { fitBackgroundModel } from './backgroundModel';
 import { classifyRegions } from './classifyRegions';
 import { removeBorderClutter, removePatternChips, removeRuler } from './clutter';

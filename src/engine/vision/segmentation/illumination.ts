@@ -1,6 +1,6 @@
 import { Matrix, solve } from 'ml-matrix';
 
-import { computeMedian } from '../image/statistics';
+import { computeMedian } from '../../../core/statistics';
 import { createTileMask, getTileIndex, TILES_PER_SIDE, type Tile, type TileGrid } from './tiles';
 
 /** The first iterations fit the outer tiles only, and the rest extend the fit inwards. */

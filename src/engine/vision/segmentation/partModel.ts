@@ -1,4 +1,4 @@
-import { clampValue } from '../image/statistics';
+import { clampValue } from '../../../core/clampValue';
 import { ColorClass, UNKNOWN_LOG_DENSITY } from './backgroundModel';
 import { computeLogDensity, drawSamples, fitColorMixture, type ColorCluster } from './colorMixture';
 import { computeContrast, getColor, type Color } from './logColor';

@@ -1,4 +1,4 @@
-import { clampValue } from '../image/statistics';
+import { clampValue } from '../../../core/clampValue';
 import { drawSamples } from './colorMixture';
 import type { Scene } from './describeScene';
 

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Spline from 'lucide-react-native/icons/spline';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import type { Calibration } from '../../../core/calibration/calibration';
+import { SKIPPED_CALIBRATION } from '../../../core/calibration/calibration';
 import type { CapturedView } from '../../../core/mesh/meshDesign';
 import { Button } from '../../../ui/components/Button';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
@@ -26,7 +26,6 @@ import { DepthPanel } from './DepthPanel';
 import { useOutlineHistory } from './useOutlineHistory';
 
 const OUTLINE_TABS = ['trace', 'contours', 'nodes'] as const;
-const SKIPPED_CALIBRATION: Calibration = { reference: { method: 'none' }, thicknessMm: null };
 
 interface ExtrusionEditorProps {
   readonly session: MeshSession;

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import type { Photo, Reference } from '../../../core/calibration/calibration';
+import { NO_REFERENCE, type Photo, type Reference } from '../../../core/calibration/calibration';
 import type { PartGuide } from '../../../core/vector/partGuide';
 import { BottomSheet } from '../../../ui/components/BottomSheet';
 import { Button } from '../../../ui/components/Button';
@@ -10,8 +10,6 @@ import { Text } from '../../../ui/components/Text';
 import { CutOutStatus } from './CutOutStatus';
 import { GuidePhoto } from './GuidePhoto';
 import { useCutOut } from './useCutOut';
-
-const NO_REFERENCE: Reference = { method: 'none' };
 
 interface CutOutSheetProps {
   readonly isOpen: boolean;

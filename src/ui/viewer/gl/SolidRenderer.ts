@@ -1,5 +1,6 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 
+import { clampValue } from '../../../core/clampValue';
 import { getBoundsSize3 } from '../../../core/geometry/vector3';
 import {
   computeProjectionMatrix,
@@ -130,7 +131,7 @@ export class SolidRenderer {
 
   private drawGround({ scheme }: SolidScene, camera: OrbitCamera, uniforms: Uniforms): void {
     const { shadow, castShadowOpacity, contactShadowOpacity } = SOLID_PALETTES[scheme];
-    const strength = Math.min(1, Math.max(0, camera.elevationRad / SHADOW_FADE_ELEVATION_RAD));
+    const strength = clampValue(camera.elevationRad / SHADOW_FADE_ELEVATION_RAD, 0, 1);
     this.groundProgram.bindProgram({
       ...uniforms,
       gridPitch: 10 ** Math.round(Math.log10(camera.radius / GRID_CELLS_PER_RADIUS)),

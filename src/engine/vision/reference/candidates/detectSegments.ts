@@ -1,5 +1,5 @@
+import { computeMedian } from '../../../../core/statistics';
 import type { RgbaImage } from '../../../photos/RgbaImage';
-import { computeMedian } from '../../image/statistics';
 import { accumulateColor, computeColorDifference } from '../colorSamples';
 import { createEdgeMap, type EdgeMap } from './edgeMap';
 import { RunningLineFit } from './RunningLineFit';

@@ -1,4 +1,4 @@
-import { computeMedian } from '../../image/statistics';
+import { computeMedian } from '../../../../core/statistics';
 import { computeColorDifference } from '../colorSamples';
 import { sampleFace, type Face } from './face';
 

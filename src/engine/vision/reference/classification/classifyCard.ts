@@ -6,8 +6,8 @@ import {
 import { fitRectangle } from '../../../../core/calibration/fitRectangle';
 import { computeAreaPx2, computeSideLengthsPx } from '../../../../core/calibration/quadrilateral';
 import { getReferenceSides } from '../../../../core/calibration/referenceSize';
+import { computeMean } from '../../../../core/statistics';
 import type { RgbaImage } from '../../../photos/RgbaImage';
-import { computeMean } from '../../image/statistics';
 import { measureCardEdges, type MeasuredEdges } from '../edges/measureEdges';
 import type { SnappedQuadrilateral } from '../edges/snapQuadrilateral';
 import { measureInteriorDetail } from './appearance';

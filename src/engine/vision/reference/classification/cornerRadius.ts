@@ -1,5 +1,6 @@
+import { clampValue } from '../../../../core/clampValue';
 import type { Point } from '../../../../core/geometry/point';
-import { clampValue, computeMedian, computeQuantile } from '../../image/statistics';
+import { computeMedian, computeQuantile } from '../../../../core/statistics';
 import { computeColorDifference } from '../colorSamples';
 import { sampleFace, type Face } from './face';
 

@@ -1,5 +1,5 @@
+import { computeMedian } from '../../../../core/statistics';
 import type { RgbaImage } from '../../../photos/RgbaImage';
-import { computeMedian } from '../../image/statistics';
 import { accumulateColor } from '../colorSamples';
 import { computeCurveBasis, computeOutwardNormal, type EdgeCurve } from './edgeCurve';
 

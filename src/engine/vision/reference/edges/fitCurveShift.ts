@@ -1,5 +1,5 @@
 import { invertMatrix, type Matrix3 } from '../../../../core/geometry/matrix3';
-import { computeMedian } from '../../image/statistics';
+import { computeMedian } from '../../../../core/statistics';
 import { computeCurveBasis, type CurveShift } from './edgeCurve';
 
 const ITERATION_COUNT = 5;

@@ -1,4 +1,4 @@
-import { computeMean } from '../../image/statistics';
+import { computeMean } from '../../../../core/statistics';
 import { DISPLAY_GAMMA, type EdgeProfile } from './edgeStrip';
 
 /** Samples at each end of a profile that give the colours of the card and the table. */

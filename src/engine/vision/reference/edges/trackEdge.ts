@@ -1,5 +1,5 @@
+import { computeMedian, computeQuantile } from '../../../../core/statistics';
 import type { RgbaImage } from '../../../photos/RgbaImage';
-import { computeMedian, computeQuantile } from '../../image/statistics';
 import { computeCurveLengthPx, shiftCurve, type CurveShift, type EdgeCurve } from './edgeCurve';
 import {
   computeStepHeights,

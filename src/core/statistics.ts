@@ -8,10 +8,6 @@ export function computeMedian(values: ArrayLike<number>): number {
   return computeQuantile(values, 0.5);
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 /** `values` must not be empty. */
 export function computeMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value) / values.length;
