@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { dragThroughScreenPoints, tapScreenPoint } from '../../../test/support/canvasGestures';
 import { readPhoto } from '../../../test/support/readPhoto';
 import { createTestServices, renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton, typeValue } from '../../../test/support/vectorEditorActions';
 import type { Calibration } from '../../core/calibration/calibration';
 import type { LengthUnit } from '../../core/units';
 import { CalibrationScreen } from './CalibrationScreen';
@@ -79,18 +80,8 @@ async function renderCalibration(
   return { ...services, saveWith, onBack };
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function selectSegment(name: string) {
   fireEvent.press(screen.getByRole('radio', { name }));
-}
-
-function typeLength(fieldName: string, text: string) {
-  pressButton(fieldName);
-  fireEvent.changeText(screen.getByLabelText(fieldName), text);
-  pressButton('Apply');
 }
 
 function getCorners(calibration: Calibration | null) {
@@ -204,7 +195,7 @@ describe('typed lengths', () => {
   test.each(['0,5', '2001'])('a line length of %s mm is refused', async (text) => {
     await renderCalibration(BLANK, STORED_RULER);
 
-    typeLength('Line length', text);
+    typeValue('Line length', text);
 
     expect(screen.getByText('Enter a value from 1 mm to 2000 mm.')).toBeOnTheScreen();
   });
@@ -213,8 +204,8 @@ describe('typed lengths', () => {
     const { saveWith } = await renderCalibration(PAPER);
 
     selectSegment('Other size');
-    typeLength('Width', '105');
-    typeLength('Height', '148,5');
+    typeValue('Width', '105');
+    typeValue('Height', '148,5');
 
     expect((await saveWith('Continue')).calibration?.reference).toMatchObject({
       method: 'rectangle',
@@ -245,7 +236,7 @@ describe('saving', () => {
 
   test('a full disk is shown, and the same calibration saves afterwards', async () => {
     const { platform, saveWith } = await renderCalibration(BLANK, STORED_RULER);
-    typeLength('Line length', '80');
+    typeValue('Line length', '80');
     platform.setDiskFull(true);
     pressButton('Continue');
     await screen.findByText('Not enough storage');
@@ -280,7 +271,7 @@ describe('Back', () => {
 
   test('drops a typed length once the user confirms', async () => {
     const { onBack } = await renderCalibration(TWO_CARDS);
-    typeLength('Part thickness (optional)', '3');
+    typeValue('Part thickness (optional)', '3');
 
     pressButton('Back');
     pressButton('Discard changes');

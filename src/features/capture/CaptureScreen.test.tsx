@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { changeAppState } from '../../../test/support/changeAppState';
 import type { TestPlatform } from '../../../test/support/createTestPlatform';
+import { pressEnabledButton } from '../../../test/support/pressEnabledButton';
 import { readPhoto } from '../../../test/support/readPhoto';
 import { createTestServices, renderWithProviders } from '../../../test/support/renderWithProviders';
 import { CaptureScreen } from './CaptureScreen';
@@ -23,11 +24,6 @@ async function renderCapture(preparePlatform?: (platform: TestPlatform) => void)
   }
 
   return { ...services, props, waitForImport };
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('camera', () => {
@@ -78,7 +74,7 @@ describe('camera', () => {
     );
 
     platform.camera.startError = null;
-    await pressButton('Try again');
+    await pressEnabledButton('Try again');
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
@@ -86,7 +82,7 @@ describe('camera', () => {
   test('turns the torch on', async () => {
     const { platform } = await renderCapture();
 
-    await pressButton('Torch');
+    await pressEnabledButton('Torch');
 
     expect(platform.camera.isTorchOn).toBe(true);
   });
@@ -118,7 +114,7 @@ describe('import', () => {
       camera.capturePhoto.mockResolvedValue({ ...PHOTO, focalLength35Mm: 24 }),
     );
 
-    await pressButton('Take photo');
+    await pressEnabledButton('Take photo');
 
     const { photo } = await storage.sourceImages.getSourceImage(await waitForImport(), 'single');
     expect(photo.focalLength35Mm).toBe(24);
@@ -128,7 +124,7 @@ describe('import', () => {
     const { storage, waitForImport } = await renderCapture();
     await storage.projects.createProject({ id: 'first', name: 'Part 1', type: 'vector' });
 
-    await pressButton('Take photo');
+    await pressEnabledButton('Take photo');
 
     expect((await storage.projects.getProject(await waitForImport())).name).toBe('Part 2');
   });
@@ -139,7 +135,7 @@ describe('import', () => {
       platform.convertPhoto.mockResolvedValue(PHOTO.data);
     });
 
-    await pressButton('Gallery');
+    await pressEnabledButton('Gallery');
 
     const { photo } = await storage.sourceImages.getSourceImage(await waitForImport(), 'single');
     expect(photo.focalLength35Mm).toBeGreaterThan(0);
@@ -152,7 +148,7 @@ describe('import', () => {
       platform.convertPhoto.mockResolvedValue(cmykPhoto.data);
     });
 
-    await pressButton('Gallery');
+    await pressEnabledButton('Gallery');
 
     expect(await screen.findByText('This photo uses print colours (CMYK)')).toBeOnTheScreen();
   });
@@ -163,7 +159,7 @@ describe('import', () => {
       platform.convertPhoto.mockRejectedValue(new Error('decode failed'));
     });
 
-    await pressButton('Gallery');
+    await pressEnabledButton('Gallery');
 
     expect(await screen.findByText('This HEIC photo couldn’t be converted')).toBeOnTheScreen();
   });
@@ -181,7 +177,7 @@ describe('import', () => {
       photoLibrary.pickPhoto.mockResolvedValue({ data, focalLength35Mm: null }),
     );
 
-    await pressButton('Gallery');
+    await pressEnabledButton('Gallery');
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     expect(await storage.projects.listProjects()).toEqual([]);
@@ -192,7 +188,7 @@ describe('import', () => {
       photoLibrary.pickPhoto.mockRejectedValue(new Error('EIO')),
     );
 
-    await pressButton('Gallery');
+    await pressEnabledButton('Gallery');
 
     expect(await screen.findByText('This photo can’t be opened')).toBeOnTheScreen();
   });
@@ -200,18 +196,18 @@ describe('import', () => {
   test('shows no error after a cancelled picker', async () => {
     await renderCapture(({ photoLibrary }) => photoLibrary.pickPhoto.mockResolvedValue(null));
 
-    await pressButton('Gallery');
+    await pressEnabledButton('Gallery');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('keeps the photo after a full disk, and saves it on the next try', async () => {
     const { platform, waitForImport } = await renderCapture(({ setDiskFull }) => setDiskFull(true));
-    await pressButton('Take photo');
+    await pressEnabledButton('Take photo');
     await screen.findByText('Not enough storage');
 
     platform.setDiskFull(false);
-    await pressButton('Try again');
+    await pressEnabledButton('Try again');
     await waitForImport();
 
     expect(platform.camera.capturePhoto).toHaveBeenCalledTimes(1);
