@@ -24,7 +24,7 @@ export async function createTestPhone() {
   const context = createNodeContext({
     readFileRange: async (...range) => Buffer.from(await files.readFileRange(...range), 'base64'),
   });
-  async function call(
+  async function callHandler(
     method: keyof typeof handlers,
     request: never,
     options: { signal: AbortSignal },
@@ -35,7 +35,12 @@ export async function createTestPhone() {
     const handler: (request: never, context: CallContext) => unknown = handlers[method];
     return handler(request, context);
   }
-  return { storage, database, files, engine: { call } as unknown as BackupServices['engine'] };
+  return {
+    storage,
+    database,
+    files,
+    engine: { call: callHandler } as unknown as BackupServices['engine'],
+  };
 }
 
 /** Returns every project row and every file. */

@@ -107,7 +107,7 @@ export function computeVisualHull(solid: Manifold): Manifold {
 }
 
 /** Lays `solid` on the table with the side `label` up. The camera is above the origin. */
-export function placeSolid(solid: Manifold, label: ViewLabel): Manifold {
+export function poseSolid(solid: Manifold, label: ViewLabel): Manifold {
   const [skewDeg, x, y] = POSES[label];
   const turned = VIEW_ROTATIONS[label].reduce((result, angles) => result.rotate(angles), solid);
   const { min, max } = turned.boundingBox();
@@ -140,7 +140,7 @@ export function createTracedViews(
   return labels.map((label, index) => {
     const isCalibrated = hasCards || label === 'front';
     const scale = isCalibrated ? 1 : 4 + index;
-    const polylines = projectOntoTable(placeSolid(solid, label))
+    const polylines = projectOntoTable(poseSolid(solid, label))
       .sort(
         (first, second) =>
           computeSignedArea(createPolygon(second)) - computeSignedArea(createPolygon(first)),

@@ -98,7 +98,7 @@ function findFilletEndAngle(gear: GearTeeth): number {
   return bisectBoundary(isBelowInvolute, { passing: 0, failing: tangentAngleRad });
 }
 
-function placeFlankPoint({ radiusMm }: FlankPoint, angleRad: number): Point {
+function convertFlankPoint({ radiusMm }: FlankPoint, angleRad: number): Point {
   return createPolarPoint({ x: 0, y: 0 }, radiusMm, angleRad);
 }
 
@@ -106,7 +106,7 @@ function placeFlankPoint({ radiusMm }: FlankPoint, angleRad: number): Point {
 function fitArcs(curve: (parameter: number) => FlankPoint, from: number, to: number): FlankArc[] {
   const samplePoint = (fraction: number): Point => {
     const point = curve(from + (to - from) * fraction);
-    return placeFlankPoint(point, point.halfAngleRad);
+    return convertFlankPoint(point, point.halfAngleRad);
   };
   const [start, middle, end] = [0, 0.5, 1].map(samplePoint);
   const segment: Segment = { start, end, bulge: computeBulgeThrough(start, middle, end) };
@@ -157,7 +157,7 @@ export function createGearContour(gear: GearTeeth): Contour {
   ];
   const vertices = Array.from({ length: gear.teeth }, (_, toothIndex) =>
     toothVertices.map(({ point, side, bulge }) => ({
-      ...placeFlankPoint(point, toothIndex * pitchAngleRad + side * point.halfAngleRad),
+      ...convertFlankPoint(point, toothIndex * pitchAngleRad + side * point.halfAngleRad),
       bulge,
     })),
   ).flat();

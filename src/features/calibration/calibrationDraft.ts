@@ -52,7 +52,7 @@ function setPlacement(
   return { ...draft, placements: { ...draft.placements, [kind]: placement } };
 }
 
-function placeCandidate(draft: CalibrationDraft, candidate: Candidate): CalibrationDraft {
+function applyCandidate(draft: CalibrationDraft, candidate: Candidate): CalibrationDraft {
   const placement = applyFoundCorners(draft.placements[candidate.method], candidate.corners);
   const sheetSize = candidate.method === 'paper' ? candidate.paperSize : draft.sheetSize;
   return { ...setPlacement(draft, candidate.method, placement), sheetSize };
@@ -67,7 +67,7 @@ function applyDetection(
   const placedDraft = candidates.reduce(
     (current, candidate) =>
       isUnplaced(current.placements[candidate.method])
-        ? placeCandidate(current, candidate)
+        ? applyCandidate(current, candidate)
         : current,
     draft,
   );
@@ -95,7 +95,7 @@ export function reduceDraft(draft: CalibrationDraft, action: DraftAction): Calib
         hasEdits: true,
       };
     case 'selectCandidate':
-      return { ...placeCandidate(draft, action.candidate), kind: action.candidate.method };
+      return { ...applyCandidate(draft, action.candidate), kind: action.candidate.method };
     case 'applyDetection':
       return applyDetection(draft, action.candidates);
     case 'snapCorners':

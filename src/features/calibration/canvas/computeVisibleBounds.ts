@@ -14,7 +14,7 @@ const HANDLE_MARGIN = 18;
 type Interval = readonly [start: number, end: number];
 
 /** Returns an interval of at least `length` that includes `required`, as near `center` as it can. */
-function placeInterval(length: number, center: number, [min, max]: Interval): Interval {
+function positionInterval(length: number, center: number, [min, max]: Interval): Interval {
   const start = Math.min(min, Math.max(center - length / 2, max - length));
   return [start, Math.max(start + length, max)];
 }
@@ -37,11 +37,11 @@ export function computeVisibleBounds(
 
   const { minX, minY, maxX, maxY } = computePointBounds(handles);
   const marginPx = HANDLE_MARGIN / scale;
-  const [left, right] = placeInterval(frame.width / scale, widthPx / 2, [
+  const [left, right] = positionInterval(frame.width / scale, widthPx / 2, [
     minX - marginPx,
     maxX + marginPx,
   ]);
-  const [top, bottom] = placeInterval(frame.height / scale, (heightPx - overlapPx) / 2, [
+  const [top, bottom] = positionInterval(frame.height / scale, (heightPx - overlapPx) / 2, [
     minY - marginPx,
     maxY + marginPx,
   ]);

@@ -82,7 +82,7 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
     return holeTool;
   }
 
-  function placeHole({ shape }: AddHoleTool, point: Point): void {
+  function addHoleAtPoint({ shape }: AddHoleTool, point: Point): void {
     if (!isOnMaterial(drawing, point)) {
       haptics.playFeedback('error');
       return;
@@ -116,7 +116,7 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
   function handleTap(tap: CanvasTap): boolean {
     switch (tool?.kind) {
       case 'addHole':
-        placeHole(tool, tap.point);
+        addHoleAtPoint(tool, tap.point);
         return true;
       case 'orient':
         alignTappedEdge(tap);

@@ -43,7 +43,7 @@ function useFoundAxes(contours: readonly Contour[], isEnabled: boolean): readonl
 }
 
 /** An axis between two features keeps the side of the first. */
-function placeAxis([first, second]: readonly Snap[], isBetween: boolean): Line | null {
+function createMirrorAxis([first, second]: readonly Snap[], isBetween: boolean): Line | null {
   if (!first || !second || computeDistance(first.point, second.point) === 0) {
     return null;
   }
@@ -64,7 +64,7 @@ export function useMirrorPreview(
     const line =
       tool?.axisSource === 'found'
         ? foundAxes?.at(tool.foundAxisIndex % Math.max(1, foundAxes.length))
-        : tool && placeAxis(snaps, tool.axisSource === 'between');
+        : tool && createMirrorAxis(snaps, tool.axisSource === 'between');
     if (!tool || !line) {
       return { foundAxes, axis: null, contours: [] };
     }

@@ -12,12 +12,12 @@ const { traceSettings, traceSummary } = PLATE_DOCUMENT;
 const [OUTLINE, HOLE] = PLATE_DOCUMENT.paths;
 const SKIPPED: Calibration = { reference: { method: 'none' }, thicknessMm: null };
 
-function retrace(vectorDocument: VectorDocument, contours: Contour[]) {
+function retraceDocument(vectorDocument: VectorDocument, contours: Contour[]) {
   return applyRetrace(vectorDocument, traceSettings, { contours, summary: traceSummary });
 }
 
 /** Applies a calibration under which every length is twice as long. */
-function recalibrate(previous: VectorDocument | null, calibration = RULER_CALIBRATION) {
+function recalibrateDocument(previous: VectorDocument | null, calibration = RULER_CALIBRATION) {
   const scaling = createScaling(2);
   const imageToDrawing = multiplyMatrices(scaling, traceSummary.imageToDrawing);
   const result = {
@@ -34,7 +34,7 @@ describe('a re-trace', () => {
   test('keeps a contour switched off when its index changes', () => {
     const previous = setPathEnabled(PLATE_DOCUMENT, HOLE.id, false);
 
-    const { paths } = retrace(previous, [OUTLINE.contour, NEW_HOLE, SAME_HOLE]);
+    const { paths } = retraceDocument(previous, [OUTLINE.contour, NEW_HOLE, SAME_HOLE]);
 
     expect(paths.map(({ enabled }) => enabled)).toEqual([true, true, false]);
   });
@@ -42,7 +42,7 @@ describe('a re-trace', () => {
   test('keeps a chosen kerf side', () => {
     const previous = setKerfMode(PLATE_DOCUMENT, HOLE.id, 'none');
 
-    const { paths } = retrace(previous, [OUTLINE.contour, NEW_HOLE, SAME_HOLE]);
+    const { paths } = retraceDocument(previous, [OUTLINE.contour, NEW_HOLE, SAME_HOLE]);
 
     expect(paths.map(({ kerfMode }) => kerfMode)).toEqual(['outside', 'inside', 'none']);
   });
@@ -50,7 +50,7 @@ describe('a re-trace', () => {
   test('passes no choice on from a contour that is gone', () => {
     const previous = setPathEnabled(PLATE_DOCUMENT, HOLE.id, false);
 
-    const { paths } = retrace(previous, [OUTLINE.contour, NEW_HOLE]);
+    const { paths } = retraceDocument(previous, [OUTLINE.contour, NEW_HOLE]);
 
     expect(paths.map(({ enabled }) => enabled)).toEqual([true, true]);
   });
@@ -60,23 +60,23 @@ describe('a new calibration', () => {
   test('transforms manually edited contours instead of replacing them', () => {
     const edited = setContour(PLATE_DOCUMENT, HOLE.id, createCircle({ x: 25, y: 25 }, 8));
 
-    const { paths } = recalibrate(edited);
+    const { paths } = recalibrateDocument(edited);
 
     expect(computeBounds([paths[1].contour]).width).toBeCloseTo(32);
   });
 
   test('finds a switched-off contour again at the new scale', () => {
-    const { paths } = recalibrate(setPathEnabled(PLATE_DOCUMENT, HOLE.id, false));
+    const { paths } = recalibrateDocument(setPathEnabled(PLATE_DOCUMENT, HOLE.id, false));
 
     expect(paths.map(({ enabled }) => enabled)).toEqual([true, false]);
   });
 
   test('starts a new document at the default kerf', () => {
-    expect(recalibrate(null).kerfMm).toBe(0.15);
+    expect(recalibrateDocument(null).kerfMm).toBe(0.15);
   });
 
   test('removes the kerf when it has no scale', () => {
-    expect(recalibrate({ ...PLATE_DOCUMENT, kerfMm: 0.2 }, SKIPPED).kerfMm).toBe(0);
+    expect(recalibrateDocument({ ...PLATE_DOCUMENT, kerfMm: 0.2 }, SKIPPED).kerfMm).toBe(0);
   });
 });
 
