@@ -13,6 +13,9 @@ import type { DecimalSeparator } from './parseNumber';
 
 /** Keeps a minus sign on the left of its digits in right-to-left text. */
 const LEFT_TO_RIGHT_MARK = '\u200e';
+/** The numbers between these two keep their order in right-to-left text. */
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Locale-aware formatting. Every result uses Western digits, and only counts are grouped. */
 export interface Format {
@@ -31,6 +34,8 @@ export interface Format {
   formatLengthValue(lengthMm: number, unit: DrawingUnit, precision?: LengthPrecision): string;
   /** Returns the number and the symbol of a photo's scale, in `unit` per pixel. */
   formatScale(mmPerPx: number, unit: DrawingUnit): { valueText: string; unitText: string };
+  /** Formats "85.2 ± 0.5 mm" from values that are already in `unit`. */
+  formatTolerance(value: number, tolerance: number, unit: DrawingUnit): string;
   formatPercent(fraction: number): string;
   /** Formats a file size in megabytes. */
   formatByteCount(byteCount: number): string;
@@ -73,6 +78,14 @@ export function createFormat(i18n: I18n): Format {
     return `${formatNumber(value, fractionDigits)}${separator}${formatUnit(unit)}`;
   }
 
+  function formatTolerance(value: number, tolerance: number, unit: DrawingUnit): string {
+    const fractionDigits = getLengthFractionDigits(unit);
+    const numbers = `${formatNumber(value, fractionDigits)} ± ${formatNumber(tolerance, fractionDigits)}`;
+    return isRightToLeft
+      ? `${LEFT_TO_RIGHT_ISOLATE}${numbers}${POP_DIRECTIONAL_ISOLATE} ${formatUnit(unit)}`
+      : `${numbers} ${formatUnit(unit)}`;
+  }
+
   function formatDate(date: Date, now = new Date()): string {
     const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
     if (date.toDateString() === now.toDateString()) {
@@ -99,6 +112,7 @@ export function createFormat(i18n: I18n): Format {
       ),
     formatLengthValue: (lengthMm, unit, precision) =>
       formatNumber(convertToUnit(lengthMm, unit), getLengthFractionDigits(unit, precision)),
+    formatTolerance,
     formatCount: (count) => countFormat.format(count),
     formatScale: (mmPerPx, unit) => ({
       valueText: formatNumber(convertToUnit(mmPerPx, unit), unit === 'in' ? 4 : 3),

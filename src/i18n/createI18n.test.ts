@@ -31,6 +31,12 @@ test('a negative length in Arabic starts with a left-to-right mark', () => {
   expect(createFormat(createI18n('ar-EG')).formatLength(-6.5, 'mm')).toBe('\u200e-6.5 مم');
 });
 
+test('a value and its tolerance in Arabic are isolated as left-to-right text', () => {
+  expect(createFormat(createI18n('ar-EG')).formatTolerance(85.2, 0.5, 'mm')).toBe(
+    '\u206685.2 ± 0.5\u2069 مم',
+  );
+});
+
 test.each(LANGUAGES)('a length formatted in $code parses back, with its unit', ({ code }) => {
   const { formatLength, decimalSeparator } = createFormat(createI18n(code));
 

@@ -42,6 +42,29 @@ async function showTabs(
   await pressButton(page, translateText('Close'));
 }
 
+async function showVectorTools(
+  { page, saveScreenshot }: SceneContext,
+  translateText: TranslateText,
+): Promise<void> {
+  const pressLabel = (label: string): Promise<void> => pressButton(page, translateText(label));
+
+  await pressLabel('Fix the trace');
+  await saveScreenshot('vector-fix');
+  await pressLabel('Done');
+
+  await selectTab(page, translateText('Kerf'));
+  await page.getByRole('radio', { name: translateText('Router'), exact: true }).click();
+  await saveScreenshot('vector-router');
+
+  await selectTab(page, translateText('Contours'));
+  await saveScreenshot('vector-contours');
+  await pressLabel('Tools');
+  await saveScreenshot('vector-tools');
+  await pressLabel('Flip and rotate');
+  await saveScreenshot('vector-orient');
+  await pressLabel('Done');
+}
+
 async function showMainScreens(context: SceneContext, code: string): Promise<void> {
   const { page, saveScreenshot } = context;
   const translateText = await loadTranslator(code);
@@ -62,7 +85,8 @@ async function showMainScreens(context: SceneContext, code: string): Promise<voi
   await saveScreenshot('calibration');
   await pressLabel('Continue');
   await waitForText(page, translateText('Smoothing'));
-  await showTabs(context, translateText, 'vector', ['Trace', 'Nodes', 'Kerf']);
+  await showVectorTools(context, translateText);
+  await showTabs(context, translateText, 'vector', ['Trace', 'Nodes']);
 
   await pressLabel('Make 3D');
   await pressLabel('Create mesh project');
@@ -75,6 +99,7 @@ async function showMainScreens(context: SceneContext, code: string): Promise<voi
   await saveScreenshot('home');
   await pressLabel('New');
   await pressLabel('Parametric');
+  await page.getByRole('radio', { name: translateText('Spur gear') }).click();
   await showTabs(context, translateText, 'parametric', ['Preset', 'Dimensions', 'Print']);
 }
 
