@@ -36,7 +36,7 @@ const detailsSchema = type({
     histogram: 'number[]',
     uncertaintyMm: 'number | null',
     advice: "('enterThickness' | 'stepBack' | 'usePaper' | 'holdLevel')[]",
-    touchesPhotoEdge: 'boolean',
+    touchesBorder: 'boolean',
   },
 });
 

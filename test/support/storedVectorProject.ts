@@ -39,7 +39,7 @@ export const PLATE_DOCUMENT: VectorDocument = {
     histogram: Array(64).fill(1),
     uncertaintyMm: 0.3,
     advice: [],
-    touchesPhotoEdge: false,
+    touchesBorder: false,
   },
   kerfMm: 0,
   hasManualEdits: false,

@@ -53,5 +53,5 @@ export interface TraceSummary {
   readonly uncertaintyMm: number | null;
   /** Most effective first; empty when the uncertainty is small. */
   readonly advice: readonly AccuracyAdvice[];
-  readonly touchesPhotoEdge: boolean;
+  readonly touchesBorder: boolean;
 }

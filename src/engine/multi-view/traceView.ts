@@ -84,7 +84,7 @@ async function traceWithReference(
   if (part.length === 0 || isSpeck(part[0], tableToImage, photo)) {
     return 'noOutline';
   }
-  return summary.touchesPhotoEdge && isCutOff(part[0], tableToImage, photo)
+  return summary.touchesBorder && isCutOff(part[0], tableToImage, photo)
     ? 'outlineCutOff'
     : { contours: part, cameraHeight: camera.heightMm, isCalibrated: measuredCamera !== null };
 }

@@ -22,6 +22,7 @@ export interface PhotoPixels {
 /** Everything about a photo that the sliders and corrections do not change. */
 export interface PhotoAnalysis extends PhotoPixels {
   readonly subject: TraceSubject;
+  readonly searchArea: SearchArea;
   readonly map: ForegroundMap;
   readonly histogram: readonly number[];
 }
@@ -63,6 +64,7 @@ export function analyzePhoto(
     return {
       ...pixels,
       subject: isSketch ? 'sketch' : 'part',
+      searchArea,
       map,
       histogram: computeHistogram(map),
     };

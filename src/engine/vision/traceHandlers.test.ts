@@ -136,14 +136,36 @@ describe('an uncalibrated photo', () => {
   test.each([
     [160, false],
     [-20, true],
-  ])('with a part that starts at x = %d has touchesPhotoEdge %s', async (left, expected) => {
+  ])('with a part that starts at x = %d has touchesBorder %s', async (left, expected) => {
     const { summary } = await traceImage(
       drawShapes([{ shape: createBox(left, 120, 260, 100), fill: BLACK }]),
     );
 
-    expect(summary.touchesPhotoEdge).toBe(expected);
+    expect(summary.touchesBorder).toBe(expected);
   });
 });
+
+test.each([
+  [160, false],
+  [20, true],
+])(
+  'a part that starts at x = %d on a sheet from x = 60 has touchesBorder %s',
+  async (left, expected) => {
+    const corners = [
+      { xPx: 60, yPx: 50 },
+      { xPx: 420, yPx: 50 },
+      { xPx: 420, yPx: 305 },
+      { xPx: 60, yPx: 305 },
+    ] as const;
+    const image = drawShapes([{ shape: createBox(left, 120, 160, 100), fill: BLACK }]);
+
+    const { summary } = await traceImage(image, {
+      reference: { method: 'paper', paperSize: 'a4', corners },
+    });
+
+    expect(summary.touchesBorder).toBe(expected);
+  },
+);
 
 test('a disc of any size and position is measured within half a pixel', async () => {
   const generateValue = (min: number, max: number): fc.Arbitrary<number> =>

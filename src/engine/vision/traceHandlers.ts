@@ -11,7 +11,7 @@ import { computeTopToBottom } from './outline/wallGeometry';
 import { measureCamera } from './reference/measureCamera';
 import {
   resolveRegionSettings,
-  touchesPhotoEdge,
+  touchesBorder,
   traceSilhouettes,
   traceStrokes,
 } from './tracePolylines';
@@ -84,7 +84,7 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
           subject,
           histogram,
           ...uncertainty,
-          touchesPhotoEdge: touchesPhotoEdge(analysis, polylines),
+          touchesBorder: touchesBorder(analysis, polylines),
         },
       };
     },

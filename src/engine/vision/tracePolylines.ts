@@ -1,6 +1,9 @@
+import { createPolygon, getSegments } from '../../core/geometry/contour';
 import { IDENTITY_MATRIX, type Matrix3 } from '../../core/geometry/matrix3';
+import type { Point } from '../../core/geometry/point';
+import { computeSegmentDistance } from '../../core/geometry/segment';
 import type { RegionCorrection, TraceSettings } from '../../core/vector/traceSettings';
-import type { Polyline } from '../contours/Polyline';
+import { getPoints, type Polyline } from '../contours/Polyline';
 import type { PhotoAnalysis } from './analyzePhoto';
 import { applyCorrections } from './outline/corrections';
 import { removeSmallRegions, thresholdMap } from './outline/selectRegions';
@@ -70,12 +73,25 @@ export function traceStrokes(
   return traceCenterlines(image, { ...map, values }, settings);
 }
 
-export function touchesPhotoEdge({ map }: PhotoAnalysis, polylines: readonly Polyline[]): boolean {
+/** Returns whether an outline reaches the edge of the photo or of its sheet, and may be cut off. */
+export function touchesBorder(
+  { map, searchArea }: PhotoAnalysis,
+  polylines: readonly Polyline[],
+): boolean {
   const marginPx = (BORDER_CELL_COUNT + BORDER_TOLERANCE) * map.cellSizePx;
-  const limitsPx = [map.width, map.height].map(
-    (cellCount) => cellCount * map.cellSizePx - marginPx,
-  );
-  return polylines.some(({ coordinates }) =>
-    coordinates.some((valuePx, offset) => valuePx < marginPx || valuePx > limitsPx[offset % 2]),
-  );
+  const maxXPx = map.width * map.cellSizePx - marginPx;
+  const maxYPx = map.height * map.cellSizePx - marginPx;
+  const sheetCorners = (searchArea.includedPolygon ?? []).map(({ xPx, yPx }) => ({
+    x: xPx,
+    y: yPx,
+  }));
+  const sheetSides = getSegments(createPolygon(sheetCorners));
+  const isOnBorder = (point: Point): boolean =>
+    Math.min(point.x, point.y) < marginPx ||
+    point.x > maxXPx ||
+    point.y > maxYPx ||
+    sheetSides.some(
+      (side) => computeSegmentDistance(side, point) < BORDER_TOLERANCE * map.cellSizePx,
+    );
+  return polylines.some((polyline) => getPoints(polyline).some(isOnBorder));
 }

@@ -2,7 +2,7 @@ import { labelComponents, paintComponent, type Component } from '../image/labelC
 import { createPhotoRaster, type PhotoRaster } from '../image/Raster';
 
 /** Bounds the time and the size of the result on a noisy photo. The largest regions stay. */
-const MAX_REGION_COUNT = 200;
+const MAX_REGION_COUNT = 3000;
 
 /** Returns the mask of the cells of `map` above `threshold`. */
 export function thresholdMap(map: PhotoRaster, threshold: number): PhotoRaster {

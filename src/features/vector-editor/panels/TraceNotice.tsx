@@ -59,11 +59,11 @@ export function TraceNotice({
       />
     );
   }
-  if (traceSummary.touchesPhotoEdge) {
+  if (traceSummary.touchesBorder) {
     return (
       <InlineNotice
         tone="warning"
-        title={t`The part touches the photo’s edge`}
+        title={t`The part touches the edge of the photo or sheet`}
         message={t`Some of it may be cut off. Retake the photo with space around the part.`}
       />
     );
