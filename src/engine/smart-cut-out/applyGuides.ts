@@ -19,9 +19,10 @@ const REACH_SHARE = 0.12;
 const CONTEXT_SHARE = 0.4;
 /** The width of the rim, in the same measure. It must fit inside a gasket's wall. */
 const RIM_SHARE = 0.04;
-/** The automatic region is kept when this share of it is within reach, and it fills this share of the guide. */
+/** The automatic region is kept when this share of it is within reach, and it fills enough of the guide. */
 const MIN_CONTAINED_SHARE = 0.98;
-const MIN_FILLED_SHARE = 0.8;
+/** Low, because a guide often includes a hard shadow. A lower value accepts a fragment of the part. */
+const MIN_FILLED_SHARE = 0.6;
 /** A piece with a smaller share of the largest piece's area is clutter beside the part. */
 const MIN_PIECE_SHARE = 0.15;
 
