@@ -1,7 +1,8 @@
 import type { Bounds } from './bounds';
 import type { Point } from './point';
 
-function computeCellIndex(offset: number, extent: number, cellCount: number): number {
+/** Returns which of `cellCount` equal cells of `extent` holds `offset`, or else the nearest one. */
+export function computeCellIndex(offset: number, extent: number, cellCount: number): number {
   const index = extent > 0 ? Math.floor((offset / extent) * cellCount) : 0;
   return Math.max(0, Math.min(cellCount - 1, index));
 }

@@ -16,12 +16,24 @@ const AXIS_ANGLES_RAD = [0, Math.PI / 2, Math.PI, (3 * Math.PI) / 2];
 /** Returns the points of `segment` at which x or y can be extreme. */
 export function findExtremePoints(segment: Segment): Point[] {
   const arc = computeArc(segment);
-  const axisPoints = arc
-    ? AXIS_ANGLES_RAD.filter((angleRad) => computeArcFraction(arc, angleRad) <= 1).map((angleRad) =>
-        createPolarPoint(arc.center, arc.radius, angleRad),
-      )
-    : [];
-  return [segment.start, segment.end, ...axisPoints];
+  const points = [segment.start, segment.end];
+  for (const angleRad of AXIS_ANGLES_RAD) {
+    if (arc && computeArcFraction(arc, angleRad) <= 1) {
+      points.push(createPolarPoint(arc.center, arc.radius, angleRad));
+    }
+  }
+  return points;
+}
+
+/** Returns those points for every segment of `contours`. `flatMap` takes several times as long. */
+export function listExtremePoints(contours: readonly Contour[]): Point[] {
+  const points: Point[] = [];
+  for (const contour of contours) {
+    for (const segment of getSegments(contour)) {
+      points.push(...findExtremePoints(segment));
+    }
+  }
+  return points;
 }
 
 /** Returns the bounding box of `points`, or an empty box at the origin when there are none. */
@@ -40,7 +52,7 @@ export function computePointBounds(points: readonly Point[]): Bounds {
 
 /** Returns the exact bounding box of `contours`, arcs included. */
 export function computeBounds(contours: readonly Contour[]): Bounds {
-  return computePointBounds(contours.flatMap(getSegments).flatMap(findExtremePoints));
+  return computePointBounds(listExtremePoints(contours));
 }
 
 export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {

@@ -31,7 +31,11 @@ export function getSegment({ vertices }: Contour, index: number): Segment {
 }
 
 export function getSegments(contour: Contour): Segment[] {
-  return Array.from({ length: countSegments(contour) }, (_, index) => getSegment(contour, index));
+  const segments: Segment[] = [];
+  for (let index = 0; index < countSegments(contour); index++) {
+    segments.push(getSegment(contour, index));
+  }
+  return segments;
 }
 
 /** Returns the closed contour that joins `points` with lines. */

@@ -1,6 +1,11 @@
+import { computePointBounds } from './bounds';
+import { computeCellIndex } from './BoundsGrid';
 import { getSegments, type Contour, type Segment } from './contour';
 import { flattenSegment } from './flatten';
 import { interpolatePoints, type Point } from './point';
+
+/** Fewer chords in a band shorten each sweep, and put more chords into several bands. */
+const CHORDS_PER_BAND = 500;
 
 /** A point where two segments cross. `firstIndex` is the smaller segment index. */
 export interface Crossing {
@@ -15,6 +20,15 @@ interface Chord {
   readonly end: Point;
   readonly minX: number;
   readonly maxX: number;
+  readonly minY: number;
+  readonly maxY: number;
+}
+
+interface ChordCrossing {
+  /** The chord that starts further left. */
+  readonly first: Chord;
+  readonly second: Chord;
+  readonly point: Point;
 }
 
 function computeSide({ start, end }: Chord, point: Point): number {
@@ -22,10 +36,7 @@ function computeSide({ start, end }: Chord, point: Point): number {
 }
 
 function isOverlappingAlongY(first: Chord, second: Chord): boolean {
-  return (
-    Math.min(first.start.y, first.end.y) <= Math.max(second.start.y, second.end.y) &&
-    Math.min(second.start.y, second.end.y) <= Math.max(first.start.y, first.end.y)
-  );
+  return first.minY <= second.maxY && second.minY <= first.maxY;
 }
 
 function isSuccessor(first: Chord, second: Chord): boolean {
@@ -51,35 +62,70 @@ function intersectChords(first: Chord, second: Chord): Point | null {
     : null;
 }
 
-/** Finds the intersections of `segments`, flattened to `tolerance`, by a sweep along x. */
-export function findSegmentCrossings(segments: readonly Segment[], tolerance: number): Crossing[] {
-  const chords = segments
-    .flatMap((segment, segmentIndex) =>
-      flattenSegment(segment, { tolerance }).map((start, index, points): Chord => {
-        const end = points[index + 1] ?? segment.end;
-        const minX = Math.min(start.x, end.x);
-        return { segmentIndex, start, end, minX, maxX: Math.max(start.x, end.x) };
-      }),
-    )
-    .sort((first, second) => first.minX - second.minX);
-  const crossings: Crossing[] = [];
-  chords.forEach((chord, index) => {
-    for (
-      let other = index + 1;
-      other < chords.length && chords[other].minX <= chord.maxX;
-      other++
-    ) {
-      const { segmentIndex } = chords[other];
+function listChords(segments: readonly Segment[], tolerance: number): Chord[] {
+  const chords: Chord[] = [];
+  segments.forEach((segment, segmentIndex) => {
+    flattenSegment(segment, { tolerance }).forEach((start, index, points) => {
+      const end = points[index + 1] ?? segment.end;
+      chords.push({
+        segmentIndex,
+        start,
+        end,
+        minX: Math.min(start.x, end.x),
+        maxX: Math.max(start.x, end.x),
+        minY: Math.min(start.y, end.y),
+        maxY: Math.max(start.y, end.y),
+      });
+    });
+  });
+  return chords;
+}
+
+/** Sweeps along x over `chords`, which it sorts. */
+function sweepChords(chords: Chord[]): ChordCrossing[] {
+  chords.sort((first, second) => first.minX - second.minX);
+  const crossings: ChordCrossing[] = [];
+  chords.forEach((first, index) => {
+    for (let next = index + 1; next < chords.length && chords[next].minX <= first.maxX; next++) {
+      const second = chords[next];
       const point =
-        segmentIndex === chord.segmentIndex ? null : intersectChords(chord, chords[other]);
+        first.segmentIndex === second.segmentIndex ? null : intersectChords(first, second);
       if (point) {
-        const firstIndex = Math.min(segmentIndex, chord.segmentIndex);
-        const secondIndex = Math.max(segmentIndex, chord.segmentIndex);
-        crossings.push({ firstIndex, secondIndex, point });
+        crossings.push({ first, second, point });
       }
     }
   });
   return crossings;
+}
+
+/**
+ * Finds the intersections of `segments`, flattened to `tolerance`, from left to right. Each horizontal
+ * band is swept by itself, because one sweep would compare every hole of a grid with its whole column.
+ */
+export function findSegmentCrossings(segments: readonly Segment[], tolerance: number): Crossing[] {
+  const chords = listChords(segments, tolerance);
+  const { minY, height } = computePointBounds(chords.map(({ start }) => start));
+  const bandCount = Math.ceil(chords.length / CHORDS_PER_BAND);
+  const computeBandIndex = (y: number): number => computeCellIndex(y - minY, height, bandCount);
+  const bands = Array.from({ length: bandCount }, (): Chord[] => []);
+  for (const chord of chords) {
+    for (let index = computeBandIndex(chord.minY); index <= computeBandIndex(chord.maxY); index++) {
+      bands[index].push(chord);
+    }
+  }
+  // A pair that shares several bands belongs to the lowest of them.
+  const crossings = bands.flatMap((band, index) =>
+    sweepChords(band).filter(
+      ({ first, second }) => computeBandIndex(Math.max(first.minY, second.minY)) === index,
+    ),
+  );
+  return crossings
+    .sort((left, right) => left.first.minX - right.first.minX)
+    .map(({ first, second, point }) => ({
+      firstIndex: Math.min(first.segmentIndex, second.segmentIndex),
+      secondIndex: Math.max(first.segmentIndex, second.segmentIndex),
+      point,
+    }));
 }
 
 /** Finds the self-intersections of `contour`. */

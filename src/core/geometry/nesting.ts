@@ -5,10 +5,11 @@ import { countSegments, getSegment, getSegments, type Contour, type Segment } fr
 import { computeDistance, type Point } from './point';
 import { computeArc, computeSegmentPoint } from './segment';
 
-/** Points of a contour that vote on its containment. Several tolerate contact with the parent. */
-const SAMPLE_COUNT = 5;
-/** Not 0.5, because symmetric shapes touch each other at midpoints. */
-const SAMPLE_FRACTION = 0.37;
+/**
+ * Where the points lie that vote on a contour's containment. Several tolerate contact with the
+ * parent. None is a midpoint, because symmetric shapes touch each other there.
+ */
+const SAMPLE_FRACTIONS = [0.074, 0.274, 0.474, 0.674, 0.874];
 /** Fewer segments in a row make a containment test faster and its index larger. */
 const SEGMENTS_PER_ROW = 8;
 
@@ -66,46 +67,77 @@ function createSegmentRows(contour: Contour, bounds: Bounds): BoundsGrid<Segment
 
 function sampleContour(contour: Contour): Point[] {
   const segmentCount = countSegments(contour);
-  return Array.from({ length: segmentCount === 0 ? 0 : SAMPLE_COUNT }, (_, sampleIndex) => {
-    const position = ((sampleIndex + SAMPLE_FRACTION) / SAMPLE_COUNT) * segmentCount;
+  return SAMPLE_FRACTIONS.map((fraction) => {
+    const position = fraction * segmentCount;
     return computeSegmentPoint(getSegment(contour, Math.floor(position)), position % 1);
   });
 }
 
-interface Container {
+interface Shape {
+  readonly contour: Contour;
   readonly index: number;
   readonly area: number;
-  readonly segmentRows: BoundsGrid<Segment>;
+  readonly bounds: Bounds;
+  /** Built for the first containment test, which most holes never get. */
+  segmentRows?: BoundsGrid<Segment>;
 }
 
-function containsMajority({ segmentRows }: Container, points: readonly Point[]): boolean {
+function containsMajority(shape: Shape, points: readonly Point[]): boolean {
+  const segmentRows = (shape.segmentRows ??= createSegmentRows(shape.contour, shape.bounds));
   const innerPoints = points.filter((point) => isEnclosedBy(segmentRows.getEntries(point), point));
   return innerPoints.length > points.length / 2;
+}
+
+/** Returns the smallest of the larger shapes in `grid` that surrounds `shape`. */
+function findParent({ contour, area }: Shape, grid: BoundsGrid<Shape>): Shape | undefined {
+  const samples = countSegments(contour) === 0 ? [] : sampleContour(contour);
+  const candidates = new Set<Shape>();
+  for (const point of samples) {
+    for (const candidate of grid.getEntries(point)) {
+      if (candidate.area > area && isWithinBounds(point, candidate.bounds)) {
+        candidates.add(candidate);
+      }
+    }
+  }
+  return [...candidates]
+    .sort((first, second) => first.area - second.area)
+    .find((candidate) => containsMajority(candidate, samples));
+}
+
+function isWithinBounds({ x, y }: Point, { minX, minY, maxX, maxY }: Bounds): boolean {
+  return x >= minX && x <= maxX && y >= minY && y <= maxY;
+}
+
+function computeOverallBounds(shapes: readonly Shape[]): Bounds {
+  const lowerCorners = shapes.map(({ bounds }) => ({ x: bounds.minX, y: bounds.minY }));
+  const upperCorners = shapes.map(({ bounds }) => ({ x: bounds.maxX, y: bounds.maxY }));
+  return computePointBounds(lowerCorners.concat(upperCorners));
 }
 
 /** Returns the nesting of each of `contours`, whatever their winding. An open contour is never a parent. */
 export function computeNesting(contours: readonly Contour[]): Nesting[] {
   const largestFirst = contours
-    .map((contour, index) => ({
+    .map((contour, index): Shape => ({
       contour,
       index,
       area: contour.closed ? Math.abs(computeSignedArea(contour)) : 0,
+      bounds: computeBounds([contour]),
     }))
     .sort((first, second) => second.area - first.area);
   const sideCellCount = Math.ceil(Math.sqrt(contours.length));
-  const grid = new BoundsGrid<Container>(computeBounds(contours), sideCellCount, sideCellCount);
+  const grid = new BoundsGrid<Shape>(
+    computeOverallBounds(largestFirst),
+    sideCellCount,
+    sideCellCount,
+  );
   const nestings = new Array<Nesting>(contours.length);
-  for (const { contour, index, area } of largestFirst) {
-    const samples = sampleContour(contour);
-    const parent = [...new Set(samples.flatMap((point) => grid.getEntries(point)))]
-      .sort((first, second) => first.area - second.area)
-      .find((container) => container.area > area && containsMajority(container, samples));
-    nestings[index] = parent
+  for (const shape of largestFirst) {
+    const parent = findParent(shape, grid);
+    nestings[shape.index] = parent
       ? { parentIndex: parent.index, depth: nestings[parent.index].depth + 1 }
       : { parentIndex: null, depth: 0 };
-    if (area > 0) {
-      const bounds = computeBounds([contour]);
-      grid.insertEntry({ index, area, segmentRows: createSegmentRows(contour, bounds) }, bounds);
+    if (shape.area > 0) {
+      grid.insertEntry(shape, shape.bounds);
     }
   }
   return nestings;

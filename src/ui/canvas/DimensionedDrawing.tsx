@@ -4,17 +4,14 @@ import { View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 're
 
 import { computeBounds } from '../../core/geometry/bounds';
 import type { Contour } from '../../core/geometry/contour';
+import { findExtremes } from '../../core/geometry/extremes';
 import type { Point } from '../../core/geometry/point';
 import type { DrawingUnit } from '../../core/units';
 import { useFormat } from '../../i18n/useFormat';
 import { useTheme } from '../theme';
 import { ContourLayer } from './ContourLayer';
 import { DimensionedCanvas } from './DimensionedCanvas';
-import {
-  createOverallDimensions,
-  findExtremes,
-  useProjectedDimensions,
-} from './dimensions/drawingDimensions';
+import { createOverallDimensions, useProjectedDimensions } from './dimensions/drawingDimensions';
 import { RingLayer } from './RingLayer';
 import { useViewport } from './useViewport';
 import type { ScreenRect } from './viewTransform';

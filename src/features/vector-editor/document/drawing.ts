@@ -1,10 +1,10 @@
 import { computePointBounds, type Bounds } from '../../../core/geometry/bounds';
 import { recognizeCircle, type Circle } from '../../../core/geometry/circle';
 import type { Contour } from '../../../core/geometry/contour';
+import { findExtremes, type Extremes } from '../../../core/geometry/extremes';
 import { computeNesting } from '../../../core/geometry/nesting';
 import type { VectorPath } from '../../../core/vector/vectorDocument';
 import type { CutPath } from '../../../engine/protocol/vectorApi';
-import { findExtremes, type Extremes } from '../../../ui/canvas/dimensions/drawingDimensions';
 
 export interface RoundHole {
   readonly pathId: string;

@@ -1,8 +1,7 @@
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
-import { findExtremePoints } from '../../../core/geometry/bounds';
 import type { Circle } from '../../../core/geometry/circle';
-import { getSegments, type Contour } from '../../../core/geometry/contour';
+import type { Extremes } from '../../../core/geometry/extremes';
 import type { Point } from '../../../core/geometry/point';
 import { RING_RADIUS_PT } from '../RingLayer';
 import type { Viewport } from '../useViewport';
@@ -13,54 +12,16 @@ import type { Dimension, DimensionGeometries, DimensionGeometry } from './dimens
 export const DIMENSION_OFFSET_PT = 27;
 /** Room that a leader and its label need. With less on the left, the leader goes to the right. */
 const LEADER_CLEARANCE_PT = 110;
-/** Points this close to an extreme count as equally extreme, such as both ends of an edge. */
-const EXTREME_TOLERANCE_MM = 1e-3;
-
-/** The outermost point of a drawing on each side. */
-export interface Extremes {
-  readonly left: Point;
-  readonly right: Point;
-  readonly top: Point;
-  readonly bottom: Point;
-}
 
 /** What a dimension measures, in drawing space. */
 export type DimensionAnchor =
   | { readonly kind: 'width' | 'height'; readonly extremes: Extremes }
-  | { readonly kind: 'diameter'; readonly circle: Circle; readonly hasLeader: boolean }
+  | { readonly kind: 'diameter'; readonly circle: Circle; readonly leader: 'up' | 'down' | null }
   | { readonly kind: 'distance'; readonly start: Point; readonly end: Point }
   | { readonly kind: 'marker'; readonly point: Point };
 
 export interface DrawingDimension extends Dimension {
   readonly anchor: DimensionAnchor;
-}
-
-/** Returns the point with the largest `getValue`; among equals, the largest `getTieValue`. */
-function findMaximum(
-  points: readonly Point[],
-  getValue: (point: Point) => number,
-  getTieValue: (point: Point) => number,
-): Point {
-  const maximum = points.reduce((value, point) => Math.max(value, getValue(point)), -Infinity);
-  return points
-    .filter((point) => getValue(point) >= maximum - EXTREME_TOLERANCE_MM)
-    .reduce((best, point) => (getTieValue(point) > getTieValue(best) ? point : best));
-}
-
-/** Returns the extremes nearest to the dimension lines, or null when there is no segment. */
-export function findExtremes(contours: readonly Contour[]): Extremes | null {
-  const points = contours.flatMap(getSegments).flatMap(findExtremePoints);
-  if (points.length === 0) {
-    return null;
-  }
-  const getX = ({ x }: Point): number => x;
-  const getY = ({ y }: Point): number => y;
-  return {
-    left: findMaximum(points, ({ x }) => -x, getY),
-    right: findMaximum(points, getX, getY),
-    top: findMaximum(points, getY, getX),
-    bottom: findMaximum(points, ({ y }) => -y, getX),
-  };
 }
 
 /** Returns the overall width and height, labelled by `formatLength`. */
@@ -102,7 +63,10 @@ function projectAnchor(anchor: DimensionAnchor, transform: ViewTransform): Dimen
   if (anchor.kind === 'diameter') {
     const center = mapToScreen(transform, anchor.circle.center);
     const radius = anchor.circle.radius * transform.scale;
-    const leaderDirection = anchor.hasLeader ? chooseLeaderDirection(center, radius) : null;
+    const leaderDirection = anchor.leader && {
+      ...chooseLeaderDirection(center, radius),
+      y: anchor.leader === 'up' ? -1 : 1,
+    };
     return { kind: 'diameter', center, radius, leaderDirection };
   }
   const top = mapToScreen(transform, anchor.extremes.top);
