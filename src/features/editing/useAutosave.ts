@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { usePlatform } from '../../platform/PlatformContext';
@@ -49,9 +49,9 @@ export function useAutosave<State>(
     }
   }, [haptics, status]);
 
-  return {
-    hasUnsavedChanges: state !== status.savedState,
-    failure: status.failure,
-    flushSave: autosaver.flushSave,
-  };
+  const hasUnsavedChanges = state !== status.savedState;
+  return useMemo(
+    () => ({ hasUnsavedChanges, failure: status.failure, flushSave: autosaver.flushSave }),
+    [hasUnsavedChanges, status.failure, autosaver],
+  );
 }

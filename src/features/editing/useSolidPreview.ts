@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { decodeDisplayMesh, type DisplayMesh } from '../../core/rendering/displayMesh';
 import { useEngine } from '../../engine/client/EngineContext';
@@ -67,12 +67,15 @@ export function useSolidPreview<Source extends SolidSource>(
       );
   }, [engine, runner, source, quality, attemptIndex]);
 
-  return {
-    solid,
-    error,
-    retryBuild: () => {
-      setError(null);
-      setAttemptIndex(attemptIndex + 1);
-    },
-  };
+  return useMemo(
+    () => ({
+      solid,
+      error,
+      retryBuild: () => {
+        setError(null);
+        setAttemptIndex(attemptIndex + 1);
+      },
+    }),
+    [solid, error, attemptIndex],
+  );
 }

@@ -6,15 +6,15 @@ import type { NumericParameterName } from '../../core/presets/parameter';
 import {
   getModelDimensions,
   listActiveParameters,
-  type ParametricModel,
   type PresetId,
 } from '../../core/presets/parametricModel';
 import { DEFAULT_CAMERA_ANGLES, type CameraAngles } from '../../core/rendering/camera';
-import type { DisplayMesh } from '../../core/rendering/displayMesh';
 import type { LengthUnit } from '../../core/units';
 import { useFormat } from '../../i18n/useFormat';
 import type { ModelDimension } from '../../ui/viewer/projectDimensions';
 import { SolidViewer } from '../../ui/viewer/SolidViewer';
+import { useDesignEditor, useModelPreview } from './EditorContext';
+import type { EditorTab } from './EditorTabBar';
 import { getValueLabel } from './labels';
 import { countFractionDigits, createParameterScale } from './parameterScale';
 
@@ -28,29 +28,44 @@ const HOME_ANGLES: Readonly<Record<PresetId, CameraAngles>> = {
 
 interface ModelViewerProps extends Pick<
   ComponentProps<typeof SolidViewer>,
-  'camera' | 'isLoading' | 'isSliding' | 'panelInsets' | 'layerMm'
+  'camera' | 'panelInsets' | 'layerMm'
 > {
-  readonly mesh: DisplayMesh | null;
-  /** The model that `mesh` was built from. */
-  readonly model: ParametricModel | null;
   readonly unit: LengthUnit;
-  readonly showsDimensions: boolean;
-  readonly selectedName: NumericParameterName | null;
+  readonly tab: EditorTab;
   readonly onSelect: (name: NumericParameterName) => void;
 }
 
+interface BuiltModelViewerProps extends ModelViewerProps {
+  readonly isSliding: boolean;
+  readonly selectedName: NumericParameterName | null;
+}
+
 /** The part with its overall dimensions, and that of the selected parameter. */
-export const ModelViewer = memo(function ModelViewer({
-  model,
+export function ModelViewer(props: ModelViewerProps): ReactNode {
+  const { isSliding, rejectedEdit, selectedName } = useDesignEditor();
+  return (
+    <BuiltModelViewer
+      {...props}
+      isSliding={isSliding && !rejectedEdit}
+      selectedName={props.tab === 'dimensions' && !rejectedEdit ? selectedName : null}
+    />
+  );
+}
+
+/** A drag renders it for each rebuild, and not for each tick. */
+const BuiltModelViewer = memo(function BuiltModelViewer({
   unit,
-  showsDimensions,
+  tab,
   selectedName,
   onSelect,
   ...viewerProps
-}: ModelViewerProps): ReactNode {
+}: BuiltModelViewerProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { mesh } = viewerProps;
+  const { solid, error } = useModelPreview();
+  const mesh = solid?.mesh ?? null;
+  const model = solid?.source.model;
+  const showsDimensions = tab !== 'print';
 
   const dimensions = useMemo((): ModelDimension[] => {
     if (!model || !showsDimensions) {
@@ -82,6 +97,8 @@ export const ModelViewer = memo(function ModelViewer({
   return (
     <SolidViewer
       {...viewerProps}
+      mesh={mesh}
+      isLoading={error === null}
       dimensions={dimensions}
       homeAngles={model ? HOME_ANGLES[model.preset] : undefined}
       accessibilityLabel={

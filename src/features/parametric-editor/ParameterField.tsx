@@ -1,18 +1,30 @@
-import { memo, type ComponentProps, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { NumericParameterName } from '../../core/presets/parameter';
+import type { LengthUnit } from '../../core/units';
 import { NumericField } from '../../ui/components/NumericField';
+import { useStableCallback } from '../../ui/components/useStableCallback';
+import { useDesignEditor } from './EditorContext';
+import { useParameterValue } from './useParameterValue';
 
-interface ParameterFieldProps extends Omit<ComponentProps<typeof NumericField>, 'onPress'> {
+/** A drag then renders only the field that it changes. */
+const MemoizedField = memo(NumericField);
+
+interface ParameterFieldProps {
   readonly name: NumericParameterName;
+  readonly unit: LengthUnit;
   readonly onPress: (name: NumericParameterName) => void;
 }
 
-/** Memoised, so that a drag renders only the field that it changes. */
-export const ParameterField = memo(function ParameterField({
-  name,
-  onPress,
-  ...field
-}: ParameterFieldProps): ReactNode {
-  return <NumericField {...field} onPress={() => onPress(name)} />;
-});
+export function ParameterField({ name, unit, onPress }: ParameterFieldProps): ReactNode {
+  const { selectedName, rejectedEdit } = useDesignEditor();
+
+  return (
+    <MemoizedField
+      {...useParameterValue(name, unit)}
+      isSelected={name === selectedName}
+      isInvalid={name === rejectedEdit?.problem.parameter}
+      onPress={useStableCallback(() => onPress(name))}
+    />
+  );
+}

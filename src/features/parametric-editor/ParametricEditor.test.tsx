@@ -68,6 +68,14 @@ describe('editing', () => {
     expect(getFieldValue('Width')).toBe('63.5 mm');
   });
 
+  test('a length in millimetres is typed on the decimal pad', async () => {
+    await openParametricProject(ENCLOSURE);
+
+    pressButton('Width');
+
+    expect(screen.getByDisplayValue('80.0')).toHaveProp('keyboardType', 'decimal-pad');
+  });
+
   test('a gear shows the diameters of its teeth and module', async () => {
     await openParametricProject(createModel('spur_gear'));
 

@@ -9,7 +9,8 @@ import type { ParametricContent, ParametricProject } from './useParametricProjec
 /** Thumbnails occupy the engine for up to a second, so they wait for a pause longer than a swipe's. */
 const SUMMARY_DELAY_MS = 2500;
 
-interface ParametricAutosave extends Autosave {
+interface ParametricAutosave {
+  readonly autosave: Autosave;
   /** Whether the project is new and has nothing to keep yet. */
   readonly isUntouched: boolean;
   /** Stores the project, also when it is untouched, and then calls `onExport`. */
@@ -57,7 +58,7 @@ export function useParametricAutosave(
   }, [exportRequestCount]);
 
   return {
-    ...autosave,
+    autosave,
     isUntouched: project.isNew && content === initialContent,
     requestExport: () => setExportRequestCount(exportRequestCount + 1),
   };

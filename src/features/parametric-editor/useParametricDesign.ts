@@ -22,15 +22,8 @@ export interface RejectedEdit {
   readonly problem: ParameterProblem;
 }
 
-/** It changes only with its values, and every function keeps its identity. */
-export interface DesignEditor {
-  /** Always valid. */
-  readonly design: ParametricDesign;
-  readonly rejectedEdit: RejectedEdit | null;
-  readonly selectedName: NumericParameterName;
-  readonly isSliding: boolean;
-  readonly canUndo: boolean;
-  readonly canRedo: boolean;
+/** The object and every function keep their identity. */
+export interface DesignActions {
   /** Discards the rejected edit of another parameter. */
   readonly selectParameter: (name: NumericParameterName) => void;
   readonly selectPreset: (preset: PresetId) => void;
@@ -42,6 +35,20 @@ export interface DesignEditor {
   readonly discardRejectedEdit: () => void;
   readonly undoEdit: () => void;
   readonly redoEdit: () => void;
+}
+
+/** It changes only with its values. */
+export interface DesignEditor {
+  /** Always valid. */
+  readonly design: ParametricDesign;
+  readonly rejectedEdit: RejectedEdit | null;
+  /** What the fields show: the model of `rejectedEdit`, or else that of `design`. */
+  readonly shownModel: ParametricModel;
+  readonly selectedName: NumericParameterName;
+  readonly isSliding: boolean;
+  readonly canUndo: boolean;
+  readonly canRedo: boolean;
+  readonly actions: DesignActions;
 }
 
 export function useParametricDesign(initialDesign: ParametricDesign): DesignEditor {
@@ -118,7 +125,16 @@ export function useParametricDesign(initialDesign: ParametricDesign): DesignEdit
   });
 
   return useMemo(
-    () => ({ ...actions, design, rejectedEdit, selectedName, isSliding, canUndo, canRedo }),
-    [actions, design, rejectedEdit, selectedName, isSliding, canUndo, canRedo],
+    () => ({
+      actions,
+      design,
+      rejectedEdit,
+      shownModel,
+      selectedName,
+      isSliding,
+      canUndo,
+      canRedo,
+    }),
+    [actions, design, rejectedEdit, shownModel, selectedName, isSliding, canUndo, canRedo],
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { PrintSettings } from '../../core/print/printSettings';
 import type { PrintFieldName } from './printFields';
@@ -15,10 +15,13 @@ export function usePrintHelper(initialSettings: PrintSettings): PrintHelper {
   const [settings, setSettings] = useState(initialSettings);
   const [selectedName, selectField] = useState<PrintFieldName>('infillPct');
 
-  return {
-    settings,
-    selectedName,
-    selectField,
-    changeSettings: (changes) => setSettings((current) => ({ ...current, ...changes })),
-  };
+  return useMemo(
+    () => ({
+      settings,
+      selectedName,
+      selectField,
+      changeSettings: (changes) => setSettings((current) => ({ ...current, ...changes })),
+    }),
+    [settings, selectedName],
+  );
 }

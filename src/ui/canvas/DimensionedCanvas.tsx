@@ -1,12 +1,14 @@
 import { Canvas } from '@shopify/react-native-skia';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
+import { useStableCallback } from '../components/useStableCallback';
+import { useStableValue } from '../components/useStableValue';
 import { useTheme } from '../theme';
 import type { Dimension, DimensionGeometries } from './dimensions/dimension';
 import { DimensionLabel } from './dimensions/DimensionLabel';
-import { DimensionLine } from './dimensions/DimensionLine';
+import { DimensionLine, type LineStyle } from './dimensions/DimensionLine';
 import {
   layoutDimension,
   type DimensionLayout,
@@ -20,15 +22,40 @@ interface DimensionedCanvasProps {
   readonly children?: ReactNode;
 }
 
+interface LineCanvasProps extends Pick<DimensionedCanvasProps, 'children'> {
+  readonly lineStyles: readonly LineStyle[];
+  readonly layouts: DerivedValue<DimensionLayouts>;
+}
+
+const LineCanvas = memo(function LineCanvas({
+  lineStyles,
+  layouts,
+  children,
+}: LineCanvasProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Canvas style={styles.canvas}>
+      {children}
+      {lineStyles.map((lineStyle) => (
+        <DimensionLine key={lineStyle.id} {...lineStyle} layouts={layouts} colors={colors} />
+      ))}
+    </Canvas>
+  );
+});
+
 /** A transparent Skia canvas that fills its parent, with dimension lines and their labels on top. */
 export function DimensionedCanvas({
   dimensions,
   geometries,
   children,
 }: DimensionedCanvasProps): ReactNode {
-  const { colors } = useTheme();
   const [labelWidths, setLabelWidths] = useState<Readonly<Record<string, number | undefined>>>({});
-  const entries = dimensions.map(({ id, variant }) => ({ id, variant, width: labelWidths[id] }));
+  // A label's text changes throughout a drag, which must not rebuild the Skia tree.
+  const lineStyles = useStableValue(dimensions.map(({ id, variant }) => ({ id, variant })));
+  const entries = useMemo(
+    () => lineStyles.map((lineStyle) => ({ ...lineStyle, width: labelWidths[lineStyle.id] })),
+    [lineStyles, labelWidths],
+  );
   const layouts = useDerivedValue<DimensionLayouts>(() => {
     const layoutsById: Record<string, DimensionLayout> = {};
     for (const { id, variant, width } of entries) {
@@ -39,27 +66,29 @@ export function DimensionedCanvas({
     }
     return layoutsById;
   });
-  const setLabelWidth = (id: string, width: number): void =>
-    setLabelWidths((widths) => (widths[id] === width ? widths : { ...widths, [id]: width }));
+  const setLabelWidth = useCallback(
+    (id: string, width: number) =>
+      setLabelWidths((widths) => (widths[id] === width ? widths : { ...widths, [id]: width })),
+    [],
+  );
+  const pressLabel = useStableCallback((id: string) =>
+    dimensions.find((dimension) => dimension.id === id)?.onPress?.(),
+  );
 
   return (
     <View style={[styles.container, { direction: 'ltr' }]}>
-      <Canvas style={styles.canvas}>
+      <LineCanvas lineStyles={lineStyles} layouts={layouts}>
         {children}
-        {dimensions.map((dimension) => (
-          <DimensionLine
-            key={dimension.id}
-            dimension={dimension}
-            layouts={layouts}
-            colors={colors}
-          />
-        ))}
-      </Canvas>
-      {dimensions.map((dimension) => (
+      </LineCanvas>
+      {dimensions.map(({ id, label, variant, accessibilityLabel, onPress }) => (
         <DimensionLabel
-          key={dimension.id}
-          dimension={dimension}
+          key={id}
+          id={id}
+          label={label}
+          variant={variant}
+          accessibilityLabel={accessibilityLabel}
           layouts={layouts}
+          onPress={onPress && pressLabel}
           onWidthChange={setLabelWidth}
         />
       ))}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorToken } from '../../core/rendering/colors';
+import { useStableValue } from '../components/useStableValue';
 import { LARGE_TEXT_FONT_SCALE, useTextStyle, useTheme } from '../theme';
 import {
   isOutsideLimits,
@@ -21,6 +22,7 @@ const NUMBER_WIDTH = 56;
 const OVERSCAN_WIDTH = 420;
 
 export interface RulerAppearance {
+  /** When it keeps its identity, most steps of a drag render no tick. */
   readonly formatTick: (value: number) => string;
   /** One count for each tick from `range.min`. Bars above the value are drawn in the accent. */
   readonly histogram?: readonly number[];
@@ -70,13 +72,24 @@ function createHistogramBar(
 }
 
 /** The scrolling strip of ticks and numbers. Its parent centres it on the indicator. */
-export function RulerTicks(props: RulerTicksProps): ReactNode {
+export function RulerTicks({ range, validRange, value, ...props }: RulerTicksProps): ReactNode {
+  // The drawn range moves by whole major intervals. Only a histogram's colours follow each step.
+  const majorStep = range.tickStep * range.majorTickInterval;
+  return (
+    <TickStrip
+      {...props}
+      {...useStableValue({ range, validRange })}
+      value={props.histogram ? value : Math.round(value / majorStep) * majorStep}
+    />
+  );
+}
+
+const TickStrip = memo(function TickStrip(props: RulerTicksProps): ReactNode {
   const { range, value, pitch, position, histogram, formatTick } = props;
   const { tickStep, majorTickInterval } = range;
   const { colors } = useTheme();
   const numberStyle = useTextStyle('label', 400);
   const sideTickCount = Math.ceil(OVERSCAN_WIDTH / pitch);
-  // The drawn range moves by whole major intervals, so most steps of a drag redraw no path.
   const centerIndex = Math.round(value / tickStep / majorTickInterval) * majorTickInterval;
   const firstIndex = centerIndex - sideTickCount;
   const indices = listTickIndices(range, firstIndex, firstIndex + 2 * sideTickCount);
@@ -128,7 +141,7 @@ export function RulerTicks(props: RulerTicksProps): ReactNode {
         ))}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { width: 0, height: '100%', alignItems: 'flex-start', pointerEvents: 'none' },

@@ -96,6 +96,19 @@ export function SolidViewer({
     });
   }, [loop, scene, dimensions, geometries]);
 
+  const surface = useMemo(
+    () => (
+      <GLView
+        // A native context keeps the size that it was created with.
+        key={[width, height, attemptIndex].join()}
+        testID="solid-surface"
+        onContextCreate={loop.attachContext}
+        onLayout={loop.requestFrame}
+        style={styles.surface}
+      />
+    ),
+    [loop, width, height, attemptIndex],
+  );
   const areaStyle = area && { top: area.y, start: area.x, width: area.width, height: area.height };
 
   return (
@@ -107,14 +120,7 @@ export function SolidViewer({
           accessibilityLabel={accessibilityLabel}
           style={StyleSheet.absoluteFill}
         >
-          <GLView
-            // A native context keeps the size that it was created with.
-            key={[width, height, attemptIndex].join()}
-            testID="solid-surface"
-            onContextCreate={loop.attachContext}
-            onLayout={loop.requestFrame}
-            style={styles.surface}
-          />
+          {surface}
         </View>
       </GestureDetector>
       {!hasFailed && <DimensionedCanvas dimensions={dimensions} geometries={geometries} />}

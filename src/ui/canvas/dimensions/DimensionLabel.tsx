@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
@@ -17,16 +17,20 @@ import type { DimensionLayouts } from './layoutDimension';
 const BOX_WIDTH = 240;
 const HIDDEN_POSITION = { x: -BOX_WIDTH, y: -BOX_WIDTH };
 
-interface DimensionLabelProps {
-  readonly dimension: Dimension;
+interface DimensionLabelProps extends Omit<Dimension, 'onPress'> {
   readonly layouts: DerivedValue<DimensionLayouts>;
+  readonly onPress?: (id: string) => void;
   readonly onWidthChange: (id: string, width: number) => void;
 }
 
 /** A dimension's text. It is native text, so it has every script's glyphs and bidirectional order. */
-export function DimensionLabel({
-  dimension: { id, label, variant, accessibilityLabel, onPress },
+export const DimensionLabel = memo(function DimensionLabel({
+  id,
+  label,
+  variant,
+  accessibilityLabel,
   layouts,
+  onPress,
   onWidthChange,
 }: DimensionLabelProps): ReactNode {
   const { colors } = useTheme();
@@ -53,7 +57,7 @@ export function DimensionLabel({
           role={onPress && 'button'}
           accessibilityLabel={accessibilityLabel}
           disabled={!onPress}
-          onPress={onPress}
+          onPress={() => onPress?.(id)}
           hitSlop={spacing.md}
           onLayout={({ nativeEvent }) => onWidthChange(id, nativeEvent.layout.width)}
           style={[
@@ -75,7 +79,7 @@ export function DimensionLabel({
       </View>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // It has no area, because an animated view ignores `box-none` in a browser and would block drags.

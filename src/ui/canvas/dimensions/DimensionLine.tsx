@@ -6,16 +6,16 @@ import type { Colors } from '../../../core/rendering/colors';
 import { VARIANT_COLOR_TOKENS, type Dimension } from './dimension';
 import { HIDDEN_LAYOUT, type DimensionLayouts } from './layoutDimension';
 
-interface DimensionLineProps {
-  readonly dimension: Dimension;
+export type LineStyle = Pick<Dimension, 'id' | 'variant'>;
+
+interface DimensionLineProps extends LineStyle {
   readonly layouts: DerivedValue<DimensionLayouts>;
   /** A prop, because React context does not reach into a Skia canvas. */
   readonly colors: Colors;
 }
 
 /** The Skia part of a dimension: its lines and arrowheads. */
-export function DimensionLine({ dimension, layouts, colors }: DimensionLineProps): ReactNode {
-  const { id, variant } = dimension;
+export function DimensionLine({ id, variant, layouts, colors }: DimensionLineProps): ReactNode {
   const layout = useDerivedValue(() => layouts.get()[id] ?? HIDDEN_LAYOUT);
   const line = useDerivedValue(() => layout.get().line);
   const leader = useDerivedValue(() => layout.get().leader);

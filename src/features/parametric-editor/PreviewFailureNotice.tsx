@@ -1,0 +1,19 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { InlineNotice } from '../../ui/components/InlineNotice';
+import { useModelPreview } from './EditorContext';
+
+/** Offers Retry after a failed rebuild, and renders nothing otherwise. */
+export function PreviewFailureNotice(): ReactNode {
+  const { t } = useLingui();
+  const { error, retryBuild } = useModelPreview();
+
+  return error === null ? null : (
+    <InlineNotice
+      tone="error"
+      message={t`The preview couldn’t be updated. Your values are kept.`}
+      action={{ label: t`Retry`, onPress: retryBuild }}
+    />
+  );
+}
