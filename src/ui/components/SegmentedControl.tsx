@@ -18,6 +18,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const INSET = 3;
+/** On a small phone, more segments than this fit their translated labels only in smaller type. */
+const MAX_FULL_SIZE_SEGMENT_COUNT = 3;
 
 export interface Segment<Value extends string> {
   readonly value: Value;
@@ -44,8 +46,9 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isSmallPhone } = useLayout();
   const { haptics } = usePlatform();
+  const isCrowded = isSmallPhone && !isLargeText && segments.length > MAX_FULL_SIZE_SEGMENT_COUNT;
 
   function selectSegment(nextValue: Value): void {
     if (nextValue !== value) {
@@ -83,7 +86,7 @@ export function SegmentedControl<Value extends string>({
             <SegmentHighlight isSelected={isSelected} />
             {segment.icon && <Icon icon={segment.icon} color={color} size={18} />}
             <Text
-              variant="bodyStrong"
+              variant={isCrowded ? 'caption' : 'bodyStrong'}
               color={color}
               weight={isSelected ? 600 : 500}
               align="center"
