@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { ConfirmationSheet } from '../../ui/components/ConfirmationSheet';
 import type { Autosave } from './useAutosave';
@@ -13,9 +13,17 @@ export function UnsavedChangesGuard({ autosave }: { readonly autosave: Autosave 
   const { t } = useLingui();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isSavingRef = useRef(false);
 
   usePreventRemove(autosave.hasUnsavedChanges, async ({ data: { action } }) => {
-    if (await autosave.flushSave()) {
+    // The second action of a double tap would close the screen below this one.
+    if (isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
+    const isSaved = await autosave.flushSave();
+    isSavingRef.current = false;
+    if (isSaved) {
       navigation.dispatch(action);
     } else {
       setBlockedAction(action);
