@@ -28,7 +28,7 @@ function measureBracketDistanceMm(point: Point): number {
 const BRACKET: SceneObject = {
   widthMm: BOUNDS.width,
   heightMm: BOUNDS.height,
-  thicknessMm: 3,
+  thicknessMm: 1.5,
   cornerRadiusMm: 0,
   center: { x: -48, y: -5 },
   angleDeg: 11,

@@ -1,8 +1,10 @@
 import type { Page } from 'playwright-core';
 
 import { computeBounds, getBoundsCenter } from '../../../src/core/geometry/bounds';
+import type { Contour } from '../../../src/core/geometry/contour';
+import type { Point } from '../../../src/core/geometry/point';
 import {
-  BRACKET_WIDTH_MM,
+  BROKEN_BRACKET,
   BROKEN_BRACKET_PHOTO_PATH,
   INTACT_BRACKET,
 } from '../../../test/support/bracketShape';
@@ -18,8 +20,8 @@ import { SMALL_PHONE_SIZE } from '../openPreview';
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
-/** The width into which a 390 pt screen fits the drawing. */
-const FRAME_WIDTH_PT = 286;
+/** The area into which a 390 × 844 screen fits the drawing. */
+const FRAME = { left: 42, top: 176, width: 286, toolbarGap: 28 };
 const CAMERA_DURATION_MS = 700;
 /** A tap is reported once it cannot be the first of a double tap. */
 const TAP_DELAY_MS = 500;
@@ -42,28 +44,24 @@ async function chooseOption(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('radio', { name }).last().click();
 }
 
-/**
- * Returns the screen position of a point of the intact bracket. The
- * fitted drawing is as wide as its frame, and the height label is level with its centre.
- */
-async function locateBracketPoint(page: Page, x: number, y: number) {
+/** Returns the screen position of a point of `shape`, which is fitted above the toolbar. */
+async function locatePoint(page: Page, shape: readonly Contour[], { x, y }: Point): Promise<Point> {
   await page.waitForTimeout(CAMERA_DURATION_MS);
-  const [widthLabel, heightLabel] = await Promise.all(
-    ['Type the width', 'Type the height'].map((name) => page.getByLabel(name).boundingBox()),
-  );
-  if (!widthLabel || !heightLabel) {
-    throw new Error('The overall dimensions are not visible');
+  const undoButton = await page.getByRole('button', { name: 'Undo' }).boundingBox();
+  if (!undoButton) {
+    throw new Error('The toolbar is not visible');
   }
-  const centerY = getBoundsCenter(computeBounds(INTACT_BRACKET)).y;
-  const scale = FRAME_WIDTH_PT / BRACKET_WIDTH_MM;
+  const bounds = computeBounds(shape);
+  const scale = FRAME.width / bounds.width;
+  const frameCenterY = (FRAME.top + undoButton.y - FRAME.toolbarGap) / 2;
   return {
-    x: widthLabel.x + widthLabel.width / 2 + x * scale,
-    y: heightLabel.y + heightLabel.height / 2 - (y - centerY) * scale,
+    x: FRAME.left + (x - bounds.minX) * scale,
+    y: frameCenterY - (y - getBoundsCenter(bounds).y) * scale,
   };
 }
 
-async function tapBracket(page: Page, x: number, y: number): Promise<void> {
-  const point = await locateBracketPoint(page, x, y);
+async function tapBracket(page: Page, x: number, y: number, shape = INTACT_BRACKET): Promise<void> {
+  const point = await locatePoint(page, shape, { x, y });
   await page.mouse.click(point.x, point.y);
   await page.waitForTimeout(TAP_DELAY_MS);
 }
@@ -99,7 +97,7 @@ async function showRepair(context: SceneContext): Promise<void> {
   await openTool(page, 'Add slot');
   await tapBracket(page, 0, -9);
   await saveScreenshot('slot');
-  const slot = await locateBracketPoint(page, 0, -9);
+  const slot = await locatePoint(page, INTACT_BRACKET, { x: 0, y: -9 });
   await dragAndHold(page, slot, { ...slot, y: slot.y + 40 });
   await page.mouse.up();
   await waitForText(page, 'Lines cross');
@@ -116,7 +114,11 @@ async function showCutting(context: SceneContext): Promise<void> {
   await pressButton(page, 'Next node');
   await saveScreenshot('nodes');
   await pressButton(page, 'Bridge a gap');
+  await tapBracket(page, 0, 40, BROKEN_BRACKET);
+  await tapBracket(page, 32.5, -4, BROKEN_BRACKET);
+  await tapBracket(page, 42.5, -24, BROKEN_BRACKET);
   await saveScreenshot('bridge');
+  await pressButton(page, 'Undo');
   await pressButton(page, 'Done');
   await mirrorBracket(context);
   await openTool(page, 'Flip and rotate');

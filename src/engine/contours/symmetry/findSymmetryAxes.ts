@@ -30,6 +30,10 @@ const CANDIDATE_COUNT = 24;
 /** Share of the edges that must land on edges. A lower value accepts more damage, and accidents. */
 const MIN_SCORE = 0.5;
 const MAX_AXIS_COUNT = 4;
+/** The holes of a perforated plate would slow the search and outvote its outline. */
+const MAX_CONTOUR_COUNT = 60;
+/** Covers the spread of equal holes in a trace. */
+const EQUAL_LENGTH_RATIO = 1.1;
 
 /** Hough transform: each pair of samples with mirrored tangents votes for its perpendicular bisector. */
 function voteForAxes(samples: readonly EdgeSample[], center: Point, size: number): Line[] {
@@ -77,6 +81,13 @@ function removeDuplicates(bestFirst: readonly ScoredAxis[], size: number): Line[
   return axes;
 }
 
+/** Returns the longest contours. A set of equal ones is kept or dropped whole, which keeps symmetry. */
+function selectMainContours(contours: readonly Contour[]): readonly Contour[] {
+  const lengths = contours.map((contour) => computeTotalLength(getSegments(contour)));
+  const cutoffLength = [...lengths].sort((first, second) => second - first).at(MAX_CONTOUR_COUNT);
+  return contours.filter((_, index) => lengths[index] > (cutoffLength ?? 0) * EQUAL_LENGTH_RATIO);
+}
+
 function computeMirroredArea(contours: readonly Contour[], axis: Line): number {
   const loops = contours
     .flatMap((contour) => mirrorContour(contour, axis))
@@ -89,10 +100,11 @@ function computeMirroredArea(contours: readonly Contour[], axis: Line): number {
 }
 
 /**
- * Returns the axes about which most of `contours` is symmetric, best first. A break removes
+ * Returns the axes about which most of `allContours` is symmetric, best first. A break removes
  * material, so each axis is directed to have the side with the larger outline on its left.
  */
-export function findSymmetryAxes(contours: readonly Contour[]): Line[] {
+export function findSymmetryAxes(allContours: readonly Contour[]): Line[] {
+  const contours = selectMainContours(allContours);
   const segments = contours.flatMap(getSegments);
   const bounds = computeBounds(contours);
   const size = Math.hypot(bounds.width, bounds.height);

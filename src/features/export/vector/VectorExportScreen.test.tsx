@@ -136,3 +136,42 @@ test('a drawing without an enabled contour has nothing to export', async () => {
 
   expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
 });
+
+test('the format PDF gives a PDF file', async () => {
+  await renderExport();
+
+  pressControl('radio', 'PDF');
+
+  const { fileName, content } = await saveFile();
+  expect([fileName, content.toString('latin1', 0, 5)]).toEqual(['Plate.pdf', '%PDF-']);
+});
+
+describe('a drawing without a reference', () => {
+  const calibration = { reference: { method: 'none' }, thicknessMm: null } as const;
+
+  test('cannot be exported as a PDF', async () => {
+    await renderExport({ calibration });
+
+    pressControl('radio', 'PDF');
+
+    expect(screen.getByRole('button', { name: 'Save to files' })).toBeDisabled();
+  });
+
+  test('is exported in millimetres once a length was typed', async () => {
+    await renderExport({ calibration, hasTypedScale: true });
+
+    pressControl('radio', 'SVG');
+
+    expect(String((await saveFile()).content)).toContain('width="50mm"');
+  });
+});
+
+test('without the bit offset, a router file has the size of the part', async () => {
+  await renderExport({ router: { bitDiameterMm: 6, hasDogbones: true } });
+  pressControl('radio', 'SVG');
+
+  pressControl('switch', 'Offset for the bit');
+  await screen.findByLabelText('Drawing, 50.0 mm wide and 50.0 mm high');
+
+  expect(String((await saveFile()).content)).toContain('width="50mm"');
+});

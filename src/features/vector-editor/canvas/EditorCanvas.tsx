@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { Path, type SkImage } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -86,6 +86,11 @@ export function EditorCanvas({
   const nodeTool = useNodeTool(editor, viewport, tab === 'nodes');
   const regionControls = useRegionTool(editor, viewport, regionTool);
   const holeDrag = useHoleDrag(editor, viewport, holePath);
+  // A press on a dimension's label also reaches the canvas, later and with the earlier callback.
+  const isLockedRef = useRef(isLocked);
+  useLayoutEffect(() => {
+    isLockedRef.current = isLocked;
+  }, [isLocked]);
 
   /** A hole opens its tool, except where a tap has another use: to switch it off, or to see its cut. */
   function selectContourAt(point: Point, scale: number): void {
@@ -105,6 +110,9 @@ export function EditorCanvas({
   }
 
   function handleTap(screenPoint: ScreenPoint): void {
+    if (isLockedRef.current) {
+      return;
+    }
     const transform = viewport.getTransform();
     const point = mapFromScreen(transform, screenPoint);
     if (regionTool) {

@@ -10,6 +10,7 @@ import { ConstantStroke } from '../../../ui/canvas/ConstantStroke';
 import { ContentGroup } from '../../../ui/canvas/ContentGroup';
 import { ContourLayer } from '../../../ui/canvas/ContourLayer';
 import { createContourPath } from '../../../ui/canvas/createContourPath';
+import { RingLayer } from '../../../ui/canvas/RingLayer';
 import type { Viewport } from '../../../ui/canvas/useViewport';
 import type { Drawing } from '../document/drawing';
 import type { Cut } from '../useCutPlan';
@@ -86,6 +87,10 @@ function ExaggeratedCut({
 export function KerfLayers(props: KerfLayersProps): ReactNode {
   const { viewport, colors, drawing, cut, isOverPhoto } = props;
   const finishedDrawing = cut.finishedDrawing ?? drawing;
+  // A missed corner is only a few points long at the fitted zoom.
+  const unreachablePoints = cut.unreachableEdges.map(
+    ({ vertices }) => vertices[Math.floor(vertices.length / 2)],
+  );
   const { transform } = viewport;
   const offsetMm = cut.kerfMm / 2;
   const canExaggerate = cut.drawing !== null && offsetMm > 0 && !isOverPhoto;
@@ -127,6 +132,7 @@ export function KerfLayers(props: KerfLayersProps): ReactNode {
         widthPt={UNREACHABLE_WIDTH_PT}
         haloColor={colors.warningSubtle}
       />
+      <RingLayer viewport={viewport} points={unreachablePoints} color={colors.warning} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 
 import { computeBounds, getBoundsCenter } from '../../../core/geometry/bounds';
-import { recognizeCircle } from '../../../core/geometry/circle';
+import { recognizeCircle, type Circle } from '../../../core/geometry/circle';
 import { MIN_SEGMENT_LENGTH_MM } from '../../../core/geometry/editing/nodes';
 import { isSlot } from '../../../core/geometry/hole';
 import { convertToUnit } from '../../../core/units';
@@ -49,6 +49,7 @@ export function useDimensions(
   // The Kerf tab measures the cut path, which a caliper cannot.
   const entries = tab === 'kerf' ? null : lengthEntries;
   const hasCollapseMarkers = tab === 'kerf' && cut.collapsedPathIds.size > 0;
+  const hasFaultMarks = hasCollapseMarkers || (tab === 'kerf' && cut.unreachableEdges.length > 0);
 
   function formatOverallLength(lengthMm: number): string {
     if (uncertaintyMm === null) {
@@ -57,7 +58,7 @@ export function useDimensions(
     // Rounded up, so that the displayed bound still holds.
     const digits = getLengthFractionDigits(unit);
     const bound = Math.ceil(convertToUnit(uncertaintyMm, unit) * 10 ** digits) / 10 ** digits;
-    return `${format.formatLengthValue(lengthMm, unit)} ± ${format.formatMeasurement(bound, unit, digits)}`;
+    return format.formatTolerance(convertToUnit(lengthMm, unit), bound, unit);
   }
 
   function formatDiameter(radiusMm: number): string {
@@ -116,6 +117,19 @@ export function useDimensions(
 
   function createHoleDimensions(): DrawingDimension[] {
     const selectedPathId = selection?.nodeIndex === null ? selection.pathId : null;
+    const chooseLeader = (
+      pathId: string,
+      { center }: Circle,
+      index: number,
+    ): 'up' | 'down' | null => {
+      if (selectedPathId === null) {
+        return index === 0 && !hasFaultMarks ? 'down' : null;
+      }
+      // Below a low hole, the label would slip under the toolbar.
+      const isLow = bounds !== null && center.y < getBoundsCenter(bounds).y;
+      const direction = isLow ? 'up' : 'down';
+      return pathId === selectedPathId ? direction : null;
+    };
     const labelCount = tab === 'trace' || tab === 'kerf' ? MAX_HOLE_LABEL_COUNT : 0;
     const holes = roundHoles.filter(
       ({ pathId }, index) => index < labelCount || pathId === selectedPathId,
@@ -135,9 +149,7 @@ export function useDimensions(
       anchor: {
         kind: 'diameter',
         circle,
-        hasLeader:
-          (index === 0 && !hasCollapseMarkers && selectedPathId === null) ||
-          pathId === selectedPathId,
+        leader: chooseLeader(pathId, circle, index),
       },
     }));
   }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { isSlot } from '../../../../core/geometry/hole';
+import type { Point } from '../../../../core/geometry/point';
 import { NumericField } from '../../../../ui/components/NumericField';
 import { NumericFieldRow } from '../../../../ui/components/NumericFieldRow';
 import { isOnMaterial, moveHole, resizeHoles, type HolePath } from '../../document/holeEdits';
@@ -33,7 +34,10 @@ export function HoleFields({
   } as const;
 
   function typePosition(axis: 'x' | 'y'): void {
-    const getCenter = (distance: number) => ({ ...hole.center, [axis]: origin[axis] + distance });
+    const getCenter = (distance: number): Point => ({
+      ...hole.center,
+      [axis]: origin[axis] + distance,
+    });
     typeLength({
       label: positionLabels[axis],
       lengthMm: hole.center[axis] - origin[axis],
