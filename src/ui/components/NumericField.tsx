@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { MeasurementUnit } from '../../i18n/measurementUnits';
 import { useFormat } from '../../i18n/useFormat';
 import { useTheme } from '../theme';
 import { FIELD_LABEL_COLORS, fieldStyles, getFieldColors } from './fieldStyles';
+import { FieldRevealContext } from './ScrollingFieldRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,6 +38,13 @@ export function NumericField({
   const { t } = useLingui();
   const { colors } = useTheme();
   const format = useFormat();
+  const revealField = use(FieldRevealContext);
+  useEffect(() => {
+    if (isSelected) {
+      revealField?.();
+    }
+  }, [isSelected, revealField]);
+
   const validState = isSelected ? 'selected' : 'default';
   const state = isInvalid ? 'invalid' : validState;
   const valueText = value === null ? EMPTY_VALUE_TEXT : format.formatNumber(value, fractionDigits);
