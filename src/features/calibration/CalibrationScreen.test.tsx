@@ -183,6 +183,15 @@ describe('handles', () => {
 
     expect((await saveWith('Continue')).mmPerPx).toBe(100 / 404);
   });
+
+  test('a tap on a handle and a tap on the photo move the handle', async () => {
+    const { saveWith } = await renderCalibration(BLANK, STORED_RULER);
+
+    await tapScreenPoint({ x: 505, y: 95 });
+    await tapScreenPoint({ x: 300, y: 100 });
+
+    expect((await saveWith('Continue')).mmPerPx).toBe(100 / 200);
+  });
 });
 
 describe('typed lengths', () => {

@@ -21,6 +21,7 @@ import { HandleList } from './HandleList';
 import { Magnifier } from './Magnifier';
 import { formatOutline, OutlineLayer } from './OutlineLayer';
 import { useHandleDrag } from './useHandleDrag';
+import { useHandleTap } from './useHandleTap';
 import { usePhotoViewport } from './usePhotoViewport';
 import { useReferenceDimensions } from './useReferenceDimensions';
 
@@ -64,7 +65,17 @@ export function CalibrationCanvas({
     [alternatives, dispatch, getTransform],
   );
   const { handles, dragHandler } = useHandleDrag({ viewport, photo, points, onMove: moveHandle });
-  const gesture = useViewportGesture(viewport, { dragHandler, onTap: selectCandidateAt });
+  const { kind } = draft;
+  const tapHandle = useHandleTap({ handles, viewport, photo, kind, points, onMove: moveHandle });
+  const onTap = useCallback(
+    (screenPoint: ScreenPoint) => {
+      if (!tapHandle(screenPoint)) {
+        selectCandidateAt(screenPoint);
+      }
+    },
+    [selectCandidateAt, tapHandle],
+  );
+  const gesture = useViewportGesture(viewport, { dragHandler, onTap });
 
   const { screenPoints } = handles;
   const outline = useDerivedValue(() => formatOutline(screenPoints.get()));

@@ -24,7 +24,7 @@ export interface Handles {
   readonly screenPoints: DerivedValue<readonly ScreenPoint[]>;
   /** The handle that is being dragged, or that was dragged last. */
   readonly activeIndex: SharedValue<number>;
-  /** Rises to 1 when a drag starts, and falls to 0 when it ends. */
+  /** Rises to 1 when a drag starts, and falls to 0 when it ends. A tapped handle holds it at 1. */
   readonly dragProgress: SharedValue<number>;
 }
 
