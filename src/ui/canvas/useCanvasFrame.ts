@@ -15,16 +15,16 @@ export function useCanvasFrame(
   panelInsets: PanelInsets | null,
   marginsBySize: Readonly<Record<'regular' | 'smallPhone', Margins>>,
 ): ScreenRect | null {
-  const { width, height, isSmallPhone } = useLayout();
+  const { width, height, isSmallPhone, isShort } = useLayout();
   const topBarHeight = useTopBarHeight();
-  const margins = marginsBySize[isSmallPhone || width > height ? 'smallPhone' : 'regular'];
+  const margins = marginsBySize[isSmallPhone || isShort ? 'smallPhone' : 'regular'];
 
   return useMemo(() => {
     if (!panelInsets) {
       return null;
     }
     const x = panelInsets.left + margins.left;
-    const y = topBarHeight + margins.top;
+    const y = topBarHeight + (panelInsets.top ?? 0) + margins.top;
     return {
       x,
       y,

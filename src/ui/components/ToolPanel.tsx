@@ -15,6 +15,8 @@ const MAX_HEIGHT_FRACTION = { smallPhone: 0.5, phone: 0.6 };
 
 /** The physical edges of the screen that the panel, its toolbar and the keyboard cover. */
 export interface PanelInsets {
+  /** Measured from the bottom of the top bar. */
+  readonly top?: number;
   readonly bottom: number;
   readonly left: number;
   readonly right: number;
@@ -74,34 +76,56 @@ function SideToolPanel({
   children,
 }: ToolPanelProps): ReactNode {
   const { colors, elevation } = useTheme();
-  const { bottomPadding } = useLayout();
+  const { width, height, bottomPadding } = useLayout();
   const insets = useSafeAreaInsets();
   const top = useTopBarHeight();
   const isRightToLeft = useLayoutDirection() === 'rtl';
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [toolbarHeight, setToolbarHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
 
   const margin = spacing.lg + Math.max(insets.left, insets.right);
   const bottom = Math.max(bottomPadding, keyboardHeight + spacing.sm);
   const coveredWidth = SIDE_PANEL_WIDTH + margin;
+  const coveredHeight = bottom + toolbarHeight;
+  const canvasHeight = height - top - coveredHeight;
+  const isPortrait = height > width;
+  // In portrait, the part goes below a short card when that leaves it a larger area.
+  const isPartBelowCard = isPortrait && cardHeight * width < coveredWidth * canvasHeight;
+  const topInset = isPartBelowCard ? cardHeight + spacing.lg : 0;
+  const sideInset = isPartBelowCard ? 0 : coveredWidth;
   const reportInsets = useEffectEvent((value: PanelInsets) => onInsetsChange?.(value));
+  const isMeasured = cardHeight > 0;
   useEffect(() => {
+    if (!isMeasured) {
+      return;
+    }
     reportInsets({
-      bottom: bottom + toolbarHeight,
-      left: isRightToLeft ? coveredWidth : 0,
-      right: isRightToLeft ? 0 : coveredWidth,
+      top: topInset,
+      bottom: coveredHeight,
+      left: isRightToLeft ? sideInset : 0,
+      right: isRightToLeft ? 0 : sideInset,
     });
-  }, [bottom, coveredWidth, isRightToLeft, toolbarHeight]);
+  }, [coveredHeight, isMeasured, isRightToLeft, sideInset, topInset]);
 
   return (
-    <View style={[styles.sideLayout, { top, bottom, start: margin, end: margin }]}>
+    <View
+      style={[
+        styles.sideLayout,
+        isPortrait && styles.portraitLayout,
+        { top, bottom, start: margin, end: margin },
+      ]}
+    >
       <View
         onLayout={(event) => setToolbarHeight(event.nativeEvent.layout.height)}
-        style={styles.sideToolbar}
+        style={isPortrait ? styles.portraitToolbar : styles.sideToolbar}
       >
         {toolbar}
       </View>
-      <View style={[styles.sideCard, elevation.panel, { backgroundColor: colors.surface }]}>
+      <View
+        onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
+        style={[styles.sideCard, elevation.panel, { backgroundColor: colors.surface }]}
+      >
         {tabBar}
         <PanelRows footer={footer} paddingBottom={spacing.lg}>
           {children}
@@ -153,5 +177,16 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sideToolbar: { flex: 1, alignSelf: 'flex-end', pointerEvents: 'box-none' },
-  sideCard: { width: SIDE_PANEL_WIDTH, maxHeight: '100%', borderRadius: radius.panel },
+  portraitLayout: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+  },
+  portraitToolbar: { alignSelf: 'stretch', pointerEvents: 'box-none' },
+  sideCard: {
+    flexShrink: 1,
+    width: SIDE_PANEL_WIDTH,
+    maxHeight: '100%',
+    borderRadius: radius.panel,
+  },
 });

@@ -11,6 +11,8 @@ export interface Layout {
   readonly width: number;
   readonly height: number;
   readonly isSmallPhone: boolean;
+  /** True for a small phone's height, and for any phone in landscape. */
+  readonly isShort: boolean;
   /** Also true for a phone in landscape. */
   readonly isTablet: boolean;
   readonly isLargeText: boolean;
@@ -26,13 +28,15 @@ export function useLayout(): Layout {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const isTablet = width >= TABLET_WIDTH || width > height;
-  const isSmallPhone = !isTablet && (width < SMALL_PHONE_WIDTH || height < SMALL_PHONE_HEIGHT);
+  const isShort = height < SMALL_PHONE_HEIGHT;
+  const isSmallPhone = !isTablet && (width < SMALL_PHONE_WIDTH || isShort);
   const panelPadding = isSmallPhone ? spacing.md : spacing.lg;
 
   return {
     width,
     height,
     isSmallPhone,
+    isShort,
     isTablet,
     isLargeText: fontScale > LARGE_TEXT_FONT_SCALE,
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),

@@ -20,7 +20,7 @@ export function usePhotoViewport(
   panelInsets: PanelInsets | null,
 ): { readonly viewport: Viewport; readonly frame: ScreenRect } {
   const { width, height, isTablet } = useLayout();
-  const top = useTopBarHeight();
+  const top = useTopBarHeight() + (panelInsets?.top ?? 0);
   const { left = 0, right = 0, bottom = 0 } = panelInsets ?? {};
   const frame = useMemo(
     () => ({

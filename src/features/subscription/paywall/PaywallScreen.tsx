@@ -14,11 +14,11 @@ import { PaywallPanel } from './PaywallPanel';
 
 export function PaywallScreen({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { t } = useLingui();
-  const { width, height, isSmallPhone, isLargeText, panelPadding } = useLayout();
+  const { isSmallPhone, isShort, isLargeText, panelPadding } = useLayout();
   const insets = useSafeAreaInsets();
   const topPadding = useTopPadding();
   const topBarHeight = useTopBarHeight();
-  const hasArtwork = !isSmallPhone && !isLargeText && height > width;
+  const hasArtwork = !isSmallPhone && !isShort && !isLargeText;
 
   return (
     <Screen background="canvas">
