@@ -4,9 +4,14 @@ import { LARGE_TEXT_FONT_SCALE, MAX_FONT_SCALE } from '../../src/ui/theme';
 
 /** react-native-web gives each outermost Text this attribute. */
 const TEXT_SELECTOR = '[dir="auto"]';
-/** The tab bar, and the canvases and sliders, which are the views that never mirror. */
-const LIMITED_CONTAINER_SELECTOR =
-  '[role="tab"], [data-testid="app-root"] [style*="direction: ltr"]';
+const LIMITED_CONTAINER_SELECTOR = [
+  '[role="tab"]',
+  '[data-testid="top-bar"]',
+  '[data-testid="canvas-toolbar"]',
+  '[data-testid="print-estimates"]',
+  // The canvases and sliders, which are the views that never mirror.
+  '[data-testid="app-root"] [style*="direction: ltr"]',
+].join();
 
 function reportFontScale(): void {
   Dimensions.get('window').fontScale = MAX_FONT_SCALE;

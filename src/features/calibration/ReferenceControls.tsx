@@ -24,7 +24,7 @@ interface ReferenceControlsProps {
 export function ReferenceControls({ model, onEditField }: ReferenceControlsProps): ReactNode {
   const { t } = useLingui();
   const { units } = usePreferences();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, isLargeText } = useLayout();
   const { draft, evaluation, dispatch } = model;
   const mmPerPx = evaluation.status === 'valid' ? evaluation.mmPerPx : null;
 
@@ -33,7 +33,7 @@ export function ReferenceControls({ model, onEditField }: ReferenceControlsProps
     const length = lengthMm === null ? null : convertToUnit(lengthMm, units);
     return (
       <NumericField
-        label={t(getFieldLabel(field, isSmallPhone))}
+        label={t(getFieldLabel(field, isSmallPhone || isLargeText))}
         value={length}
         unit={units}
         fractionDigits={countNeededDecimals(length ?? 0, units)}

@@ -16,8 +16,9 @@ interface ScaleReadoutProps {
 export function ScaleReadout({ mmPerPx, layout }: ScaleReadoutProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, isLargeText } = useLayout();
   const isCell = layout === 'cell';
+  const hasLargeValue = isCell && !isSmallPhone && !isLargeText;
   const { units } = usePreferences();
   const scale = format.formatScale(mmPerPx ?? 0, units);
   const valueText = mmPerPx === null ? '–' : scale.valueText;
@@ -34,7 +35,7 @@ export function ScaleReadout({ mmPerPx, layout }: ScaleReadoutProps): ReactNode 
         {t`Scale`}
       </Text>
       <View style={styles.value}>
-        <Text variant={isCell && !isSmallPhone ? 'numericLarge' : 'numeric'}>{valueText}</Text>
+        <Text variant={hasLargeValue ? 'numericLarge' : 'numeric'}>{valueText}</Text>
         <Text variant="caption" color="textSecondary">
           {unitText}
         </Text>

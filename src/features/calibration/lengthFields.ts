@@ -7,7 +7,7 @@ import type { LengthField } from './calibrationDraft';
 
 interface LengthFieldRules {
   readonly label: MessageDescriptor;
-  /** Replaces a label that would wrap on a small phone. */
+  /** Replaces a label that would wrap on a small phone or with large text. */
   readonly shortLabel?: MessageDescriptor;
   readonly minMm: number;
   readonly maxMm: number;
@@ -27,9 +27,9 @@ export const LENGTH_FIELDS: Readonly<Record<LengthField, LengthFieldRules>> = {
   },
 };
 
-export function getFieldLabel(field: LengthField, isSmallPhone: boolean): MessageDescriptor {
+export function getFieldLabel(field: LengthField, isShort: boolean): MessageDescriptor {
   const { label, shortLabel = label } = LENGTH_FIELDS[field];
-  return isSmallPhone ? shortLabel : label;
+  return isShort ? shortLabel : label;
 }
 
 /** Returns the fewest decimals that show `length` at the unit's fine precision: 120, 1.5, 0.76. */

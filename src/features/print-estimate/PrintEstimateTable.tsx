@@ -27,7 +27,7 @@ interface PrintEstimateTableProps {
 export function PrintEstimateTable({ geometry, settings }: PrintEstimateTableProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, isLargeText } = useLayout();
   const { formatNumber } = useFormat();
   const estimate = geometry && estimatePrint(geometry, settings);
   const { material } = settings;
@@ -69,7 +69,7 @@ export function PrintEstimateTable({ geometry, settings }: PrintEstimateTablePro
   ];
 
   return (
-    <View style={styles.block}>
+    <View testID="print-estimates" style={styles.block}>
       <MetricTable isLarge metrics={metrics} style={backing} />
       <View style={[styles.note, backing]}>
         <Icon icon={Info} color="textSecondary" size={16} />
@@ -79,7 +79,7 @@ export function PrintEstimateTable({ geometry, settings }: PrintEstimateTablePro
           maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
           style={styles.noteText}
         >
-          {isSmallPhone
+          {isSmallPhone || isLargeText
             ? t`Estimates. Your slicer may differ.`
             : t`Estimates for ${material}, ${density} g/cm³. Your slicer may differ.`}
         </Text>

@@ -34,7 +34,7 @@ export function ProjectGrid({
   onNewPress,
 }: ProjectGridProps): ReactNode {
   const { t } = useLingui();
-  const { panelPadding } = useLayout();
+  const { isLargeText, panelPadding } = useLayout();
   const listRef = useRef<FlatList<ProjectEntry>>(null);
   const [query, setQuery] = useState('');
   const [coveredHeight, setCoveredHeight] = useState(0);
@@ -86,9 +86,15 @@ export function ProjectGrid({
       <BottomPanel onCoveredHeightChange={setCoveredHeight}>
         {banner}
         <View
-          style={[styles.controls, { paddingTop: panelPadding, paddingHorizontal: panelPadding }]}
+          style={[
+            styles.controls,
+            !isLargeText && styles.controlRow,
+            { paddingTop: panelPadding, paddingHorizontal: panelPadding },
+          ]}
         >
-          <SearchField label={t`Search projects`} value={query} onChangeText={setQuery} />
+          <View style={[styles.controlRow, !isLargeText && styles.search]}>
+            <SearchField label={t`Search projects`} value={query} onChangeText={setQuery} />
+          </View>
           <Button icon={Plus} label={t`New`} onPress={onNewPress} style={styles.newButton} />
         </View>
       </BottomPanel>
@@ -104,8 +110,9 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
-    flexDirection: 'row',
     gap: spacing.sm,
   },
+  controlRow: { flexDirection: 'row' },
+  search: { flex: 1 },
   newButton: { minWidth: 100 },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/components/Text';
-import { spacing, TOUCH_TARGET_SIZE, useTheme } from '../../ui/theme';
+import { spacing, TOUCH_TARGET_SIZE, useLayout, useTheme } from '../../ui/theme';
 import { FREE_EXPORTS_PER_DAY } from './allowance';
 import { usePaywallOpener } from './PaywallOpenerContext';
 import { TextLink } from './TextLink';
@@ -19,25 +19,28 @@ export const EXPORT_ALLOWANCE_HEIGHT = TOUCH_TARGET_SIZE - 2 * TOUCH_OVERLAP;
 export function ExportAllowance(): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const openPaywall = usePaywallOpener();
   const remainingCount = useRemainingFreeExports();
   const text = useAllowanceText(remainingCount);
 
   return (
     <View style={styles.row}>
-      <View aria-hidden style={styles.bars}>
-        {Array.from({ length: FREE_EXPORTS_PER_DAY }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.bar,
-              index < (remainingCount ?? 0)
-                ? { backgroundColor: colors.accent, borderColor: colors.accent }
-                : { borderColor: colors.borderStrong },
-            ]}
-          />
-        ))}
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={styles.bars}>
+          {Array.from({ length: FREE_EXPORTS_PER_DAY }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                styles.bar,
+                index < (remainingCount ?? 0)
+                  ? { backgroundColor: colors.accent, borderColor: colors.accent }
+                  : { borderColor: colors.borderStrong },
+              ]}
+            />
+          ))}
+        </View>
+      )}
       <Text variant="caption" style={styles.text}>
         {text}
       </Text>

@@ -110,10 +110,9 @@ function StatusRow({ title, detail, children }: StatusRowProps): ReactNode {
 const styles = StyleSheet.create({
   status: {
     gap: spacing.md,
-    paddingStart: spacing.lg,
-    paddingEnd: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: 14,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md },
   texts: { flex: 1 },
 });

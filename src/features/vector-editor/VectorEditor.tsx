@@ -13,7 +13,7 @@ import { Button } from '../../ui/components/Button';
 import { IconButton } from '../../ui/components/IconButton';
 import { Screen } from '../../ui/components/Screen';
 import { TopBar } from '../../ui/components/TopBar';
-import { spacing } from '../../ui/theme';
+import { spacing, useLayout } from '../../ui/theme';
 import { SaveFailureNotice, UnsavedChangesGuard, useAutosave, useUndoHistory } from '../editing';
 import { createDocumentSaver } from './createDocumentSaver';
 import { OutlineEditor } from './OutlineEditor';
@@ -49,6 +49,7 @@ export function VectorEditor({
 }: VectorEditorProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
+  const { isSmallPhone } = useLayout();
   const saveDocument = createDocumentSaver(useStorage(), useEngine(), project.id);
   const history = useUndoHistory(project.initialDocument);
   const autosave = useAutosave(history.state, saveDocument);
@@ -70,7 +71,7 @@ export function VectorEditor({
     const mmPerPx = (tracedMmPerPx ?? 1) * typedFactor;
     const { valueText, unitText } = format.formatScale(mmPerPx, unit);
     const scale = `${valueText} ${unitText}`;
-    return vectorDocument
+    return vectorDocument && !isSmallPhone
       ? t`${scale} · ${plural(contourCount, { one: '# contour', other: '# contours' })}`
       : scale;
   }
@@ -108,6 +109,7 @@ export function VectorEditor({
             label={t`Export`}
             isDisabled={contourCount === 0}
             onPress={() => void runAfterSave(onExport)}
+            style={isSmallPhone && styles.narrowButton}
           />
         </View>
       }
@@ -138,4 +140,5 @@ export function VectorEditor({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  narrowButton: { paddingHorizontal: spacing.md },
 });

@@ -6,8 +6,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, useTheme } from '../theme';
+import { LARGE_TEXT_FONT_SCALE, radius, spacing, useTheme } from '../theme';
 import { IconButton } from './IconButton';
+import { MaxFontScaleContext } from './Text';
 
 interface CanvasToolbarProps {
   readonly history?: {
@@ -33,7 +34,7 @@ export function CanvasToolbar({
   const groupStyle = [styles.group, elevation.control, { backgroundColor: colors.surface }];
 
   return (
-    <View style={styles.toolbar}>
+    <View testID="canvas-toolbar" style={styles.toolbar}>
       {history && (
         <View style={groupStyle}>
           <IconButton
@@ -54,7 +55,9 @@ export function CanvasToolbar({
           />
         </View>
       )}
-      <View style={styles.center}>{children}</View>
+      <View style={styles.center}>
+        <MaxFontScaleContext value={LARGE_TEXT_FONT_SCALE}>{children}</MaxFontScaleContext>
+      </View>
       <View style={groupStyle}>
         {photoToggle && (
           <IconButton

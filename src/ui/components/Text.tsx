@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '../../core/rendering/colors';
@@ -9,6 +9,9 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../theme';
+
+/** The largest font scale of the text below it. A bar whose items share one row lowers it. */
+export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE);
 
 interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -27,10 +30,11 @@ export function Text({
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   const textStyle = useTextStyle(variant, weight);
+  const maxFontScale = use(MaxFontScaleContext);
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         textStyle,
         { color: colors[color] },

@@ -16,7 +16,7 @@ import {
 } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const BOTTOM_PADDING = 10;
@@ -59,7 +59,7 @@ export function TopBar({
 }: TopBarProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { panelPadding } = useLayout();
+  const { isSmallPhone, panelPadding } = useLayout();
   const insets = useSafeAreaInsets();
   const paddingTop = useTopPadding();
   const isWarning = subtitleTone === 'warning';
@@ -93,9 +93,11 @@ export function TopBar({
 
   return (
     <View
+      testID="top-bar"
       onLayout={onLayout}
       style={[
         styles.bar,
+        isSmallPhone && styles.narrowBar,
         { paddingTop, paddingHorizontal: panelPadding + Math.max(insets.left, insets.right) },
         isOverPhoto && { backgroundColor: colors.photoOverlay },
       ]}
@@ -122,7 +124,7 @@ export function TopBar({
           {heading}
         </Touchable>
       )}
-      {action}
+      <MaxFontScaleContext value={LARGE_TEXT_FONT_SCALE}>{action}</MaxFontScaleContext>
     </View>
   );
 }
@@ -135,6 +137,7 @@ const styles = StyleSheet.create({
     paddingBottom: BOTTOM_PADDING,
     pointerEvents: 'box-none',
   },
+  narrowBar: { gap: spacing.xs },
   heading: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   subtitle: { flexShrink: 1 },
