@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
 
@@ -7,10 +8,12 @@ import { getMeshMode } from '../../core/mesh/meshDesign';
 import { useFormat } from '../../i18n/useFormat';
 import type { ModelDimension } from '../../ui/viewer/projectDimensions';
 import { SolidViewer } from '../../ui/viewer/SolidViewer';
+import { SIZE_FIELDS } from './lengthFields';
 import { createOverallAnchors } from './overallAnchors';
 import type { MeshSession, MeshTab } from './useMeshSession';
 
 const Z_AXIS = 2;
+const DEPTH_LABEL = msg`Extrusion depth`;
 /** More labels would cover the model. Every gap is still outlined. */
 const MAX_GAP_LABEL_COUNT = 3;
 /** The top holds the manifold badge, and the left the label of the selected depth. */
@@ -51,15 +54,17 @@ export function MeshViewer({ session, tab, ...viewerProps }: MeshViewerProps): R
     return createOverallAnchors(mesh).map((anchor, axis) => {
       const isDepth = isExtrusion && axis === Z_AXIS;
       const hasField = isDepth || !isExtrusion;
+      const label = format.formatLengthValue(size[axis], unit);
       return {
         id: `size-${axis}`,
         anchor,
-        label: format.formatLengthValue(size[axis], unit),
+        label,
+        accessibilityLabel: `${t(isDepth ? DEPTH_LABEL : SIZE_FIELDS[axis].label)}, ${label}`,
         variant: isDepth && tab === 'depth' ? 'selected' : 'default',
         onPress: hasField ? () => selectTab(isDepth ? 'depth' : 'size') : undefined,
       };
     });
-  }, [mesh, isExtrusion, tab, unit, format, selectTab]);
+  }, [mesh, isExtrusion, tab, unit, format, selectTab, t]);
 
   const gapDimensions = useMemo(
     () =>
