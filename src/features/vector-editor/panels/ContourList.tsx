@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { VectorPath } from '../../../core/vector/vectorDocument';
+import { useLayoutDirection } from '../../../i18n/useLayoutDirection';
 import { spacing, useLayout } from '../../../ui/theme';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 import { ContourTile, TILE_SIZE } from './ContourTile';
@@ -13,16 +14,18 @@ const CELL_WIDTH = TILE_SIZE + spacing.xs;
 export function ContourList({ editor }: { readonly editor: OutlineEditorModel }): ReactNode {
   const { t } = useLingui();
   const { panelPadding } = useLayout();
+  const isRightToLeft = useLayoutDirection() === 'rtl';
   const { paths, drawing, cut, selection, setSelection } = editor;
   const listRef = useRef<FlatList<VectorPath>>(null);
   const selectedIndex = paths.findIndex(({ id }) => id === selection?.pathId);
   const drawingExtent = Math.max(drawing.bounds?.width ?? 0, drawing.bounds?.height ?? 0);
 
-  useEffect(() => {
+  const centerSelectedTile = useCallback(() => {
     if (selectedIndex >= 0) {
       listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
     }
   }, [selectedIndex]);
+  useEffect(centerSelectedTile, [centerSelectedTile]);
 
   function getTileLabel({ id, enabled }: VectorPath, number: number): string {
     if (!enabled) {
@@ -37,6 +40,9 @@ export function ContourList({ editor }: { readonly editor: OutlineEditorModel })
     <FlatList
       ref={listRef}
       horizontal
+      // FlatList computes offsets by I18nManager's direction, which is always left to right here.
+      inverted={isRightToLeft}
+      onLayout={centerSelectedTile}
       data={paths}
       showsHorizontalScrollIndicator={false}
       windowSize={3}
@@ -45,10 +51,10 @@ export function ContourList({ editor }: { readonly editor: OutlineEditorModel })
         offset: panelPadding + CELL_WIDTH * index,
         index,
       })}
-      style={{ marginHorizontal: -panelPadding }}
+      style={{ marginHorizontal: -panelPadding, direction: 'ltr' }}
       contentContainerStyle={{ paddingHorizontal: panelPadding }}
       renderItem={({ item, index }) => (
-        <View style={styles.cell}>
+        <View style={[styles.cell, isRightToLeft && styles.invertedCell]}>
           <ContourTile
             path={item}
             accessibilityLabel={getTileLabel(item, index + 1)}
@@ -65,4 +71,5 @@ export function ContourList({ editor }: { readonly editor: OutlineEditorModel })
 
 const styles = StyleSheet.create({
   cell: { width: CELL_WIDTH, alignItems: 'flex-start' },
+  invertedCell: { alignItems: 'flex-end' },
 });
