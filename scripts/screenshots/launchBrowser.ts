@@ -17,9 +17,9 @@ function findChromium(): string {
 }
 
 /** Starts the Chromium on PATH, headless, with software WebGL for Skia. */
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(extraArguments: readonly string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', ...extraArguments],
   });
 }

@@ -17,6 +17,8 @@ export interface PreviewOptions {
   readonly pixelRatio?: number;
   readonly colorScheme?: 'light' | 'dark';
   readonly scenario?: Partial<Scenario>;
+  /** Runs in the page before the app's code. */
+  readonly initScript?: string;
 }
 
 export interface Preview {
@@ -42,6 +44,7 @@ export async function openPreview(
     pixelRatio = 2,
     colorScheme = 'light',
     scenario = {},
+    initScript = '',
   }: PreviewOptions = {},
 ): Promise<Preview> {
   const context = await browser.newContext({
@@ -54,6 +57,7 @@ export async function openPreview(
   await context.routeWebSocket(/\/(hot|message)/, () => undefined);
 
   const page = await context.newPage();
+  await page.addInitScript(initScript);
   const errors: string[] = [];
   const warnings: string[] = [];
   const requestUrls: string[] = [];
