@@ -81,10 +81,12 @@ export function fitPartModel(regions: Regions, selection: Uint8Array): PartModel
   const isMargin = (cluster: ColorCluster): boolean =>
     (isPlain && cluster.mean[0] < mainColor[0]) || isBackgroundLike(cluster);
   const textureLogRatios = scoreRoughness(regions.scene, weights);
-  const patternRange = textureLogRatios ? MAX_MATERIAL_LIGHTNESS_RANGE : MIN_WALL_DARKENING;
+  // A rough face has darker patches too. They share its hue, which a tinted shadow does not.
+  const isPattern = (color: Color): boolean =>
+    Math.abs(color[0] - mainColor[0]) < MIN_WALL_DARKENING ||
+    (textureLogRatios !== null && isSameMaterial(color, mainColor));
   const isTopFace = ({ weight, mean }: ColorCluster): boolean =>
-    weight > MAX_MINOR_SHARE ||
-    (weight > MAX_STRAY_SHARE && Math.abs(mean[0] - mainColor[0]) < patternRange);
+    weight > MAX_MINOR_SHARE || (weight > MAX_STRAY_SHARE && isPattern(mean));
   const clusters = allClusters.filter((cluster) => isTopFace(cluster) || !isMargin(cluster));
   const minLightness = Math.min(
     ...clusters.filter(({ weight }) => weight > MAX_MINOR_SHARE).map(({ mean }) => mean[0]),
