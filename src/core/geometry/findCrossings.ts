@@ -1,11 +1,7 @@
-import { computePointBounds } from './bounds';
-import { computeCellIndex } from './BoundsGrid';
 import { getSegments, type Contour, type Segment } from './contour';
 import { flattenSegment } from './flatten';
+import { visitOverlappingPairs, type Box } from './overlappingPairs';
 import { interpolatePoints, type Point } from './point';
-
-/** Fewer chords in a band shorten each sweep, and put more chords into several bands. */
-const CHORDS_PER_BAND = 500;
 
 /** A point where two segments cross. `firstIndex` is the smaller segment index. */
 export interface Crossing {
@@ -14,14 +10,10 @@ export interface Crossing {
   readonly point: Point;
 }
 
-interface Chord {
+interface Chord extends Box {
   readonly segmentIndex: number;
   readonly start: Point;
   readonly end: Point;
-  readonly minX: number;
-  readonly maxX: number;
-  readonly minY: number;
-  readonly maxY: number;
 }
 
 interface ChordCrossing {
@@ -35,21 +27,13 @@ function computeSide({ start, end }: Chord, point: Point): number {
   return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
 }
 
-function isOverlappingAlongY(first: Chord, second: Chord): boolean {
-  return first.minY <= second.maxY && second.minY <= first.maxY;
-}
-
 function isSuccessor(first: Chord, second: Chord): boolean {
   return first.start.x === second.end.x && first.start.y === second.end.y;
 }
 
 /** An end that lies on the other chord counts as right of it, so a crossing at a node counts once. */
 function intersectChords(first: Chord, second: Chord): Point | null {
-  if (
-    !isOverlappingAlongY(first, second) ||
-    isSuccessor(first, second) ||
-    isSuccessor(second, first)
-  ) {
+  if (isSuccessor(first, second) || isSuccessor(second, first)) {
     return null;
   }
   const startSide = computeSide(first, second.start);
@@ -81,44 +65,16 @@ function listChords(segments: readonly Segment[], tolerance: number): Chord[] {
   return chords;
 }
 
-/** Sweeps along x over `chords`, which it sorts. */
-function sweepChords(chords: Chord[]): ChordCrossing[] {
-  chords.sort((first, second) => first.minX - second.minX);
+/** Finds the intersections of `segments`, flattened to `tolerance`, from left to right. */
+export function findSegmentCrossings(segments: readonly Segment[], tolerance: number): Crossing[] {
   const crossings: ChordCrossing[] = [];
-  chords.forEach((first, index) => {
-    for (let next = index + 1; next < chords.length && chords[next].minX <= first.maxX; next++) {
-      const second = chords[next];
-      const point =
-        first.segmentIndex === second.segmentIndex ? null : intersectChords(first, second);
-      if (point) {
-        crossings.push({ first, second, point });
-      }
+  visitOverlappingPairs(listChords(segments, tolerance), (first, second) => {
+    const point =
+      first.segmentIndex === second.segmentIndex ? null : intersectChords(first, second);
+    if (point) {
+      crossings.push({ first, second, point });
     }
   });
-  return crossings;
-}
-
-/**
- * Finds the intersections of `segments`, flattened to `tolerance`, from left to right. Each horizontal
- * band is swept by itself, because one sweep would compare every hole of a grid with its whole column.
- */
-export function findSegmentCrossings(segments: readonly Segment[], tolerance: number): Crossing[] {
-  const chords = listChords(segments, tolerance);
-  const { minY, height } = computePointBounds(chords.map(({ start }) => start));
-  const bandCount = Math.ceil(chords.length / CHORDS_PER_BAND);
-  const computeBandIndex = (y: number): number => computeCellIndex(y - minY, height, bandCount);
-  const bands = Array.from({ length: bandCount }, (): Chord[] => []);
-  for (const chord of chords) {
-    for (let index = computeBandIndex(chord.minY); index <= computeBandIndex(chord.maxY); index++) {
-      bands[index].push(chord);
-    }
-  }
-  // A pair that shares several bands belongs to the lowest of them.
-  const crossings = bands.flatMap((band, index) =>
-    sweepChords(band).filter(
-      ({ first, second }) => computeBandIndex(Math.max(first.minY, second.minY)) === index,
-    ),
-  );
   return crossings
     .sort((left, right) => left.first.minX - right.first.minX)
     .map(({ first, second, point }) => ({

@@ -8,6 +8,7 @@ import {
   type Contour,
   type Segment,
 } from '../../core/geometry/contour';
+import { visitOverlappingPairs, type Box } from '../../core/geometry/overlappingPairs';
 import { computeCrossProduct, subtractVectors, type Point } from '../../core/geometry/point';
 import { computeSegmentDistance } from '../../core/geometry/segment';
 import { runWithHandles, type TrackHandle } from './handleScope';
@@ -21,12 +22,10 @@ const INSET_MM = 0.005;
 const MATCH_DISTANCE_MM = 0.05;
 const MIN_AREA_MM2 = 1e-6;
 
-interface Chord extends Segment {
+interface Chord extends Segment, Box {
   readonly contourIndex: number;
   readonly index: number;
   readonly nextIndex: number;
-  readonly minX: number;
-  readonly maxX: number;
 }
 
 function isStraddling({ start, end }: Segment, other: Segment): boolean {
@@ -50,26 +49,27 @@ function areInContact(first: Chord, second: Chord): boolean {
   );
 }
 
-/** Returns the indices of the polygons that cross or touch any polygon, by a sweep along x. */
+function listChords(points: readonly Point[], contourIndex: number): Chord[] {
+  return getSegments(createPolygon(points)).map(({ start, end }, index) => ({
+    start,
+    end,
+    bulge: 0,
+    contourIndex,
+    index,
+    nextIndex: (index + 1) % points.length,
+    minX: Math.min(start.x, end.x),
+    minY: Math.min(start.y, end.y),
+    maxX: Math.max(start.x, end.x) + CONTACT_DISTANCE_MM,
+    maxY: Math.max(start.y, end.y) + CONTACT_DISTANCE_MM,
+  }));
+}
+
+/** Returns the indices of the polygons that cross or touch any polygon. */
 function findPolygonsInContact(polygons: readonly Point[][]): Set<number> {
-  const chords = polygons
-    .flatMap((points, contourIndex) =>
-      getSegments(createPolygon(points)).map((segment, index): Chord => ({
-        ...segment,
-        contourIndex,
-        index,
-        nextIndex: (index + 1) % points.length,
-        minX: Math.min(segment.start.x, segment.end.x),
-        maxX: Math.max(segment.start.x, segment.end.x) + CONTACT_DISTANCE_MM,
-      })),
-    )
-    .sort((first, second) => first.minX - second.minX);
   const contourIndices = new Set<number>();
-  chords.forEach((chord, index) => {
-    for (let other = index + 1; chords[other]?.minX <= chord.maxX; other++) {
-      if (areInContact(chord, chords[other])) {
-        contourIndices.add(chord.contourIndex).add(chords[other].contourIndex);
-      }
+  visitOverlappingPairs(polygons.flatMap(listChords), (first, second) => {
+    if (areInContact(first, second)) {
+      contourIndices.add(first.contourIndex).add(second.contourIndex);
     }
   });
   return contourIndices;

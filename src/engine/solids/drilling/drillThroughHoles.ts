@@ -62,28 +62,33 @@ function isThroughHole(faces: readonly PlanarFace[]): boolean {
   );
 }
 
-/** Returns the inward-facing triangles between two counter-clockwise rings of vertex indices. */
-function buildHoleWall(entry: readonly number[], exit: readonly number[]): number[] {
-  return entry.flatMap((_, index) => {
+/** Appends the inward-facing triangles between two counter-clockwise rings of vertex indices. */
+function appendHoleWall(
+  indices: number[],
+  entry: readonly number[],
+  exit: readonly number[],
+): void {
+  for (let index = 0; index < entry.length; index++) {
     const next = (index + 1) % entry.length;
-    return [entry[index], exit[next], entry[next], entry[index], exit[index], exit[next]];
-  });
+    indices.push(entry[index], exit[next], entry[next], entry[index], exit[index], exit[next]);
+  }
 }
 
-function triangulateFace(
+function appendFace(
+  indices: number[],
   { loops, isExit }: BoundedFace,
   points: readonly Vector3[],
   { triangulate }: ManifoldToplevel,
-): number[] {
+): void {
   // An entry face is mirrored, so that its outline is counter-clockwise too.
   const xSign = isExit ? 1 : -1;
   const polygons = loops.map((loop) =>
     loop.map((index): Vec2 => [xSign * points[index][0], points[index][1]]),
   );
   const vertexIndices = loops.flat();
-  return triangulate(polygons)
-    .flat()
-    .map((index) => vertexIndices[index]);
+  for (const [first, second, third] of triangulate(polygons)) {
+    indices.push(vertexIndices[first], vertexIndices[second], vertexIndices[third]);
+  }
 }
 
 /**
@@ -111,14 +116,15 @@ export function drillThroughHoles(
     positions.push(...mapFromToolFrame(tool.frame, point));
     return points.push(point) - 1;
   };
-  const indexLists: (readonly number[])[] = [];
+  // One flat list, because `flat` and `flatMap` are several times slower than `push`.
+  const indices: number[] = [];
   tool.polygons.forEach((polygon, holeIndex) => {
     let entryRing: number[] = [];
     for (const { z, isExit, loops } of facesByHole[holeIndex]) {
       const ring = polygon.map(({ x, y }) => addVertex([x, y, z]));
       if (isExit) {
         loops.push([...ring].reverse());
-        indexLists.push(buildHoleWall(entryRing, ring));
+        appendHoleWall(indices, entryRing, ring);
       } else {
         loops.push(ring);
         entryRing = ring;
@@ -127,15 +133,15 @@ export function drillThroughHoles(
   });
 
   const piercedFaces = [...new Set(facesByHole.flat())];
-  indexLists.push(...piercedFaces.map((face) => triangulateFace(face, points, manifold)));
+  piercedFaces.forEach((face) => appendFace(indices, face, points, manifold));
   const replacedTriangles = new Set(piercedFaces.flatMap(({ triangles }) => triangles));
   for (let triangle = 0; triangle < triVerts.length / 3; triangle++) {
     if (!replacedTriangles.has(triangle)) {
-      indexLists.push(getVector3(triVerts, triangle));
+      indices.push(...getVector3(triVerts, triangle));
     }
   }
   return removeUnusedVertices({
     positions: new Float32Array(positions),
-    indices: new Uint32Array(indexLists.flat()),
+    indices: new Uint32Array(indices),
   });
 }
