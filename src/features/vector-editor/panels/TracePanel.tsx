@@ -15,10 +15,22 @@ export type TraceParameterName = (typeof PARAMETER_NAMES)[number];
 
 const RANGES: Readonly<Record<TraceParameterName, SliderRange>> = {
   // One tick for each of the histogram's 64 bins.
-  threshold: { min: 0, max: 255, step: 1, tickStep: 4, majorTickInterval: 16 },
+  threshold: { min: 0, max: 255, step: 1, tickStep: 4, majorTickInterval: 8 },
   smoothing: { min: 0, max: 10, step: 1, tickStep: 1, majorTickInterval: 1 },
   minAreaPx2: { min: 0, max: 100_000, step: 1, tickStep: 10, majorTickInterval: 10 },
 };
+
+/** The bins at each end, which lie outside the slider's view at a middle threshold. */
+const END_BIN_COUNT = 8;
+/** Below this share of pixels in the other bins, a histogram is flat and a ruler reads better. */
+const MIN_MIDTONE_FRACTION = 0.001;
+
+function hasMidtones(histogram: readonly number[]): boolean {
+  const sumCounts = (counts: readonly number[]): number =>
+    counts.reduce((sum, count) => sum + count, 0);
+  const midtoneCount = sumCounts(histogram.slice(END_BIN_COUNT, -END_BIN_COUNT));
+  return midtoneCount >= MIN_MIDTONE_FRACTION * sumCounts(histogram);
+}
 
 interface TraceParameter {
   readonly label: string;
@@ -52,6 +64,7 @@ export function TracePanel({
   };
   const { label, value, unit } = parameters[selectedName];
   const range = RANGES[selectedName];
+  const showsHistogram = selectedName === 'threshold' && hasMidtones(traceSummary.histogram);
 
   const typeSelectedValue = (): void =>
     openEntry({
@@ -84,7 +97,7 @@ export function TracePanel({
         valueText={unit ? format.formatMeasurement(value, unit, 0) : format.formatNumber(value, 0)}
         range={range}
         formatTick={(tickValue) => format.formatNumber(tickValue, 0)}
-        histogram={selectedName === 'threshold' ? traceSummary.histogram : undefined}
+        histogram={showsHistogram ? traceSummary.histogram : undefined}
         onChange={(nextValue) => retrace.adjustSettings({ [selectedName]: nextValue })}
         onChangeEnd={retrace.finishAdjusting}
       />
