@@ -49,7 +49,7 @@ export function VectorEditor({
 }: VectorEditorProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, isLargeText } = useLayout();
   const saveDocument = createDocumentSaver(useStorage(), useEngine(), project.id);
   const history = useUndoHistory(project.initialDocument);
   const autosave = useAutosave(history.state, saveDocument);
@@ -71,7 +71,7 @@ export function VectorEditor({
     const mmPerPx = (tracedMmPerPx ?? 1) * typedFactor;
     const { valueText, unitText } = format.formatScale(mmPerPx, unit);
     const scale = `${valueText} ${unitText}`;
-    return vectorDocument && !isSmallPhone
+    return vectorDocument && !isSmallPhone && !isLargeText
       ? t`${scale} · ${plural(contourCount, { one: '# contour', other: '# contours' })}`
       : scale;
   }
