@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { VectorPath } from '../../../core/vector/vectorDocument';
@@ -17,15 +17,15 @@ export function ContourList({ editor }: { readonly editor: OutlineEditorModel })
   const isRightToLeft = useLayoutDirection() === 'rtl';
   const { paths, drawing, cut, selection, setSelection } = editor;
   const listRef = useRef<FlatList<VectorPath>>(null);
+  const [isMeasured, setIsMeasured] = useState(false);
   const selectedIndex = paths.findIndex(({ id }) => id === selection?.pathId);
   const drawingExtent = Math.max(drawing.bounds?.width ?? 0, drawing.bounds?.height ?? 0);
 
-  const centerSelectedTile = useCallback(() => {
-    if (selectedIndex >= 0) {
+  useEffect(() => {
+    if (isMeasured && selectedIndex >= 0) {
       listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
     }
-  }, [selectedIndex]);
-  useEffect(centerSelectedTile, [centerSelectedTile]);
+  }, [isMeasured, selectedIndex]);
 
   function getTileLabel({ id, enabled }: VectorPath, number: number): string {
     if (!enabled) {
@@ -42,7 +42,7 @@ export function ContourList({ editor }: { readonly editor: OutlineEditorModel })
       horizontal
       // FlatList computes offsets by I18nManager's direction, which is always left to right here.
       inverted={isRightToLeft}
-      onLayout={centerSelectedTile}
+      onLayout={() => setIsMeasured(true)}
       data={paths}
       showsHorizontalScrollIndicator={false}
       windowSize={3}
