@@ -56,6 +56,8 @@ interface MeshWorkspaceProps {
   readonly modeTabs: readonly TabContent[];
   /** True while the solid is about to be replaced. */
   readonly isBuilding: boolean;
+  /** True while the solid predates the design: its rebuild is running, was cancelled or failed. */
+  readonly isSolidStale?: boolean;
   readonly overlays?: ReactNode;
 }
 
@@ -65,6 +67,7 @@ export function MeshWorkspace({
   origin,
   modeTabs,
   isBuilding,
+  isSolidStale = false,
   overlays,
 }: MeshWorkspaceProps): ReactNode {
   const { t } = useLingui();
@@ -140,7 +143,7 @@ export function MeshWorkspace({
           <Button
             isCompact
             label={t`Export`}
-            isDisabled={!hasSolid || isBuilding}
+            isDisabled={!hasSolid || isBuilding || isSolidStale}
             onPress={navigation.onExport}
           />
         }

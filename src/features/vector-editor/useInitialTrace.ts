@@ -35,6 +35,7 @@ export function useInitialTrace(
   photo: Photo,
   calibration: Calibration,
   { state: vectorDocument, resetState }: OutlineHistory,
+  isPaused: boolean,
 ): InitialTrace {
   const engine = useEngine();
   const { defaultKerfMm } = usePreferences();
@@ -42,7 +43,7 @@ export function useInitialTrace(
   const state = attempt.calibration === calibration ? attempt.state : STARTED;
   const isNeeded =
     !vectorDocument || !areCalibrationsEqual(vectorDocument.calibration, calibration);
-  const isRunning = isNeeded && state.status === 'running';
+  const isRunning = isNeeded && state.status === 'running' && !isPaused;
   const traceSettings = vectorDocument?.traceSettings ?? DEFAULT_TRACE_SETTINGS;
 
   const applyResult = useEffectEvent((result: TraceResult) =>

@@ -22,6 +22,8 @@ export interface OutlineEditorOptions {
   /** The photo's current calibration. A new identity restarts a trace that is running. */
   readonly calibration: Calibration;
   readonly history: OutlineHistory;
+  /** Aborts the initial trace, which starts again once this is false. */
+  readonly isPaused?: boolean;
 }
 
 /** The state and the operations of outline editing. It knows neither the project nor storage. */
@@ -54,10 +56,11 @@ export function useOutlineEditor({
   photo,
   calibration,
   history,
+  isPaused = false,
 }: OutlineEditorOptions): OutlineEditorModel {
   const { haptics } = usePlatform();
   const { units } = usePreferences();
-  const initialTrace = useInitialTrace(photo, calibration, history);
+  const initialTrace = useInitialTrace(photo, calibration, history, isPaused);
   const retrace = useRetrace(photo, history);
   const cutOut = useCutOut({
     photo,

@@ -40,6 +40,8 @@ export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): React
     photo: front.photo,
     calibration: front.calibration ?? SKIPPED_CALIBRATION,
     history: useOutlineHistory(session),
+    // Capture and Calibration write to the project, and a late autosave would overwrite that.
+    isPaused: !session.navigation.isFocused,
   });
   const { vectorDocument: outline, initialTrace } = editor;
   const { source, navigation } = session;
@@ -99,6 +101,7 @@ export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): React
         { tab: 'views', rows: viewRows },
       ]}
       isBuilding={initialTrace.state?.status === 'running'}
+      isSolidStale={initialTrace.state !== null}
       overlays={sheet}
     />
   );
@@ -126,6 +129,12 @@ function OutlineCorrection({ session, editor, onDone }: OutlineCorrectionProps):
     onDone();
   }
 
+  function openCalibration(): void {
+    // A trace that finished later would autosave over the new calibration.
+    editor.retrace.discardPendingTrace();
+    navigation.onCalibrate();
+  }
+
   useAndroidBack(navigation.isFocused, finishCorrection);
 
   return (
@@ -150,7 +159,7 @@ function OutlineCorrection({ session, editor, onDone }: OutlineCorrectionProps):
           />
         }
         notice={<SaveFailureNotice autosave={autosave} />}
-        onCalibrate={navigation.onCalibrate}
+        onCalibrate={openCalibration}
       />
     </Screen>
   );

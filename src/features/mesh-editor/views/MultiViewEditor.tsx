@@ -91,6 +91,7 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
         { tab: 'size', rows: sizeRows },
       ]}
       isBuilding={task?.status === 'running'}
+      isSolidStale={task !== null}
       overlays={sheet}
     />
   );

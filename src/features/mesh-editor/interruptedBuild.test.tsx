@@ -1,0 +1,61 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getViewPhotoPath, openPhotoProject } from '../../../test/support/meshEditorActions';
+import { PLATE_DOCUMENT } from '../../../test/support/storedVectorProject';
+import { pressButton, selectTab } from '../../../test/support/vectorEditorActions';
+import { EngineClient } from '../../engine/client/EngineClient';
+
+const front = getViewPhotoPath('front');
+const right = getViewPhotoPath('right');
+
+/** Keeps every call of `heldMethod` pending. Returns the list that receives their abort signals. */
+function holdEngineCalls(heldMethod: 'traceOutlines' | 'reconstructViews') {
+  const signals: (AbortSignal | undefined)[] = [];
+  const callEngine = EngineClient.prototype.call;
+  jest.spyOn(EngineClient.prototype, 'call').mockImplementation(function (
+    this: EngineClient,
+    method,
+    request,
+    options,
+  ) {
+    if (method !== heldMethod) {
+      return callEngine.call(this, method, request, options);
+    }
+    signals.push(options?.signal);
+    return new Promise(() => undefined);
+  });
+  return signals;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('Export is disabled after the trace for a new calibration is cancelled', async () => {
+  holdEngineCalls('traceOutlines');
+  await openPhotoProject({ front }, { outline: PLATE_DOCUMENT });
+
+  pressButton('Cancel');
+
+  expect(await screen.findByText('Tracing cancelled')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+});
+
+test('Export is disabled after a reconstruction is cancelled', async () => {
+  holdEngineCalls('reconstructViews');
+  await openPhotoProject({ front, right }, { outline: PLATE_DOCUMENT });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+  expect(await screen.findByRole('button', { name: 'Combine' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+});
+
+test('opening Capture aborts the running trace', async () => {
+  const signals = holdEngineCalls('traceOutlines');
+  await openPhotoProject({ front });
+  selectTab('Views');
+
+  pressButton('Top view');
+
+  await screen.findByText(/· 1 of 5$/);
+  await waitFor(() => expect(signals.map((signal) => signal?.aborted)).toEqual([true]));
+});
