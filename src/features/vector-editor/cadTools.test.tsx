@@ -15,6 +15,7 @@ import {
   typeValue,
 } from '../../../test/support/vectorEditorActions';
 import { createCircle } from '../../core/geometry/contour';
+import { recognizeHole } from '../../core/geometry/hole';
 import { parseSvgPathData } from '../../core/geometry/svgPathData';
 import type { LengthUnit } from '../../core/units';
 import { createVectorPaths } from '../../core/vector/createVectorPaths';
@@ -67,6 +68,18 @@ describe('a hole', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'M6 screw · 6.60 mm' }));
 
     expect(screen.getAllByText('Ø 6.6')).toHaveLength(2);
+  });
+
+  test('that was traced takes the shown diameter on Apply without typing', async () => {
+    const { leaveEditor } = await openPanel({ units: 'in' });
+    await tapCanvas({ x: 100, y: 100 });
+    pressButton('Hole diameter');
+
+    pressButton('Apply');
+
+    const { savedDocument } = await leaveEditor();
+    const holes = savedDocument?.paths.map(({ contour }) => recognizeHole(contour));
+    expect(holes?.[1]?.diameter).toBeCloseTo(0.252 * 25.4, 6);
   });
 
   test('takes a diameter in inches', async () => {

@@ -50,6 +50,8 @@ test.each([
 
 test.each([
   { unit: 'in', fractionDigits: 3, value: 1 / 16 },
+  { unit: 'in', fractionDigits: 3, value: 1 / 64 },
+  { unit: 'in', fractionDigits: 3, value: 3 / 25.4 },
   { unit: 'mm', fractionDigits: 2, value: 1.588 },
 ] as const)('Apply without typing keeps $value $unit', async (props) => {
   const { onApply } = await renderEntry(props);
@@ -63,6 +65,14 @@ test('a measured value opens with the decimals of its field', async () => {
   await renderEntry({ value: 1.2345678 });
 
   expect(screen.getByLabelText('Kerf')).toHaveDisplayValue('1.23');
+});
+
+test('typing the rounded value applies it', async () => {
+  const { onApply } = await renderEntry({ value: 1.2345678 });
+
+  applyText('1.23');
+
+  expect(onApply).toHaveBeenCalledWith(1.23);
 });
 
 test('a refused value plays the error haptic', async () => {

@@ -10,6 +10,7 @@ import {
   type TextInput,
 } from 'react-native';
 
+import { clampValue } from '../../core/clampValue';
 import { useFormat } from '../../i18n/useFormat';
 import { usePlatform } from '../../platform/PlatformContext';
 import { spacing, useTheme } from '../theme';
@@ -35,7 +36,7 @@ const CARET_WIDTH = 2;
 
 interface NumericEntryProps extends NumericRules {
   readonly label: string;
-  /** The initial value, in `unit`. */
+  /** The initial value, in `unit`. It is shown rounded, and applied unrounded until it is edited. */
   readonly value: number | null;
   /** Shown while the text has no error. It defaults to the limits. */
   readonly hint?: string;
@@ -61,9 +62,10 @@ export function NumericEntry({
   const format = useFormat();
   const { rangeText, validateText } = useNumericValidation(rules);
   const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState(
-    value === null ? '' : format.formatNumber(value, countInitialDigits(value, rules)),
-  );
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const text =
+    typedText ??
+    (value === null ? '' : format.formatNumber(value, countInitialDigits(value, rules)));
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   useAndroidBack(true, onCancel);
 
@@ -74,7 +76,8 @@ export function NumericEntry({
     }
     const validation = validateText(text);
     if (validation.isValid) {
-      onApply(validation.value);
+      const isUnedited = typedText === null && value !== null;
+      onApply(isUnedited ? clampValue(value, rules.min, rules.max) : validation.value);
       return;
     }
     setErrorMessage(validation.message);
@@ -117,7 +120,7 @@ export function NumericEntry({
                   submitBehavior="submit"
                   value={text}
                   onChangeText={(nextText) => {
-                    setText(nextText);
+                    setTypedText(nextText);
                     setErrorMessage(null);
                   }}
                   onSubmitEditing={applyText}
@@ -140,7 +143,7 @@ export function NumericEntry({
   );
 }
 
-/** Adds the decimals that a typed value such as 1/16 in needs, so that Apply does not round it. */
+/** Adds the decimals that a typed value such as 1/16 in needs to be shown exactly. */
 function countInitialDigits(value: number, { fractionDigits }: NumericRules): number {
   const extraCounts = fractionDigits === 0 ? [] : EXTRA_FRACTION_DIGIT_COUNTS;
   const exactCount = [0, ...extraCounts]

@@ -43,6 +43,12 @@ export interface LengthEntries {
   readonly applyHoleSize: (holePath: HolePath, tool: HoleTool, size: HoleSize) => void;
 }
 
+/** Rounds `lengthMm` to the decimals that a field in `unit` shows. */
+function roundToFieldPrecision(lengthMm: number, unit: DrawingUnit): number {
+  const fractionDigits = getLengthFractionDigits(unit, 'fine');
+  return convertFromUnit(Number(convertToUnit(lengthMm, unit).toFixed(fractionDigits)), unit);
+}
+
 function createEntryRequest(request: LengthRequest, unit: DrawingUnit): EntryRequest {
   const { label, lengthMm, hint, validate, onApply } = request;
   return {
@@ -102,11 +108,13 @@ export function useLengthEntries(
   function typeDiameter(holePath: HolePath, tool: HoleTool): void {
     const { pathId, hole } = holePath;
     const diameter = formatLength(hole.diameter, unit, 'fine');
-    const isTraced = !isSlot(hole) && !vectorDocument?.typedPathIds.includes(pathId);
+    const isTraced = !vectorDocument?.typedPathIds.includes(pathId);
     typeLength({
       label: isSlot(hole) ? t`Slot width` : t`Hole diameter`,
-      lengthMm: hole.diameter,
-      hint: isTraced ? t`Traced at ${diameter}. Becomes an exact circle.` : undefined,
+      // Apply without typing gives a traced hole exactly the diameter that is shown.
+      lengthMm: isTraced ? roundToFieldPrecision(hole.diameter, unit) : hole.diameter,
+      hint:
+        isTraced && !isSlot(hole) ? t`Traced at ${diameter}. Becomes an exact circle.` : undefined,
       validate: (lengthMm) =>
         isSlot(hole) && lengthMm >= hole.length ? t`A slot must be longer than it is wide.` : null,
       onApply: (lengthMm) => applyHoleSize(holePath, tool, { diameter: lengthMm }),
