@@ -3,6 +3,7 @@ import {
   createRoundHole,
   estimateHole,
   isSlot,
+  recognizeHole,
   type Hole,
 } from '../../../core/geometry/hole';
 import { createTranslation } from '../../../core/geometry/matrix3';
@@ -34,7 +35,10 @@ export function findHolePath({ cutPaths }: Drawing, pathId: string | undefined):
   return cutPath && hole ? { pathId: cutPath.pathId, hole } : null;
 }
 
-/** Returns the ids of the holes that have about the size of `hole`, its own included. */
+/**
+ * Returns the ids of the circles or slots that have about the size of `hole`. An estimated circle
+ * does not count, because its deviation may be a flat or a keyway that a resize would remove.
+ */
 export function findEqualHoleIds({ cutPaths }: Drawing, hole: Hole): string[] {
   const isEqual = (other: Hole | null): boolean =>
     other !== null &&
@@ -42,7 +46,7 @@ export function findEqualHoleIds({ cutPaths }: Drawing, hole: Hole): string[] {
     Math.abs(other.diameter - hole.diameter) <= EQUAL_SIZE_RATIO * hole.diameter &&
     Math.abs(other.length - hole.length) <= EQUAL_SIZE_RATIO * hole.length;
   return cutPaths
-    .filter(({ role, contour }) => role === 'hole' && isEqual(estimateHole(contour)))
+    .filter(({ role, contour }) => role === 'hole' && isEqual(recognizeHole(contour)))
     .map(({ pathId }) => pathId);
 }
 
