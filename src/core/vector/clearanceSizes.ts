@@ -23,7 +23,7 @@ const METRIC_DIAMETERS_MM = {
   M24: 26,
 };
 
-/** Free fit of the common clearance drill chart. */
+/** Free fit of the common tap and clearance drill chart. It is not a fit class of ASME B18.2.8. */
 const UNIFIED_DIAMETERS_IN = {
   '#2': 0.096,
   '#4': 0.1285,
