@@ -1,15 +1,11 @@
 /** Runs the jobs in bench/jobs and opens every exported file in independent programs. */
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
-const CHECKER_PATH = '../shared/tools/check_exports.py';
+import { runProgram } from './runProgram';
 
-function runProgram(program: string, programArguments: readonly string[]): void {
-  execFileSync(program, programArguments, { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
-}
+const CHECKER_PATH = '../shared/tools/check_exports.py';
 
 /** The benchmark continues after a failed job, which leaves the checker no file to reject. */
 function assertJobsSucceeded(outputDirectory: string): void {

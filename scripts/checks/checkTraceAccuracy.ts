@@ -1,12 +1,12 @@
 /** Traces the rendered photos and fails when fewer of them succeed, or are precise, than before. */
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { type } from 'arktype';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
+import { runProgram } from './runProgram';
+
 const PHOTO_DIRECTORY = '../shared/photos/synthetic';
 const SCORER_PATH = '../shared/tools/score_traces.py';
 /** The counts in docs/tracing.md. Raise both together with that table. */
@@ -15,23 +15,14 @@ const MIN_PRECISE_COUNT = 33;
 
 const scoreSchema = type({ summary: 'string', total: { success: 'number', precise: 'number' } });
 
-function runProgram(program: string, programArguments: readonly string[]): string {
-  return execFileSync(program, programArguments, {
-    cwd: PROJECT_DIRECTORY,
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-}
-
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'photo-cad-traces-'));
 try {
   runProgram('npm', ['run', '-s', 'bench:trace', '--', PHOTO_DIRECTORY, outputDirectory]);
-  const scoreText = runProgram('/usr/bin/python3', [
-    SCORER_PATH,
-    PHOTO_DIRECTORY,
-    outputDirectory,
-    '--json',
-  ]);
+  const scoreText = runProgram(
+    '/usr/bin/python3',
+    [SCORER_PATH, PHOTO_DIRECTORY, outputDirectory, '--json'],
+    'pipe',
+  );
   const { summary, total } = scoreSchema.assert(JSON.parse(scoreText));
   console.log(summary);
   if (total.success < MIN_SUCCESS_COUNT || total.precise < MIN_PRECISE_COUNT) {

@@ -7,7 +7,7 @@ import { convertToUnit, type DrawingUnit } from '../../core/units';
 import type { CutPath } from '../protocol/vectorApi';
 import { CUT_LAYERS, type CutLayer } from './cutLayers';
 import { formatDecimal } from './formatDecimal';
-import { placeContours } from './placeContours';
+import { transformToOutputSpace } from './transformToOutputSpace';
 
 /** Chord error of a lines-only file. Smaller values give more vertices. */
 const LINES_ONLY_TOLERANCE_MM = 0.005;
@@ -115,7 +115,7 @@ function replaceArcsWithLines(contour: Contour): Contour {
 
 /** Writes `cutPaths` in their order as an R12 DXF, with the lower left of their bounds at the origin. */
 export function formatDxf(cutPaths: readonly CutPath[], { unit, isLinesOnly }: DxfOptions): string {
-  const contours = placeContours(
+  const contours = transformToOutputSpace(
     cutPaths.map(({ contour }) => (isLinesOnly ? replaceArcsWithLines(contour) : contour)),
     { scale: convertToUnit(1, unit), isYDown: false, offset: { x: 0, y: 0 } },
   );

@@ -7,7 +7,7 @@ import { convertToUnit, type DrawingUnit } from '../../core/units';
 import type { CutPath } from '../protocol/vectorApi';
 import { CUT_LAYERS } from './cutLayers';
 import { formatDecimal } from './formatDecimal';
-import { placeContours } from './placeContours';
+import { transformToOutputSpace } from './transformToOutputSpace';
 import { escapeXml } from './projectTitle';
 
 const STROKE_WIDTHS: Record<DrawingUnit, number> = { mm: 0.1, in: 0.004, px: 1 };
@@ -71,7 +71,7 @@ function formatLayer(cutPaths: readonly CutPath[], index: number, unit: DrawingU
 
 /** Writes `cutPaths` in their order, on a page of exactly their size whose user unit is `unit`. */
 export function formatSvg(cutPaths: readonly CutPath[], { unit, title }: SvgOptions): string {
-  const contours = placeContours(
+  const contours = transformToOutputSpace(
     cutPaths.map(({ contour }) => contour),
     { scale: convertToUnit(1, unit), isYDown: true, offset: { x: 0, y: 0 } },
   );

@@ -5,11 +5,10 @@ import { createRotation, createScaling, multiplyMatrices } from '../../core/geom
 import { computeDistance } from '../../core/geometry/point';
 import { transformContour } from '../../core/geometry/transformContour';
 import type { QuarterTurnCount, ViewLabel } from '../../core/mesh/views';
-import { computeUprightRotation } from '../contours/fit/computeUprightRotation';
+import { computeUprightRotation, QUARTER_TURN_RAD } from '../contours/fit/computeUprightRotation';
 import { RELATIVE_FLATTENING_TOLERANCE, type Silhouette } from './Silhouette';
 import { VIEW_FRAMES } from './viewFrames';
 
-const QUARTER_TURN_RAD = Math.PI / 2;
 /** The user lays the part upright by eye. An edge at a larger angle is a slope of the part. */
 const MAX_SKEW_RAD = (12 * Math.PI) / 180;
 /** Relative to the outline's size. A shorter line gives no reliable direction. */

@@ -7,7 +7,7 @@ import { traceBoundary } from '../vision/image/traceBoundary';
 import { closeSlits } from './closeSlits';
 import type { DepthMap } from './depthMap';
 import type { DistanceField } from './DistanceField';
-import { computeMagnification, type Placement } from './placeViews';
+import { computeMagnification, type Placement } from './solveViewLayout';
 import { normalizeSilhouette, type Silhouette } from './Silhouette';
 import { VIEW_FRAMES } from './viewFrames';
 

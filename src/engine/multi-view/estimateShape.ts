@@ -9,7 +9,7 @@ import { computeDepthMap } from './depthMap';
 import { DistanceField } from './DistanceField';
 import { fitProfiles } from './fitProfiles';
 import type { Observation } from './Observation';
-import { placeViews, type Shape } from './placeViews';
+import { solveViewLayout, type Shape } from './solveViewLayout';
 import type { Profile } from './Profile';
 import { applyRoundSections, findRoundSections } from './roundSections';
 import {
@@ -108,7 +108,7 @@ export function estimateShape(
 ): ShapeEstimate | null {
   const fields = observations.map(createFields);
   let shape = createInitialShape(observations);
-  let layout = placeViews(observations, shape, assumedDepth);
+  let layout = solveViewLayout(observations, shape, assumedDepth);
   let profiles: readonly Profile[] = [];
   let silhouettes: ShapeEstimate['silhouettes'] | null = null;
   for (const flushTolerance of FLUSH_TOLERANCES) {
@@ -119,7 +119,7 @@ export function estimateShape(
     }
     profiles = fitProfiles(silhouettes, layout.size);
     shape = createFittedShape(profiles, layout.size);
-    layout = placeViews(observations, shape, assumedDepth);
+    layout = solveViewLayout(observations, shape, assumedDepth);
   }
   return silhouettes && { silhouettes, size: layout.size };
 }

@@ -2,7 +2,7 @@ import { computeBounds, getBoundsCenter } from '../../core/geometry/bounds';
 import { recognizeCircle } from '../../core/geometry/circle';
 import { computeDistance } from '../../core/geometry/point';
 import type { DepthMap, PlaneMasks } from './depthMap';
-import type { Interval } from './placeViews';
+import type { Interval } from './solveViewLayout';
 import type { Profile } from './Profile';
 import { getPlaneOfAxes, PLANE_AXES, type Axis, type Plane } from './viewFrames';
 

@@ -2,7 +2,7 @@ import { computeDepthMap } from './depthMap';
 import { DistanceField } from './DistanceField';
 import { createInitialShape } from './estimateShape';
 import type { Observation } from './Observation';
-import { placeViews } from './placeViews';
+import { solveViewLayout } from './solveViewLayout';
 import { normalizeSilhouette } from './Silhouette';
 import { mapPlanes, VIEW_FRAMES } from './viewFrames';
 
@@ -47,7 +47,7 @@ function measureUncoveredFraction(observations: readonly Observation[]): number 
 
 /** Above 1, the views contradict each other. */
 function measureConflict(observations: readonly Observation[], assumedDepth: number): number {
-  const { maxExtentError } = placeViews(
+  const { maxExtentError } = solveViewLayout(
     observations,
     createInitialShape(observations),
     assumedDepth,

@@ -1,3 +1,6 @@
+/** The exponent that turns 8-bit levels into linear light, near enough for every phone's tone curve. */
+export const DISPLAY_GAMMA = 2.2;
+
 export interface ImageSize {
   readonly width: number;
   readonly height: number;

@@ -1,5 +1,5 @@
 import { compositeOnMatte } from './compositeOnMatte';
-import type { RgbaImage } from './RgbaImage';
+import { DISPLAY_GAMMA, type RgbaImage } from './RgbaImage';
 
 /** A cut-out with a higher mean level would have too little contrast against white. */
 const MAX_LEVEL_ON_WHITE = 170;
@@ -7,7 +7,6 @@ const MAX_LEVEL_ON_WHITE = 170;
 const RETAINED_ALPHA_RANGE = 8;
 /** A picture with a smaller transparent share is a photo with rounded corners or a thin frame. */
 const MIN_TRANSPARENT_SHARE = 0.02;
-const DISPLAY_GAMMA = 2.2;
 
 function findMinAlpha({ data }: RgbaImage): number {
   let minAlpha = 255;

@@ -1,7 +1,7 @@
 import { computeBounds } from '../../core/geometry/bounds';
 import type { Contour } from '../../core/geometry/contour';
 import { MM_PER_INCH, type DrawingUnit } from '../../core/units';
-import { placeContours } from '../formats/placeContours';
+import { transformToOutputSpace } from '../formats/transformToOutputSpace';
 import type { RgbaImage } from '../photos/RgbaImage';
 import { computeFillCoverage, computeStrokeCoverage } from './coverage';
 import { paintLayers } from './paintLayers';
@@ -46,9 +46,9 @@ export function renderDrawing(contours: readonly Contour[], unit: DrawingUnit): 
     height: Math.round(height * scale) + 2 * MARGIN_PX,
   };
   const offset = { x: MARGIN_PX, y: MARGIN_PX };
-  const placedContours = placeContours(contours, { scale, isYDown: true, offset });
+  const imageContours = transformToOutputSpace(contours, { scale, isYDown: true, offset });
   const coverage = contours.every(({ closed }) => closed)
-    ? computeFillCoverage(placedContours, size)
-    : computeStrokeCoverage(placedContours, size, STROKE_WIDTH_PX);
+    ? computeFillCoverage(imageContours, size)
+    : computeStrokeCoverage(imageContours, size, STROKE_WIDTH_PX);
   return { image: paintLayers(size, [{ coverage, color: INK_COLOR }]), pixelsPerInch };
 }

@@ -2,7 +2,7 @@ import { computeBounds } from '../../core/geometry/bounds';
 import type { Contour } from '../../core/geometry/contour';
 import { COLORS } from '../../core/rendering/colors';
 import type { Thumbnails } from '../../core/rendering/thumbnail';
-import { placeContours } from '../formats/placeContours';
+import { transformToOutputSpace } from '../formats/transformToOutputSpace';
 import { encodeThumbnails, THUMBNAIL_HEIGHT_PX, THUMBNAIL_WIDTH_PX } from '../formats/thumbnails';
 import { computeFillCoverage, computeStrokeCoverage } from './coverage';
 import { paintLayers } from './paintLayers';
@@ -17,9 +17,9 @@ export function renderVectorThumbnails(contours: readonly Contour[]): Promise<Th
   const { width, height } = computeBounds(contours);
   const scale = 1 / (Math.max(width / CONTENT_WIDTH_PX, height / CONTENT_HEIGHT_PX) || 1);
   const offset = { x: (SIZE.width - width * scale) / 2, y: (SIZE.height - height * scale) / 2 };
-  const placedContours = placeContours(contours, { scale, isYDown: true, offset });
-  const fill = computeFillCoverage(placedContours, SIZE);
-  const stroke = computeStrokeCoverage(placedContours, SIZE, STROKE_WIDTH_PX);
+  const imageContours = transformToOutputSpace(contours, { scale, isYDown: true, offset });
+  const fill = computeFillCoverage(imageContours, SIZE);
+  const stroke = computeStrokeCoverage(imageContours, SIZE, STROKE_WIDTH_PX);
   return encodeThumbnails((scheme) =>
     paintLayers(SIZE, [
       { coverage: fill, color: COLORS[scheme].accentSubtle },

@@ -9,7 +9,7 @@ import {
 import { computeEdgeMaps } from '../vision/segmentation/edgeMaps';
 import type { LogColorImage } from '../vision/segmentation/logColor';
 import { solveMinimumCut } from '../vision/segmentation/minimumCut';
-import { isSameMaterial } from '../vision/segmentation/partModel';
+import { CERTAIN_LOG_RATIO, isSameMaterial } from '../vision/segmentation/partModel';
 import { buildRegionGraph, type RegionGraph } from '../vision/segmentation/RegionGraph';
 import { findSuperpixels, type Superpixels } from '../vision/segmentation/superpixels';
 
@@ -18,8 +18,6 @@ const PART_CLUSTER_COUNT = 6;
 const BACKGROUND_CLUSTER_COUNT = 12;
 const COLOR_SAMPLE_COUNT = 2500;
 const ITERATION_COUNT = 3;
-/** A log-likelihood ratio of this size counts as certain. */
-const CERTAIN_LOG_RATIO = 3;
 /** Log density of a colour that only a hole shows. A higher value opens more holes, also false ones. */
 const UNSEEN_LOG_DENSITY = -3;
 /** A smaller share of the part's colours is taken for clutter. A higher value loses a tool's blade. */

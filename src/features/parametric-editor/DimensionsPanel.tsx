@@ -13,14 +13,13 @@ import { FieldMessage } from '../../ui/components/FieldMessage';
 import { useStableCallback } from '../../ui/components/useStableCallback';
 import { useStableValue } from '../../ui/components/useStableValue';
 import { RulerSlider } from '../../ui/slider/RulerSlider';
+import { MAX_TICK_FRACTION_DIGITS } from '../../ui/slider/sliderScale';
 import type { EntryRequest } from '../editing';
 import { useDesignEditor } from './EditorContext';
 import { ParameterGrid } from './ParameterGrid';
 import { createParameterScale } from './parameterScale';
 import { useParameterValue } from './useParameterValue';
 import { useProblemText } from './useProblemText';
-
-const MAX_TICK_FRACTION_DIGITS = 2;
 
 interface DimensionsPanelProps {
   readonly unit: LengthUnit;

@@ -1,3 +1,6 @@
+/** The most decimals of a tick label. More would make adjacent labels overlap. */
+export const MAX_TICK_FRACTION_DIGITS = 2;
+
 const DEFAULT_PITCH = 7;
 const MAX_PITCH = 28;
 const HISTOGRAM_PITCH = 5;

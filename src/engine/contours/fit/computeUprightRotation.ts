@@ -8,7 +8,7 @@ import { computeDistance, type Point } from '../../../core/geometry/point';
 import { computeSegmentLength } from '../../../core/geometry/segment';
 import { wrapAngle } from './curve';
 
-const QUARTER_TURN_RAD = Math.PI / 2;
+export const QUARTER_TURN_RAD = Math.PI / 2;
 /** Lines within this angle vote for the same direction. */
 const DIRECTION_WINDOW_RAD = (1 * Math.PI) / 180;
 /** A direction is dominant when its lines make up this fraction of the total length. */

@@ -12,12 +12,10 @@ import { Button } from '../../../ui/components/Button';
 import { NumericField } from '../../../ui/components/NumericField';
 import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
 import { RulerSlider } from '../../../ui/slider/RulerSlider';
-import type { SliderRange } from '../../../ui/slider/sliderScale';
+import { MAX_TICK_FRACTION_DIGITS, type SliderRange } from '../../../ui/slider/sliderScale';
 import { getExtrusionDepth } from '../meshSource';
 import type { MeshSession } from '../useMeshSession';
 import { convertVolume } from '../volume';
-
-const MAX_TICK_FRACTION_DIGITS = 2;
 
 /** The inch limits are the millimetre ones, rounded inwards. A photo has about 10 px/mm. */
 const DEPTH_RANGES: Readonly<Record<DrawingUnit, SliderRange>> = {

@@ -1,10 +1,8 @@
 import { computeMedian } from '../../../../core/statistics';
-import type { RgbaImage } from '../../../photos/RgbaImage';
+import { DISPLAY_GAMMA, type RgbaImage } from '../../../photos/RgbaImage';
 import { accumulateColor } from '../colorSamples';
 import { computeCurveBasis, computeOutwardNormal, type EdgeCurve } from './edgeCurve';
 
-/** The exponent that turns 8-bit levels into linear light, near enough for every phone's tone curve. */
-export const DISPLAY_GAMMA = 2.2;
 /** The sampled part of a side. It ends before a card's rounded corners, which start at 0.88. */
 const MAX_POSITION = 0.86;
 /** An atypical level differs from the median by this much, plus a multiple of the median deviation. */

@@ -1,5 +1,6 @@
 import { computeMean } from '../../../../core/statistics';
-import { DISPLAY_GAMMA, type EdgeProfile } from './edgeStrip';
+import { DISPLAY_GAMMA } from '../../../photos/RgbaImage';
+import type { EdgeProfile } from './edgeStrip';
 
 /** Samples at each end of a profile that give the colours of the card and the table. */
 const END_SAMPLE_COUNT = 6;

@@ -1,9 +1,8 @@
 import { computeMedian, computeQuantile } from '../../../../core/statistics';
-import type { RgbaImage } from '../../../photos/RgbaImage';
+import { DISPLAY_GAMMA, type RgbaImage } from '../../../photos/RgbaImage';
 import { computeCurveLengthPx, shiftCurve, type CurveShift, type EdgeCurve } from './edgeCurve';
 import {
   computeStepHeights,
-  DISPLAY_GAMMA,
   interpolatePeak,
   sampleStrip,
   selectTypicalProfiles,

@@ -2,7 +2,7 @@ import { computeBounds } from '../../core/geometry/bounds';
 import type { Contour } from '../../core/geometry/contour';
 import type { Point } from '../../core/geometry/point';
 
-export interface Placement {
+export interface OutputTransform {
   /** Output units per drawing unit. */
   readonly scale: number;
   /** True for images and SVG. The drawing then still looks the same way up, never mirrored. */
@@ -12,9 +12,9 @@ export interface Placement {
 }
 
 /** Converts `contours` from drawing space to the coordinates of a file or an image. */
-export function placeContours(
+export function transformToOutputSpace(
   contours: readonly Contour[],
-  { scale, isYDown, offset }: Placement,
+  { scale, isYDown, offset }: OutputTransform,
 ): Contour[] {
   const { minX, minY, maxY } = computeBounds(contours);
   return contours.map(({ vertices, closed }) => ({

@@ -137,7 +137,7 @@ function reconcileExtents(
  * Sizes a solid of `shape` so that its projection fills the bounds of each observation.
  * `observations` include the front view. `assumedDepth` serves when none of them shows the depth.
  */
-export function placeViews(
+export function solveViewLayout(
   observations: readonly Observation[],
   shape: Shape,
   assumedDepth: number,
