@@ -11,7 +11,7 @@ const PHOTO_DIRECTORY = '../shared/photos/synthetic';
 const SCORER_PATH = '../shared/tools/score_traces.py';
 /** The counts in docs/tracing.md. Raise both together with that table. */
 const MIN_SUCCESS_COUNT = 35;
-const MIN_PRECISE_COUNT = 33;
+const MIN_PRECISE_COUNT = 34;
 
 const scoreSchema = type({ summary: 'string', total: { success: 'number', precise: 'number' } });
 

@@ -19,7 +19,7 @@ const TANGENT_SPAN = 4;
 /** A detour starts and ends with a turn whose cosine is below this (about 30°). */
 const MAX_TURN_COSINE = 0.87;
 /** A bridge continues the boundary on both sides within about 25°. */
-const MIN_ALIGNMENT_COSINE = 0.9;
+const MAX_MISALIGNMENT_RAD = 0.45;
 const MAX_DETOUR_POINT_COUNT = 50;
 /** A shallower detour is removed by the next edge refinement. */
 const MIN_DETOUR_DEPTH_PX = 2;
@@ -58,6 +58,7 @@ function measureContrast({ image, topToBottom }: PartView, point: Point, directi
 function canBridge(
   view: PartView,
   getPoint: (index: number) => Point,
+  pointCount: number,
   start: number,
   end: number,
 ): boolean {
@@ -66,9 +67,14 @@ function canBridge(
   const direction = computeDirection(startPoint, endPoint);
   const incoming = computeDirection(getPoint(start - TANGENT_SPAN), startPoint);
   const outgoing = computeDirection(endPoint, getPoint(end + TANGENT_SPAN));
+  // A small round hole turns by this much between a chord and the direction beside it.
+  const ownTurnRad = (Math.PI * (end - start + TANGENT_SPAN)) / pointCount;
+  const middleOffset = subtractVectors(getPoint(Math.round((start + end) / 2)), startPoint);
+  const isDent =
+    computeCrossProduct(direction, middleOffset) * computeCrossProduct(incoming, outgoing) > 0;
   if (
     Math.min(computeDotProduct(direction, incoming), computeDotProduct(direction, outgoing)) <
-    MIN_ALIGNMENT_COSINE
+    Math.cos(MAX_MISALIGNMENT_RAD + (isDent ? ownTurnRad : 0))
   ) {
     return false;
   }
@@ -122,8 +128,8 @@ export function bridgeDetours(view: PartView, boundary: Float64Array): Float64Ar
       if (
         !isTurn[end % length] &&
         isTurn[(end - 1) % length] &&
-        (canBridge(view, getPoint, start, end) ||
-          canBridge(view, getPoint, start - NECK_EXTENSION, end + NECK_EXTENSION))
+        (canBridge(view, getPoint, length, start, end) ||
+          canBridge(view, getPoint, length, start - NECK_EXTENSION, end + NECK_EXTENSION))
       ) {
         for (let index = start + 1; index < end; index++) {
           isKept[index % length] = false;
