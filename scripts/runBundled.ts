@@ -20,6 +20,8 @@ try {
     outfile: outputPath,
     platform: 'node',
     format: 'esm',
+    // It finds its WebAssembly file through __dirname.
+    external: ['sql.js'],
     // CommonJS dependencies need `require` inside an ES module bundle.
     banner: {
       js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",

@@ -10,6 +10,7 @@ import { EngineError } from '../../src/engine/protocol/EngineError';
 import type { BackupServices } from '../../src/features/backup/BackupServices';
 import { restoreBackup } from '../../src/features/backup/restoreBackup';
 import { saveBackup } from '../../src/features/backup/saveBackup';
+import type { FileStore } from '../../src/platform/files/FileStore';
 import type { StoredOutgoingFile } from '../../src/platform/sharing/FileSharing';
 import { PROJECT_TABLES } from '../../src/storage/projectTables';
 import type { Storage } from '../../src/storage/Storage';
@@ -17,9 +18,8 @@ import { createTestStorage } from './createTestStorage';
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 
-/** Returns empty storage, with an engine that calls the archive handlers directly. */
-export async function createTestPhone() {
-  const { storage, database, files } = await createTestStorage();
+/** Returns an engine that calls the archive handlers directly. */
+export function createArchiveEngine(files: FileStore) {
   const handlers = createArchiveHandlers();
   const context = createNodeContext({
     readFileRange: async (...range) => Buffer.from(await files.readFileRange(...range), 'base64'),
@@ -35,12 +35,12 @@ export async function createTestPhone() {
     const handler: (request: never, context: CallContext) => unknown = handlers[method];
     return handler(request, context);
   }
-  return {
-    storage,
-    database,
-    files,
-    engine: { call: callHandler } as unknown as BackupServices['engine'],
-  };
+  return { call: callHandler } as unknown as BackupServices['engine'];
+}
+
+export async function createTestPhone() {
+  const { storage, database, files } = await createTestStorage();
+  return { storage, database, files, engine: createArchiveEngine(files) };
 }
 
 /** Returns every project row and every file. */
