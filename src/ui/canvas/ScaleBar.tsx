@@ -1,7 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import { convertFromUnit, type DrawingUnit } from '../../core/units';
 import { useFormat } from '../../i18n/useFormat';
@@ -9,51 +12,62 @@ import { LARGE_TEXT_FONT_SCALE, useTextStyle, useTheme } from '../theme';
 import type { Viewport } from './useViewport';
 
 const MAX_BAR_WIDTH = 84;
+/** From the longest to the shortest. Each costs a hidden label, and a zoom beyond the shortest has none. */
+const ROUND_LENGTHS = [1000, 100, 10, 1, 0.1, 0.01, 0.001].flatMap((magnitude) =>
+  [5, 2, 1].map((factor) => factor * magnitude),
+);
 
-/** Returns the largest of 1, 2 or 5 times a power of ten that does not exceed `limit`. */
-function findRoundLength(limit: number): number {
-  'worklet';
-  const magnitude = 10 ** Math.floor(Math.log10(limit));
-  return magnitude * ([5, 2].find((factor) => factor * magnitude <= limit) ?? 1);
+interface LengthLabelProps {
+  readonly length: number;
+  readonly unit: DrawingUnit;
+  readonly shownLength: DerivedValue<number>;
 }
+
+const LengthLabel = memo(function LengthLabel({
+  length,
+  unit,
+  shownLength,
+}: LengthLabelProps): ReactNode {
+  const { colors } = useTheme();
+  const { formatMeasurement } = useFormat();
+  const textStyle = useTextStyle('label');
+  const displayStyle = useAnimatedStyle(() => ({
+    display: shownLength.get() === length ? 'flex' : 'none',
+  }));
+  const fractionDigits = Math.max(0, -Math.floor(Math.log10(length)));
+
+  return (
+    <Animated.Text
+      maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+      style={[textStyle, { color: colors.textSecondary }, displayStyle]}
+    >
+      {formatMeasurement(length, unit, fractionDigits)}
+    </Animated.Text>
+  );
+});
 
 interface ScaleBarProps {
   readonly viewport: Viewport;
   readonly unit: DrawingUnit;
 }
 
-/** A bar of a round length. Only its label renders again, when the zoom passes to the next length. */
+/** A bar of a round length. Every label is mounted and one is displayed, so a pinch renders nothing. */
 export function ScaleBar({ viewport: { transform }, unit }: ScaleBarProps): ReactNode {
   const { colors } = useTheme();
-  const { formatMeasurement } = useFormat();
-  const textStyle = useTextStyle('label');
-  const [length, setLength] = useState<number | null>(null);
   const unitLengthMm = convertFromUnit(1, unit);
-
-  useAnimatedReaction(
-    () => findRoundLength(MAX_BAR_WIDTH / (transform.get().scale * unitLengthMm)),
-    (roundLength) => {
-      if (roundLength !== length) {
-        scheduleOnRN(setLength, roundLength);
-      }
-    },
-  );
+  const shownLength = useDerivedValue(() => {
+    const maxLength = MAX_BAR_WIDTH / (transform.get().scale * unitLengthMm);
+    return ROUND_LENGTHS.find((length) => length <= maxLength) ?? 0;
+  });
   const barStyle = useAnimatedStyle(() => ({
-    width: Math.min(MAX_BAR_WIDTH, (length ?? 0) * unitLengthMm * transform.get().scale),
+    width: shownLength.get() * unitLengthMm * transform.get().scale,
   }));
 
-  if (length === null) {
-    return null;
-  }
-  const fractionDigits = Math.max(0, -Math.floor(Math.log10(length)));
   return (
     <View aria-hidden style={[styles.container, { backgroundColor: `${colors.canvas}B3` }]}>
-      <Text
-        maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
-        style={[textStyle, { color: colors.textSecondary }]}
-      >
-        {formatMeasurement(length, unit, fractionDigits)}
-      </Text>
+      {ROUND_LENGTHS.map((length) => (
+        <LengthLabel key={length} length={length} unit={unit} shownLength={shownLength} />
+      ))}
       <Animated.View style={[styles.bar, { borderColor: colors.textSecondary }, barStyle]} />
     </View>
   );

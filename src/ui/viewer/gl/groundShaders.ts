@@ -16,6 +16,23 @@ const BLUR_SIGMAS = [SHADOWS.castBlurSigmaMm, SHADOWS.contactBlurSigmaMm].map(
   (sigmaMm) => sigmaMm * TEXELS_PER_MM,
 );
 
+const BLUR_OFFSETS = Array.from(
+  { length: 2 * BLUR_SIDE_TAP_COUNT + 1 },
+  (_, index) => (index - BLUR_SIDE_TAP_COUNT) * BLUR_TAP_SPACING,
+);
+
+function computeBlurWeight(offset: number, sigma: number): number {
+  const computeGaussian = (distance: number): number => Math.exp(-0.5 * (distance / sigma) ** 2);
+  return computeGaussian(offset) / BLUR_OFFSETS.reduce((sum, tap) => sum + computeGaussian(tap), 0);
+}
+
+/** The weights are constants, because a drag blurs the shadows again for every rebuild. */
+function formatBlurTap(offset: number): string {
+  const weights = formatVector(BLUR_SIGMAS.map((sigma) => computeBlurWeight(offset, sigma)));
+  const point = `texturePoint + direction * ${formatFloat(offset / SHADOW_TEXTURE_SIZE)}`;
+  return `${weights} * textureLod(shadows, ${point}, 0.0).rg`;
+}
+
 /** Flattens the mesh: its cast shadow into red when `isCast` is 1, else its footprint into green. */
 export const FLATTEN_SHADER: ShaderSource = {
   vertex: `
@@ -58,17 +75,7 @@ in vec2 texturePoint;
 out vec4 color;
 
 void main() {
-  vec2 sum = vec2(0.0);
-  vec2 weightSum = vec2(0.0);
-  for (int tap = -${BLUR_SIDE_TAP_COUNT}; tap <= ${BLUR_SIDE_TAP_COUNT}; tap++) {
-    float offset = float(tap) * ${formatFloat(BLUR_TAP_SPACING)};
-    vec2 deviation = offset / ${formatVector(BLUR_SIGMAS)};
-    vec2 weight = exp(-0.5 * deviation * deviation);
-    vec2 point = texturePoint + direction * offset / ${formatFloat(SHADOW_TEXTURE_SIZE)};
-    sum += weight * texture(shadows, point).rg;
-    weightSum += weight;
-  }
-  color = vec4(sum / weightSum, 0.0, 1.0);
+  color = vec4(${BLUR_OFFSETS.map(formatBlurTap).join(' + ')}, 0.0, 1.0);
 }`,
 };
 
