@@ -1,5 +1,5 @@
-import { FakeSubscriptionService } from '../../../../dev/FakeSubscriptionService';
-import { loadPlans, PLANS_TIMEOUT_MS } from './usePlans';
+import { FakeSubscriptionService } from '../dev/FakeSubscriptionService';
+import { loadPlans, PLANS_TIMEOUT_MS } from '../src/features/subscription/paywall/usePlans';
 
 beforeEach(() => void jest.useFakeTimers());
 
