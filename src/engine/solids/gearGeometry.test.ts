@@ -66,9 +66,10 @@ test.each(GEARS)('the working flank is within 0.01 mm of a 20° involute for %o'
   const { teeth, moduleMm, backlashMm } = gear;
   const pitchRadiusMm = (teeth * moduleMm) / 2;
   const baseRadiusMm = pitchRadiusMm * Math.cos(PRESSURE_ANGLE_RAD);
-  const involute = (angleRad: number): number => Math.tan(angleRad) - angleRad;
+  const computeInvolute = (angleRad: number): number => Math.tan(angleRad) - angleRad;
   const baseAngleRad =
-    ((Math.PI * moduleMm) / 2 - backlashMm) / (2 * pitchRadiusMm) + involute(PRESSURE_ANGLE_RAD);
+    ((Math.PI * moduleMm) / 2 - backlashMm) / (2 * pitchRadiusMm) +
+    computeInvolute(PRESSURE_ANGLE_RAD);
   const flank = sampleFlank(gear).filter(
     ({ radiusMm }) =>
       radiusMm > pitchRadiusMm - 0.1 * moduleMm && radiusMm < pitchRadiusMm + 0.9 * moduleMm,
@@ -77,7 +78,8 @@ test.each(GEARS)('the working flank is within 0.01 mm of a 20° involute for %o'
   // Involutes of one circle are parallel, at the base radius times their angle apart.
   const deviationsMm = flank.map(({ radiusMm, angleRad }) =>
     Math.abs(
-      baseRadiusMm * (angleRad + involute(Math.acos(baseRadiusMm / radiusMm)) - baseAngleRad),
+      baseRadiusMm *
+        (angleRad + computeInvolute(Math.acos(baseRadiusMm / radiusMm)) - baseAngleRad),
     ),
   );
 

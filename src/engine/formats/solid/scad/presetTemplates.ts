@@ -106,23 +106,23 @@ rackTipOffset = PI * moduleMm / 4 + backlashMm / 2 - rackTipDepth * tan(pressure
 
 function toDegrees(radians) = radians * 180 / PI;
 function toCartesian(point) = point[0] * [cos(point[1]), sin(point[1])];
-function involuteAngle(angle) = toDegrees(tan(angle)) - angle;
+function computeInvoluteAngle(angle) = toDegrees(tan(angle)) - angle;
 
-function involute(radius) = [radius,
+function computeInvolutePoint(radius) = [radius,
   toDegrees((PI * moduleMm / 2 - backlashMm) / (2 * pitchRadius))
-    + involuteAngle(pressureAngle) - involuteAngle(acos(min(1, baseRadius / radius)))];
+    + computeInvoluteAngle(pressureAngle) - computeInvoluteAngle(acos(min(1, baseRadius / radius)))];
 
 // The envelope of the rack's rounded tip, by the angle of its normal.
-function fillet(angle) = let (
+function computeFilletPoint(angle) = let (
   centerX = rackTipDepth * tan(angle),
   x = centerX + rackTipRadius * sin(angle),
   y = pitchRadius - rackTipDepth - rackTipRadius * cos(angle)
 ) [norm([x, y]), 180 / teeth - atan2(x, y) + toDegrees((centerX - rackTipOffset) / pitchRadius)];
 
 // With 17 teeth or fewer the fillet undercuts the involute; bisection finds the crossing.
-function findUndercutEnd(low, high) = let (middle = (low + high) / 2, point = fillet(middle))
+function findUndercutEnd(low, high) = let (middle = (low + high) / 2, point = computeFilletPoint(middle))
   high - low < 1e-6 ? low
-  : point[0] < baseRadius || point[1] < involute(point[0])[1] ? findUndercutEnd(middle, high)
+  : point[0] < baseRadius || point[1] < computeInvolutePoint(point[0])[1] ? findUndercutEnd(middle, high)
   : findUndercutEnd(low, middle);
 
 // Bisects a curve until its chords are within the tolerance. The end point is left out.
@@ -137,10 +137,10 @@ function sampleCurve(curve, from, to) = let (
 filletEnd = teeth <= 17 ? findUndercutEnd(0, 90 - pressureAngle) : 90 - pressureAngle;
 // From the middle of a gap to the middle of a tooth.
 flank = concat(
-  sampleCurve(function (angle) [fillet(0)[0], angle], 180 / teeth, fillet(0)[1]),
-  sampleCurve(function (angle) fillet(angle), 0, filletEnd),
-  sampleCurve(function (radius) involute(radius), fillet(filletEnd)[0], outerRadius),
-  sampleCurve(function (angle) [outerRadius, angle], involute(outerRadius)[1], 0)
+  sampleCurve(function (angle) [computeFilletPoint(0)[0], angle], 180 / teeth, computeFilletPoint(0)[1]),
+  sampleCurve(function (angle) computeFilletPoint(angle), 0, filletEnd),
+  sampleCurve(function (radius) computeInvolutePoint(radius), computeFilletPoint(filletEnd)[0], outerRadius),
+  sampleCurve(function (angle) [outerRadius, angle], computeInvolutePoint(outerRadius)[1], 0)
 );
 tooth = concat(
   [for (point = flank) [point[0], -point[1]]],
