@@ -7,6 +7,8 @@ import { StorageFullError } from '../src/platform/files/StorageFullError';
 export class SqlJsDatabase implements SqlDatabase {
   /** While true, every transaction runs its statements and then fails instead of committing. */
   isDiskFull = false;
+  /** While true, every query fails. */
+  isUnreadable = false;
 
   /** `onCommit` receives the database file after each transaction, and is awaited. */
   constructor(
@@ -17,6 +19,9 @@ export class SqlJsDatabase implements SqlDatabase {
   }
 
   async queryRows({ sql, parameters = [] }: SqlStatement): Promise<SqlRow[]> {
+    if (this.isUnreadable) {
+      throw new Error('disk I/O error');
+    }
     const statement = this.database.prepare(sql, [...parameters]);
     try {
       const rows: SqlRow[] = [];

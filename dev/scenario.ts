@@ -1,7 +1,8 @@
 /** The conditions that the preview simulates. Each field comes from the query parameter it names. */
 export interface Scenario {
-  /** `camera`: `prompt` grants access when asked, and `prompt-denied` refuses it. */
-  readonly camera: 'granted' | 'prompt' | 'prompt-denied' | 'denied' | 'failing';
+  /** `camera`: `prompt` grants access when asked, `prompt-denied` refuses it, and `prompt-dismissed` does neither. */
+  readonly camera:
+    'granted' | 'prompt' | 'prompt-denied' | 'prompt-dismissed' | 'denied' | 'failing';
   /** `photo`: what the camera sees first. */
   readonly photo: 'bracket' | 'gasket' | 'paper' | 'no-reference';
   readonly tilt: 'settling' | 'level' | 'tilted' | 'absent';
@@ -37,7 +38,14 @@ export function parseScenario(query: string): Scenario {
   }
 
   return {
-    camera: parseChoice('camera', ['granted', 'prompt', 'prompt-denied', 'denied', 'failing']),
+    camera: parseChoice('camera', [
+      'granted',
+      'prompt',
+      'prompt-denied',
+      'prompt-dismissed',
+      'denied',
+      'failing',
+    ]),
     photo: parseChoice('photo', ['bracket', 'gasket', 'paper', 'no-reference']),
     tilt: parseChoice('tilt', ['settling', 'level', 'tilted', 'absent']),
     storage: parseChoice('storage', ['available', 'full']),

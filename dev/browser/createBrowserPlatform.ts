@@ -13,22 +13,37 @@ import { createProxyDownloader } from './createProxyDownloader';
 import { createSampleCamera } from './createSampleCamera';
 import { createScenarioStore } from './createScenarioStore';
 import { createSimulatedTiltSensor } from './createSimulatedTiltSensor';
+import { exposeStorageFaults } from './exposeFaultControls';
 import { openBrowserStorage } from './openBrowserStorage';
 
 declare global {
   interface Window {
     /** Fills or frees the simulated disk while the app runs. */
     setDiskFull: (isDiskFull: boolean) => void;
+    /** Changes the simulated phone's language while the app runs. Null is the browser's. */
+    setLocale: (locale: Scenario['locale']) => void;
   }
+}
+
+/** React Native Web reports this event as the app's return to the foreground. */
+function emitForegroundEvent(): void {
+  document.dispatchEvent(new Event('visibilitychange'));
 }
 
 export async function createBrowserPlatform(scenario: Scenario): Promise<Platform> {
   const { database, files } = await openBrowserStorage();
   const { camera, grantPermission } = createSampleCamera(scenario);
 
+  exposeStorageFaults(database, files);
   window.setDiskFull = (isDiskFull) => {
     database.isDiskFull = isDiskFull;
     files.isDiskFull = isDiskFull;
+  };
+
+  let { locale } = scenario;
+  window.setLocale = (nextLocale) => {
+    locale = nextLocale;
+    emitForegroundEvent();
   };
 
   return {
@@ -58,10 +73,9 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
         if (window.confirm('System settings (simulated): allow Photo CAD to use the camera?')) {
           grantPermission();
         }
-        // React Native Web reports this event as the app's return to the foreground.
-        document.dispatchEvent(new Event('visibilitychange'));
+        emitForegroundEvent();
       },
-      getLocales: () => (scenario.locale === null ? navigator.languages : [scenario.locale]),
+      getLocales: () => (locale === null ? navigator.languages : [locale]),
       // The disk fills once the app has started, so that a first launch can create its tables.
       hideSplashScreen: () => window.setDiskFull(scenario.storage === 'full'),
     },

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import enginePage from '../../assets/engine/engine.html';
 import type { EngineHost, EngineHostProps } from '../../src/platform/engine-host/EngineHost';
 import type { Scenario } from '../scenario';
+import { exposeEngineFaults } from './exposeFaultControls';
 
 /** Long enough to look at a loading state, and shorter than the client's timeouts. */
 const SLOW_MESSAGE_DELAY_MS = 3000;
@@ -19,6 +20,8 @@ export function createIframeEngineHost(mode: Scenario['engine']): EngineHost {
   if (mode === 'unavailable') {
     return UnavailableEngineHost;
   }
+
+  const addFaults = exposeEngineFaults();
 
   return function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): ReactElement {
     const iframeRef = useRef<HTMLIFrameElement>(null);
@@ -46,7 +49,7 @@ export function createIframeEngineHost(mode: Scenario['engine']): EngineHost {
       <iframe
         ref={iframeRef}
         src={Asset.fromModule(enginePage).uri}
-        onLoad={() => onConnect(mode === 'slow' ? sendMessageLater : sendMessage)}
+        onLoad={() => onConnect(addFaults(mode === 'slow' ? sendMessageLater : sendMessage))}
         title="Engine"
         aria-hidden
         tabIndex={-1}

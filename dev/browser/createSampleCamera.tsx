@@ -24,6 +24,7 @@ const INITIAL_PERMISSIONS: Record<Scenario['camera'], CameraPermission> = {
   granted: 'granted',
   prompt: 'requestable',
   'prompt-denied': 'requestable',
+  'prompt-dismissed': 'requestable',
   denied: 'denied',
   failing: 'granted',
 };
@@ -72,7 +73,7 @@ export function createSampleCamera(scenario: Scenario): SampleCamera {
     camera: {
       getPermission: async () => permission,
       requestPermission: async () => {
-        if (permission === 'requestable') {
+        if (permission === 'requestable' && scenario.camera !== 'prompt-dismissed') {
           permission = scenario.camera === 'prompt' ? 'granted' : 'denied';
         }
         return permission;
