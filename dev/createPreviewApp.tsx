@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { App } from '../src/app/App';
 import { applyAllowanceScenario } from './applyAllowanceScenario';
 import { createBrowserPlatform } from './browser/createBrowserPlatform';
-import { simulateLargeText } from './browser/simulateLargeText';
+import { simulateTextSize } from './browser/simulateTextSize';
 import { DirectionProvider } from './frame/DirectionProvider';
 import { PhoneScreen } from './frame/PhoneScreen';
 import { parseScenario } from './scenario';
@@ -13,9 +13,7 @@ export async function createPreviewApp(): Promise<ComponentType> {
   const scenario = parseScenario(window.location.search);
   const platform = await createBrowserPlatform(scenario);
   await applyAllowanceScenario(platform, scenario.allowance);
-  if (scenario.text === 'large') {
-    simulateLargeText();
-  }
+  simulateTextSize(scenario.text);
 
   return function PreviewApp(): ReactElement {
     return (

@@ -4,8 +4,14 @@ import type { Scenario } from '../../dev/scenario';
 
 export const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://localhost:8081';
 
+export interface ScreenSize {
+  readonly width: number;
+  readonly height: number;
+}
+
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const SMALL_PHONE_SIZE = { width: 320, height: 568 };
+export const TABLET_SIZE = { width: 1024, height: 768 };
 
 /** Covers Metro's first build of the bundle. */
 const LOAD_TIMEOUT_MS = 180_000;
@@ -13,7 +19,7 @@ const ACTION_TIMEOUT_MS = 60_000;
 
 export interface PreviewOptions {
   readonly url?: string;
-  readonly size?: { readonly width: number; readonly height: number };
+  readonly size?: ScreenSize;
   readonly pixelRatio?: number;
   readonly colorScheme?: 'light' | 'dark';
   readonly scenario?: Partial<Scenario>;

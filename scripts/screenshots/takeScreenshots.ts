@@ -1,53 +1,33 @@
-// Usage: npm run screenshots -- [FEATURE[/SCENE]]...   The preview must be running.
+// Usage: npm run screenshots -- [--variants[=STATE,...]] [FEATURE[/SCENE]]...
+// The preview must be running.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Browser } from 'playwright-core';
-
 import { launchBrowser } from './launchBrowser';
-import { openPreview } from './openPreview';
+import { runScene, type SheetSelection } from './runScene';
 import type { Scene } from './Scene';
 
 const SCENE_DIRECTORY = 'scripts/screenshots/scenes';
 const OUTPUT_DIRECTORY = 'build/screenshots';
-/** Longer than the longest transition, the reveal of the first outline. */
-const TRANSITION_DELAY_MS = 700;
-
-/** Runs one scene and returns its errors. A scene that throws leaves a screenshot named `failure`. */
-async function runScene(browser: Browser, featureName: string, scene: Scene): Promise<string[]> {
-  const { page, errors } = await openPreview(browser, scene);
-
-  async function saveScreenshot(stateName: string): Promise<void> {
-    const outputPath = path.join(OUTPUT_DIRECTORY, featureName, `${scene.name}-${stateName}.png`);
-    await page.waitForTimeout(TRANSITION_DELAY_MS);
-    await page.screenshot({ path: outputPath });
-    console.log(outputPath);
-  }
-
-  try {
-    await scene.run({ page, saveScreenshot });
-    return [...errors];
-  } catch (error) {
-    await saveScreenshot('failure');
-    return [...errors, String(error)];
-  } finally {
-    await page.context().close();
-  }
-}
+const VARIANTS_OPTION = '--variants';
 
 async function loadScenes(featureName: string): Promise<readonly Scene[]> {
   const sceneModule: { scenes: readonly Scene[] } = await import(`./scenes/${featureName}.ts`);
   return sceneModule.scenes;
 }
 
-async function takeScreenshots(selectors: readonly string[]): Promise<void> {
+async function takeScreenshots(
+  selectors: readonly string[],
+  sheetSelection: SheetSelection,
+): Promise<void> {
   const browser = await launchBrowser();
   try {
     for (const selector of selectors) {
       const [featureName, sceneName] = selector.split('/');
+      const outputDirectory = path.join(OUTPUT_DIRECTORY, featureName);
       const scenes = await loadScenes(featureName);
       for (const scene of scenes.filter(({ name }) => !sceneName || name === sceneName)) {
-        for (const error of await runScene(browser, featureName, scene)) {
+        for (const error of await runScene(browser, scene, outputDirectory, sheetSelection)) {
           console.error(`${featureName}/${scene.name}: ${error}`);
           process.exitCode = 1;
         }
@@ -58,6 +38,18 @@ async function takeScreenshots(selectors: readonly string[]): Promise<void> {
   }
 }
 
-const requestedSelectors = process.argv.slice(2);
+function parseSheetSelection(option: string | undefined): SheetSelection {
+  if (option === undefined) {
+    return null;
+  }
+  return option === VARIANTS_OPTION ? 'all' : option.split('=')[1].split(',');
+}
+
+const commandArguments = process.argv.slice(2);
+const variantsOption = commandArguments.find((argument) => argument.startsWith(VARIANTS_OPTION));
+const requestedSelectors = commandArguments.filter((argument) => argument !== variantsOption);
 const featureNames = readdirSync(SCENE_DIRECTORY).map((fileName) => path.parse(fileName).name);
-void takeScreenshots(requestedSelectors.length > 0 ? requestedSelectors : featureNames);
+void takeScreenshots(
+  requestedSelectors.length > 0 ? requestedSelectors : featureNames,
+  parseSheetSelection(variantsOption),
+);
