@@ -1,3 +1,4 @@
+import type { Base64 } from '../../src/core/base64';
 import { StorageFullError } from '../../src/platform/files/StorageFullError';
 import type {
   FileSharing,
@@ -8,7 +9,7 @@ import type { MemoryFileStore } from '../MemoryFileStore';
 import type { Scenario } from '../scenario';
 import { decodeBlob } from './blobs';
 
-function downloadFile({ fileName, mimeType, data }: OutgoingFile): void {
+function downloadFile({ fileName, mimeType }: OutgoingFile, data: Base64): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(decodeBlob(data, mimeType));
   link.download = fileName;
@@ -29,15 +30,10 @@ export function createDownloadSharing(
       throw new Error(`Simulated failure while writing "${file.fileName}"`);
     }
     if (mode === 'completed') {
-      downloadFile(file);
+      downloadFile(file, await files.readFile(file.path));
     }
     return mode;
   }
 
-  return {
-    saveFile: deliverFile,
-    shareFile: deliverFile,
-    saveStoredFile: async ({ path, ...file }) =>
-      deliverFile({ ...file, data: await files.readFile(path) }),
-  };
+  return { saveFile: deliverFile, shareFile: deliverFile };
 }

@@ -51,7 +51,7 @@ async function exportPlate({ widthMm, heightMm, ...options }: PlateCase): Promis
     },
     createNodeContext(),
   );
-  return Buffer.from(file.data, 'base64');
+  return Buffer.from(file.bytes);
 }
 
 function rasterizePage(pdf: Buffer, pageNumber: number): GreyImage {

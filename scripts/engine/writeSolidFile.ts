@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { decodeBase64 } from '../../src/engine/base64';
 import { exportSolid } from '../../src/engine/formats/solid/exportSolid';
 import type { SolidFormat, SolidSource } from '../../src/engine/protocol/solidApi';
 import { createNodeContext } from './createNodeContext';
@@ -12,11 +11,11 @@ export async function writeSolidFile(
   format: SolidFormat,
   directory: string,
 ): Promise<string> {
-  const { fileName, data } = await exportSolid(
+  const { fileName, bytes } = await exportSolid(
     { source, projectName: 'part', formats: [format], isZipPack: false, unit: 'mm' },
     createNodeContext(),
   );
   const filePath = path.join(directory, fileName);
-  await writeFile(filePath, decodeBase64(data));
+  await writeFile(filePath, bytes);
   return filePath;
 }

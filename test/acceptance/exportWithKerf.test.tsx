@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { readSavedFile } from '../support/readSavedFile';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/renderWithProviders';
 import { storeVectorProject } from '../support/storedVectorProject';
@@ -27,7 +28,7 @@ test('Acceptance check 4: a 50 mm square with a 0.2 mm outside kerf exports as 5
   fireEvent.press(await screen.findByRole('button', { name: 'Continue export' }));
 
   await waitFor(() => expect(platform.sharing.saveFile).toHaveBeenCalled());
-  const dxfText = atob(platform.sharing.saveFile.mock.calls[0][0].data);
+  const dxfText = String((await readSavedFile(platform)).content);
   expect(measureVertexRange(dxfText, 10)).toBeCloseTo(50.2, 3);
   expect(measureVertexRange(dxfText, 20)).toBeCloseTo(50.2, 3);
 });

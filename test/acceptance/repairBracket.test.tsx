@@ -15,6 +15,7 @@ import {
   INTACT_BRACKET,
 } from '../support/bracketShape';
 import { readPhoto } from '../support/readPhoto';
+import { readSavedFile } from '../support/readSavedFile';
 import { renderApp } from '../support/renderApp';
 import {
   applyEntry,
@@ -110,7 +111,7 @@ test('a photo of a broken bracket becomes a DXF within 0.2 mm of the intact part
   fireEvent.press(await screen.findByRole('button', { name: 'Continue export' }));
   await waitFor(() => expect(platform.sharing.saveFile).toHaveBeenCalled());
 
-  const contours = parseDxf(atob(platform.sharing.saveFile.mock.calls[0][0].data));
+  const contours = parseDxf(String((await readSavedFile(platform)).content));
   const screwHoles = contours
     .map(recognizeCircle)
     .filter(

@@ -36,9 +36,7 @@ async function exportAllFormats(projectName: string) {
     await exportSolid({ ...request, source: BOX, formats: solidFormats }, context),
     await exportSolid({ ...request, source: IMPORTED_CUBE, formats: ['step'] }, context),
   ];
-  const entries = packs.flatMap(({ data }) =>
-    Object.entries(unzipSync(Buffer.from(data, 'base64'))),
-  );
+  const entries = packs.flatMap(({ bytes }) => Object.entries(unzipSync(bytes)));
   return {
     fileNames: [...packs.map(({ fileName }) => fileName), ...entries.map(([name]) => name)],
     contents: Object.fromEntries(entries.map(([name, bytes]) => [name.split('.').pop(), bytes])),

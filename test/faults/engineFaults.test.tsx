@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createModel } from '../../src/core/presets/parametricModel';
+import type { EngineMethod } from '../../src/engine/protocol/engineApi';
 import { changeAppState } from '../support/changeAppState';
 import { findModelSize, storeParametricProject } from '../support/parametricEditorActions';
 import { readPhoto } from '../support/readPhoto';
@@ -49,10 +50,10 @@ async function startRebuild() {
   return services;
 }
 
-async function startExport() {
+async function startExport(heldMethod: EngineMethod = 'exportVector') {
   const services = await createServices();
   await storeVectorProject(services.storage);
-  services.host.holdNextCall('exportVector');
+  services.host.holdNextCall(heldMethod);
   await renderApp(services);
   await findAndPress(/^Plate/);
   await findOutlineSize();
@@ -64,30 +65,30 @@ async function startExport() {
 }
 
 describe('when the engine process dies', () => {
-  test('Retry finishes a trace', async () => {
+  test('Try again finishes a trace', async () => {
     const { host } = await startTrace();
 
     await host.killProcess();
-    await findAndPress('Retry');
+    await findAndPress('Try again');
 
     expect((await findOutlineSize()).width).toBeGreaterThan(0);
   });
 
-  test('Retry finishes a rebuild', async () => {
+  test('Try again finishes a rebuild', async () => {
     const { host } = await startRebuild();
 
     await host.killProcess();
-    await findAndPress('Retry');
+    await findAndPress('Try again');
 
     expect(await findModelSize()).toContain('55');
   });
 
-  describe('during an export', () => {
+  describe.each(['exportVector', 'readExportChunk'] as const)('during %s', (heldMethod) => {
     beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation());
     afterEach(() => jest.mocked(console.warn).mockRestore());
 
     test('no file is written and no export is counted', async () => {
-      const { host, platform, storage } = await startExport();
+      const { host, platform, storage } = await startExport(heldMethod);
 
       await host.killProcess();
 
@@ -97,7 +98,7 @@ describe('when the engine process dies', () => {
     });
 
     test('the next attempt counts once', async () => {
-      const { host, storage } = await startExport();
+      const { host, storage } = await startExport(heldMethod);
 
       await host.killProcess();
       await findAndPress('Save to files');

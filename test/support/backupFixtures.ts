@@ -11,7 +11,7 @@ import type { BackupServices } from '../../src/features/backup/BackupServices';
 import { restoreBackup } from '../../src/features/backup/restoreBackup';
 import { saveBackup } from '../../src/features/backup/saveBackup';
 import type { FileStore } from '../../src/platform/files/FileStore';
-import type { StoredOutgoingFile } from '../../src/platform/sharing/FileSharing';
+import type { OutgoingFile } from '../../src/platform/sharing/FileSharing';
 import { PROJECT_TABLES } from '../../src/storage/projectTables';
 import type { Storage } from '../../src/storage/Storage';
 import { createTestStorage } from './createTestStorage';
@@ -55,13 +55,13 @@ export async function readPhoneContent({ database, files }: TestPhone) {
 /** Backs up all projects of `phone`. */
 export async function createBackup(phone: TestPhone) {
   let bytes = Buffer.alloc(0);
-  async function saveStoredFile({ path }: StoredOutgoingFile) {
+  async function saveFile({ path }: OutgoingFile) {
     bytes = Buffer.from(await phone.files.readFile(path), 'base64');
     return 'completed' as const;
   }
   const projectIds = (await phone.storage.projects.listProjects()).map(({ id }) => id);
   const result = await saveBackup(
-    { ...phone, sharing: { saveStoredFile } },
+    { ...phone, sharing: { saveFile } },
     { projectIds, title: 'Backup' },
     { signal: new AbortController().signal, onProgress: () => undefined },
   );

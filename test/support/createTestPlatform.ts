@@ -15,11 +15,7 @@ import type { SourcePhoto } from '../../src/platform/photos/SourcePhoto';
 import { readEngineAsset } from '../../scripts/engine/readEngineAsset';
 import type { Platform } from '../../src/platform/Platform';
 import type { Tilt } from '../../src/platform/sensors/TiltSensor';
-import type {
-  OutgoingFile,
-  SharingOutcome,
-  StoredOutgoingFile,
-} from '../../src/platform/sharing/FileSharing';
+import type { OutgoingFile, SharingOutcome } from '../../src/platform/sharing/FileSharing';
 import { FakeCamera } from './FakeCamera';
 import { LoopbackDownloader } from './LoopbackDownloader';
 import { readSamplePhoto } from './readPhoto';
@@ -64,9 +60,6 @@ export async function createTestPlatform() {
     },
     sharing: {
       saveFile: jest.fn<Promise<SharingOutcome>, [OutgoingFile]>(async () => 'completed'),
-      saveStoredFile: jest.fn<Promise<SharingOutcome>, [StoredOutgoingFile]>(
-        async () => 'completed',
-      ),
       shareFile: jest.fn<Promise<SharingOutcome>, [OutgoingFile]>(async () => 'completed'),
     },
     subscriptions: FakeSubscriptionService.createFreeAccount(),

@@ -4,7 +4,9 @@ import { createVectorPaths } from '../../../src/core/vector/createVectorPaths';
 import { DEFAULT_TRACE_SETTINGS } from '../../../src/core/vector/traceSettings';
 import { decodeBase64 } from '../../../src/engine/base64';
 import type { EngineClient } from '../../../src/engine/client/EngineClient';
-import type { ExportedFile } from '../../../src/engine/protocol/exportedFile';
+import { joinChunks } from '../../../src/engine/joinChunks';
+import { CHUNK_BYTE_COUNT } from '../../../src/engine/protocol/channel';
+import type { ExportedFile } from '../../../src/engine/protocol/exportApi';
 import { unzipSync } from 'fflate';
 
 export const MODEL_PATH = 'model.onnx';
@@ -42,6 +44,7 @@ export async function runEngineScenario(
     formats: ['dxf', 'svg', 'png', 'jpg'],
     isDxfLinesOnly: false,
   });
+  const vectorFileNames = await listPackedFileNames(engine, vectorPack);
   const solidPack = await engine.call('exportSolid', {
     ...packOptions,
     source: { kind: 'preset', model: createModel('flange') },
@@ -52,10 +55,17 @@ export async function runEngineScenario(
     hasGuide: guide !== null,
     contourCount: contours.length,
     sizeMm: [width.toFixed(1), height.toFixed(1)],
-    fileNames: [vectorPack, solidPack].flatMap(listPackedFileNames),
+    fileNames: [...vectorFileNames, ...(await listPackedFileNames(engine, solidPack))],
   };
 }
 
-function listPackedFileNames({ data }: ExportedFile): string[] {
-  return Object.keys(unzipSync(decodeBase64(data)));
+async function listPackedFileNames(
+  engine: EngineClient,
+  { exportId, byteCount }: ExportedFile,
+): Promise<string[]> {
+  const chunks: Uint8Array[] = [];
+  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
+    chunks.push(decodeBase64(await engine.call('readExportChunk', { exportId, offset })));
+  }
+  return Object.keys(unzipSync(joinChunks(chunks)));
 }

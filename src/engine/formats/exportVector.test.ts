@@ -5,14 +5,14 @@ import { createNodeContext } from '../../../scripts/engine/createNodeContext';
 import { createSquare } from '../../../test/support/contourFixtures';
 import { createVectorPaths } from '../../core/vector/createVectorPaths';
 import { decodePixels } from '../photos/codecs';
-import type { ExportedFile } from '../protocol/exportedFile';
 import type { VectorExportRequest } from '../protocol/vectorApi';
 import { exportVector } from './exportVector';
+import type { PackagedFile } from './packageFiles';
 
 /** A 10 mm square is rendered at the highest density. */
 const PIXELS_PER_MM = 50;
 
-function exportSquare(overrides: Partial<VectorExportRequest>): Promise<ExportedFile> {
+function exportSquare(overrides: Partial<VectorExportRequest>): Promise<PackagedFile> {
   const request: VectorExportRequest = {
     paths: createVectorPaths([createSquare(10)]),
     kerfMm: 0,
@@ -26,7 +26,7 @@ function exportSquare(overrides: Partial<VectorExportRequest>): Promise<Exported
 }
 
 async function exportSquareBytes(overrides: Partial<VectorExportRequest>): Promise<Buffer> {
-  return Buffer.from((await exportSquare(overrides)).data, 'base64');
+  return Buffer.from((await exportSquare(overrides)).bytes);
 }
 
 test('a file is named after its project', async () => {

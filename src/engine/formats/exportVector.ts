@@ -1,12 +1,11 @@
 import type { CallContext } from '../CallContext';
 import { computeCutPlan } from '../contours/kerf/cutPlan';
 import { EngineError } from '../protocol/EngineError';
-import type { ExportedFile } from '../protocol/exportedFile';
 import type { CutPath, VectorExportRequest, VectorFormat } from '../protocol/vectorApi';
 import { renderDrawing } from '../rasterizer/renderDrawing';
 import { formatDxf } from './dxf';
 import { encodeJpeg, encodePng } from './imageEncoders';
-import { packageFiles, type EncodedFile } from './packageFiles';
+import { packageFiles, type EncodedFile, type PackagedFile } from './packageFiles';
 import { encodeTemplate } from './pdf/encodeTemplate';
 import { formatSvg } from './svg';
 
@@ -49,7 +48,7 @@ async function encodeCutPaths(
 export async function exportVector(
   request: VectorExportRequest,
   context: CallContext,
-): Promise<ExportedFile> {
+): Promise<PackagedFile> {
   // Kerf is a physical length, so it has no meaning in an uncalibrated drawing.
   const cutRequest = request.unit === 'px' ? { paths: request.paths, kerfMm: 0 } : request;
   const { cutPaths } = await computeCutPlan(cutRequest);

@@ -1,7 +1,5 @@
 import { zipSync, type Zippable } from 'fflate';
 
-import { encodeBase64 } from '../base64';
-import type { ExportedFile } from '../protocol/exportedFile';
 import { createFileName } from './fileName';
 
 /** Formats that are compressed already, and are stored in an archive as they are. */
@@ -12,6 +10,11 @@ export interface EncodedFile {
   readonly extension: string;
   readonly mimeType: string;
   readonly bytes: Uint8Array;
+}
+
+export interface PackagedFile extends Omit<EncodedFile, 'extension'> {
+  /** Valid on every file system, with its extension. */
+  readonly fileName: string;
 }
 
 function createZipPack(projectName: string, files: readonly EncodedFile[]): EncodedFile {
@@ -28,10 +31,10 @@ export function packageFiles(
   projectName: string,
   files: readonly EncodedFile[],
   isZipPack: boolean,
-): ExportedFile {
+): PackagedFile {
   if (files.length === 0 || (files.length > 1 && !isZipPack)) {
     throw new RangeError(`Cannot package ${files.length} files with isZipPack ${isZipPack}`);
   }
   const { extension, mimeType, bytes } = isZipPack ? createZipPack(projectName, files) : files[0];
-  return { fileName: createFileName(projectName, extension), mimeType, data: encodeBase64(bytes) };
+  return { fileName: createFileName(projectName, extension), mimeType, bytes };
 }

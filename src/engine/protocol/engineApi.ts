@@ -1,5 +1,6 @@
 import type { ArchiveApi } from './archiveApi';
 import type { CutOutApi } from './cutOutApi';
+import type { ExportApi } from './exportApi';
 import type { MeshCheckApi, MultiViewApi } from './meshApi';
 import type { PhotoApi } from './photoApi';
 import type { ReferenceApi } from './referenceApi';
@@ -12,6 +13,7 @@ export interface EngineApi
   extends
     ArchiveApi,
     CutOutApi,
+    ExportApi,
     MeshCheckApi,
     MultiViewApi,
     PhotoApi,

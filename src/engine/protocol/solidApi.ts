@@ -6,7 +6,6 @@ import type { PrintGeometry } from '../../core/print/printGeometry';
 import type { EncodedDisplayMesh } from '../../core/rendering/displayMesh';
 import type { Thumbnails } from '../../core/rendering/thumbnail';
 import type { DrawingUnit, LengthUnit } from '../../core/units';
-import type { ExportedFile } from './exportedFile';
 
 export const SOLID_FORMATS = ['stl', '3mf', 'step', 'scad', 'obj', 'glb', 'png', 'jpg'] as const;
 export type SolidFormat = (typeof SOLID_FORMATS)[number];
@@ -72,7 +71,5 @@ export interface SolidApi {
     readonly source: SolidSource;
     readonly quality: PreviewQuality;
   }): SolidPreview;
-  /** Reports progress, and can be cancelled. */
-  exportSolid(request: SolidExportRequest): ExportedFile;
   renderSolidThumbnails(request: { readonly source: SolidSource }): Thumbnails;
 }

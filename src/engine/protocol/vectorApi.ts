@@ -4,8 +4,8 @@ import type { Contour } from '../../core/geometry/contour';
 import type { Point } from '../../core/geometry/point';
 import type { Thumbnails } from '../../core/rendering/thumbnail';
 import type { DrawingUnit } from '../../core/units';
-import type { CutRequest } from '../../core/vector/cutRequest';
-import type { ExportedFile } from './exportedFile';
+import type { CutRequest, CutSettings } from '../../core/vector/cutRequest';
+import type { VectorPath } from '../../core/vector/vectorDocument';
 
 export type VectorFormat = 'svg' | 'dxf' | 'png' | 'jpg' | 'pdf';
 
@@ -28,6 +28,27 @@ export interface CutPlan {
   readonly unreachableEdges: readonly Contour[];
 }
 
+/** The paths of `revision`, as their difference from those of `baseRevision`. */
+export interface CutPreviewRequest {
+  /** Null when `changedPaths` are all the paths. */
+  readonly baseRevision: string | null;
+  readonly revision: string;
+  readonly changedPaths: readonly VectorPath[];
+  readonly removedPathIds: readonly string[];
+  readonly settings: CutSettings;
+  readonly includesPaths: boolean;
+}
+
+export interface CutPreviewPaths extends Pick<CutPlan, 'cutPaths' | 'unreachableEdges'> {
+  /** Null when they are the drawn paths. */
+  readonly finishedPaths: readonly CutPath[] | null;
+}
+
+export interface CutPreview extends Pick<CutPlan, 'collapsedPathIds' | 'crossings'> {
+  /** Null unless the request has `includesPaths`. */
+  readonly paths: CutPreviewPaths | null;
+}
+
 export interface VectorExportRequest extends CutRequest {
   readonly projectName: string;
   /** Exactly one format, unless `isZipPack`. */
@@ -42,8 +63,9 @@ export interface VectorExportRequest extends CutRequest {
 
 export interface VectorApi {
   computeCutPlan(request: CutRequest): CutPlan;
+  /** Returns null when the engine no longer holds `baseRevision`. */
+  updateCutPreview(request: CutPreviewRequest): CutPreview | null;
   /** Best first. The intact side is on the left of each. */
   findSymmetryAxes(request: { readonly contours: readonly Contour[] }): Line[];
-  exportVector(request: VectorExportRequest): ExportedFile;
   renderVectorThumbnails(request: { readonly contours: readonly Contour[] }): Thumbnails;
 }

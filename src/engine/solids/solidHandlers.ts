@@ -1,5 +1,4 @@
 import type { Handlers } from '../CallContext';
-import { exportSolid } from '../formats/solid/exportSolid';
 import { checkMesh } from '../meshes/checkMesh';
 import type { ConnectedMesh } from '../meshes/topology';
 import type { MeshCheckApi } from '../protocol/meshApi';
@@ -15,8 +14,9 @@ function evaluateModel(source: ModelSource): Promise<ConnectedMesh> {
   return evaluateSolid(buildSourceBodies(source), EXPORT_TESSELLATION);
 }
 
-export function createSolidHandlers(): Handlers<SolidApi & MeshCheckApi> {
-  const resolver = new SolidResolver();
+export function createSolidHandlers(
+  resolver = new SolidResolver(),
+): Handlers<SolidApi & MeshCheckApi> {
   return {
     async previewSolid({ source, quality }, context) {
       const solid = await resolver.resolveSource(source, context);
@@ -26,8 +26,6 @@ export function createSolidHandlers(): Handlers<SolidApi & MeshCheckApi> {
       const bodies = buildSourceBodies(solid);
       return quality === 'draft' ? buildDraftPreview(bodies) : buildFullPreview(bodies);
     },
-
-    exportSolid: (request, context) => exportSolid(request, context, resolver),
 
     async renderSolidThumbnails({ source }, context) {
       const solid = await resolver.resolveSource(source, context);

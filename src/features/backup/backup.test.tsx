@@ -17,7 +17,7 @@ async function launchWithProjects() {
   await storeVectorProject(storage, { name: 'Plate' });
   await storeVectorProject(storage, { name: 'Hinge 1/2' });
   const savedFiles: { fileName: string; bytes: Buffer }[] = [];
-  platform.sharing.saveStoredFile.mockImplementation(async ({ fileName, path }) => {
+  platform.sharing.saveFile.mockImplementation(async ({ fileName, path }) => {
     savedFiles.push({
       fileName,
       bytes: Buffer.from(await platform.files.readFile(path), 'base64'),

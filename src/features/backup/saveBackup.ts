@@ -54,7 +54,7 @@ async function addProject(
 
 /** Writes the projects into a ZIP archive, and lets the user save it. It counts as no export. */
 export function saveBackup(
-  services: BackupServices & { readonly sharing: Pick<FileSharing, 'saveStoredFile'> },
+  services: BackupServices & { readonly sharing: Pick<FileSharing, 'saveFile'> },
   { projectIds, title }: BackupRequest,
   { signal, onProgress }: TaskOptions,
 ): Promise<BackupResult> {
@@ -72,7 +72,7 @@ export function saveBackup(
     }
     await archive.addEntry(INDEX_ENTRY_NAME, { text: formatIndex(addedIds) });
     const fileName = await archive.finishArchive(title);
-    const outcome = await services.sharing.saveStoredFile({
+    const outcome = await services.sharing.saveFile({
       fileName,
       mimeType: 'application/zip',
       path,

@@ -14,7 +14,7 @@ import { ExportScreen } from './ExportScreen';
 import type { FileCreator } from './useExportFlow';
 import { useExportOptions } from './useExportOptions';
 
-const FILE = { fileName: 'plate.dxf', mimeType: 'image/vnd.dxf', data: btoa('content') };
+const FILE = { fileName: 'plate.dxf', mimeType: 'image/vnd.dxf', path: 'plate.export' };
 
 const createFile = jest.fn<ReturnType<FileCreator>, Parameters<FileCreator>>();
 const onClose = jest.fn();

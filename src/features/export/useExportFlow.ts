@@ -2,14 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { useEffect, useRef, useState } from 'react';
 
 import type { CallOptions } from '../../engine/client/EngineClient';
-import type { ExportedFile } from '../../engine/protocol/exportedFile';
 import { StorageFullError } from '../../platform/files/StorageFullError';
 import { usePlatform } from '../../platform/PlatformContext';
+import type { OutgoingFile, SharingOutcome } from '../../platform/sharing/FileSharing';
 import type { Project } from '../../storage/ProjectRepository';
 import { useStorage } from '../../storage/StorageContext';
 import { useToast } from '../../ui/components/ToastProvider';
 import { useExportInterstitial } from '../ads';
 import { readRemainingExportCount, usePaywallOpener } from '../subscription';
+import { deleteStagedExport } from './stagedExport';
 
 export type ExportDestination = 'save' | 'share';
 
@@ -36,14 +37,14 @@ export interface ExportFlow {
   cancelExport(): void;
 }
 
-export type FileCreator = (options: CallOptions) => Promise<ExportedFile>;
+export type FileCreator = (options: CallOptions) => Promise<OutgoingFile>;
 
 /** Takes an export of any format from the button press to the log row, one export at a time. */
 export function useExportFlow(project: Project, createFile: FileCreator): ExportFlow {
   const { t } = useLingui();
   const { sharing, haptics } = usePlatform();
   const storage = useStorage();
-  const { projects, exportLog } = storage;
+  const { projects, exportLog, writer } = storage;
   const showToast = useToast();
   const openPaywall = usePaywallOpener();
   const showDueInterstitial = useExportInterstitial();
@@ -58,20 +59,23 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
   useEffect(() => () => runningExport.current?.abort(), []);
 
   /** Sharing a file that was just saved is the same export, so it needs no allowance or log row. */
-  function shareSavedFile(file: ExportedFile): void {
+  function shareSavedFile(file: OutgoingFile): void {
     sharing.shareFile(file).catch((error: unknown) => {
       console.warn(`Could not share ${file.fileName}`, error);
       showToast({ tone: 'error', message: t`Couldn’t share the file` });
     });
   }
 
-  async function deliverFile(file: ExportedFile, destination: ExportDestination): Promise<void> {
+  async function deliverFile(
+    file: OutgoingFile,
+    destination: ExportDestination,
+  ): Promise<SharingOutcome> {
     const { fileName } = file;
     const outcome = await (destination === 'save'
       ? sharing.saveFile(file)
       : sharing.shareFile(file));
     if (outcome === 'cancelled') {
-      return;
+      return outcome;
     }
     // The user has the file, so a failure to log it must not be reported as a failed export.
     await exportLog
@@ -90,6 +94,27 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
         });
       }
     });
+    return outcome;
+  }
+
+  /** Only a saved file stays staged, for the Share action of its toast. */
+  async function consumeStagedFile(
+    file: OutgoingFile,
+    destination: ExportDestination,
+    signal: AbortSignal,
+  ): Promise<void> {
+    let isSaved = false;
+    try {
+      if (!signal.aborted) {
+        setState({ step: 'delivering', destination });
+        const outcome = await deliverFile(file, destination);
+        isSaved = destination === 'save' && outcome === 'completed';
+      }
+    } finally {
+      if (!isSaved) {
+        await deleteStagedExport(writer);
+      }
+    }
   }
 
   async function runExport(destination: ExportDestination, needsReminder: boolean): Promise<void> {
@@ -114,11 +139,8 @@ export function useExportFlow(project: Project, createFile: FileCreator): Export
         signal,
         onProgress: (progress) => setState({ step: 'creating', destination, progress }),
       });
-      if (!signal.aborted) {
-        currentStep = destination;
-        setState({ step: 'delivering', destination });
-        await deliverFile(file, destination);
-      }
+      currentStep = destination;
+      await consumeStagedFile(file, destination, signal);
       setState({ step: 'idle' });
     } catch (error) {
       setState({

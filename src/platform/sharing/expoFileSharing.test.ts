@@ -1,13 +1,17 @@
 import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { getDataDirectory } from '../files/dataDirectory';
+import { ExpoFileStore } from '../files/ExpoFileStore';
 import { StorageFullError } from '../files/StorageFullError';
 import { expoFileSharing } from './expoFileSharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const FILE = { fileName: 'part.dxf', mimeType: 'image/vnd.dxf', data: 'AAAA' };
+const FILE = { fileName: 'part.dxf', mimeType: 'image/vnd.dxf', path: 'staged.export' };
 const ANDROID_URI = 'content://documents/tree/primary%3ACuts/document/primary%3ACuts%2Fpart.dxf';
+
+beforeEach(() => new ExpoFileStore(getDataDirectory()).writeFile(FILE.path, 'AAAA'));
 
 function stubPickedDirectory(uris: readonly string[] = []) {
   const createdFile = { exists: true, write: jest.fn(), delete: jest.fn() };

@@ -5,9 +5,9 @@ import { COPY_CHUNK_BYTE_COUNT } from '../files/appendStoredFile';
 import { getDataDirectory } from '../files/dataDirectory';
 import {
   appendBase64File,
+  copyFile,
   deleteIfPresent,
   readBase64Range,
-  writeBase64File,
 } from '../files/fileOperations';
 import { runFileWrite } from '../files/runFileWrite';
 import { getTemporaryDirectory } from '../files/temporaryFiles';
@@ -42,7 +42,7 @@ function listFileNames(directory: Directory): string[] {
 /** Asks for a directory and lets `writeContent` fill a new file there. A failure leaves no file. */
 async function createPickedFile(
   fileName: string,
-  writeContent: (file: File) => void | Promise<void>,
+  writeContent: (file: File) => Promise<void>,
 ): Promise<SharingOutcome> {
   const directory = await pickDirectory();
   if (directory === null) {
@@ -60,10 +60,7 @@ async function createPickedFile(
 }
 
 export const expoFileSharing: FileSharing = {
-  saveFile: ({ fileName, data }) =>
-    createPickedFile(fileName, (file) => file.write(data, { encoding: 'base64' })),
-
-  saveStoredFile: ({ fileName, path }) =>
+  saveFile: ({ fileName, path }) =>
     createPickedFile(fileName, async (file) => {
       const source = new File(getDataDirectory(), path);
       for (let offset = 0; offset < source.size; offset += COPY_CHUNK_BYTE_COUNT) {
@@ -75,7 +72,7 @@ export const expoFileSharing: FileSharing = {
       }
     }),
 
-  async shareFile({ fileName, mimeType, data }) {
+  async shareFile({ fileName, mimeType, path }) {
     // The receiving app may read the file after the sheet closes, so it stays until the next share
     // or launch.
     const shareDirectory = getTemporaryDirectory('shared');
@@ -83,7 +80,7 @@ export const expoFileSharing: FileSharing = {
     // `join` leaves these characters unencoded, and Android's URI parser rejects them.
     const uri = Paths.join(shareDirectory, fileName).replace(/[[\]^|{}`]/g, encodeURIComponent);
     const file = new File(uri);
-    await writeBase64File(file, data);
+    await copyFile(new File(getDataDirectory(), path), file);
     await shareAsync(file.uri, { mimeType });
     return 'completed';
   },

@@ -10,7 +10,6 @@ import { extrudeContours } from '../../../core/geometry/csg';
 import { getBoundsSize3 } from '../../../core/geometry/vector3';
 import { createModel, PRESET_IDS } from '../../../core/presets/parametricModel';
 import { createRectangle } from '../../../core/presets/profiles';
-import { decodeBase64 } from '../../base64';
 import type { CallContext } from '../../CallContext';
 import { measureMesh } from '../../meshes/measureMesh';
 import { connectMesh } from '../../meshes/topology';
@@ -25,8 +24,8 @@ type Options = Partial<SolidExportRequest> & Pick<SolidExportRequest, 'formats'>
 
 async function exportBytes(options: Options, context?: Partial<CallContext>): Promise<Uint8Array> {
   const request = { source: BOX, projectName: 'Part', isZipPack: false, unit: 'mm' } as const;
-  const { data } = await exportSolid({ ...request, ...options }, createNodeContext(context));
-  return decodeBase64(data);
+  const { bytes } = await exportSolid({ ...request, ...options }, createNodeContext(context));
+  return bytes;
 }
 
 async function exportText(options: Options): Promise<string> {

@@ -7,7 +7,6 @@ import type { EngineModules } from '../../modules/engineModules';
 import { memoizeInitializer } from '../../photos/memoizeInitializer';
 import type { RgbaImage } from '../../photos/RgbaImage';
 import { EngineError } from '../../protocol/EngineError';
-import type { ExportedFile } from '../../protocol/exportedFile';
 import type { SolidExportRequest, SolidFormat } from '../../protocol/solidApi';
 import { renderSolidPicture } from '../../rasterizer/solid/renderSolid';
 import { evaluateBodies } from '../../solids/evaluateCsg';
@@ -15,7 +14,7 @@ import { SolidResolver, type ResolvedSource } from '../../solids/SolidResolver';
 import { buildSourceBodies } from '../../solids/solidSource';
 import { EXPORT_TESSELLATION } from '../../solids/tessellation';
 import { encodeJpeg, encodePng } from '../imageEncoders';
-import { packageFiles, type EncodedFile } from '../packageFiles';
+import { packageFiles, type EncodedFile, type PackagedFile } from '../packageFiles';
 import { toSingleLine } from '../projectTitle';
 import { APPLICATION_NAME } from './applicationName';
 import { encodeGlb } from './glb';
@@ -111,7 +110,7 @@ export async function exportSolid(
   request: SolidExportRequest,
   context: CallContext,
   resolver = new SolidResolver(),
-): Promise<ExportedFile> {
+): Promise<PackagedFile> {
   const source = await resolver.resolveSource(request.source, context);
   if (request.formats.includes('step')) {
     assertStepLimit(source);

@@ -10,7 +10,7 @@ import {
 } from '../../../../test/support/meshFixtures';
 import { MAX_MESH_BYTE_COUNT } from '../../../core/mesh/meshLimits';
 import { decodeDisplayMesh } from '../../../core/rendering/displayMesh';
-import { decodeBase64 } from '../../base64';
+import { exportSolid } from '../../formats/solid/exportSolid';
 import { encodeStl } from '../../formats/solid/stl';
 import { CHUNK_BYTE_COUNT } from '../../protocol/channel';
 import {
@@ -50,8 +50,8 @@ function createEngine(file: Uint8Array) {
         isZipPack: false,
         unit: 'mm',
       } as const;
-      const { data } = await handlers.exportSolid({ ...request, formats: [format] }, context);
-      return new TextDecoder().decode(decodeBase64(data));
+      const { bytes } = await exportSolid({ ...request, formats: [format] }, context);
+      return new TextDecoder().decode(bytes);
     },
   };
 }

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 
 import { getBoundsSize3 } from '../../../core/geometry/vector3';
 import { MAX_STEP_TRIANGLE_COUNT } from '../../../core/mesh/meshLimits';
-import { useEngine } from '../../../engine/client/EngineContext';
 import type { SolidFormat } from '../../../engine/protocol/solidApi';
 import { useFormat } from '../../../i18n/useFormat';
 import type { FormatChoice } from '../ExportOptionsForm';
 import { ExportScreen } from '../ExportScreen';
+import { useExporter } from '../useExporter';
 import { useExportOptions } from '../useExportOptions';
 import { BrokenMeshSheet } from './BrokenMeshSheet';
 import { SolidSummary } from './SolidSummary';
@@ -53,7 +53,7 @@ export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps):
   const { project, solid, isCalibrated, metrics } = source;
   const { t } = useLingui();
   const { formatCount, formatLength } = useFormat();
-  const engine = useEngine();
+  const exportFile = useExporter();
   // Not the display unit: slicers read a unitless file as millimetres.
   const options = useExportOptions<SolidFormat>('stl', 'mm');
   const { formats, isZipPack } = options;
@@ -92,7 +92,7 @@ export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps):
       overlays={<BrokenMeshSheet metrics={metrics} onCancel={onClose} />}
       longestDimension={formatLength(Math.max(...getBoundsSize3(metrics.bounds)), unit)}
       createFile={(callOptions) =>
-        engine.call(
+        exportFile(
           'exportSolid',
           { source: solid, projectName: project.name, formats, isZipPack, unit },
           callOptions,

@@ -10,7 +10,6 @@ import {
   layoutTemplate,
   MAX_TEMPLATE_PAGE_COUNT,
 } from '../../../core/vector/templateLayout';
-import { useEngine } from '../../../engine/client/EngineContext';
 import type { VectorFormat } from '../../../engine/protocol/vectorApi';
 import { useFormat } from '../../../i18n/useFormat';
 import { usePreferences } from '../../../storage/StorageContext';
@@ -18,6 +17,7 @@ import { DimensionedDrawing } from '../../../ui/canvas/DimensionedDrawing';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
 import type { FormatChoice } from '../ExportOptionsForm';
 import { ExportScreen } from '../ExportScreen';
+import { useExporter } from '../useExporter';
 import { useExportOptions } from '../useExportOptions';
 import { CutNotices } from './CutNotices';
 import { PaperRow } from './PaperRow';
@@ -50,7 +50,7 @@ export function VectorExport({
   const { t } = useLingui();
   const { formatLength } = useFormat();
   const { units } = usePreferences();
-  const engine = useEngine();
+  const exportFile = useExporter();
   const options = useExportOptions<VectorFormat>('dxf', units);
   const [isDxfLinesOnly, setIsDxfLinesOnly] = useState(false);
   const [paperSize, setPaperSize] = useState(DEFAULT_PAPER_SIZES[units]);
@@ -98,7 +98,7 @@ export function VectorExport({
       {hasPdf && isCalibrated && (
         <InlineNotice
           tone="info"
-          message={t`Print at 100% and check the 100 mm bar. The PDF has no kerf, so the real part should cover it.`}
+          message={t`Print at 100% and check the 100\u00a0mm bar. The PDF has no kerf, so the real part should cover it.`}
         />
       )}
     </>
@@ -152,7 +152,7 @@ export function VectorExport({
       obstacle={getObstacle()}
       longestDimension={formatLength(Math.max(bounds.width, bounds.height), unit)}
       createFile={(callOptions) =>
-        engine.call(
+        exportFile(
           'exportVector',
           { ...fileRequest, ...fileOptions, projectName: project.name },
           callOptions,

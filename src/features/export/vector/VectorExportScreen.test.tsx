@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 
+import { readSavedFile } from '../../../../test/support/readSavedFile';
 import {
   createTestServices,
   renderWithProviders,
@@ -35,8 +36,7 @@ function pressControl(role: string, name: string) {
 async function saveFile() {
   pressControl('button', 'Save to files');
   await screen.findByText(/^Saved /);
-  const [{ fileName, data }] = services.platform.sharing.saveFile.mock.calls[0];
-  return { fileName, content: Buffer.from(data, 'base64') };
+  return readSavedFile(services.platform);
 }
 
 beforeEach(async () => {
@@ -174,4 +174,15 @@ test('without the bit offset, a router file has the size of the part', async () 
   await screen.findByLabelText('Drawing, 50.0 mm wide and 50.0 mm high');
 
   expect(String((await saveFile()).content)).toContain('width="50mm"');
+});
+
+test('a shared file is deleted once the share sheet has it', async () => {
+  await renderExport();
+  const { files, sharing } = services.platform;
+  const pathsBefore = files.listPaths();
+
+  pressControl('button', 'Share');
+  await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
+
+  await waitFor(() => expect(files.listPaths()).toEqual(pathsBefore));
 });
