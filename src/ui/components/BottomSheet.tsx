@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -27,6 +27,7 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useTopPadding } from './TopBar';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { usePresence } from './usePresence';
 
 /** A downward drag beyond this distance, or faster than this velocity, closes the sheet. */
@@ -71,7 +72,7 @@ function SheetSurface({
   const { t } = useLingui();
   const { colors, elevation } = useTheme();
   const { height, panelPadding, bottomPadding } = useLayout();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = height - useTopPadding() - keyboardHeight;
   const isMotionReduced = useReducedMotion();
   const timing = useTiming(duration.panel);

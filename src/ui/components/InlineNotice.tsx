@@ -18,6 +18,9 @@ const TONES = {
   error: { color: 'danger', icon: CircleAlert },
 } as const;
 
+/** An action that would leave the icon and the text less than this moves below them. */
+const MIN_CONTENT_WIDTH = 190;
+
 interface InlineNoticeProps {
   readonly tone: keyof typeof TONES;
   readonly title?: string;
@@ -33,19 +36,13 @@ export function InlineNotice({ tone, title, message, icon, action }: InlineNotic
   useAnnouncement(title === undefined ? message : `${title}. ${message}`);
 
   return (
-    <View
-      style={[
-        styles.notice,
-        !isLargeText && styles.row,
-        { backgroundColor: colors[`${color}Subtle`] },
-      ]}
-    >
+    <View style={[styles.notice, { backgroundColor: colors[`${color}Subtle`] }]}>
       <View
         accessible
         role="alert"
         style={[
           styles.content,
-          !isLargeText && styles.rowContent,
+          { flexBasis: isLargeText ? '100%' : MIN_CONTENT_WIDTH },
           title === undefined && styles.untitledContent,
         ]}
       >
@@ -76,15 +73,19 @@ export function InlineNotice({ tone, title, message, icon, action }: InlineNotic
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: radius.field },
-  row: { flexDirection: 'row' },
-  content: { flexDirection: 'row', gap: 10, padding: spacing.md },
-  rowContent: { flex: 1 },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderRadius: radius.field,
+  },
+  content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 10, padding: spacing.md },
   untitledContent: { minHeight: 52, alignItems: 'center' },
   texts: { flex: 1, gap: 1 },
   action: {
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingEnd: spacing.md,

@@ -8,16 +8,17 @@ import { useStableCallback } from './useStableCallback';
 /** Scrolls the enclosing cell into view. Null outside a `ScrollingFieldRow`. */
 export const FieldRevealContext = createContext<(() => void) | null>(null);
 
-/** One row of fields across the whole screen, which keeps the selected field in view. */
+/** One row of fields across the whole panel, which keeps the selected field in view. */
 export function ScrollingFieldRow({ children }: { readonly children: ReactNode }): ReactNode {
   const { width, panelPadding } = useLayout();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const viewportWidth = useRef(width);
 
   // The shortest scroll keeps a tapped field under the finger for the second tap.
   function revealCell(cell: LayoutRectangle): void {
-    const minOffset = cell.x + cell.width + panelPadding - width;
+    const minOffset = cell.x + cell.width + panelPadding - viewportWidth.current;
     const maxOffset = cell.x - panelPadding;
     const x = Math.min(maxOffset, Math.max(minOffset, scrollOffset.current));
     scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
@@ -29,6 +30,9 @@ export function ScrollingFieldRow({ children }: { readonly children: ReactNode }
       horizontal
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
+      onLayout={({ nativeEvent }) => {
+        viewportWidth.current = nativeEvent.layout.width;
+      }}
       onScroll={({ nativeEvent }) => {
         scrollOffset.current = nativeEvent.contentOffset.x;
       }}

@@ -63,7 +63,7 @@ export function SegmentedControl<Value extends string>({
       accessibilityLabel={accessibilityLabel}
       style={[
         styles.track,
-        !isLargeText && styles.row,
+        isLargeText && styles.wrappingTrack,
         { backgroundColor: colors.surfaceMuted },
         isDisabled && styles.disabled,
         style,
@@ -81,7 +81,7 @@ export function SegmentedControl<Value extends string>({
             disabled={isDisabled}
             feedback="fade"
             onPress={() => selectSegment(segment.value)}
-            style={[styles.segment, !isLargeText && styles.rowSegment]}
+            style={[styles.segment, isLargeText ? styles.wrappingSegment : styles.equalSegment]}
           >
             <SegmentHighlight isSelected={isSelected} />
             {segment.icon && <Icon icon={segment.icon} color={color} size={18} />}
@@ -120,8 +120,9 @@ function SegmentHighlight({ isSelected }: { readonly isSelected: boolean }): Rea
 }
 
 const styles = StyleSheet.create({
-  track: { paddingHorizontal: INSET, borderRadius: radius.field },
-  row: { flexDirection: 'row' },
+  track: { flexDirection: 'row', paddingHorizontal: INSET, borderRadius: radius.field },
+  // Short labels such as PLA still share a row, and long ones get a row each.
+  wrappingTrack: { flexWrap: 'wrap' },
   disabled: { opacity: DISABLED_OPACITY },
   segment: {
     minHeight: TOUCH_TARGET_SIZE,
@@ -131,7 +132,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.xxs,
   },
-  rowSegment: { flex: 1 },
+  equalSegment: { flex: 1 },
+  wrappingSegment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
   highlight: {
     position: 'absolute',
     top: INSET,

@@ -1,12 +1,14 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutDirection } from '../../i18n/useLayoutDirection';
 import { radius, spacing, useLayout, useTheme } from '../theme';
 import { BottomPanel } from './BottomPanel';
+import { PanelScrollView } from './PanelScrollView';
+import { TOOL_TAB_BAR_HEIGHT } from './ToolTabBar';
 import { useTopBarHeight } from './TopBar';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SIDE_PANEL_WIDTH = 360;
 
@@ -45,7 +47,9 @@ function BottomToolPanel({
 }: ToolPanelProps): ReactNode {
   const { height, isSmallPhone, panelPadding } = useLayout();
   const insets = useSafeAreaInsets();
-  const maxHeight = height * MAX_HEIGHT_FRACTION[isSmallPhone ? 'smallPhone' : 'phone'];
+  const tabBarPadding = Math.max(insets.bottom - spacing.xs, 0);
+  const maxPanelHeight = height * MAX_HEIGHT_FRACTION[isSmallPhone ? 'smallPhone' : 'phone'];
+  const maxHeight = maxPanelHeight - (tabBar ? TOOL_TAB_BAR_HEIGHT + tabBarPadding : 0);
 
   return (
     <BottomPanel
@@ -55,15 +59,12 @@ function BottomToolPanel({
         ) : null
       }
       onCoveredHeightChange={(bottom) => onInsetsChange?.({ bottom, left: 0, right: 0 })}
-      style={[
-        { maxHeight },
-        tabBar ? { paddingBottom: Math.max(insets.bottom - spacing.xs, 0) } : null,
-      ]}
+      bottomBar={tabBar ? <View style={{ paddingBottom: tabBarPadding }}>{tabBar}</View> : null}
+      style={{ maxHeight }}
     >
       <PanelRows footer={footer} paddingBottom={tabBar ? spacing.md : 0}>
         {children}
       </PanelRows>
-      {tabBar}
     </BottomPanel>
   );
 }
@@ -76,15 +77,14 @@ function SideToolPanel({
   children,
 }: ToolPanelProps): ReactNode {
   const { colors, elevation } = useTheme();
-  const { width, height, bottomPadding } = useLayout();
-  const insets = useSafeAreaInsets();
+  const { width, height, bottomPadding, sideInset } = useLayout();
   const top = useTopBarHeight();
   const isRightToLeft = useLayoutDirection() === 'rtl';
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [toolbarHeight, setToolbarHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
 
-  const margin = spacing.lg + Math.max(insets.left, insets.right);
+  const margin = spacing.lg + sideInset;
   const bottom = Math.max(bottomPadding, keyboardHeight + spacing.sm);
   const coveredWidth = SIDE_PANEL_WIDTH + margin;
   const coveredHeight = bottom + toolbarHeight;
@@ -93,7 +93,7 @@ function SideToolPanel({
   // In portrait, the part goes below a short card when that leaves it a larger area.
   const isPartBelowCard = isPortrait && cardHeight * width < coveredWidth * canvasHeight;
   const topInset = isPartBelowCard ? cardHeight + spacing.lg : 0;
-  const sideInset = isPartBelowCard ? 0 : coveredWidth;
+  const trailingInset = isPartBelowCard ? 0 : coveredWidth;
   const reportInsets = useEffectEvent((value: PanelInsets) => onInsetsChange?.(value));
   const isMeasured = cardHeight > 0;
   useEffect(() => {
@@ -103,10 +103,10 @@ function SideToolPanel({
     reportInsets({
       top: topInset,
       bottom: coveredHeight,
-      left: isRightToLeft ? sideInset : 0,
-      right: isRightToLeft ? 0 : sideInset,
+      left: isRightToLeft ? trailingInset : 0,
+      right: isRightToLeft ? 0 : trailingInset,
     });
-  }, [coveredHeight, isMeasured, isRightToLeft, sideInset, topInset]);
+  }, [coveredHeight, isMeasured, isRightToLeft, topInset, trailingInset]);
 
   return (
     <View
@@ -144,17 +144,14 @@ function PanelRows({ footer, paddingBottom, children }: PanelRowsProps): ReactNo
 
   return (
     <>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="always"
-        style={styles.scroller}
-        contentContainerStyle={[
+      <PanelScrollView
+        contentStyle={[
           styles.rows,
           { padding: panelPadding, paddingBottom: footer ? 0 : paddingBottom },
         ]}
       >
         {children}
-      </ScrollView>
+      </PanelScrollView>
       {footer ? (
         <View style={[styles.footer, { paddingHorizontal: panelPadding, paddingBottom }]}>
           {footer}
@@ -166,7 +163,6 @@ function PanelRows({ footer, paddingBottom, children }: PanelRowsProps): ReactNo
 
 const styles = StyleSheet.create({
   toolbar: { paddingBottom: spacing.md, pointerEvents: 'box-none' },
-  scroller: { flexGrow: 0, flexShrink: 1 },
   rows: { gap: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
   sideLayout: {
@@ -187,6 +183,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: SIDE_PANEL_WIDTH,
     maxHeight: '100%',
+    overflow: 'hidden',
     borderRadius: radius.panel,
   },
 });

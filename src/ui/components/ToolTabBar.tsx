@@ -15,6 +15,9 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export const TOOL_TAB_BAR_HEIGHT = 56;
+const DIVIDER_WIDTH = 1;
+
 export interface ToolTab<Value extends string> {
   readonly value: Value;
   readonly label: string;
@@ -93,19 +96,23 @@ function TabIndicator({ isSelected, edge }: TabIndicatorProps): ReactNode {
 
   return (
     <Animated.View
-      style={[styles.indicator, { [edge]: -1, backgroundColor: colors.accent }, selectionStyle]}
+      style={[
+        styles.indicator,
+        { [edge]: -DIVIDER_WIDTH, backgroundColor: colors.accent },
+        selectionStyle,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: spacing.sm },
-  barBelowRows: { borderTopWidth: 1 },
-  barAboveRows: { borderBottomWidth: 1, paddingTop: spacing.xxs },
+  barBelowRows: { borderTopWidth: DIVIDER_WIDTH },
+  barAboveRows: { borderBottomWidth: DIVIDER_WIDTH, paddingTop: spacing.xxs },
   disabled: { opacity: DISABLED_OPACITY },
   tab: {
     flex: 1,
-    minHeight: 55,
+    minHeight: TOOL_TAB_BAR_HEIGHT - DIVIDER_WIDTH,
     alignItems: 'center',
     gap: 2,
     paddingTop: 9,

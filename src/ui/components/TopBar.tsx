@@ -59,8 +59,7 @@ export function TopBar({
 }: TopBarProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { isSmallPhone, panelPadding } = useLayout();
-  const insets = useSafeAreaInsets();
+  const { isSmallPhone, panelPadding, sideInset } = useLayout();
   const paddingTop = useTopPadding();
   const isWarning = subtitleTone === 'warning';
 
@@ -98,7 +97,7 @@ export function TopBar({
       style={[
         styles.bar,
         isSmallPhone && styles.narrowBar,
-        { paddingTop, paddingHorizontal: panelPadding + Math.max(insets.left, insets.right) },
+        { paddingTop, paddingHorizontal: panelPadding + sideInset },
         isOverPhoto && { backgroundColor: colors.photoOverlay },
       ]}
     >

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { duration, useTheme, useTiming } from '../theme';
+import { duration, SELECTION_TRANSITION, useTheme, useTiming } from '../theme';
 
 const PRESSED_SCALE_REDUCTION = 0.02;
 const PRESSED_SHADE_OPACITY = 0.12;
@@ -29,7 +29,7 @@ interface TouchableProps extends Omit<
   readonly ref?: Ref<View>;
 }
 
-/** The base of every pressable control: it adds the pressed and keyboard-focus states. */
+/** The base of every pressable control: it shows a press, the keyboard focus and a change of selection. */
 export function Touchable({
   feedback = 'shade',
   role = 'button',
@@ -57,6 +57,8 @@ export function Touchable({
     opacity: pressProgress.get() * PRESSED_SHADE_OPACITY,
   }));
 
+  const isSelectable =
+    (pressableProps['aria-selected'] ?? pressableProps['aria-checked']) !== undefined;
   const { borderRadius } = StyleSheet.flatten([style, {}]);
   // A black shade is invisible on a dark row, so rows take the text colour there.
   const shadeColor = feedback === 'row' && scheme === 'dark' ? colors.text : 'black';
@@ -79,6 +81,7 @@ export function Touchable({
       }}
       style={[
         style,
+        isSelectable && SELECTION_TRANSITION,
         hasKeyboardFocus && [
           styles.focusRing,
           { outlineColor: colors.accent, outlineOffset: feedback === 'row' ? -2 : 2 },

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { StickyPanelRow } from '../components/PanelScrollView';
 import { useStableCallback } from '../components/useStableCallback';
 import { spacing } from '../theme';
 import { RulerOverlay } from './RulerOverlay';
@@ -55,43 +56,45 @@ export function RulerSlider({
   };
 
   return (
-    <View style={[styles.row, { direction: 'ltr' }]}>
-      <StepButton
-        icon={Minus}
-        accessibilityLabel={t`Decrease ${label}`}
-        isAtLimit={value <= range.min}
-        onStep={stepDown}
-        onStepEnd={endStep}
-      />
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          // iOS gives `role="slider"` no trait, so VoiceOver could not change the value.
-          accessibilityRole="adjustable"
-          accessibilityLabel={label}
-          aria-valuetext={valueText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
-          style={styles.ruler}
-        >
-          <RulerTicks
-            range={range}
-            value={value}
-            pitch={pitch}
-            position={position}
-            {...appearance}
-          />
-          <RulerOverlay isInvalid={isOutsideLimits(value, appearance.validRange)} />
-        </View>
-      </GestureDetector>
-      <StepButton
-        icon={Plus}
-        accessibilityLabel={t`Increase ${label}`}
-        isAtLimit={value >= range.max}
-        onStep={stepUp}
-        onStepEnd={endStep}
-      />
-    </View>
+    <StickyPanelRow>
+      <View style={[styles.row, { direction: 'ltr' }]}>
+        <StepButton
+          icon={Minus}
+          accessibilityLabel={t`Decrease ${label}`}
+          isAtLimit={value <= range.min}
+          onStep={stepDown}
+          onStepEnd={endStep}
+        />
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            // iOS gives `role="slider"` no trait, so VoiceOver could not change the value.
+            accessibilityRole="adjustable"
+            accessibilityLabel={label}
+            aria-valuetext={valueText}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={handleAccessibilityAction}
+            style={styles.ruler}
+          >
+            <RulerTicks
+              range={range}
+              value={value}
+              pitch={pitch}
+              position={position}
+              {...appearance}
+            />
+            <RulerOverlay isInvalid={isOutsideLimits(value, appearance.validRange)} />
+          </View>
+        </GestureDetector>
+        <StepButton
+          icon={Plus}
+          accessibilityLabel={t`Increase ${label}`}
+          isAtLimit={value >= range.max}
+          onStep={stepUp}
+          onStepEnd={endStep}
+        />
+      </View>
+    </StickyPanelRow>
   );
 }
 

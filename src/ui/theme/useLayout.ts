@@ -20,6 +20,8 @@ export interface Layout {
   readonly panelPadding: number;
   /** Distance from the bottom edge that keeps content clear of the home indicator. */
   readonly bottomPadding: number;
+  /** Distance from both sides that keeps content clear of a notch or a system bar in landscape. */
+  readonly sideInset: number;
 }
 
 /** Classifies the app's own frame, which can be smaller than the window. */
@@ -42,5 +44,6 @@ export function useLayout(): Layout {
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     panelPadding,
     bottomPadding: Math.max(insets.bottom, panelPadding),
+    sideInset: Math.max(insets.left, insets.right),
   };
 }
