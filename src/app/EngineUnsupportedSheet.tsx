@@ -15,7 +15,7 @@ export function EngineUnsupportedSheet(): ReactElement {
       <Text variant="body" color="textSecondary">
         {t`On iPhone, Lockdown Mode blocks the calculations that Photo CAD needs. Exclude Photo CAD under Settings, Privacy & Security, Lockdown Mode, then reopen the app. On Android, update Android System WebView.`}
       </Text>
-      <Button label={t`OK`} variant="secondary" onPress={closeSheet} />
+      <Button label={t`Got it`} variant="secondary" onPress={closeSheet} />
     </BottomSheet>
   );
 }

@@ -27,10 +27,10 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps):
   return (
     <FailureScreen
       icon={HardDrive}
-      title={isStorageFull ? t`Not enough storage` : t`Your projects could not be opened`}
+      title={isStorageFull ? t`Not enough storage` : t`Couldn’t open your projects`}
       message={
         isStorageFull
-          ? t`Free up some space on this phone and try again.`
+          ? t`Free up some space on your phone, then try again.`
           : t`Nothing was changed. Try again, or restart the phone.`
       }
       action={<Button label={t`Try again`} onPress={onRetry} />}

@@ -12,6 +12,8 @@ interface Placeholder {
 /** The counts 0 to 199 select every plural category that a count below a million can. */
 const SAMPLE_COUNTS = Array.from({ length: 200 }, (_, count) => count);
 
+const BREAKABLE_MEASUREMENT_PATTERN = /\d (mm|px|MB|мм|пкс|مم|بكسل)(?![a-z])/;
+
 /** Returns the ICU source of each message by id, which is what jest's transformer loads. */
 function readMessages(language: Language): Record<string, string> {
   return language.loadCatalog().messages as Record<string, string>;
@@ -63,6 +65,12 @@ describe.each(LANGUAGES)('the $code catalog', (language) => {
         listPlaceholderNames(englishMessages[id]),
       ]);
     }
+  });
+
+  test('joins a number to its unit with a no-break space', () => {
+    expect(
+      Object.values(messages).filter((message) => BREAKABLE_MEASUREMENT_PATTERN.test(message)),
+    ).toEqual([]);
   });
 
   test('has each of the language’s categories in every plural', () => {

@@ -7,10 +7,10 @@ function createLocaleFormat(locale: string) {
 }
 
 test.each([
-  ['mm', 'standard', '94.2 mm'],
-  ['mm', 'fine', '94.24 mm'],
-  ['in', 'standard', '3.710 in'],
-  ['px', 'standard', '94 px'],
+  ['mm', 'standard', '94.2\u00a0mm'],
+  ['mm', 'fine', '94.24\u00a0mm'],
+  ['in', 'standard', '3.710\u00a0in'],
+  ['px', 'standard', '94\u00a0px'],
 ] as const)('a length in %s at %s precision reads %j', (unit, precision, expected) => {
   expect(createLocaleFormat('en').formatLength(94.24, unit, precision)).toBe(expected);
 });

@@ -11,6 +11,8 @@ import {
 } from './measurementUnits';
 import type { DecimalSeparator } from './parseNumber';
 
+/** Keeps a number and its unit on one line. */
+const NO_BREAK_SPACE = '\u00a0';
 /** Keeps a minus sign on the left of its digits in right-to-left text. */
 const LEFT_TO_RIGHT_MARK = '\u200e';
 /** The numbers between these two keep their order in right-to-left text. */
@@ -74,16 +76,21 @@ export function createFormat(i18n: I18n): Format {
   }
 
   function formatMeasurement(value: number, unit: MeasurementUnit, fractionDigits: number): string {
-    const separator = unit === 'degree' ? '' : ' ';
+    const separator = unit === 'degree' ? '' : NO_BREAK_SPACE;
     return `${formatNumber(value, fractionDigits)}${separator}${formatUnit(unit)}`;
   }
 
   function formatTolerance(value: number, tolerance: number, unit: DrawingUnit): string {
     const fractionDigits = getLengthFractionDigits(unit);
-    const numbers = `${formatNumber(value, fractionDigits)} ± ${formatNumber(tolerance, fractionDigits)}`;
-    return isRightToLeft
-      ? `${LEFT_TO_RIGHT_ISOLATE}${numbers}${POP_DIRECTIONAL_ISOLATE} ${formatUnit(unit)}`
-      : `${numbers} ${formatUnit(unit)}`;
+    const numbers = [
+      formatNumber(value, fractionDigits),
+      '±',
+      formatNumber(tolerance, fractionDigits),
+    ].join(NO_BREAK_SPACE);
+    const isolatedNumbers = isRightToLeft
+      ? `${LEFT_TO_RIGHT_ISOLATE}${numbers}${POP_DIRECTIONAL_ISOLATE}`
+      : numbers;
+    return `${isolatedNumbers}${NO_BREAK_SPACE}${formatUnit(unit)}`;
   }
 
   function formatDate(date: Date, now = new Date()): string {

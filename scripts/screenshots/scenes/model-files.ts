@@ -45,7 +45,7 @@ async function showFailures({ page, saveScreenshot }: SceneContext): Promise<voi
   await waitForText(page, 'Damaged download');
   await saveScreenshot('failed');
   await setDiskFull(page, true);
-  await pressButton(page, 'Retry');
+  await pressButton(page, 'Try again');
   await waitForText(page, 'Not enough storage');
   await saveScreenshot('storage-full');
 }

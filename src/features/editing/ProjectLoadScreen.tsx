@@ -39,7 +39,7 @@ export function ProjectLoadScreen({ error, onRetry, onBack }: ProjectLoadScreenP
               isDamaged ? (
                 <Button label={t`Back to projects`} onPress={onBack} />
               ) : (
-                <Button label={t`Retry`} onPress={onRetry} />
+                <Button label={t`Try again`} onPress={onRetry} />
               )
             }
           />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { InlineNotice } from '../../ui/components/InlineNotice';
 import type { Autosave } from './useAutosave';
 
-/** Explains a failed save and offers Retry. Renders nothing while saving works. */
+/** Explains a failed save and offers Try again. Renders nothing while saving works. */
 export function SaveFailureNotice({ autosave }: { readonly autosave: Autosave }): ReactNode {
   const { t } = useLingui();
   if (!autosave.failure) {
@@ -22,7 +22,7 @@ export function SaveFailureNotice({ autosave }: { readonly autosave: Autosave })
           ? t`Your changes are still here. Free up some space to save them.`
           : t`Your changes are still here. Try again to save them.`
       }
-      action={{ label: t`Retry`, onPress: () => void autosave.flushSave() }}
+      action={{ label: t`Try again`, onPress: () => void autosave.flushSave() }}
     />
   );
 }

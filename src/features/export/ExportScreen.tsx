@@ -105,7 +105,7 @@ export function ExportScreen<Format extends string>({
           {!formProps.isCalibrated && (
             <InlineNotice
               tone="warning"
-              message={t`No scale: exports use 1 px = 1 unit.`}
+              message={t`No scale: exports use 1\u00a0px = 1 unit.`}
               action={onCalibrate && { label: t`Calibrate`, onPress: onCalibrate }}
             />
           )}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { InlineNotice } from '../../ui/components/InlineNotice';
 import { useModelPreview } from './EditorContext';
 
-/** Offers Retry after a failed rebuild, and renders nothing otherwise. */
+/** Offers Try again after a failed rebuild, and renders nothing otherwise. */
 export function PreviewFailureNotice(): ReactNode {
   const { t } = useLingui();
   const { error, retryBuild } = useModelPreview();
@@ -13,7 +13,7 @@ export function PreviewFailureNotice(): ReactNode {
     <InlineNotice
       tone="error"
       message={t`The preview couldn’t be updated. Your values are kept.`}
-      action={{ label: t`Retry`, onPress: retryBuild }}
+      action={{ label: t`Try again`, onPress: retryBuild }}
     />
   );
 }

@@ -81,7 +81,7 @@ export function PrintEstimateTable({ geometry, settings }: PrintEstimateTablePro
         >
           {isSmallPhone || isLargeText
             ? t`Estimates. Your slicer may differ.`
-            : t`Estimates for ${material}, ${density} g/cm³. Your slicer may differ.`}
+            : t`Estimates for ${material}, ${density}\u00a0g/cm³. Your slicer may differ.`}
         </Text>
       </View>
     </View>

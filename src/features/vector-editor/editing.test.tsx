@@ -176,11 +176,11 @@ describe('saving', () => {
     expect((await readSavedDocument())?.kerfMm).toBe(0.2);
   });
 
-  test('Retry saves the edits that a full disk refused', async () => {
+  test('Try again saves the edits that a full disk refused', async () => {
     const { platform, readSavedDocument } = await editWithFullDisk();
     platform.setDiskFull(false);
 
-    pressButton('Retry');
+    pressButton('Try again');
 
     await waitFor(() => expect(screen.queryByText('Not enough storage')).not.toBeOnTheScreen());
     expect((await readSavedDocument())?.kerfMm).toBe(0.2);

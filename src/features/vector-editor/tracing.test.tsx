@@ -59,14 +59,14 @@ test('a cancelled first trace can be started again', async () => {
   expect((await findOutlineSize()).width).toBeGreaterThan(0);
 });
 
-test('Retry traces a photo that could not be read at first', async () => {
+test('Try again traces a photo that could not be read at first', async () => {
   const services = await storePhotoProject();
   await services.platform.files.deletePath(services.photoPath);
   await openPlateProject(services);
   await screen.findByText('The photo can’t be opened');
   await services.platform.files.writeFile(services.photoPath, PHOTO_DATA);
 
-  pressButton('Retry');
+  pressButton('Try again');
 
   expect((await findOutlineSize()).width).toBeGreaterThan(0);
 });

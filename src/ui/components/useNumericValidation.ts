@@ -11,7 +11,7 @@ const PARSE_FAILURE_MESSAGES: Readonly<Record<ParseFailureCause, MessageDescript
   empty: msg`Enter a number.`,
   notANumber: msg`That isn’t a number. Use digits, with a point or comma for decimals.`,
   ambiguousSeparator: msg`That could be read two ways. Leave out any thousands separator.`,
-  fractionWithoutUnit: msg`This field is in mm. For inches add “in”, as in 1/8 in.`,
+  fractionWithoutUnit: msg`This field is in mm. For inches add “in”, as in 1/8\u00a0in.`,
   zeroDenominator: msg`A fraction can’t have 0 below the line.`,
   incompatibleUnit: msg`That unit doesn’t fit this field. Enter the number alone.`,
 };

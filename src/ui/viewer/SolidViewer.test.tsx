@@ -121,13 +121,13 @@ test('the model is drawn again on return from the background', async () => {
   expect(gl.endFrameEXP).toHaveBeenCalledTimes(2);
 });
 
-test('shaders that do not link are reported, and Retry replaces the surface', async () => {
+test('shaders that do not link are reported, and Try again replaces the surface', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   await renderViewer();
   await attachContext(createMockContext({ getProgramParameter: () => false }));
   const failedSurface = screen.UNSAFE_getByType(GLView).instance;
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(screen.UNSAFE_getByType(GLView).instance === failedSurface).toBe(false);
 });

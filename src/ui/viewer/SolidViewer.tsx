@@ -131,7 +131,7 @@ export function SolidViewer({
               tone="error"
               title={t`The 3D view couldn’t be drawn`}
               message={t`You can still edit and export the part.`}
-              action={{ label: t`Retry`, onPress: () => setAttemptIndex(attemptIndex + 1) }}
+              action={{ label: t`Try again`, onPress: () => setAttemptIndex(attemptIndex + 1) }}
             />
           ) : (
             <LoadingState accessibilityLabel={t`Building the model`} />

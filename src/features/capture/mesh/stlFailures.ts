@@ -33,7 +33,7 @@ const MESH_FAILURES: Readonly<Partial<Record<EngineErrorCode, ImportFailure>>> =
   },
   meshTooLarge: {
     title: msg`This file is too large`,
-    message: msg`The limit is ${maxMegabytes} MB and ${maxMillions} million triangles. Export it with less detail.`,
+    message: msg`The limit is ${maxMegabytes}\u00a0MB and ${maxMillions} million triangles. Export it with less detail.`,
   },
 };
 

@@ -11,7 +11,7 @@ interface RetakeText {
 export const RETAKE_TEXTS: Readonly<Record<RetakeReason, RetakeText>> = {
   photoUnreadable: {
     cause: msg`The photo can’t be read`,
-    advice: msg`Its file is missing or damaged. Take it again.`,
+    advice: msg`Its file is missing or damaged. Take the photo again.`,
   },
   noOutline: {
     cause: msg`No clear outline`,

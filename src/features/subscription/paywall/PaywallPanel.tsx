@@ -88,7 +88,7 @@ function PanelContent({ onClose }: PaywallPanelProps): ReactNode {
       <PaywallMessage
         icon={WifiOff}
         title={t`Plans unavailable, try again`}
-        message={t`The store could not be reached. Your projects work without a connection.`}
+        message={t`Couldn’t reach the store. Your projects work without a connection.`}
       >
         <Button icon={RotateCw} label={t`Try again`} onPress={() => void plans.refetch()} />
       </PaywallMessage>

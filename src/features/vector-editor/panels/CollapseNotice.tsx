@@ -28,7 +28,7 @@ export function CollapseNotice({ editor }: { readonly editor: OutlineEditorModel
     const hole = drawing.roundHoles.find(({ pathId }) => collapsedPathIds.has(pathId));
     if (hole) {
       const diameter = formatLength(2 * hole.circle.radius, unit);
-      return t`The Ø ${diameter} hole is too small for this kerf. Lower the kerf to bring it back.`;
+      return t`The Ø\u00a0${diameter} hole is too small for this kerf. Lower the kerf to bring it back.`;
     }
     const number = paths.findIndex(({ id }) => collapsedPathIds.has(id)) + 1;
     return t`Contour ${number} is too small for this kerf. Lower the kerf to bring it back.`;

@@ -23,7 +23,7 @@ function CutNotice({ editor, vectorDocument: { router } }: PanelProps): ReactNod
       <InlineNotice
         tone="error"
         message={t`The cut path couldn’t be updated.`}
-        action={{ label: t`Retry`, onPress: cut.retryCut }}
+        action={{ label: t`Try again`, onPress: cut.retryCut }}
       />
     );
   }

@@ -25,7 +25,7 @@ export function TraceFailureNotice({
   onCalibrate,
 }: TraceFailureNoticeProps): ReactNode {
   const { t } = useLingui();
-  const retryAction = { label: t`Retry`, onPress: onRetry };
+  const retryAction = { label: t`Try again`, onPress: onRetry };
 
   if (PHOTO_ERROR_CODES.some((code) => hasEngineErrorCode(error, code))) {
     return (

@@ -69,7 +69,7 @@ export function TraceNotice({
     );
   }
   if (unit === 'px') {
-    const message = t`No scale: exports use 1 px = 1 unit.`;
+    const message = t`No scale: exports use 1\u00a0px = 1 unit.`;
     return <InlineNotice tone="warning" message={message} action={calibrateAction} />;
   }
   if (advice && showsAdvice) {
