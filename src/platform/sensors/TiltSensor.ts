@@ -1,4 +1,7 @@
-/** How far the phone is from lying flat with its screen up. Both angles are 0 when it is level. */
+/**
+ * How far the phone is from lying flat with its screen up. Both angles are 0 when it is level.
+ * The edges are those of the interface, which turns with the phone.
+ */
 export interface Tilt {
   /** Positive when the right edge is higher than the left edge. */
   readonly rollDeg: number;

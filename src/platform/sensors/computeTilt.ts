@@ -9,10 +9,16 @@ export interface PhoneVector {
   readonly z: number;
 }
 
-/** Returns the elevation of the x and y axes. `up` points away from the ground, at any length. */
-export function computeTilt(up: PhoneVector): Tilt {
+/**
+ * Returns the elevation of the interface's x and y axes, in which the phone's axes are turned
+ * counter-clockwise by `rotationDeg`. `up` points away from the ground, at any length.
+ */
+export function computeTilt(up: PhoneVector, rotationDeg: number): Tilt {
+  const rotationRad = rotationDeg / DEGREES_PER_RADIAN;
+  const x = up.x * Math.cos(rotationRad) - up.y * Math.sin(rotationRad);
+  const y = up.x * Math.sin(rotationRad) + up.y * Math.cos(rotationRad);
   return {
-    rollDeg: Math.atan2(up.x, Math.hypot(up.y, up.z)) * DEGREES_PER_RADIAN,
-    pitchDeg: Math.atan2(up.y, Math.hypot(up.x, up.z)) * DEGREES_PER_RADIAN,
+    rollDeg: Math.atan2(x, Math.hypot(y, up.z)) * DEGREES_PER_RADIAN,
+    pitchDeg: Math.atan2(y, Math.hypot(x, up.z)) * DEGREES_PER_RADIAN,
   };
 }
