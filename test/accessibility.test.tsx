@@ -2,6 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createModel } from '../src/core/presets/parametricModel';
+import {
+  getFieldValue,
+  pressButton,
+  pressEnabledButton,
+  selectTab,
+  typeValue,
+} from './support/controlActions';
 import { findControlViolations } from './support/controlAudit';
 import { openMeshCapture, openStlProject } from './support/meshEditorActions';
 import { createCubeTriangles, formatAsciiStl } from './support/meshFixtures';
@@ -9,14 +16,7 @@ import { findModelSize, openParametricProject } from './support/parametricEditor
 import { renderApp } from './support/renderApp';
 import { createTestServices } from './support/renderWithProviders';
 import { storeVectorProject } from './support/storedVectorProject';
-import {
-  findOutlineSize,
-  getFieldValue,
-  openPlateProject,
-  pressButton,
-  selectTab,
-  typeValue,
-} from './support/vectorEditorActions';
+import { findOutlineSize, openPlateProject } from './support/vectorEditorActions';
 
 async function openVectorEditor(): Promise<void> {
   const services = await createTestServices();
@@ -37,8 +37,8 @@ function findViolationsInEveryTab(): string[] {
 describe('every control has a role, a label, its state and a 44 pt target', () => {
   test('on the empty Home, Settings and the Paywall', async () => {
     await renderApp();
-    fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Get Pro' }));
+    await pressEnabledButton('Settings');
+    await pressEnabledButton('Get Pro');
     await screen.findByText('Yearly');
 
     expect(findControlViolations()).toEqual([]);

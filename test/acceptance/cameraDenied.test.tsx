@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressEnabledButton } from '../support/controlActions';
 import { createTestPlatform } from '../support/createTestPlatform';
 import { readPhoto } from '../support/readPhoto';
 import { renderApp } from '../support/renderApp';
@@ -8,7 +9,7 @@ async function openCaptureWithoutPermission() {
   const platform = await createTestPlatform();
   platform.camera.permission = 'denied';
   await renderApp({ platform });
-  fireEvent.press(await screen.findByRole('button', { name: /^Vector/ }));
+  await pressEnabledButton(/^Vector/);
   await screen.findByText('Camera access is off');
   return platform;
 }
@@ -16,7 +17,7 @@ async function openCaptureWithoutPermission() {
 test('Acceptance check 2: with the camera denied, Capture explains it and opens the settings', async () => {
   const platform = await openCaptureWithoutPermission();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+  pressButton('Open settings');
 
   expect(screen.getByText(/Allow the camera in your phone’s settings/)).toBeOnTheScreen();
   expect(platform.system.openSettings).toHaveBeenCalledTimes(1);
@@ -28,7 +29,7 @@ test('Acceptance check 2: with the camera denied, a gallery photo reaches Calibr
     readPhoto('test/fixtures/photos/square-100mm.jpg'),
   );
 
-  fireEvent.press(screen.getByRole('button', { name: 'Import from gallery' }));
+  pressButton('Import from gallery');
 
   expect(await screen.findByText('Card found')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MODEL_MANIFEST } from '../../src/features/model-files/modelManifest';
+import { pressEnabledButton } from '../support/controlActions';
 import { createTestPlatform } from '../support/createTestPlatform';
 import { ModelFileServer } from '../support/ModelFileServer';
 import { renderApp } from '../support/renderApp';
@@ -13,10 +14,10 @@ test('Acceptance check 12: a download with a wrong hash ends as failed, and its 
   const platform = await createTestPlatform();
   platform.downloader.port = await server.startListening();
   await renderApp({ platform });
-  fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Model files' }));
+  await pressEnabledButton('Settings');
+  await pressEnabledButton('Model files');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Download' }));
+  await pressEnabledButton('Download');
 
   expect(await screen.findByText('Damaged download, file deleted')).toBeOnTheScreen();
   expect(

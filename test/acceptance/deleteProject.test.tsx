@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../support/controlActions';
 import { openProjectMenu } from '../support/openProjectMenu';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/renderWithProviders';
@@ -15,7 +16,7 @@ test('Acceptance check 10: a deleted project disappears from Home and its files 
 
   await openProjectMenu('Shelf bracket');
   fireEvent.press(screen.getByRole('menuitem', { name: 'Delete' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  pressButton('Delete');
 
   expect(await screen.findByRole('button', { name: 'Pump gasket' })).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText('Shelf bracket')).toBeNull());

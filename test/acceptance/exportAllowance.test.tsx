@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../support/controlActions';
 import { createPlateServices, openPlateExport } from '../support/subscriptionFixtures';
-import { pressButton } from '../support/vectorEditorActions';
 
 test('Acceptance check 8: a free user’s sixth export of the day opens the Paywall and writes no file', async () => {
   const services = await createPlateServices({ exportCount: 5 });

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressEnabledButton, selectTab, typeValue } from '../support/controlActions';
 import { readSavedFile } from '../support/readSavedFile';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/renderWithProviders';
 import { storeVectorProject } from '../support/storedVectorProject';
-import { findOutlineSize, pressButton, selectTab, typeValue } from '../support/vectorEditorActions';
+import { findOutlineSize } from '../support/vectorEditorActions';
 
 /** Returns the range of one coordinate over the VERTEX entities: group code 10 is x, and 20 is y. */
 function measureVertexRange(dxfText: string, groupCode: 10 | 20): number {
@@ -17,7 +18,7 @@ test('Acceptance check 4: a 50 mm square with a 0.2 mm outside kerf exports as 5
   const { platform, storage } = await createTestServices();
   await storeVectorProject(storage, { name: 'Plate' });
   await renderApp({ platform });
-  fireEvent.press(await screen.findByRole('button', { name: 'Plate' }));
+  await pressEnabledButton('Plate');
   await findOutlineSize();
 
   selectTab('Kerf');
@@ -25,7 +26,7 @@ test('Acceptance check 4: a 50 mm square with a 0.2 mm outside kerf exports as 5
   pressButton('Export');
   fireEvent.press(await screen.findByRole('radio', { name: /^DXF/ }));
   pressButton('Save to files');
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue export' }));
+  await pressEnabledButton('Continue export');
 
   await waitFor(() => expect(platform.sharing.saveFile).toHaveBeenCalled());
   const dxfText = String((await readSavedFile(platform)).content);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createModel } from '../../src/core/presets/parametricModel';
+import { getFieldValue, pressButton, typeValue } from '../support/controlActions';
 import { findModelSize, openParametricProject } from '../support/parametricEditorActions';
-import { getFieldValue, pressButton, typeValue } from '../support/vectorEditorActions';
 
 test('Acceptance check 7: a 25 mm wall in a 40 mm enclosure shows an inline error and keeps the preview', async () => {
   await openParametricProject(createModel('enclosure'));

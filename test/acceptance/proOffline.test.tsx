@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../support/controlActions';
 import {
   createPlateServices,
   enableAirplaneMode,
   openPlateExport,
   storeProCheck,
 } from '../support/subscriptionFixtures';
-import { pressButton } from '../support/vectorEditorActions';
 
 test('Acceptance check 9: a Pro user in airplane mode, checked 2 days ago, exports and sees no ad', async () => {
   // A free user would be refused a sixth export, and an interstitial would be due after it.

@@ -14,16 +14,17 @@ import {
   BROKEN_BRACKET_PHOTO_PATH,
   INTACT_BRACKET,
 } from '../support/bracketShape';
+import {
+  applyEntry,
+  pressButton,
+  pressEnabledButton,
+  selectTab,
+  typeValue,
+} from '../support/controlActions';
 import { readPhoto } from '../support/readPhoto';
 import { readSavedFile } from '../support/readSavedFile';
 import { renderApp } from '../support/renderApp';
-import {
-  applyEntry,
-  findOutlineSize,
-  openCadTool,
-  pressButton,
-  typeValue,
-} from '../support/vectorEditorActions';
+import { findOutlineSize, openCadTool } from '../support/vectorEditorActions';
 
 const SAMPLE_SPACING_MM = 0.1;
 
@@ -81,8 +82,8 @@ function measureDeviationMm(actual: readonly Contour[], expected: readonly Conto
 async function traceBrokenBracket() {
   const { platform } = await renderApp();
   platform.photoLibrary.pickPhoto.mockResolvedValue(readPhoto(BROKEN_BRACKET_PHOTO_PATH));
-  fireEvent.press(await screen.findByRole('button', { name: /^Vector/ }));
-  fireEvent.press(await screen.findByRole('button', { name: /gallery/i }));
+  await pressEnabledButton(/^Vector/);
+  await pressEnabledButton(/gallery/i);
   await screen.findByText('Card found');
   pressButton('Continue');
   await findOutlineSize();
@@ -96,7 +97,7 @@ test('a photo of a broken bracket becomes a DXF within 0.2 mm of the intact part
   await screen.findByText('The blue side is kept and copied across.');
   pressButton('Mirror');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Trace' }));
+  selectTab('Trace');
   const [, firstScrewHoleLabel] = screen.getAllByRole('button', { name: 'Type the diameter' });
   fireEvent.press(firstScrewHoleLabel);
   applyEntry('Hole diameter', String(BRACKET_SCREW_HOLE_DIAMETER_MM));
@@ -107,8 +108,8 @@ test('a photo of a broken bracket becomes a DXF within 0.2 mm of the intact part
   typeValue('Overall width', String(BRACKET_WIDTH_MM));
 
   pressButton('Export');
-  fireEvent.press(await screen.findByRole('button', { name: 'Save to files' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue export' }));
+  await pressEnabledButton('Save to files');
+  await pressEnabledButton('Continue export');
   await waitFor(() => expect(platform.sharing.saveFile).toHaveBeenCalled());
 
   const contours = parseDxf(String((await readSavedFile(platform)).content));

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { THEMES } from '../../src/ui/theme/themes';
+import { pressButton, pressEnabledButton } from '../support/controlActions';
 import { openStlProject } from '../support/meshEditorActions';
 import { createCubeTriangles, formatAsciiStl } from '../support/meshFixtures';
-import { pressButton } from '../support/vectorEditorActions';
 
 const CUBE_WITH_HOLE = formatAsciiStl(createCubeTriangles(10).slice(1));
 const { danger, success } = THEMES.light.colors;
@@ -18,7 +18,7 @@ test('Acceptance check 6: a mesh with a hole has a red badge with its open-edge 
 
 test('Acceptance check 6: Repair turns the badge green', async () => {
   await openStlProject(CUBE_WITH_HOLE);
-  fireEvent.press(await screen.findByRole('button', { name: '3 open edges' }));
+  await pressEnabledButton('3 open edges');
 
   pressButton('Repair');
 

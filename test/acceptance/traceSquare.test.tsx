@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressEnabledButton } from '../support/controlActions';
 import { readPhoto } from '../support/readPhoto';
 import { renderApp } from '../support/renderApp';
-import { findOutlineSize, pressButton } from '../support/vectorEditorActions';
+import { findOutlineSize } from '../support/vectorEditorActions';
 
 test('Acceptance check 3: a 100 mm square beside a card is reported as 100 ± 2 mm', async () => {
   const { platform } = await renderApp();
@@ -10,8 +11,8 @@ test('Acceptance check 3: a 100 mm square beside a card is reported as 100 ± 2 
     readPhoto('test/fixtures/photos/square-100mm.jpg'),
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Vector/ }));
-  fireEvent.press(await screen.findByRole('button', { name: /gallery/i }));
+  await pressEnabledButton(/^Vector/);
+  await pressEnabledButton(/gallery/i);
   await screen.findByText('Card found');
   pressButton('Continue');
 

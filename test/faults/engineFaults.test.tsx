@@ -1,19 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createModel } from '../../src/core/presets/parametricModel';
 import type { EngineMethod } from '../../src/engine/protocol/engineApi';
 import { changeAppState } from '../support/changeAppState';
+import { pressButton, pressEnabledButton } from '../support/controlActions';
 import { findModelSize, storeParametricProject } from '../support/parametricEditorActions';
 import { readPhoto } from '../support/readPhoto';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/renderWithProviders';
 import { RULER_CALIBRATION, storeVectorProject } from '../support/storedVectorProject';
-import { findOutlineSize, pressButton } from '../support/vectorEditorActions';
+import { findOutlineSize } from '../support/vectorEditorActions';
 import { createInterruptibleHost } from './createInterruptibleHost';
-
-async function findAndPress(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function createServices() {
   const host = createInterruptibleHost();
@@ -35,7 +32,7 @@ async function startTrace() {
   );
   services.host.holdNextCall('traceOutlines');
   await renderApp(services);
-  await findAndPress(/^Part/);
+  await pressEnabledButton(/^Part/);
   await services.host.waitForHeldCall();
   return services;
 }
@@ -45,7 +42,7 @@ async function startRebuild() {
   await storeParametricProject(services.storage, createModel('enclosure', { widthMm: 55 }));
   services.host.holdNextCall('previewSolid');
   await renderApp(services);
-  await findAndPress(/^Part/);
+  await pressEnabledButton(/^Part/);
   await services.host.waitForHeldCall();
   return services;
 }
@@ -55,11 +52,11 @@ async function startExport(heldMethod: EngineMethod = 'exportVector') {
   await storeVectorProject(services.storage);
   services.host.holdNextCall(heldMethod);
   await renderApp(services);
-  await findAndPress(/^Plate/);
+  await pressEnabledButton(/^Plate/);
   await findOutlineSize();
   pressButton('Export');
-  await findAndPress('Save to files');
-  await findAndPress('Continue export');
+  await pressEnabledButton('Save to files');
+  await pressEnabledButton('Continue export');
   await services.host.waitForHeldCall();
   return services;
 }
@@ -69,7 +66,7 @@ describe('when the engine process dies', () => {
     const { host } = await startTrace();
 
     await host.killProcess();
-    await findAndPress('Try again');
+    await pressEnabledButton('Try again');
 
     expect((await findOutlineSize()).width).toBeGreaterThan(0);
   });
@@ -78,7 +75,7 @@ describe('when the engine process dies', () => {
     const { host } = await startRebuild();
 
     await host.killProcess();
-    await findAndPress('Try again');
+    await pressEnabledButton('Try again');
 
     expect(await findModelSize()).toContain('55');
   });
@@ -101,7 +98,7 @@ describe('when the engine process dies', () => {
       const { host, storage } = await startExport(heldMethod);
 
       await host.killProcess();
-      await findAndPress('Save to files');
+      await pressEnabledButton('Save to files');
 
       await screen.findByText(/^Saved /);
       expect(await storage.exportLog.countAllExports()).toBe(1);

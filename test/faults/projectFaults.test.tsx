@@ -3,12 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createModel } from '../../src/core/presets/parametricModel';
 import { storeImportedMeshProject } from '../support/backupFixtures';
 import { changeAppState } from '../support/changeAppState';
+import { pressButton, selectTab, typeValue } from '../support/controlActions';
 import { createCubeTriangles, formatAsciiStl } from '../support/meshFixtures';
 import { storeParametricProject } from '../support/parametricEditorActions';
 import { renderApp } from '../support/renderApp';
 import { createTestServices, type TestServices } from '../support/renderWithProviders';
 import { storeVectorProject } from '../support/storedVectorProject';
-import { findOutlineSize, pressButton, selectTab, typeValue } from '../support/vectorEditorActions';
+import { findOutlineSize } from '../support/vectorEditorActions';
 
 const DAMAGED_MESSAGE = /Your other projects aren’t affected/;
 

@@ -1,15 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Calibration } from '../../src/core/calibration/calibration';
 import { EMPTY_MESH_DESIGN } from '../../src/core/mesh/meshDesign';
 import type { ViewLabel } from '../../src/core/mesh/views';
 import type { VectorDocument } from '../../src/core/vector/vectorDocument';
+import { pressButton, pressEnabledButton } from './controlActions';
 import { createPickedFile } from './createPickedFile';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
 import { readPhoto } from './readPhoto';
 import { renderApp } from './renderApp';
 import { createTestServices } from './renderWithProviders';
-import { pressButton } from './vectorEditorActions';
 
 /** The card in test/fixtures/views/front.jpg. */
 const FRONT_CARD = {
@@ -39,7 +39,7 @@ export async function openMeshCapture(preparedPlatform?: TestPlatform): Promise<
   const { platform } = await renderApp({
     platform: preparedPlatform ?? (await createTestPlatform()),
   });
-  fireEvent.press(await screen.findByRole('button', { name: /^Mesh/ }));
+  await pressEnabledButton(/^Mesh/);
   await screen.findByText('New mesh');
   return platform;
 }
@@ -51,7 +51,7 @@ export async function importView(
   path = 'test/fixtures/photos/blank.jpg',
 ): Promise<void> {
   platform.photoLibrary.pickPhoto.mockResolvedValue(readPhoto(path));
-  fireEvent.press(await screen.findByRole('button', { name: /gallery/i, disabled: false }));
+  await pressEnabledButton(/gallery/i);
   await screen.findByText(new RegExp(`· ${viewCount} of 5$`));
 }
 
@@ -94,7 +94,7 @@ export async function openPhotoProject(
   const change = meshes.createDesignChange(id, { ...EMPTY_MESH_DESIGN, views, outline });
   await projects.createProject({ id, name: 'Block', type: 'mesh' }, { ...change, newFiles });
   await renderApp(services);
-  fireEvent.press(await screen.findByRole('button', { name: /^Block/ }));
+  await pressEnabledButton(/^Block/);
   await screen.findByRole('tab', { name: 'Check' });
   return { ...services, projectId: id };
 }

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import type { ParametricModel } from '../../src/core/presets/parametricModel';
 import type { Storage } from '../../src/storage/Storage';
 import { fireGesture } from './canvasGestures';
+import { pressEnabledButton } from './controlActions';
 import { renderApp } from './renderApp';
 import { createTestServices } from './renderWithProviders';
 
@@ -30,7 +31,7 @@ export async function openParametricProject(model: ParametricModel) {
   const services = await createTestServices();
   const projectId = await storeParametricProject(services.storage, model);
   await renderApp(services);
-  fireEvent.press(await screen.findByRole('button', { name: /^Part/ }));
+  await pressEnabledButton(/^Part/);
   await findModelSize();
   return { ...services, projectId };
 }

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Storage } from '../../src/storage/Storage';
+import { pressButton } from './controlActions';
 import { createTestServices, type TestServices } from './renderWithProviders';
 import { storeVectorProject } from './storedVectorProject';
-import { findOutlineSize, openPlateProject, pressButton } from './vectorEditorActions';
+import { findOutlineSize, openPlateProject } from './vectorEditorActions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,15 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressEnabledButton } from '../../../test/support/controlActions';
 import { createPickedFile } from '../../../test/support/createPickedFile';
 import type { TestPlatform } from '../../../test/support/createTestPlatform';
 import { openProjectMenu } from '../../../test/support/openProjectMenu';
 import { renderApp } from '../../../test/support/renderApp';
 import { createTestServices } from '../../../test/support/renderWithProviders';
 import { storeVectorProject } from '../../../test/support/storedVectorProject';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Launches the app with two projects. `savedFiles` receives each backup. */
 async function launchWithProjects() {
@@ -29,12 +26,12 @@ async function launchWithProjects() {
 }
 
 async function openBackupScreen() {
-  await pressButton('Settings');
-  await pressButton('Back up and restore');
+  await pressEnabledButton('Settings');
+  await pressEnabledButton('Back up and restore');
 }
 
 async function saveBackup() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Save backup', disabled: false }));
+  await pressEnabledButton('Save backup');
 }
 
 async function restoreOnNewPhone(content: string | Buffer): Promise<TestPlatform> {
@@ -43,7 +40,7 @@ async function restoreOnNewPhone(content: string | Buffer): Promise<TestPlatform
   platform.filePicker.pickFile.mockResolvedValue(
     createPickedFile(platform.files, 'Backup.zip', content),
   );
-  await pressButton('Choose a backup');
+  await pressEnabledButton('Choose a backup');
   return platform;
 }
 
@@ -66,7 +63,7 @@ test('a backup of all projects brings them to Home on another phone', async () =
 
   await screen.findByText('Restored 2 projects');
   await screen.findByText(/^Saves all 2 projects/);
-  await pressButton('Show');
+  await pressEnabledButton('Show');
   expect(await screen.findByRole('button', { name: 'Plate' })).toBeOnTheScreen();
 });
 

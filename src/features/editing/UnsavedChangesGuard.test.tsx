@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressEnabledButton, typeValue } from '../../../test/support/controlActions';
 import { findModelSize } from '../../../test/support/parametricEditorActions';
-import { pressEnabledButton } from '../../../test/support/pressEnabledButton';
 import { createTestServices } from '../../../test/support/renderWithProviders';
 import { storeVectorProject } from '../../../test/support/storedVectorProject';
-import { openPlateProject, typeValue } from '../../../test/support/vectorEditorActions';
+import { openPlateProject } from '../../../test/support/vectorEditorActions';
 
 test('a double tap on Back during a save closes one screen', async () => {
   const services = await createTestServices();

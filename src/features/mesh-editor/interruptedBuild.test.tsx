@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressEnabledButton, selectTab } from '../../../test/support/controlActions';
 import { getViewPhotoPath, openPhotoProject } from '../../../test/support/meshEditorActions';
 import { PLATE_DOCUMENT } from '../../../test/support/storedVectorProject';
-import { pressButton, selectTab } from '../../../test/support/vectorEditorActions';
 import { EngineClient } from '../../engine/client/EngineClient';
 
 const front = getViewPhotoPath('front');
@@ -43,7 +43,7 @@ test('Export is disabled after a reconstruction is cancelled', async () => {
   holdEngineCalls('reconstructViews');
   await openPhotoProject({ front, right }, { outline: PLATE_DOCUMENT });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await pressEnabledButton('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Combine' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { getFieldValue, pressButton, selectRadio } from '../../../test/support/controlActions';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
-import { getFieldValue, pressButton } from '../../../test/support/vectorEditorActions';
 import type { PrintGeometry } from '../../core/print/printGeometry';
 import { DEFAULT_PRINT_SETTINGS, type PrintSettings } from '../../core/print/printSettings';
 import { PrintEstimateTable, PrintPanel, usePrintHelper } from '.';
@@ -44,7 +44,7 @@ test('the table shows the weight, the filament and the time', async () => {
 test('the weight follows the material', async () => {
   await renderTab({});
 
-  fireEvent.press(screen.getByRole('radio', { name: 'ABS' }));
+  selectRadio('ABS');
 
   expect(getFieldValue('Weight')).toBe('67 g');
 });
@@ -58,7 +58,7 @@ test('the figures are labelled as estimates', async () => {
 test('a speed profile names its printers', async () => {
   await renderTab({});
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Classic' }));
+  selectRadio('Classic');
 
   expect(screen.getByText(/Prusa MK3S, Ender-3/)).toBeOnTheScreen();
 });

@@ -1,58 +1,27 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../test/support/renderWithProviders';
-import { PLATE_DOCUMENT, storeVectorProject } from '../../../test/support/storedVectorProject';
 import {
   applyEntry,
+  getFieldValue,
+  pressButton,
+  selectRadio,
+  selectTab,
+  typeValue,
+} from '../../../test/support/controlActions';
+import { openPanel, PANEL_DOCUMENT } from '../../../test/support/panelProject';
+import {
   dragOnCanvas,
   findOutlineSize,
-  getFieldValue,
   openCadTool,
-  openPlateProject,
-  pressButton,
-  selectTab,
   tapCanvas,
-  typeValue,
 } from '../../../test/support/vectorEditorActions';
-import { createCircle } from '../../core/geometry/contour';
 import { recognizeHole } from '../../core/geometry/hole';
-import { parseSvgPathData } from '../../core/geometry/svgPathData';
-import type { LengthUnit } from '../../core/units';
-import { createVectorPaths } from '../../core/vector/createVectorPaths';
 import type { VectorDocument } from '../../core/vector/vectorDocument';
 
-/** Without a layout one unit is one point, so the features are further apart than a touch target. */
-const PANEL_DOCUMENT: VectorDocument = {
-  ...PLATE_DOCUMENT,
-  paths: createVectorPaths([
-    ...parseSvgPathData('M0 0 L500 0 L500 220 L460 250 L420 300 L0 300 Z'),
-    createCircle({ x: 100, y: 100 }, 3.2),
-    createCircle({ x: 400, y: 100 }, 3.25),
-  ]),
-};
 const UNCALIBRATED_DOCUMENT: VectorDocument = {
   ...PANEL_DOCUMENT,
   calibration: { reference: { method: 'none' }, thicknessMm: null },
 };
-
-async function openPanel({ vectorDocument = PANEL_DOCUMENT, units = 'mm' as LengthUnit } = {}) {
-  const services = await createTestServices();
-  const { storage } = services;
-  const projectId = await storeVectorProject(storage, { vectorDocument });
-  await storage.preferences.updatePreferences({ units });
-  await openPlateProject(services);
-  await findOutlineSize();
-
-  async function leaveEditor() {
-    pressButton('Back');
-    await waitFor(() => expect(screen.queryByLabelText(/^Outline, /)).not.toBeOnTheScreen());
-    return {
-      project: await storage.projects.getProject(projectId),
-      savedDocument: await storage.vectorDocuments.getDocument(projectId),
-    };
-  }
-  return { ...services, projectId, leaveEditor };
-}
 
 function typeOverallWidth(text: string): void {
   pressButton('Type the width');
@@ -65,7 +34,7 @@ describe('a hole', () => {
     await tapCanvas({ x: 100, y: 100 });
 
     fireEvent.press(screen.getByRole('switch', { name: 'All equal holes' }));
-    fireEvent.press(screen.getByRole('radio', { name: 'M6 screw · 6.60 mm' }));
+    selectRadio('M6 screw · 6.60 mm');
 
     expect(screen.getAllByText('Ø 6.6')).toHaveLength(2);
   });
@@ -180,13 +149,29 @@ describe('a typed length', () => {
 test('an axis from a pair of holes keeps the side of the first', async () => {
   const { leaveEditor } = await openPanel();
   openCadTool('Mirror repair');
-  fireEvent.press(screen.getByRole('radio', { name: 'From a pair' }));
+  selectRadio('From a pair');
   await tapCanvas({ x: 100, y: 100 });
   await tapCanvas({ x: 400, y: 100 });
 
   pressButton('Mirror');
 
   expect((await leaveEditor()).savedDocument?.paths[0].contour.vertices).toHaveLength(4);
+});
+
+test('an axis through two points restores the chipped corner', async () => {
+  const { leaveEditor } = await openPanel();
+  openCadTool('Mirror repair');
+  fireEvent.press(screen.getByRole('radio', { name: 'Two points' }));
+  await tapCanvas({ x: 248, y: 2 });
+  await tapCanvas({ x: 250, y: 150 });
+
+  pressButton('Mirror');
+
+  expect((await leaveEditor()).savedDocument?.paths[0].contour.vertices).toContainEqual({
+    x: expect.closeTo(500, 6),
+    y: expect.closeTo(300, 6),
+    bulge: 0,
+  });
 });
 
 describe('two taps around a chip', () => {
@@ -210,7 +195,7 @@ describe('two taps around a chip', () => {
 
   test('and a change of shape are one undo step', async () => {
     await bridgeChip();
-    fireEvent.press(screen.getByRole('radio', { name: 'Arc' }));
+    selectRadio('Arc');
 
     pressButton('Undo');
 
@@ -245,9 +230,9 @@ test('a quarter turn exchanges width and height', async () => {
 test('router settings and the fit clearance are saved', async () => {
   const { leaveEditor } = await openPanel();
   selectTab('Kerf');
-  fireEvent.press(screen.getByRole('radio', { name: 'Router' }));
+  selectRadio('Router');
 
-  fireEvent.press(screen.getByRole('radio', { name: '1/4″' }));
+  selectRadio('1/4″');
   fireEvent.press(screen.getByRole('switch', { name: 'Dogbones' }));
   typeValue('Fit clearance', '0.25');
 

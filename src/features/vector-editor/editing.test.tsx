@@ -1,16 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import {
+  getFieldValue,
+  pressButton,
+  pressEnabledButton,
+  selectTab,
+  typeValue,
+} from '../../../test/support/controlActions';
 import { createTestServices } from '../../../test/support/renderWithProviders';
 import { PLATE_DOCUMENT, storeVectorProject } from '../../../test/support/storedVectorProject';
 import {
   dragOnCanvas,
   findOutlineSize,
-  getFieldValue,
   openPlateProject,
-  pressButton,
-  selectTab,
   tapCanvas,
-  typeValue,
 } from '../../../test/support/vectorEditorActions';
 import { createCircle } from '../../core/geometry/contour';
 import type { LengthUnit } from '../../core/units';
@@ -190,7 +193,7 @@ describe('saving', () => {
     await editWithFullDisk();
 
     pressButton('Back');
-    fireEvent.press(await screen.findByRole('button', { name: 'Discard changes' }));
+    await pressEnabledButton('Discard changes');
 
     expect(await screen.findByRole('button', { name: /^Plate/ })).toBeOnTheScreen();
   });

@@ -1,16 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import {
+  getFieldValue,
+  pressButton,
+  pressEnabledButton,
+  selectRadio,
+  selectTab,
+  typeValue,
+} from '../../../test/support/controlActions';
 import { readPhoto } from '../../../test/support/readPhoto';
 import { createTestServices } from '../../../test/support/renderWithProviders';
 import { RULER_CALIBRATION } from '../../../test/support/storedVectorProject';
 import {
   findOutlineSize,
-  getFieldValue,
   openPlateProject,
-  pressButton,
-  selectTab,
   tapCanvas,
-  typeValue,
 } from '../../../test/support/vectorEditorActions';
 import type { Calibration } from '../../core/calibration/calibration';
 
@@ -52,7 +56,7 @@ function waitForTrace() {
 
 test('a cancelled first trace can be started again', async () => {
   await openPlateProject(await storePhotoProject());
-  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await pressEnabledButton('Cancel');
 
   pressButton('Trace outlines');
 
@@ -107,7 +111,7 @@ test('dropping a region removes its contour', async () => {
   const subtitle = screen.getByText(/ contours?$/).props.children;
   selectTab('Trace');
   pressButton('Fix the trace');
-  fireEvent.press(screen.getByRole('radio', { name: 'Drop' }));
+  selectRadio('Drop');
 
   await tapCanvas({ x: (corner.x + oppositeCorner.x) / 2, y: (corner.y + oppositeCorner.y) / 2 });
 

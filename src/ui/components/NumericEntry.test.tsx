@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 
+import { pressButton } from '../../../test/support/controlActions';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { NumericEntry } from './NumericEntry';
 
@@ -24,7 +25,7 @@ async function renderEntry(props: Partial<ComponentProps<typeof NumericEntry>> =
 
 function applyText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Kerf'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+  pressButton('Apply');
 }
 
 test.each(['0.2', '0,2', '٠٫٢'])('%j applies 0.2', async (text) => {
@@ -56,7 +57,7 @@ test.each([
 ] as const)('Apply without typing keeps $value $unit', async (props) => {
   const { onApply } = await renderEntry(props);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+  pressButton('Apply');
 
   expect(onApply).toHaveBeenCalledWith(props.value);
 });

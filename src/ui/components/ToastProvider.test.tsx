@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/support/controlActions';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { duration } from '../theme';
 import { BottomSheet } from './BottomSheet';
@@ -23,7 +24,7 @@ beforeEach(async () => {
     </>,
   );
   jest.useFakeTimers();
-  fireEvent.press(screen.getByRole('button', { name: 'Show first' }));
+  pressButton('Show first');
 });
 
 afterEach(() => jest.useRealTimers());
@@ -40,7 +41,7 @@ test('a toast disappears after its visible time', () => {
 test('a toast that replaces another gets the full visible time', () => {
   advanceTime(duration.toast - 1);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show second' }));
+  pressButton('Show second');
   advanceTime(duration.toast - 1);
   advanceTime(duration.panel - 1);
 

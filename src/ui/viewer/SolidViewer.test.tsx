@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 import { Profiler } from 'react';
 import { State } from 'react-native-gesture-handler';
 
 import { fireGesture, waitForUiRuntime } from '../../../test/support/canvasGestures';
 import { changeAppState } from '../../../test/support/changeAppState';
+import { pressButton } from '../../../test/support/controlActions';
 import { createCubeMesh } from '../../../test/support/displayMeshFixtures';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { CameraController } from './CameraController';
@@ -127,7 +128,7 @@ test('shaders that do not link are reported, and Try again replaces the surface'
   await attachContext(createMockContext({ getProgramParameter: () => false }));
   const failedSurface = screen.UNSAFE_getByType(GLView).instance;
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  pressButton('Try again');
 
   expect(screen.UNSAFE_getByType(GLView).instance === failedSurface).toBe(false);
 });

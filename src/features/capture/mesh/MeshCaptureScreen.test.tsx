@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressEnabledButton } from '../../../../test/support/controlActions';
 import { createPickedFile } from '../../../../test/support/createPickedFile';
 import { createTestPlatform } from '../../../../test/support/createTestPlatform';
 import {
@@ -9,7 +10,6 @@ import {
   pickStlFile,
 } from '../../../../test/support/meshEditorActions';
 import { createCubeTriangles, formatAsciiStl } from '../../../../test/support/meshFixtures';
-import { pressButton } from '../../../../test/support/vectorEditorActions';
 import { MAX_MESH_BYTE_COUNT } from '../../../core/mesh/meshLimits';
 
 const CUBE = formatAsciiStl(createCubeTriangles(10));
@@ -64,7 +64,7 @@ describe('views', () => {
     await openMeshCapture(platform);
     await importView(platform, 1, getViewPhotoPath('front'));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Continue', disabled: false }));
+    await pressEnabledButton('Continue');
     await screen.findByText('Card found');
     pressButton('Continue');
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, selectRadio } from '../../../../test/support/controlActions';
 import type { TestPlatform } from '../../../../test/support/createTestPlatform';
 import { storeParametricProject } from '../../../../test/support/parametricEditorActions';
 import { readSavedFile } from '../../../../test/support/readSavedFile';
@@ -7,7 +8,6 @@ import {
   createTestServices,
   renderWithProviders,
 } from '../../../../test/support/renderWithProviders';
-import { pressButton } from '../../../../test/support/vectorEditorActions';
 import { createModel } from '../../../core/presets/parametricModel';
 import { SolidExportScreen } from './SolidExportScreen';
 
@@ -62,7 +62,7 @@ test('STL is written in millimetres by default, and the screen says so', async (
 
 test('STL is written in inches on request, and the screen says so', async () => {
   const { platform } = await renderExport();
-  fireEvent.press(screen.getByRole('radio', { name: 'in' }));
+  selectRadio('in');
 
   const file = await saveFile(platform);
 

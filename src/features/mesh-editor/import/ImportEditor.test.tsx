@@ -1,5 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import {
+  getFieldValue,
+  pressButton,
+  pressEnabledButton,
+  selectRadio,
+  selectTab,
+} from '../../../../test/support/controlActions';
 import { openStlProject, pickStlFile } from '../../../../test/support/meshEditorActions';
 import {
   createCubeTriangles,
@@ -7,11 +14,6 @@ import {
   formatAsciiStl,
 } from '../../../../test/support/meshFixtures';
 import { findModelSize } from '../../../../test/support/parametricEditorActions';
-import {
-  getFieldValue,
-  pressButton,
-  selectTab,
-} from '../../../../test/support/vectorEditorActions';
 
 const CUBE = formatAsciiStl(createCubeTriangles(10));
 const CUBE_WITH_HOLE = formatAsciiStl(createCubeTriangles(10).slice(1));
@@ -20,7 +22,7 @@ const FLAT_SHEET = formatAsciiStl(createCubeTriangles(10).slice(0, 2));
 async function repairFile(content: string) {
   const platform = await openStlProject(content);
   selectTab('Check');
-  fireEvent.press(await screen.findByRole('button', { name: 'Repair' }));
+  await pressEnabledButton('Repair');
   await screen.findByText(/^(Repaired and|Still broken)/);
   return platform;
 }
@@ -33,7 +35,7 @@ async function openExport(): Promise<void> {
 test('choosing inches scales the model', async () => {
   await openStlProject(CUBE);
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Inches' }));
+  selectRadio('Inches');
 
   expect(await findModelSize('254')).toBe('254.0 mm wide, 254.0 mm deep, 254.0 mm high');
 });
@@ -57,8 +59,8 @@ describe('Repair', () => {
   test('it is saved, and can be reverted in a later session', async () => {
     await repairFile(CUBE_WITH_HOLE);
     pressButton('Back');
-    fireEvent.press(await screen.findByRole('button', { name: /^Cube/ }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Manifold' }));
+    await pressEnabledButton(/^Cube/);
+    await pressEnabledButton('Manifold');
 
     pressButton('Restore the original');
 
@@ -92,7 +94,7 @@ describe('Replace file', () => {
     expect(listStlPaths()).toHaveLength(2);
 
     pressButton('Close');
-    fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+    await pressEnabledButton('Back');
 
     await waitFor(() => expect(listStlPaths()).toHaveLength(1));
   });
@@ -106,7 +108,7 @@ describe('Export', () => {
 
     pressButton('Export anyway');
     pressButton('Save to files');
-    fireEvent.press(await screen.findByRole('button', { name: 'Continue export' }));
+    await pressEnabledButton('Continue export');
 
     await waitFor(() => expect(platform.sharing.saveFile).toHaveBeenCalledTimes(1));
   });
@@ -115,7 +117,7 @@ describe('Export', () => {
     await openStlProject(formatAsciiStl(createTorusTriangles(101, 100)));
     await openExport();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'STEP' }));
+    selectRadio('STEP');
 
     expect(screen.getByText(/^STEP holds up to 20,000 triangles/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();

@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 
 import { fireGesture } from '../../../../test/support/canvasGestures';
 import { changeAppState } from '../../../../test/support/changeAppState';
+import { pressButton, typeValue } from '../../../../test/support/controlActions';
 import { installModelFile, stubPartGuide } from '../../../../test/support/installModelFile';
 import { getViewPhotoPath, openPhotoProject } from '../../../../test/support/meshEditorActions';
 import { readPhoto } from '../../../../test/support/readPhoto';
@@ -15,9 +16,7 @@ import { RULER_CALIBRATION } from '../../../../test/support/storedVectorProject'
 import {
   findOutlineSize,
   openPlateProject,
-  pressButton,
   tapCanvas,
-  typeValue,
 } from '../../../../test/support/vectorEditorActions';
 import { MODEL_FILES_DIRECTORY } from '../../../storage/ModelFileRepository';
 
