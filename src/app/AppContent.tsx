@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
 
 import { EngineProvider } from '../engine/client/EngineProvider';
 import { AdProvider } from '../features/ads';
 import { ModelFilesProvider } from '../features/model-files';
 import { useEntitlementRefresh, useIsPro } from '../features/subscription';
 import { usePreferences } from '../storage/StorageContext';
+import { OverlayCountContext } from '../ui/components/Screen';
 import { ToastProvider } from '../ui/components/ToastProvider';
 import { AppearanceProvider } from './AppearanceProvider';
 import { CrashScreen } from './CrashScreen';
@@ -15,21 +17,30 @@ import { RootNavigator } from './navigation/RootNavigator';
 /** Everything that needs the storage. */
 export function AppContent(): ReactElement {
   const { appearance, language } = usePreferences();
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const unsupportedNotice = (
+    <OverlayCountContext value={setOpenSheetCount}>
+      <EngineUnsupportedSheet />
+    </OverlayCountContext>
+  );
+
   return (
     <AppearanceProvider
       scheme={appearance === 'system' ? undefined : appearance}
       languageCode={language}
     >
-      <EngineProvider unsupportedNotice={<EngineUnsupportedSheet />}>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <ToastProvider>
-            <FreeTierAds>
-              <ModelFilesProvider>
-                <RootNavigator />
-              </ModelFilesProvider>
-            </FreeTierAds>
-          </ToastProvider>
-        </ErrorBoundary>
+      <EngineProvider unsupportedNotice={unsupportedNotice}>
+        <View aria-hidden={openSheetCount > 0} style={styles.content}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <ToastProvider>
+              <FreeTierAds>
+                <ModelFilesProvider>
+                  <RootNavigator />
+                </ModelFilesProvider>
+              </FreeTierAds>
+            </ToastProvider>
+          </ErrorBoundary>
+        </View>
       </EngineProvider>
     </AppearanceProvider>
   );
@@ -41,3 +52,5 @@ function FreeTierAds({ children }: { readonly children: ReactNode }): ReactEleme
   const isPro = useIsPro();
   return <AdProvider isEnabled={hasSettled && !isPro}>{children}</AdProvider>;
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { convertFromUnit, convertToUnit } from '../../core/units';
 import { MAX_KERF_MM } from '../../core/vector/vectorDocument';
@@ -10,6 +11,7 @@ import { usePreferences } from '../../storage/StorageContext';
 import { BottomSheet } from '../../ui/components/BottomSheet';
 import { NumericEntry } from '../../ui/components/NumericEntry';
 import { Text } from '../../ui/components/Text';
+import { spacing } from '../../ui/theme';
 import { APPEARANCE_LABELS, APPEARANCES } from './appearanceLabels';
 import { ChoiceList, type Choice } from './ChoiceList';
 import { PreferenceFailureNotice } from './PreferenceFailureNotice';
@@ -50,12 +52,7 @@ export function PreferenceSheets({ editor }: { readonly editor: PreferenceEditor
         />
       </BottomSheet>
       <BottomSheet isOpen={sheet === 'kerf'} title={t`Default kerf`} onClose={closeSheet}>
-        {failure === null && (
-          <Text color="textSecondary">
-            {t`New vector projects start with this kerf. Leave it at 0 if your cutting software adds its own.`}
-          </Text>
-        )}
-        <PreferenceFailureNotice failure={failure} />
+        {/* The field comes first, so that it stays in view above a keyboard in landscape. */}
         <NumericEntry
           label={t`Kerf width`}
           value={convertToUnit(defaultKerfMm, units)}
@@ -66,7 +63,15 @@ export function PreferenceSheets({ editor }: { readonly editor: PreferenceEditor
           onApply={(kerf) => savePreferences({ defaultKerfMm: convertFromUnit(kerf, units) })}
           onCancel={closeSheet}
         />
+        <PreferenceFailureNotice failure={failure} />
+        {failure === null && (
+          <Text color="textSecondary" style={styles.explanation}>
+            {t`New vector projects start with this kerf. Leave it at 0 if your cutting software adds its own.`}
+          </Text>
+        )}
       </BottomSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({ explanation: { paddingHorizontal: spacing.xxs } });

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { useLayoutDirection } from '../../i18n/useLayoutDirection';
@@ -45,7 +45,7 @@ export function ContextMenu({
   onClose,
 }: ContextMenuProps): ReactNode {
   const { colors, elevation } = useTheme();
-  const { width, height, bottomPadding } = useLayout();
+  const { width, height, bottomPadding, sideInset } = useLayout();
   const topPadding = useTopPadding();
   const direction = useLayoutDirection();
   const [menuHeight, setMenuHeight] = useState(items.length * ROW_HEIGHT);
@@ -56,6 +56,13 @@ export function ContextMenu({
     transform: [{ scale: 1 - (1 - progress.get()) * scaleReduction }],
   }));
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  // Unlike a sheet, the menu does not rise with the keyboard.
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
 
   if (!isMounted) {
     return null;
@@ -71,9 +78,9 @@ export function ContextMenu({
     previewFrame,
     menuSize: { width: MENU_WIDTH, height: menuHeight },
     safeFrame: {
-      x: spacing.sm,
+      x: sideInset + spacing.sm,
       y: topPadding,
-      width: width - 2 * spacing.sm,
+      width: width - 2 * (sideInset + spacing.sm),
       height: height - topPadding - bottomPadding,
     },
   });

@@ -20,6 +20,8 @@ export function Input({ variant, style, ...inputProps }: InputProps): ReactNode 
     <TextInput
       autoCorrect={false}
       cursorColor={colors.accent}
+      // In landscape, Android would otherwise replace the screen with its own editor.
+      disableFullscreenUI
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}

@@ -25,7 +25,8 @@ export function Overlay({ isOpen, progress, onClose, children }: OverlayProps): 
 
   return (
     <View
-      aria-modal={isOpen}
+      // React Native's View ignores `aria-modal`.
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}

@@ -3,10 +3,12 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 type CountUpdater = (update: (openOverlayCount: number) => number) => void;
 
-const OverlayCountContext = createContext<CountUpdater | null>(null);
+/** Counts the open overlays below it, so that their host can hide what they cover. */
+export const OverlayCountContext = createContext<CountUpdater | null>(null);
 
 interface ScreenProps {
   readonly background?: 'background' | 'canvas';
@@ -17,18 +19,24 @@ interface ScreenProps {
 
 /** The root view of a screen. */
 export function Screen({ background = 'background', overlays, children }: ScreenProps): ReactNode {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const [openOverlayCount, setOpenOverlayCount] = useState(0);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors[background] }]}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <FocusedStatusBar />
       <View aria-hidden={openOverlayCount > 0} style={styles.content}>
         {children}
       </View>
       <OverlayCountContext value={setOpenOverlayCount}>{overlays}</OverlayCountContext>
     </View>
   );
+}
+
+/** The `StatusBar` that mounted last wins, so a covered screen must not have one. */
+function FocusedStatusBar(): ReactNode {
+  const { scheme } = useTheme();
+  return useIsScreenFocused() && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />;
 }
 
 /** Tells the enclosing `Screen` that one of its overlays is open. */

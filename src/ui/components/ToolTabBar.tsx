@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import {
@@ -42,7 +42,8 @@ export function ToolTabBar<Value extends string>({
 
   return (
     <View
-      role="tablist"
+      // iOS has no trait for `tablist` or `tab`. It treats the children of a `tabbar` as tabs.
+      accessibilityRole={Platform.select({ ios: 'tabbar', default: 'tablist' })}
       style={[
         styles.bar,
         isTablet ? styles.barAboveRows : styles.barBelowRows,

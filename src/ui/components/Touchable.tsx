@@ -7,7 +7,12 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { duration, SELECTION_TRANSITION, useTheme, useTiming } from '../theme';
 
@@ -40,6 +45,7 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const { colors, scheme } = useTheme();
   const timing = useTiming(duration.press);
+  const scaleReduction = useReducedMotion() || feedback === 'row' ? 0 : PRESSED_SCALE_REDUCTION;
   const pressProgress = useSharedValue(0);
   const isPointerDown = useRef(false);
   const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
@@ -50,7 +56,7 @@ export function Touchable({
       return { opacity: 1 - progress * PRESSED_FADE_REDUCTION };
     }
     return {
-      transform: [{ scale: feedback === 'row' ? 1 : 1 - progress * PRESSED_SCALE_REDUCTION }],
+      transform: [{ scale: 1 - progress * scaleReduction }],
     };
   });
   const shadeStyle = useAnimatedStyle(() => ({

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressButton } from '../../../test/support/controlActions';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { RulerSlider } from './RulerSlider';
 
@@ -26,8 +27,10 @@ function KerfSlider(props: { initialValue: number; onChangeEnd: () => void }) {
 
 async function renderSlider(initialValue: number) {
   const onChangeEnd = jest.fn();
-  await renderWithProviders(<KerfSlider initialValue={initialValue} onChangeEnd={onChangeEnd} />);
-  return { onChangeEnd };
+  const { platform } = await renderWithProviders(
+    <KerfSlider initialValue={initialValue} onChangeEnd={onChangeEnd} />,
+  );
+  return { onChangeEnd, haptics: platform.haptics };
 }
 
 async function dragRuler(translationX: number) {
@@ -51,7 +54,7 @@ afterEach(() => jest.useRealTimers());
 test('a button applies the finest step, without binary residue', async () => {
   await renderSlider(0.06);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Increase Kerf' }));
+  pressButton('Increase Kerf');
 
   expectValue('0.07 mm');
 });
@@ -59,7 +62,7 @@ test('a button applies the finest step, without binary residue', async () => {
 test('a button stops at the end of the range', async () => {
   await renderSlider(0);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Decrease Kerf' }));
+  pressButton('Decrease Kerf');
 
   expectValue('0 mm');
 });
@@ -94,6 +97,23 @@ test('dragging the ticks to the left raises the value to the nearest tick', asyn
   await dragRuler(-4.3 * TICK_PITCH);
 
   expectValue('0.4 mm');
+});
+
+test.each([
+  { event: 'passes a major tick', tickCount: 8, expectedFeedback: 'selection' },
+  { event: 'reaches the end of the range', tickCount: -8, expectedFeedback: 'lightImpact' },
+])('a drag that $event plays $expectedFeedback', async ({ tickCount, expectedFeedback }) => {
+  const { haptics } = await renderSlider(0.2);
+
+  await dragRuler(-tickCount * TICK_PITCH);
+
+  expect(haptics.playFeedback.mock.calls).toEqual([[expectedFeedback]]);
+});
+
+test('a button at the end of the range is announced as disabled', async () => {
+  await renderSlider(0);
+
+  expect(screen.getByRole('button', { name: 'Decrease Kerf' })).toBeDisabled();
 });
 
 test('a drag ends with one onChangeEnd', async () => {

@@ -44,6 +44,7 @@ export const StepButton = memo(function StepButton({
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
+      aria-disabled={isAtLimit}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => {
         onStep();

@@ -56,8 +56,8 @@ export function useRulerDrag({
     }
   }, [value, isDragging, position, timing]);
 
+  const playEndFeedback = (): void => haptics.playFeedback('lightImpact');
   const finishDrag = (): void => {
-    haptics.playFeedback('lightImpact');
     setIsDragging(false);
     onChangeEnd();
   };
@@ -76,7 +76,11 @@ export function useRulerDrag({
       );
       const snappedValue = snapValue(position.get(), range.tickStep, range);
       if (snappedValue !== reportedValue.get()) {
-        if (Math.floor(snappedValue / majorStep) !== Math.floor(reportedValue.get() / majorStep)) {
+        if (snappedValue === range.min || snappedValue === range.max) {
+          scheduleOnRN(playEndFeedback);
+        } else if (
+          Math.floor(snappedValue / majorStep) !== Math.floor(reportedValue.get() / majorStep)
+        ) {
           scheduleOnRN(playTickFeedback);
         }
         reportedValue.set(snappedValue);

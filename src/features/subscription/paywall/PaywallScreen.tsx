@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../../ui/components/IconButton';
 import { Screen } from '../../../ui/components/Screen';
@@ -14,20 +13,14 @@ import { PaywallPanel } from './PaywallPanel';
 
 export function PaywallScreen({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { t } = useLingui();
-  const { isSmallPhone, isShort, isLargeText, panelPadding } = useLayout();
-  const insets = useSafeAreaInsets();
+  const { isSmallPhone, isShort, isLargeText, panelPadding, sideInset } = useLayout();
   const topPadding = useTopPadding();
   const topBarHeight = useTopBarHeight();
   const hasArtwork = !isSmallPhone && !isShort && !isLargeText;
 
   return (
     <Screen background="canvas">
-      <View
-        style={[
-          styles.close,
-          { top: topPadding, start: panelPadding + Math.max(insets.left, insets.right) },
-        ]}
-      >
+      <View style={[styles.close, { top: topPadding, start: panelPadding + sideInset }]}>
         <IconButton icon={X} accessibilityLabel={t`Close`} onPress={onClose} />
       </View>
       {/* Without artwork the content may scroll, so it starts below the close button. */}
