@@ -2,7 +2,9 @@ import { Asset } from 'expo-asset';
 
 import samplePhoto from '../../assets/samples/gasket.jpg';
 import type { Base64 } from '../../src/core/base64';
+import { exceedsPhotoLimits } from '../../src/core/photoLimits';
 import type { PhotoLibrary } from '../../src/platform/photos/PhotoLibrary';
+import { PhotoSizeError } from '../../src/platform/photos/PhotoSizeError';
 import type { SourcePhoto } from '../../src/platform/photos/SourcePhoto';
 import { decodeBlob, encodeBlob } from './blobs';
 import { chooseFile } from './chooseFile';
@@ -15,9 +17,18 @@ export async function fetchPhotoAsset(assetModule: number): Promise<SourcePhoto>
 }
 
 export const browserPhotoLibrary: PhotoLibrary = {
-  async pickPhoto() {
+  async pickPhoto(onPicked) {
     const file = await chooseFile('image/*');
-    return file && { data: await encodeBlob(file), focalLength35Mm: null };
+    if (file === null) {
+      return null;
+    }
+    onPicked();
+    // A browser tells a photo's sides only by decoding it, so the engine checks those.
+    const size = { byteCount: file.size, width: 0, height: 0 };
+    if (exceedsPhotoLimits(size)) {
+      throw new PhotoSizeError('tooLarge', size);
+    }
+    return { data: await encodeBlob(file), focalLength35Mm: null };
   },
   loadSamplePhoto: () => fetchPhotoAsset(samplePhoto),
 };

@@ -46,7 +46,7 @@ export async function createTestPlatform() {
     haptics: { playFeedback: jest.fn<void, [HapticFeedback]>() },
     camera: new FakeCamera(),
     photoLibrary: {
-      pickPhoto: jest.fn(async (): Promise<SourcePhoto | null> => readSamplePhoto()),
+      pickPhoto: jest.fn<Promise<SourcePhoto | null>, [() => void]>(async () => readSamplePhoto()),
       loadSamplePhoto: jest.fn(async () => readSamplePhoto()),
     },
     convertPhoto: jest.fn<ReturnType<PhotoConverter>, Parameters<PhotoConverter>>(async () => {

@@ -1,10 +1,11 @@
-import { EngineError } from '../protocol/EngineError';
 import {
-  MAX_PHOTO_BYTE_COUNT,
-  MAX_PHOTO_PIXEL_COUNT,
-  MAX_STORED_SIDE_PX,
-  type ConversionReason,
-} from '../protocol/photoApi';
+  exceedsPhotoLimits,
+  formatPhotoFileSize,
+  needsReduction,
+  type PhotoFileSize,
+} from '../../core/photoLimits';
+import { EngineError } from '../protocol/EngineError';
+import type { ConversionReason } from '../protocol/photoApi';
 import { readHeicSize } from './heicContainer';
 import { identifyImageFormat, type DecodableFormat, type ImageFormat } from './imageFormat';
 import { readJpegFrame } from './jpegContainer';
@@ -21,15 +22,12 @@ const SIZE_READERS: Record<ImageFormat, (bytes: Uint8Array) => ImageSize> = {
   heic: readHeicSize,
 };
 
-function assertWithinLimits(byteCount: number, { width, height }: ImageSize): void {
-  if (width === 0 || height === 0) {
-    throw new EngineError('imageCorrupt', `The header declares ${width} × ${height} px`);
+function assertWithinLimits(size: PhotoFileSize): void {
+  if (size.width === 0 || size.height === 0) {
+    throw new EngineError('imageCorrupt', `The header declares ${size.width} × ${size.height} px`);
   }
-  if (width * height > MAX_PHOTO_PIXEL_COUNT || byteCount > MAX_PHOTO_BYTE_COUNT) {
-    throw new EngineError(
-      'imageTooLarge',
-      `Expected at most ${MAX_PHOTO_PIXEL_COUNT} px and ${MAX_PHOTO_BYTE_COUNT} bytes, received ${width} × ${height} px and ${byteCount} bytes`,
-    );
+  if (exceedsPhotoLimits(size)) {
+    throw new EngineError('imageTooLarge', `${formatPhotoFileSize(size)} exceed the photo limits`);
   }
 }
 
@@ -55,8 +53,8 @@ export type PhotoInspection =
  */
 export function inspectPhoto(bytes: Uint8Array): PhotoInspection {
   const format = identifyImageFormat(bytes);
-  const size = SIZE_READERS[format](bytes);
-  assertWithinLimits(bytes.length, size);
+  const size = { ...SIZE_READERS[format](bytes), byteCount: bytes.length };
+  assertWithinLimits(size);
   assertSupportedCoding(bytes, format);
   if (format === 'heic') {
     return { conversionReason: 'heic' };
@@ -64,6 +62,5 @@ export function inspectPhoto(bytes: Uint8Array): PhotoInspection {
   if (format === 'jpeg' && readJpegFrame(bytes).componentCount === CMYK_COMPONENT_COUNT) {
     return { conversionReason: 'cmyk' };
   }
-  const isOversized = Math.max(size.width, size.height) > MAX_STORED_SIDE_PX;
-  return isOversized ? { conversionReason: 'oversized' } : { format };
+  return needsReduction(size) ? { conversionReason: 'oversized' } : { format };
 }

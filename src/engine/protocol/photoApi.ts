@@ -1,12 +1,6 @@
 import type { Base64 } from '../../core/base64';
 import type { PhotoInfo } from '../../core/calibration/calibration';
 
-/** Admits the 200 MP sensors of current phones. */
-export const MAX_PHOTO_PIXEL_COUNT = 210_000_000;
-export const MAX_PHOTO_BYTE_COUNT = 100_000_000;
-/** A photo with a longer side is reduced. A larger value costs memory and tracing time. */
-export const MAX_STORED_SIDE_PX = 4096;
-
 export interface PreparePhotoRequest {
   readonly data: Base64;
   /** The path at which the app will store the result. The engine caches the pixels under it. */

@@ -80,7 +80,8 @@ function CaptureActions({
 }: Omit<CapturePanelProps, 'onHeightChange'>): ReactNode {
   const { t } = useLingui();
   const { photoLibrary, haptics } = usePlatform();
-  const openGallery = (): void => startImport('file', () => photoLibrary.pickPhoto());
+  const openGallery = (): void =>
+    startImport('file', (onPicked) => photoLibrary.pickPhoto(onPicked));
 
   function capturePhoto(): void {
     haptics.playFeedback('mediumImpact');

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { changeAppState } from '../../../test/support/changeAppState';
+import { pressEnabledButton } from '../../../test/support/controlActions';
 import type { TestPlatform } from '../../../test/support/createTestPlatform';
-import { pressEnabledButton } from '../../../test/support/pressEnabledButton';
 import { readPhoto } from '../../../test/support/readPhoto';
 import { createTestServices, renderWithProviders } from '../../../test/support/renderWithProviders';
+import { PhotoSizeError } from '../../platform/photos/PhotoSizeError';
 import { CaptureScreen } from './CaptureScreen';
 
 const PHOTO = readPhoto('test/fixtures/photo-formats/baseline.jpg');
@@ -56,6 +57,26 @@ describe('camera', () => {
 
     await changeAppState('background');
 
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
+  });
+
+  test('runs again when the app returns to the foreground', async () => {
+    await renderCapture();
+    await changeAppState('background');
+
+    await changeAppState('active');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  test('offers the settings when the permission was withdrawn in the background', async () => {
+    const { platform } = await renderCapture();
+    await changeAppState('background');
+
+    platform.camera.permission = 'denied';
+    await changeAppState('active');
+
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
     expect(screen.queryByTestId('camera-preview')).toBeNull();
   });
 
@@ -191,6 +212,25 @@ describe('import', () => {
     await pressEnabledButton('Gallery');
 
     expect(await screen.findByText('This photo can’t be opened')).toBeOnTheScreen();
+  });
+
+  test('states the limits when the picker refuses a photo as too large', async () => {
+    const error = new PhotoSizeError('tooLarge', { byteCount: 1, width: 20_000, height: 20_000 });
+    await renderCapture(({ photoLibrary }) => photoLibrary.pickPhoto.mockRejectedValue(error));
+
+    await pressEnabledButton('Gallery');
+
+    expect(await screen.findByText(/^The limit is 210 megapixels and 100 MB/)).toBeOnTheScreen();
+  });
+
+  test('shows the progress while the phone reduces a picked photo', async () => {
+    await renderCapture(({ photoLibrary }) =>
+      photoLibrary.pickPhoto.mockImplementation((onPicked) => new Promise(() => onPicked())),
+    );
+
+    await pressEnabledButton('Gallery');
+
+    expect(await screen.findByText('Preparing the photo')).toBeOnTheScreen();
   });
 
   test('shows no error after a cancelled picker', async () => {

@@ -1,8 +1,10 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
+import { MAX_PHOTO_BYTE_COUNT, MAX_PHOTO_PIXEL_COUNT } from '../../core/photoLimits';
 import { EngineError, type EngineErrorCode } from '../../engine/protocol/EngineError';
 import { StorageFullError } from '../../platform/files/StorageFullError';
+import { PhotoSizeError } from '../../platform/photos/PhotoSizeError';
 
 export type PhotoOrigin = 'camera' | 'file';
 
@@ -36,6 +38,21 @@ const LOAD_FAILURES: Readonly<Record<PhotoOrigin, ImportFailure>> = {
   },
 };
 
+const MILLION = 1_000_000;
+const maxMegapixels = MAX_PHOTO_PIXEL_COUNT / MILLION;
+const maxMegabytes = MAX_PHOTO_BYTE_COUNT / MILLION;
+
+const SIZE_FAILURES: Readonly<Record<PhotoSizeError['problem'], ImportFailure>> = {
+  tooLarge: {
+    title: msg`This photo is too large`,
+    message: msg`The limit is ${maxMegapixels} megapixels and ${maxMegabytes} MB. Choose a smaller copy.`,
+  },
+  notReduced: {
+    title: msg`This phone couldn’t shrink the photo`,
+    message: msg`Choose a smaller copy, or take a new photo.`,
+  },
+};
+
 const IMAGE_FAILURES: Readonly<Partial<Record<EngineErrorCode, ImportFailure>>> = {
   imageEmpty: {
     title: msg`This file is empty`,
@@ -61,10 +78,7 @@ const IMAGE_FAILURES: Readonly<Partial<Record<EngineErrorCode, ImportFailure>>> 
     title: msg`This HEIC photo couldn’t be converted`,
     message: msg`Save it as a JPEG, or take a new photo.`,
   },
-  imageNotReduced: {
-    title: msg`This phone couldn’t shrink the photo`,
-    message: msg`Choose a smaller copy, or take a new photo.`,
-  },
+  imageNotReduced: SIZE_FAILURES.notReduced,
   imageTruncated: {
     title: msg`This photo is incomplete`,
     message: msg`Part of the file is missing. Download it again, or choose another photo.`,
@@ -73,14 +87,14 @@ const IMAGE_FAILURES: Readonly<Partial<Record<EngineErrorCode, ImportFailure>>> 
     title: msg`This photo is damaged`,
     message: msg`Choose another photo, or take a new one.`,
   },
-  imageTooLarge: {
-    title: msg`This photo is too large`,
-    message: msg`Choose a smaller copy, or take a new photo.`,
-  },
+  imageTooLarge: SIZE_FAILURES.tooLarge,
 };
 
 /** Explains a failure of the camera or the picker, before there is a photo to import. */
 export function describeLoadFailure(error: unknown, origin: PhotoOrigin): ImportFailure {
+  if (error instanceof PhotoSizeError) {
+    return SIZE_FAILURES[error.problem];
+  }
   return error instanceof StorageFullError ? STORAGE_FULL : LOAD_FAILURES[origin];
 }
 

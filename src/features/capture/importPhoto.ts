@@ -1,8 +1,9 @@
 import type { Base64 } from '../../core/base64';
 import type { Photo } from '../../core/calibration/calibration';
+import { MAX_STORED_SIDE_PX } from '../../core/photoLimits';
 import type { EngineClient } from '../../engine/client/EngineClient';
 import { EngineError, type EngineErrorCode } from '../../engine/protocol/EngineError';
-import { MAX_STORED_SIDE_PX, type ConversionReason } from '../../engine/protocol/photoApi';
+import type { ConversionReason } from '../../engine/protocol/photoApi';
 import { StorageFullError } from '../../platform/files/StorageFullError';
 import type { SourcePhoto } from '../../platform/photos/SourcePhoto';
 import type { Platform } from '../../platform/Platform';

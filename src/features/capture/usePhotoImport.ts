@@ -19,6 +19,9 @@ export type ImportState =
   /** `retry` imports the same photo again, so that a failed save does not lose it. */
   | { readonly status: 'failed'; readonly failure: ImportFailure; readonly retry?: () => void };
 
+/** Gives null when the user cancels. Calling `onPicked` shows the progress before it resolves. */
+type PhotoLoader = (onPicked: () => void) => Promise<SourcePhoto | null>;
+
 interface PhotoImportOptions {
   readonly target: ImportTarget;
   readonly onImported: (projectId: string) => void;
@@ -27,8 +30,8 @@ interface PhotoImportOptions {
 
 export interface PhotoImport {
   readonly state: ImportState;
-  /** `loadPhoto` gives null when the user cancels. A call during another import is ignored. */
-  readonly startImport: (origin: PhotoOrigin, loadPhoto: () => Promise<SourcePhoto | null>) => void;
+  /** A call during another import is ignored. */
+  readonly startImport: (origin: PhotoOrigin, loadPhoto: PhotoLoader) => void;
   readonly cancelImport: () => void;
 }
 
@@ -42,12 +45,12 @@ export function usePhotoImport({ target, onImported, onFailure }: PhotoImportOpt
 
   async function runImport(
     origin: PhotoOrigin,
-    loadPhoto: () => Promise<SourcePhoto | null>,
+    loadPhoto: PhotoLoader,
     signal: AbortSignal,
   ): Promise<ImportState> {
     let source: SourcePhoto | null = null;
     try {
-      source = await loadPhoto();
+      source = await loadPhoto(() => setState({ status: 'importing' }));
       if (source !== null && !signal.aborted) {
         setState({ status: 'importing' });
         const projectId = await importPhoto(services, source, target, signal);
@@ -61,14 +64,15 @@ export function usePhotoImport({ target, onImported, onFailure }: PhotoImportOpt
         return { status: 'idle' };
       }
       const failure = source ? describeImportFailure(error) : describeLoadFailure(error, origin);
-      const retry = (): void => startImport(origin, async () => source ?? loadPhoto());
+      const retry = (): void =>
+        startImport(origin, async (onPicked) => source ?? loadPhoto(onPicked));
       services.platform.haptics.playFeedback('error');
       onFailure?.(failure);
       return { status: 'failed', failure, retry: failure.isRetryable ? retry : undefined };
     }
   }
 
-  function startImport(origin: PhotoOrigin, loadPhoto: () => Promise<SourcePhoto | null>): void {
+  function startImport(origin: PhotoOrigin, loadPhoto: PhotoLoader): void {
     if (runningImport.current) {
       return;
     }

@@ -3,8 +3,11 @@ import type { SourcePhoto } from './SourcePhoto';
 
 /** The photos that do not come from the camera. No method leaves a temporary file behind. */
 export interface PhotoLibrary {
-  /** Opens the system's photo picker. Returns null when the user cancels it. */
-  pickPhoto(): Promise<SourcePhoto | null>;
+  /**
+   * Opens the system's photo picker, and returns null when the user cancels it. `onPicked` is called
+   * before the photo is read. Rejects with `PhotoSizeError`, without reading, past the photo limits.
+   */
+  pickPhoto(onPicked: () => void): Promise<SourcePhoto | null>;
   /** Reads the sample photo that is bundled with the app. */
   loadSamplePhoto(): Promise<SourcePhoto>;
 }

@@ -5,7 +5,7 @@ import { convertPhotoWithCompressor } from './convertPhotoWithCompressor';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 jest.mock('react-native-compressor', () => ({
-  getImageMetaData: jest.fn(),
+  getImageMetaData: jest.fn(async () => ({ exif: {} })),
   Image: { compress: jest.fn() },
 }));
 
