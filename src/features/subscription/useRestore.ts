@@ -10,21 +10,28 @@ interface Restore {
   restorePurchases(): void;
 }
 
-/** Restores the store account's subscription, and reports each outcome in a toast. */
+/** Restores the store account's subscription, and reports the store's answer in a toast. */
 export function useRestore(): Restore {
   const { t } = useLingui();
   const { subscriptions } = usePlatform();
   const { entitlement } = useStorage();
   const showToast = useToast();
 
+  async function runRestore(): Promise<void> {
+    const restored = await subscriptions.restore();
+    if (restored === null) {
+      return;
+    }
+    await entitlement.checkEntitlement(async () => restored);
+    showToast(
+      restored.isPro
+        ? { tone: 'success', message: t`Your Pro subscription is restored` }
+        : { message: t`This store account has no subscription` },
+    );
+  }
+
   const { isPending, mutate } = useMutation({
-    mutationFn: () => entitlement.checkEntitlement(() => subscriptions.restore()),
-    onSuccess: ({ isPro }) =>
-      showToast(
-        isPro
-          ? { tone: 'success', message: t`Your Pro subscription is restored` }
-          : { message: t`This store account has no subscription` },
-      ),
+    mutationFn: runRestore,
     onError: (error) => {
       console.warn('Could not restore the purchases', error);
       showToast({ tone: 'error', message: t`Couldn’t reach the store. Try again.` });

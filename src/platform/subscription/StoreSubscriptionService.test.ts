@@ -27,7 +27,7 @@ function createService(purchases: StorePurchase[] = []) {
     getPurchases: jest.fn().mockResolvedValue(purchases),
     purchase: jest.fn().mockResolvedValue('completed'),
     acknowledgePurchase: jest.fn().mockResolvedValue(undefined),
-    syncPurchases: jest.fn().mockResolvedValue(undefined),
+    syncPurchases: jest.fn().mockResolvedValue('completed'),
     addListener: jest.fn(),
   };
   return { billing, service: new StoreSubscriptionService(billing, PRODUCT_IDS) };
@@ -153,4 +153,11 @@ test('only restore synchronises with the App Store, which may ask for a password
   await service.restore();
 
   expect(billing.syncPurchases).toHaveBeenCalledTimes(1);
+});
+
+test('a dismissed sign-in prompt gives restore no result', async () => {
+  const { billing, service } = createService();
+  billing.syncPurchases.mockResolvedValue('cancelled');
+
+  expect(await service.restore()).toBeNull();
 });

@@ -62,10 +62,10 @@ export class StoreSubscriptionService implements SubscriptionService {
     return entitlement.isPro ? { status: 'purchased', entitlement } : { status: 'pending' };
   }
 
-  async restore(): Promise<Entitlement> {
+  async restore(): Promise<Entitlement | null> {
     await this.init();
-    await this.billing.syncPurchases?.();
-    return this.getEntitlement();
+    const status = await this.billing.syncPurchases?.();
+    return status === 'cancelled' ? null : this.getEntitlement();
   }
 
   async getEntitlement(): Promise<Entitlement> {

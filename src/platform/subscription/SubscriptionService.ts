@@ -33,7 +33,8 @@ export interface SubscriptionService {
   /** Returns the plans that the store sells, in the order of `PLAN_IDS`. Rejects without any. */
   getPlans(): Promise<Plan[]>;
   purchase(planId: PlanId): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement>;
+  /** Returns null when the user dismisses the store's sign-in prompt. */
+  restore(): Promise<Entitlement | null>;
   getEntitlement(): Promise<Entitlement>;
   /** Reports a renewal, a refund or a completed pending payment. Returns the unsubscriber. */
   subscribeToChanges(listener: () => void): () => void;

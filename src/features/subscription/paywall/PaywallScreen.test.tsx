@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import ownerConfig from '../../../../owner.config.json';
 import {
@@ -137,6 +137,17 @@ test.each([
   await pressWhenShown('Restore purchases');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('Restore shows no message when the user dismisses the sign-in prompt', async () => {
+  const restore = jest.spyOn(store, 'restore').mockResolvedValue(null);
+  await renderPaywall();
+
+  await pressWhenShown('Restore purchases');
+
+  await waitFor(() => expect(restore).toHaveBeenCalled());
+  await act(() => restore.mock.results[0].value);
+  expect(screen.queryByText(/no subscription|Couldn’t reach/)).toBeNull();
 });
 
 test.each([
