@@ -26,7 +26,6 @@ function loadInterstitial({ loaded = true, eventType = 'closed' } = {}) {
     loaded,
     load: jest.fn(),
     destroy: jest.fn(),
-    removeAllListeners: () => listeners.clear(),
     addAdEventListener: (type: string, listener: () => void) => listeners.set(type, listener),
     show: jest.fn(async () => listeners.get(eventType)?.(new Error('show failed'))),
   };
@@ -34,6 +33,8 @@ function loadInterstitial({ loaded = true, eventType = 'closed' } = {}) {
   service.loadInterstitial();
   return interstitial;
 }
+
+afterEach(() => void jest.useRealTimers());
 
 beforeEach(() => {
   consent.gatherConsent.mockResolvedValue(ANSWERED_INFO);
@@ -110,4 +111,37 @@ test('an interstitial that fails to open rejects', async () => {
   loadInterstitial({ eventType: 'error' });
 
   await expect(service.showInterstitial()).rejects.toThrow('show failed');
+});
+
+test('an interstitial whose show was rejected is replaced by a new one', async () => {
+  loadInterstitial().show.mockRejectedValue(new Error('null-activity'));
+  await expect(service.showInterstitial()).rejects.toThrow('null-activity');
+  const nextInterstitial = loadInterstitial();
+
+  await service.showInterstitial();
+
+  expect(nextInterstitial.show).toHaveBeenCalledTimes(1);
+});
+
+describe('an interstitial that was requested an hour ago', () => {
+  function loadExpiredInterstitial() {
+    jest.useFakeTimers();
+    const interstitial = loadInterstitial();
+    jest.advanceTimersByTime(60 * 60 * 1000);
+    return interstitial;
+  }
+
+  test('is skipped', async () => {
+    const interstitial = loadExpiredInterstitial();
+
+    await service.showInterstitial();
+
+    expect(interstitial.show).not.toHaveBeenCalled();
+  });
+
+  test('is replaced by the next load', () => {
+    loadExpiredInterstitial();
+
+    expect(loadInterstitial().load).toHaveBeenCalledTimes(1);
+  });
 });

@@ -17,9 +17,13 @@ interface AdUnitIds {
   readonly interstitialUnitId: string;
 }
 
+/** AdMob lets a loaded interstitial expire after an hour, and `loaded` stays true. */
+const INTERSTITIAL_LIFETIME_MS = 60 * 60 * 1000;
+
 /** AdMob, with Google's User Messaging Platform for consent. */
 export class GoogleAdService implements AdService {
   private interstitial: InterstitialAd | null = null;
+  private requestedAtMs = 0;
 
   constructor(private readonly unitIds: AdUnitIds) {}
 
@@ -43,8 +47,7 @@ export class GoogleAdService implements AdService {
   async changeConsent(): Promise<ConsentStatus> {
     const info = await AdsConsent.showPrivacyOptionsForm();
     // The loaded interstitial was requested under the previous answer.
-    this.interstitial?.destroy();
-    this.interstitial = null;
+    this.discardInterstitial();
     return readConsentStatus(info);
   }
 
@@ -53,15 +56,22 @@ export class GoogleAdService implements AdService {
   }
 
   loadInterstitial(): void {
-    this.interstitial ??= InterstitialAd.createForAdRequest(this.unitIds.interstitialUnitId);
+    this.discardExpiredInterstitial();
+    if (this.interstitial === null) {
+      this.interstitial = InterstitialAd.createForAdRequest(this.unitIds.interstitialUnitId);
+      this.requestedAtMs = Date.now();
+    }
     this.interstitial.load();
   }
 
   async showInterstitial(): Promise<void> {
+    this.discardExpiredInterstitial();
     const { interstitial } = this;
     if (!interstitial?.loaded) {
       return;
     }
+    // After a rejected `show`, an instance refuses every later `show` and `load`, so none is reused.
+    this.interstitial = null;
     try {
       await new Promise<void>((resolve, reject) => {
         interstitial.addAdEventListener(AdEventType.CLOSED, () => resolve());
@@ -69,8 +79,19 @@ export class GoogleAdService implements AdService {
         interstitial.show().catch(reject);
       });
     } finally {
-      interstitial.removeAllListeners();
+      interstitial.destroy();
     }
+  }
+
+  private discardExpiredInterstitial(): void {
+    if (Date.now() - this.requestedAtMs >= INTERSTITIAL_LIFETIME_MS) {
+      this.discardInterstitial();
+    }
+  }
+
+  private discardInterstitial(): void {
+    this.interstitial?.destroy();
+    this.interstitial = null;
   }
 }
 
