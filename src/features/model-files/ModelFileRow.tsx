@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Download from 'lucide-react-native/icons/download';
 import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -20,7 +21,7 @@ interface ModelFileRowProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** A model file's status, and the one action that its state allows. */
+/** A model file's status, and the actions that its state allows. */
 export function ModelFileRow({ file, title, detail, style }: ModelFileRowProps): ReactNode {
   const { t } = useLingui();
   const { manager, status } = file;
@@ -52,6 +53,14 @@ export function ModelFileRow({ file, title, detail, style }: ModelFileRowProps):
 function ModelFileAction({ file: { manager, status } }: { readonly file: ModelFile }): ReactNode {
   const { t } = useLingui();
   const startDownload = (): void => void manager.startDownload();
+  const deleteButton = (
+    <IconButton
+      variant="muted"
+      icon={Trash2}
+      accessibilityLabel={t`Delete`}
+      onPress={() => void manager.deleteFile()}
+    />
+  );
   switch (status.state) {
     case 'absent':
       return (
@@ -72,18 +81,21 @@ function ModelFileAction({ file: { manager, status } }: { readonly file: ModelFi
         />
       );
     case 'paused':
-      return <Button variant="secondary" isCompact label={t`Resume`} onPress={startDownload} />;
-    case 'failed':
-      return <Button variant="secondary" isCompact label={t`Retry`} onPress={startDownload} />;
-    case 'ready':
       return (
-        <IconButton
-          variant="muted"
-          icon={Trash2}
-          accessibilityLabel={t`Delete`}
-          onPress={() => void manager.deleteFile()}
-        />
+        <View style={styles.actions}>
+          <IconButton
+            variant="muted"
+            icon={Play}
+            accessibilityLabel={t`Resume`}
+            onPress={startDownload}
+          />
+          {deleteButton}
+        </View>
       );
+    case 'failed':
+      return <Button variant="secondary" isCompact label={t`Try again`} onPress={startDownload} />;
+    case 'ready':
+      return deleteButton;
   }
 }
 
@@ -91,5 +103,6 @@ const styles = StyleSheet.create({
   container: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 1 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
   progress: { paddingEnd: spacing.xxs },
 });

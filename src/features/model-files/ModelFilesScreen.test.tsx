@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressEnabledButton } from '../../../test/support/controlActions';
 import { installModelFile } from '../../../test/support/installModelFile';
 import { ModelFileServer } from '../../../test/support/ModelFileServer';
 import { createTestServices, renderWithProviders } from '../../../test/support/renderWithProviders';
@@ -9,25 +10,21 @@ const server = new ModelFileServer(Buffer.alloc(2_000_000));
 
 afterEach(() => server.stopListening());
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('Pause shows how much has arrived', async () => {
   const { platform } = await renderWithProviders(<ModelFilesScreen onBack={jest.fn()} />);
   server.fault = { offset: 1_200_100, kind: 'stall' };
   platform.downloader.port = await server.startListening();
-  await pressButton('Download');
+  await pressEnabledButton('Download');
   await act(() => server.waitUntilStalled());
 
-  await pressButton('Pause');
+  await pressEnabledButton('Pause');
 
   expect(await screen.findByText('Paused at 1.2 MB')).toBeOnTheScreen();
 });
 
 test('a download without a connection starts when the phone is online again', async () => {
   const { platform } = await renderWithProviders(<ModelFilesScreen onBack={jest.fn()} />);
-  await pressButton('Download');
+  await pressEnabledButton('Download');
   await screen.findByText('Can’t reach the server');
   server.fault = { offset: 600_100, kind: 'stall' };
   platform.downloader.port = await server.startListening();
@@ -43,8 +40,22 @@ test('Delete removes a ready file', async () => {
   await renderWithProviders(<ModelFilesScreen onBack={jest.fn()} />, services);
   await screen.findByText('4.6 MB on this phone');
 
-  await pressButton('Delete');
+  await pressEnabledButton('Delete');
 
   await screen.findByText('Not downloaded');
   expect(services.platform.files.listPaths()).toEqual([]);
+});
+
+test('Delete removes a paused download', async () => {
+  const { platform } = await renderWithProviders(<ModelFilesScreen onBack={jest.fn()} />);
+  server.fault = { offset: 1_200_100, kind: 'stall' };
+  platform.downloader.port = await server.startListening();
+  await pressEnabledButton('Download');
+  await act(() => server.waitUntilStalled());
+  await pressEnabledButton('Pause');
+
+  await pressEnabledButton('Delete');
+
+  await screen.findByText('Not downloaded');
+  expect(platform.files.listPaths()).toEqual([]);
 });
