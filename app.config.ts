@@ -24,6 +24,10 @@ const config: ExpoConfig = {
     bundleIdentifier: ownerConfig.bundleId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Without this text, Save Image in the share sheet crashes the app.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: englishPrompts.NSPhotoLibraryAddUsageDescription,
+    },
   },
   android: {
     package: ownerConfig.bundleId,
@@ -63,7 +67,9 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-sensors', { motionPermission: false }],
+    // The accelerometer shows no prompt. App Store Connect asks for the text whenever the pedometer
+    // API is linked, which `motionPermission: false` does not prevent.
+    ['expo-sensors', { motionPermission: englishPrompts.NSMotionUsageDescription }],
     [
       'expo-splash-screen',
       {
@@ -87,6 +93,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withDataExtractionRules',
+    './plugins/withoutMp3Codecs',
   ],
 };
 

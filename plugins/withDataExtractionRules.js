@@ -50,7 +50,7 @@ module.exports = function withDataExtractionRules(config) {
   return withAndroidManifest(withRulesFile(config), (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
-    // react-native-compressor's TAndroidLame allows backups, and the manifest merger fails on that.
+    // Otherwise the manifest merger fails on any library whose manifest allows backups.
     AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
     application.$['tools:replace'] = 'android:allowBackup';
     return modConfig;

@@ -18,10 +18,19 @@ const EXPECTED_BLOCKED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 /** The development client adds the local network text, and removes it from a release build. */
-const EXPECTED_IOS_USAGES = ['Camera', 'LocalNetwork', 'PhotoLibrary', 'UserTracking'];
+const EXPECTED_IOS_USAGES = [
+  'Camera',
+  'LocalNetwork',
+  'Motion',
+  'PhotoLibrary',
+  'PhotoLibraryAdd',
+  'UserTracking',
+];
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+const COMPRESSOR_GRADLE_PATH = 'node_modules/react-native-compressor/android/build.gradle';
+const EXPECTED_EXCLUDED_CODECS = ['TAndroidLame', 'jlayer'];
 const EXPECTED_LOCAL_MODULES = {
-  android: ['store-billing'],
+  android: ['document-writer', 'store-billing'],
   apple: ['backup-exclusion', 'store-billing'],
 };
 
@@ -74,6 +83,21 @@ function checkAndroidBackupRules(manifest: string, mainDirectory: string): void 
   }
 }
 
+/** Fails when an update of the compressor renames a codec, which would then ship unnoticed. */
+function checkCodecExclusions(projectDirectory: string): void {
+  const appGradle = readFileSync(path.join(projectDirectory, 'android/app/build.gradle'), 'utf8');
+  const libraryGradle = readFileSync(COMPRESSOR_GRADLE_PATH, 'utf8');
+  const exclusions = [...appGradle.matchAll(/exclude group: '(.+)', module: '(.+)'/g)];
+  assert.deepEqual(
+    exclusions.map(([, , moduleName]) => moduleName),
+    EXPECTED_EXCLUDED_CODECS,
+  );
+  for (const [, group, moduleName] of exclusions) {
+    const coordinates = `${group}:${moduleName}:`;
+    assert(libraryGradle.includes(coordinates), `${COMPRESSOR_GRADLE_PATH} lacks ${coordinates}`);
+  }
+}
+
 function checkIosProject(projectDirectory: string): void {
   const infoPlist = readFileSync(path.join(projectDirectory, 'ios/PhotoCAD/Info.plist'), 'utf8');
   const usages = [...infoPlist.matchAll(/<key>NS(\w+)UsageDescription<\/key>/g)].map(
@@ -121,6 +145,7 @@ try {
     stdio: 'inherit',
   });
   checkAndroidProject(projectDirectory);
+  checkCodecExclusions(projectDirectory);
   checkIosProject(projectDirectory);
   checkLanguages(projectDirectory);
   checkAutolinking(projectDirectory);
