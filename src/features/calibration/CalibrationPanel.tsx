@@ -1,33 +1,30 @@
 import { useLingui } from '@lingui/react/macro';
-import Move from 'lucide-react-native/icons/move';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/components/Button';
 import { ButtonRow } from '../../ui/components/ButtonRow';
-import { CaptureHint } from '../../ui/components/CaptureHint';
 import { ProgressStatus } from '../../ui/components/ProgressStatus';
 import { ToolPanel, type PanelInsets } from '../../ui/components/ToolPanel';
 import type { LengthField } from './calibrationDraft';
+import { CalibrationHint, selectPlacementHint, selectTapHint } from './CalibrationHint';
 import { CalibrationNotice } from './CalibrationNotice';
 import { LengthEntry } from './LengthEntry';
 import { ReferenceControls } from './ReferenceControls';
-import { describeSaveFailure, selectNotice, UNREADABLE_PHOTO_NOTICE } from './selectNotice';
+import { describeSaveFailure, selectNotice } from './selectNotice';
 import type { CalibrationModel } from './useCalibrationDraft';
 import type { CalibrationSave } from './useCalibrationSave';
 
 interface CalibrationPanelProps {
   readonly model: CalibrationModel;
   readonly save: CalibrationSave;
-  readonly isPhotoUnreadable: boolean;
   /** Replaces Skip with Cancel. */
   readonly onCancel?: () => void;
   readonly onInsetsChange: (insets: PanelInsets) => void;
 }
 
 export function CalibrationPanel(props: CalibrationPanelProps): ReactNode {
-  const { model, save, isPhotoUnreadable, onInsetsChange } = props;
+  const { model, save, onInsetsChange } = props;
   const { t } = useLingui();
   const [editedField, setEditedField] = useState<LengthField | null>(null);
 
@@ -60,22 +57,16 @@ export function CalibrationPanel(props: CalibrationPanelProps): ReactNode {
     );
   }
 
-  const draftNotice = isPhotoUnreadable ? UNREADABLE_PHOTO_NOTICE : selectNotice(model);
-  const notice = save.error ? describeSaveFailure(save.error) : draftNotice;
-  const { kind, placements } = model.draft;
-  const needsHint =
-    notice === null && (kind === 'ruler' || placements[kind].unplacedIndices.length > 0);
-  const hint =
-    kind === 'ruler' ? (
-      <CaptureHint icon={Ruler} message={t`Drag the ends onto two marks, far apart`} />
-    ) : (
-      <CaptureHint icon={Move} message={t`Drag the four corners onto the rectangle`} />
-    );
+  const notice = save.error ? describeSaveFailure(save.error) : selectNotice(model);
+  const placementHint = selectPlacementHint(model.draft, notice);
+  const hint = selectTapHint(model.draft) ?? placementHint;
+  // A hint that only a tap brings up takes no room, so the photo stays still for the second tap.
+  const isHintTransient = hint !== null && placementHint === null;
 
   return (
     <ToolPanel
-      onInsetsChange={onInsetsChange}
-      toolbar={needsHint && hint}
+      onInsetsChange={isHintTransient ? undefined : onInsetsChange}
+      toolbar={hint && <CalibrationHint {...hint} />}
       footer={<CalibrationButtons {...props} />}
     >
       {notice && <CalibrationNotice notice={notice} model={model} />}

@@ -1,15 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import type { VectorDocument } from '../../core/vector/vectorDocument';
 import type { SourceImage, ViewLabel } from '../../storage/SourceImageRepository';
 import { useStorage } from '../../storage/StorageContext';
 import { usePhotoImage } from '../../ui/canvas/usePhotoImage';
-import { Button } from '../../ui/components/Button';
 import { ConfirmationSheet } from '../../ui/components/ConfirmationSheet';
-import { EmptyState } from '../../ui/components/EmptyState';
 import { LoadingState } from '../../ui/components/LoadingState';
 import { Screen } from '../../ui/components/Screen';
 import type { PanelInsets } from '../../ui/components/ToolPanel';
@@ -17,8 +15,10 @@ import { TopBar } from '../../ui/components/TopBar';
 import { useAndroidBack } from '../../ui/components/useAndroidBack';
 import { useTheme } from '../../ui/theme';
 import { CalibrationBarAction } from './CalibrationBarAction';
+import { CalibrationFailure } from './CalibrationFailure';
 import { CalibrationPanel } from './CalibrationPanel';
 import { CalibrationCanvas } from './canvas/CalibrationCanvas';
+import { TypedScaleSheet } from './TypedScaleSheet';
 import { useCalibrationDraft } from './useCalibrationDraft';
 import { useCalibrationSave } from './useCalibrationSave';
 
@@ -34,34 +34,40 @@ interface CalibrationScreenProps {
   readonly onSaved: () => void;
 }
 
+interface StoredState {
+  readonly sourceImage: SourceImage;
+  readonly outline: VectorDocument | null;
+}
+
 /** Sets the scale of one stored photo. It needs the dark theme. */
 export function CalibrationScreen(props: CalibrationScreenProps): ReactNode {
   const { projectId, viewLabel, onBack } = props;
   const { t } = useLingui();
-  const { sourceImages } = useStorage();
+  const { sourceImages, vectorDocuments } = useStorage();
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ['calibration', projectId, viewLabel],
-    queryFn: () => sourceImages.getSourceImage(projectId, viewLabel),
+    queryFn: async (): Promise<StoredState> => ({
+      sourceImage: await sourceImages.getSourceImage(projectId, viewLabel),
+      outline: await vectorDocuments.getDocument(projectId),
+    }),
   });
 
   if (data && !isFetching) {
-    return <CalibrationEditor {...props} sourceImage={data} />;
+    return <CalibrationEditor {...props} {...data} />;
+  }
+  if (isError) {
+    return (
+      <CalibrationFailure
+        message={t`The project’s data couldn’t be read. Your other projects aren’t affected.`}
+        action={{ label: t`Try again`, onPress: () => void refetch() }}
+        onBack={onBack}
+      />
+    );
   }
   return (
     <Screen>
       <TopBar title={t`Set the scale`} onBack={onBack} />
-      <View style={styles.status}>
-        {isError ? (
-          <EmptyState
-            icon={ImageOff}
-            title={t`This photo can’t be opened`}
-            message={t`The project’s data couldn’t be read. Your other projects aren’t affected.`}
-            action={<Button isCompact label={t`Try again`} onPress={() => void refetch()} />}
-          />
-        ) : (
-          <LoadingState accessibilityLabel={t`Opening the photo`} />
-        )}
-      </View>
+      <LoadingState accessibilityLabel={t`Opening the photo`} />
     </Screen>
   );
 }
@@ -70,11 +76,12 @@ function CalibrationEditor({
   projectId,
   viewLabel,
   sourceImage: { photo, calibration },
+  outline,
   initialThicknessMm,
   onBack,
   onRetake,
   onSaved,
-}: CalibrationScreenProps & { readonly sourceImage: SourceImage }): ReactNode {
+}: CalibrationScreenProps & StoredState): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { image, isUnreadable } = usePhotoImage(photo.path);
@@ -82,25 +89,46 @@ function CalibrationEditor({
     photo,
     calibration ?? { reference: { method: 'none' }, thicknessMm: initialThicknessMm ?? null },
   );
-  const save = useCalibrationSave(projectId, viewLabel, onSaved);
+  const save = useCalibrationSave(projectId, viewLabel, outline, onSaved);
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   const requestExit = (): void => (model.draft.hasEdits ? setIsConfirmingExit(true) : onBack());
   useAndroidBack(true, requestExit);
 
+  if (isUnreadable) {
+    return (
+      <CalibrationFailure
+        message={
+          onRetake
+            ? t`Its file is missing or damaged. Take the photo again.`
+            : t`Its file is missing or damaged. Your drawing keeps its current size.`
+        }
+        action={
+          onRetake
+            ? { label: t`Retake`, onPress: onRetake }
+            : { label: t`Back to editor`, onPress: onBack }
+        }
+        onBack={onBack}
+      />
+    );
+  }
+
   return (
     <Screen
       overlays={
-        <ConfirmationSheet
-          isOpen={isConfirmingExit}
-          title={t`Leave without saving?`}
-          message={t`The points that you moved and the lengths that you typed will be lost.`}
-          confirmLabel={t`Discard changes`}
-          cancelLabel={t`Keep editing`}
-          isDestructive
-          onConfirm={onBack}
-          onCancel={() => setIsConfirmingExit(false)}
-        />
+        <>
+          <TypedScaleSheet save={save} onKeep={onBack} />
+          <ConfirmationSheet
+            isOpen={isConfirmingExit}
+            title={t`Leave without saving?`}
+            message={t`The points that you moved and the lengths that you typed will be lost.`}
+            confirmLabel={t`Discard changes`}
+            cancelLabel={t`Keep editing`}
+            isDestructive
+            onConfirm={onBack}
+            onCancel={() => setIsConfirmingExit(false)}
+          />
+        </>
       }
     >
       <CalibrationCanvas model={model} photo={photo} image={image} panelInsets={panelInsets} />
@@ -115,14 +143,9 @@ function CalibrationEditor({
       <CalibrationPanel
         model={model}
         save={save}
-        isPhotoUnreadable={isUnreadable}
         onCancel={calibration ? onBack : undefined}
         onInsetsChange={setPanelInsets}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});

@@ -26,6 +26,8 @@ export interface CalibrationDraft {
   readonly sheetSize: SheetSize;
   readonly placements: Readonly<Record<ReferenceKind, Placement>>;
   readonly lengthsMm: Readonly<Record<LengthField, number | null>>;
+  /** The handle that the next tap on the photo moves. */
+  readonly selectedIndex: number | null;
   /** True once the user has moved a handle or typed a length. */
   readonly hasEdits: boolean;
 }
@@ -34,6 +36,7 @@ export type DraftAction =
   | { readonly type: 'selectKind'; readonly kind: ReferenceKind }
   | { readonly type: 'selectSheetSize'; readonly sheetSize: SheetSize }
   | { readonly type: 'setLength'; readonly field: LengthField; readonly lengthMm: number | null }
+  | { readonly type: 'selectHandle'; readonly index: number | null }
   | { readonly type: 'moveHandle'; readonly index: number; readonly point: ImagePoint }
   | { readonly type: 'selectCandidate'; readonly candidate: Candidate }
   | { readonly type: 'applyDetection'; readonly candidates: readonly Candidate[] }
@@ -80,7 +83,7 @@ export function reduceDraft(draft: CalibrationDraft, action: DraftAction): Calib
   const placement = draft.placements[draft.kind];
   switch (action.type) {
     case 'selectKind':
-      return { ...draft, kind: action.kind };
+      return { ...draft, kind: action.kind, selectedIndex: null };
     case 'selectSheetSize':
       return { ...draft, sheetSize: action.sheetSize };
     case 'setLength':
@@ -89,13 +92,20 @@ export function reduceDraft(draft: CalibrationDraft, action: DraftAction): Calib
         lengthsMm: { ...draft.lengthsMm, [action.field]: action.lengthMm },
         hasEdits: true,
       };
+    case 'selectHandle':
+      return { ...draft, selectedIndex: action.index };
     case 'moveHandle':
       return {
         ...setPlacement(draft, draft.kind, moveHandle(placement, action.index, action.point)),
+        selectedIndex: null,
         hasEdits: true,
       };
     case 'selectCandidate':
-      return { ...applyCandidate(draft, action.candidate), kind: action.candidate.method };
+      return {
+        ...applyCandidate(draft, action.candidate),
+        kind: action.candidate.method,
+        selectedIndex: null,
+      };
     case 'applyDetection':
       return applyDetection(draft, action.candidates);
     case 'snapCorners':
@@ -121,6 +131,7 @@ export function createDraft(
       ruler: createDefaultPlacement('ruler', photo),
     },
     lengthsMm: { lineLength: null, width: null, height: null, thickness: thicknessMm },
+    selectedIndex: null,
     hasEdits: false,
   };
   const restorePoints = (kind: ReferenceKind, points: readonly ImagePoint[]): CalibrationDraft => ({

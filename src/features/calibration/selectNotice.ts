@@ -12,12 +12,6 @@ export interface Notice {
   readonly action?: 'retryDetection' | 'selectNextCandidate';
 }
 
-export const UNREADABLE_PHOTO_NOTICE: Notice = {
-  tone: 'error',
-  title: msg`This photo can’t be shown`,
-  message: msg`Its file is missing or damaged. Take the photo again.`,
-};
-
 const PROBLEM_TEXTS: Readonly<Record<DraftProblem, Omit<Notice, 'tone'>>> = {
   crossed: {
     title: msg`The corners are crossed`,

@@ -54,6 +54,10 @@ export function CalibrationCanvas({
       dispatch({ type: 'moveHandle', index, point: { xPx: x, yPx: y } }),
     [dispatch],
   );
+  const selectHandle = useCallback(
+    (index: number | null) => dispatch({ type: 'selectHandle', index }),
+    [dispatch],
+  );
   const selectCandidateAt = useCallback(
     (screenPoint: ScreenPoint) => {
       const { x, y } = mapFromScreen(getTransform(), screenPoint);
@@ -65,8 +69,15 @@ export function CalibrationCanvas({
     [alternatives, dispatch, getTransform],
   );
   const { handles, dragHandler } = useHandleDrag({ viewport, photo, points, onMove: moveHandle });
-  const { kind } = draft;
-  const tapHandle = useHandleTap({ handles, viewport, photo, kind, points, onMove: moveHandle });
+  const tapHandle = useHandleTap({
+    handles,
+    viewport,
+    photo,
+    points,
+    selectedIndex: draft.selectedIndex,
+    onSelect: selectHandle,
+    onMove: moveHandle,
+  });
   const onTap = useCallback(
     (screenPoint: ScreenPoint) => {
       if (!tapHandle(screenPoint)) {

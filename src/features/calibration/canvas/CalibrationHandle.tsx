@@ -16,6 +16,10 @@ const NUDGE_DIRECTIONS: Readonly<Partial<Record<string, Point>>> = {
   moveLeft: { x: -1, y: 0 },
   moveRight: { x: 1, y: 0 },
 };
+const STEP_SIZE_CHANGES: Readonly<Partial<Record<string, number>>> = {
+  enlargeStep: 1,
+  reduceStep: -1,
+};
 
 interface CalibrationHandleProps {
   readonly handles: Handles;
@@ -25,6 +29,8 @@ interface CalibrationHandleProps {
   readonly positionText: string;
   /** Moves the handle one step without a drag. `direction` is a unit vector, y down. */
   readonly onNudge: (direction: Point) => void;
+  /** Receives 1 for the next larger step, and -1 for the next smaller. */
+  readonly onStepSizeChange: (indexChange: number) => void;
 }
 
 /** The ring on a corner or a line end. The canvas's gesture drags it. */
@@ -35,6 +41,7 @@ export function CalibrationHandle({
   accessibilityLabel,
   positionText,
   onNudge,
+  onStepSizeChange,
 }: CalibrationHandleProps): ReactNode {
   const { t } = useLingui();
   const positionStyle = useAnimatedStyle(() => {
@@ -56,8 +63,11 @@ export function CalibrationHandle({
 
   function runAction({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = NUDGE_DIRECTIONS[nativeEvent.actionName];
+    const stepSizeChange = STEP_SIZE_CHANGES[nativeEvent.actionName];
     if (direction) {
       onNudge(direction);
+    } else if (stepSizeChange) {
+      onStepSizeChange(stepSizeChange);
     }
   }
 
@@ -71,6 +81,8 @@ export function CalibrationHandle({
         { name: 'moveDown', label: t`Move down` },
         { name: 'moveLeft', label: t`Move left` },
         { name: 'moveRight', label: t`Move right` },
+        { name: 'enlargeStep', label: t`Use larger steps` },
+        { name: 'reduceStep', label: t`Use smaller steps` },
       ]}
       onAccessibilityAction={runAction}
       style={[styles.target, positionStyle]}
