@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormatOption } from '../../ui/components/FormatOption';
 import { Grid } from '../../ui/components/Grid';
@@ -9,7 +9,7 @@ import { ListGroup } from '../../ui/components/ListGroup';
 import { SettingsRow } from '../../ui/components/SettingsRow';
 import { Switch } from '../../ui/components/Switch';
 import { UnitsRow } from '../../ui/components/UnitsRow';
-import { useLayout } from '../../ui/theme';
+import { spacing, useLayout } from '../../ui/theme';
 import type { ExportOptions } from './useExportOptions';
 
 export interface FormatChoice<Format extends string> {
@@ -20,6 +20,10 @@ export interface FormatChoice<Format extends string> {
 
 export interface ExportOptionsFormProps<Format extends string> {
   readonly choices: readonly FormatChoice<Format>[];
+  /** Formats with short details, which share one row below `choices` where the width allows. */
+  readonly minorChoices?: readonly FormatChoice<Format>[];
+  /** About the selected formats. Below the choices, so that selecting one moves none of them. */
+  readonly formatNotices?: ReactNode;
   readonly options: ExportOptions<Format>;
   /** An uncalibrated project has no unit to choose. */
   readonly isCalibrated: boolean;
@@ -31,30 +35,46 @@ export interface ExportOptionsFormProps<Format extends string> {
 
 export function ExportOptionsForm<Format extends string>({
   choices,
+  minorChoices = [],
+  formatNotices,
   options,
   isCalibrated,
   unitDetail,
   formatRow,
 }: ExportOptionsFormProps<Format>): ReactNode {
   const { t } = useLingui();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isSmallPhone } = useLayout();
+  const columnCount = isLargeText ? 1 : 2;
+  const minorColumnCount = isLargeText || isSmallPhone ? columnCount : minorChoices.length;
+
+  function renderChoice({ format, detail }: FormatChoice<Format>): ReactNode {
+    return (
+      <FormatOption
+        key={format}
+        title={format.toUpperCase()}
+        detail={t(detail)}
+        kind={options.isZipPack ? 'checkbox' : 'radio'}
+        isSelected={options.formats.includes(format)}
+        onPress={() => options.chooseFormat(format)}
+      />
+    );
+  }
 
   return (
     <>
-      <View role={options.isZipPack ? 'group' : 'radiogroup'} accessibilityLabel={t`Format`}>
-        <Grid columnCount={isLargeText ? 1 : 2} fillsLastRow>
-          {choices.map(({ format, detail }) => (
-            <FormatOption
-              key={format}
-              title={format.toUpperCase()}
-              detail={t(detail)}
-              kind={options.isZipPack ? 'checkbox' : 'radio'}
-              isSelected={options.formats.includes(format)}
-              onPress={() => options.chooseFormat(format)}
-            />
-          ))}
-        </Grid>
+      <View
+        role={options.isZipPack ? 'group' : 'radiogroup'}
+        accessibilityLabel={t`Format`}
+        style={styles.choices}
+      >
+        <Grid columnCount={columnCount}>{choices.map(renderChoice)}</Grid>
+        {minorChoices.length > 0 && (
+          <Grid columnCount={minorColumnCount} fillsLastRow>
+            {minorChoices.map(renderChoice)}
+          </Grid>
+        )}
       </View>
+      {formatNotices}
       <ListGroup>
         {isCalibrated && (
           <UnitsRow detail={unitDetail} value={options.unit} onChange={options.setUnit} />
@@ -75,3 +95,7 @@ export function ExportOptionsForm<Format extends string>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: spacing.xs },
+});

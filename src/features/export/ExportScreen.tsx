@@ -20,6 +20,8 @@ interface ExportScreenProps<Format extends string> extends ExportOptionsFormProp
   readonly project: Project;
   /** Fills the preview card. */
   readonly preview: ReactNode;
+  /** The card's height when the options leave it no more room, except on a short screen. */
+  readonly minPreviewHeight: number;
   readonly notices?: ReactNode;
   /** Says why the selected formats cannot be written, and disables the export. */
   readonly obstacle?: string;
@@ -35,6 +37,7 @@ interface ExportScreenProps<Format extends string> extends ExportOptionsFormProp
 export function ExportScreen<Format extends string>({
   project,
   preview,
+  minPreviewHeight,
   notices,
   obstacle,
   overlays,
@@ -46,7 +49,7 @@ export function ExportScreen<Format extends string>({
 }: ExportScreenProps<Format>): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { height, isSmallPhone, panelPadding, bottomPadding } = useLayout();
+  const { height, isShort, panelPadding, bottomPadding } = useLayout();
   const flow = useExportFlow(project, createFile);
   const [panelHeight, setPanelHeight] = useState(0);
   const isBusy = flow.state.step === 'creating' || flow.state.step === 'delivering';
@@ -96,7 +99,9 @@ export function ExportScreen<Format extends string>({
           <View
             style={[
               styles.preview,
-              isSmallPhone ? styles.smallPreview : styles.flexiblePreview,
+              isShort
+                ? styles.smallPreview
+                : [styles.flexiblePreview, { minHeight: minPreviewHeight }],
               { backgroundColor: colors.canvas },
             ]}
           >
@@ -132,5 +137,5 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   preview: { overflow: 'hidden', borderRadius: radius.card },
   smallPreview: { height: 140 },
-  flexiblePreview: { flexGrow: 1, minHeight: 168, maxHeight: 400 },
+  flexiblePreview: { flexGrow: 1, maxHeight: 400 },
 });

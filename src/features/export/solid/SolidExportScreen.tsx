@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/components/Button';
-import { EmptyState } from '../../../ui/components/EmptyState';
 import { LoadingState } from '../../../ui/components/LoadingState';
 import { ExportFrame } from '../ExportFrame';
+import { ExportMessage } from '../ExportMessage';
 import { SolidExport, type SolidExportNavigation } from './SolidExport';
 import { useSolidExportSource, type SolidLoader } from './useSolidExportSource';
 
@@ -31,20 +30,13 @@ export function SolidExportScreen({
       {isFetching ? (
         <LoadingState accessibilityLabel={t`Building the model`} />
       ) : (
-        <View style={styles.message}>
-          <EmptyState
-            icon={CircleAlert}
-            title={t`Couldn’t build the model`}
-            message={t`Your project is as you last saved it.`}
-            action={<Button label={t`Try again`} onPress={() => void refetch()} />}
-          />
-        </View>
+        <ExportMessage
+          icon={CircleAlert}
+          title={t`Couldn’t build the model`}
+          message={t`Your project is as you last saved it.`}
+          action={<Button label={t`Try again`} onPress={() => void refetch()} />}
+        />
       )}
     </ExportFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  // The bottom padding offsets the top bar, which centres the message on the screen.
-  message: { flex: 1, justifyContent: 'center', paddingBottom: 96 },
-});

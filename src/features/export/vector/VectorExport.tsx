@@ -27,10 +27,16 @@ import { applyBitOffsetChoice, type VectorExportSource } from './useVectorExport
 const FORMAT_CHOICES: readonly FormatChoice<VectorFormat>[] = [
   { format: 'svg', detail: msg`Laser and vinyl cutters` },
   { format: 'dxf', detail: msg`CNC routers and CAD` },
-  { format: 'png', detail: msg`Picture, transparent` },
-  { format: 'jpg', detail: msg`Picture, small file` },
-  { format: 'pdf', detail: msg`Full-size print, to check against the real part` },
 ];
+
+const PICTURE_CHOICES: readonly FormatChoice<VectorFormat>[] = [
+  { format: 'pdf', detail: msg`Full-size print` },
+  { format: 'png', detail: msg`Transparent` },
+  { format: 'jpg', detail: msg`Small file` },
+];
+
+/** Keeps small holes legible, and the formats, the units and ZIP pack in view at 390 × 844. */
+const MIN_PREVIEW_HEIGHT = 288;
 
 interface VectorExportProps {
   readonly source: VectorExportSource;
@@ -84,16 +90,16 @@ export function VectorExport({
   }
 
   const allowAction = { label: t`Allow`, onPress: () => setAcceptsCrossings(true) };
-  const notices = (
+  const crossingNotice = cutPlan.crossings.length > 0 && (
+    <InlineNotice
+      tone="error"
+      title={t`Lines cross at the red marks`}
+      message={t`The part won’t be cut in one piece.`}
+      action={acceptsCrossings ? undefined : allowAction}
+    />
+  );
+  const formatNotices = (
     <>
-      {cutPlan.crossings.length > 0 && (
-        <InlineNotice
-          tone="error"
-          title={t`Lines cross at the red marks`}
-          message={t`The part won’t be cut in one piece.`}
-          action={acceptsCrossings ? undefined : allowAction}
-        />
-      )}
       {!isPdfOnly && <CutNotices source={source} unit={unit} />}
       {hasPdf && isCalibrated && (
         <InlineNotice
@@ -118,13 +124,12 @@ export function VectorExport({
         onChange={onBitOffsetChange}
       />
     ),
-    !isPdfOnly && (
+    hasDxf && (
       <SwitchRow
         key="linesOnly"
         title={t`Lines-only DXF`}
         detail={t`For programs that drop arcs`}
-        isOn={isDxfLinesOnly && hasDxf}
-        isDisabled={!hasDxf}
+        isOn={isDxfLinesOnly}
         onChange={setIsDxfLinesOnly}
       />
     ),
@@ -137,6 +142,7 @@ export function VectorExport({
       {...navigation}
       project={project}
       choices={FORMAT_CHOICES}
+      minorChoices={PICTURE_CHOICES}
       options={options}
       isCalibrated={isCalibrated}
       formatRow={formatRows}
@@ -148,7 +154,9 @@ export function VectorExport({
           style={StyleSheet.absoluteFill}
         />
       }
-      notices={notices}
+      minPreviewHeight={MIN_PREVIEW_HEIGHT}
+      notices={crossingNotice}
+      formatNotices={formatNotices}
       obstacle={getObstacle()}
       longestDimension={formatLength(Math.max(bounds.width, bounds.height), unit)}
       createFile={(callOptions) =>

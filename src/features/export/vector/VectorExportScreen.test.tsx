@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 
+import { pressControl } from '../../../../test/support/controlActions';
 import { readSavedFile } from '../../../../test/support/readSavedFile';
 import {
   createTestServices,
@@ -27,10 +28,6 @@ async function renderExport(changes: Partial<VectorDocument> = {}) {
     services,
   );
   await screen.findByText('Plate');
-}
-
-function pressControl(role: string, name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
 }
 
 async function saveFile() {
@@ -135,6 +132,30 @@ test('a drawing without an enabled contour has nothing to export', async () => {
   await renderExport({ paths: PLATE_DOCUMENT.paths.map((path) => ({ ...path, enabled: false })) });
 
   expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
+});
+
+test('a drawing that fails to load opens on the next attempt', async () => {
+  const projectId = await storeVectorProject(services.storage);
+  jest
+    .spyOn(services.storage.vectorDocuments, 'getDocument')
+    .mockRejectedValueOnce(new Error('EIO'));
+  await renderWithProviders(
+    <VectorExportScreen projectId={projectId} onCalibrate={onCalibrate} onClose={onClose} />,
+    services,
+  );
+  await screen.findByText('Couldn’t load the drawing');
+
+  pressControl('button', 'Try again');
+
+  expect(await screen.findByRole('button', { name: 'Save to files' })).toBeEnabled();
+});
+
+test('the lines-only option is hidden while DXF is not selected', async () => {
+  await renderExport();
+
+  pressControl('radio', 'SVG');
+
+  expect(screen.queryByRole('switch', { name: 'Lines-only DXF' })).toBeNull();
 });
 
 test('the format PDF gives a PDF file', async () => {

@@ -2,12 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/components/Button';
-import { EmptyState } from '../../../ui/components/EmptyState';
 import { LoadingState } from '../../../ui/components/LoadingState';
 import { ExportFrame } from '../ExportFrame';
+import { ExportMessage } from '../ExportMessage';
 import { useVectorExportSource } from './useVectorExportSource';
 import { VectorExport } from './VectorExport';
 
@@ -36,32 +35,28 @@ export function VectorExportScreen({
   if (source === undefined) {
     return (
       <ExportFrame onClose={onClose}>
-        <View style={styles.message}>
-          <EmptyState
-            icon={CircleAlert}
-            title={t`Couldn’t load the drawing`}
-            message={t`Your project is as you last saved it.`}
-            action={<Button label={t`Try again`} onPress={() => void refetch()} />}
-          />
-        </View>
+        <ExportMessage
+          icon={CircleAlert}
+          title={t`Couldn’t load the drawing`}
+          message={t`Your project is as you last saved it.`}
+          action={<Button label={t`Try again`} onPress={() => void refetch()} />}
+        />
       </ExportFrame>
     );
   }
   if (source.cutPlan.cutPaths.length === 0) {
     return (
       <ExportFrame projectName={source.project.name} onClose={onClose}>
-        <View style={styles.message}>
-          <EmptyState
-            icon={ScanLine}
-            title={t`Nothing to export`}
-            message={
-              source.cutPlan.collapsedPathIds.length > 0
-                ? t`Every contour is too small for this kerf. Lower the kerf in the editor.`
-                : t`No contour is switched on. Trace the part, or switch a contour on in the editor.`
-            }
-            action={<Button label={t`Back to editor`} onPress={onClose} />}
-          />
-        </View>
+        <ExportMessage
+          icon={ScanLine}
+          title={t`Nothing to export`}
+          message={
+            source.cutPlan.collapsedPathIds.length > 0
+              ? t`Every contour is too small for this kerf. Lower the kerf in the editor.`
+              : t`No contour is switched on. Trace the part, or switch a contour on in the editor.`
+          }
+          action={<Button label={t`Back to editor`} onPress={onClose} />}
+        />
       </ExportFrame>
     );
   }
@@ -75,8 +70,3 @@ export function VectorExportScreen({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // The bottom padding offsets the top bar, which centres the message on the screen.
-  message: { flex: 1, justifyContent: 'center', paddingBottom: 96 },
-});
