@@ -11,6 +11,7 @@ import {
 } from '../../../../test/support/meshEditorActions';
 import { createCubeTriangles, formatAsciiStl } from '../../../../test/support/meshFixtures';
 import { MAX_MESH_BYTE_COUNT } from '../../../core/mesh/meshLimits';
+import { MeshRepository } from '../../../storage/MeshRepository';
 
 const CUBE = formatAsciiStl(createCubeTriangles(10));
 
@@ -44,6 +45,17 @@ describe('views', () => {
 
     await waitFor(() => expect(platform.files.listPaths()).not.toContain(firstPath));
     expect(platform.files.listPaths()).toHaveLength(1);
+  });
+
+  test('the shutter is disabled while the stored views cannot be read', async () => {
+    const platform = await openMeshCapture();
+    await importView(platform, 1);
+    jest.spyOn(MeshRepository.prototype, 'listViews').mockRejectedValueOnce(new Error('EIO'));
+
+    await pressEnabledButton('Take photo');
+    await screen.findByText('Couldn’t load your views.');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
   });
 
   test('removing the only view leaves no project', async () => {

@@ -45,7 +45,7 @@ export function MeshCaptureScreen({
   const { haptics } = usePlatform();
   const { isSmallPhone } = useLayout();
   const slotHeight = useViewSlotHeight();
-  const { projectId, setProjectId, isNewProject, views, isLoading, removeView } =
+  const { projectId, setProjectId, isNewProject, views, isLoading, retryLoad, removeView } =
     useCapturedViews(initialProjectId);
   const [openLabel, setOpenLabel] = useState<ViewLabel | null>(null);
   const currentLabel = chosenLabel ?? VIEW_LABELS.find((label) => !findView(views, label));
@@ -106,6 +106,10 @@ export function MeshCaptureScreen({
     if (photoImport.state.status === 'failed') {
       return null;
     }
+    if (retryLoad) {
+      const action = { label: t`Try again`, onPress: retryLoad };
+      return <InlineNotice tone="error" message={t`Couldn’t load your views.`} action={action} />;
+    }
     if (projectId === undefined) {
       return <StlFailureNotice stlImport={stlImport} />;
     }
@@ -161,7 +165,7 @@ export function MeshCaptureScreen({
       busyStatus={
         stlImport.state.status === 'importing' && <StlImportProgress stlImport={stlImport} />
       }
-      isCaptureDisabled={currentLabel === undefined || isLoading}
+      isCaptureDisabled={currentLabel === undefined || isLoading || retryLoad !== undefined}
       overlays={
         <ViewSheet
           view={openLabel ? findView(views, openLabel) : undefined}

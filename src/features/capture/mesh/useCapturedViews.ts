@@ -15,6 +15,8 @@ export interface CapturedViews {
   readonly isNewProject: boolean;
   readonly views: readonly CapturedView[];
   readonly isLoading: boolean;
+  /** Set after a failed read, when `views` may lack a stored photo. It reads them again. */
+  readonly retryLoad?: () => void;
   /** Removing the last view of a new project deletes the project, so that Home gains no empty one. */
   readonly removeView: (label: ViewLabel) => void;
 }
@@ -29,6 +31,7 @@ export function useCapturedViews(initialProjectId: string | undefined): Captured
   const {
     data: views = [],
     isLoading,
+    isError,
     refetch,
   } = useQuery({
     queryKey: ['captured-views', projectId],
@@ -60,6 +63,7 @@ export function useCapturedViews(initialProjectId: string | undefined): Captured
     isNewProject,
     views,
     isLoading,
+    retryLoad: isError ? () => void refetch() : undefined,
     removeView: (label) => projectId !== undefined && void removeStoredView(projectId, label),
   };
 }
