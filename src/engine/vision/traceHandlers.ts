@@ -10,6 +10,11 @@ import { LastValueCache } from './LastValueCache';
 import { computeTopToBottom } from './outline/wallGeometry';
 import { measureCamera } from './reference/measureCamera';
 import {
+  createStatedThickness,
+  estimateThickness,
+  type Thickness,
+} from './thickness/estimateThickness';
+import {
   resolveRegionSettings,
   touchesBorder,
   traceSilhouettes,
@@ -17,10 +22,6 @@ import {
 } from './tracePolylines';
 import { estimateUncertainty } from './uncertainty';
 
-/** The middle of the common sheet thicknesses, for a part whose thickness the user did not give. */
-const TYPICAL_THICKNESS_MM = 2;
-/** Less is assumed for its walls, because erasing a wall that is not there dents the holes. */
-const ASSUMED_WALL_HEIGHT_MM = 1;
 /** Shares of a first trace's time that have passed after decoding and after segmentation. */
 const DECODED_PROGRESS = 0.3;
 const ANALYZED_PROGRESS = 0.85;
@@ -31,6 +32,7 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
   const cameraCache = new LastValueCache<CameraModel | null>();
   const analysisCache = new LastValueCache<PhotoAnalysis>();
   const guidedAnalysisCache = new LastValueCache<PhotoAnalysis>();
+  const thicknessCache = new LastValueCache<Thickness>();
   const polylineCache = new LastValueCache<Polyline[]>();
   return {
     async traceOutlines({ photo, calibration, settings }, context) {
@@ -55,8 +57,13 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
 
       const { subject, histogram } = analysis;
       const isSketch = subject === 'sketch';
-      const heightMm = calibration.thicknessMm ?? (isSketch ? 0 : TYPICAL_THICKNESS_MM);
-      const wallHeightMm = calibration.thicknessMm ?? ASSUMED_WALL_HEIGHT_MM;
+      const thickness =
+        calibration.thicknessMm === null && camera && !isSketch
+          ? thicknessCache.getValue([analysisKey, settings.guides], () =>
+              estimateThickness(analysis, camera),
+            )
+          : createStatedThickness(calibration.thicknessMm ?? 0);
+      const { heightMm, wallHeightMm } = thickness;
       const regionSettings = resolveRegionSettings(analysis, settings);
       const polylines = polylineCache.getValue(
         [photo, calibration, subject, settings.guides, regionSettings],
@@ -73,7 +80,7 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
       });
       const uncertainty =
         camera && drawing.contours.length > 0
-          ? estimateUncertainty({ ...drawing, camera, calibration, heightMm, hasWalls: !isSketch })
+          ? estimateUncertainty({ ...drawing, camera, calibration, thickness, hasWalls: !isSketch })
           : NO_UNCERTAINTY;
       return {
         contours: drawing.contours,

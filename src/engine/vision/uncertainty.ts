@@ -9,6 +9,7 @@ import { getSegments, type Contour } from '../../core/geometry/contour';
 import { invertMatrix, mapDrawingToImage, type Matrix3 } from '../../core/geometry/matrix3';
 import { computeDistance, type ImagePoint } from '../../core/geometry/point';
 import type { AccuracyAdvice } from '../../core/vector/traceSettings';
+import type { Thickness } from './thickness/estimateThickness';
 
 /** The larger of two normal errors stays within this many standard deviations nine times in ten. */
 const COVERAGE_FACTOR = 2;
@@ -16,10 +17,6 @@ const COVERAGE_FACTOR = 2;
 const EDGE_SIGMA_PX = 0.5;
 /** Share of a visible side wall's width by which its top edge may be misplaced. */
 const WALL_SIGMA_FRACTION = 0.04;
-/** A typed thickness is a nominal value. */
-const STATED_THICKNESS_SIGMA_MM = 0.15;
-/** Flat parts are from paper-thin to about 8 mm thick. */
-const UNKNOWN_THICKNESS_SIGMA_MM = 2;
 /** Advice is given above this uncertainty, which is the clearance of a typical bolt hole. */
 const MAX_SMALL_UNCERTAINTY_MM = 0.6;
 /** An action is advised when it addresses at least this share of the variance. */
@@ -32,8 +29,8 @@ export interface Measurement {
   readonly imageToDrawing: Matrix3;
   readonly camera: CameraModel;
   readonly calibration: Calibration;
-  /** The height at which the contours were measured. */
-  readonly heightMm: number;
+  /** The thickness with which the contours were measured. */
+  readonly thickness: Thickness;
   /** False for a drawing, which lies flat on the table. */
   readonly hasWalls: boolean;
 }
@@ -65,15 +62,14 @@ function findSpans({ contours, imageToDrawing }: Measurement): [ImagePoint, Imag
 }
 
 function computeBudget(measurement: Measurement, span: [ImagePoint, ImagePoint]): ErrorBudget {
-  const { camera, calibration, heightMm, hasWalls } = measurement;
+  const { camera, hasWalls } = measurement;
+  const { heightMm, sigmaMm: thicknessSigmaMm } = measurement.thickness;
   const [start, end] = span.map((point) => mapImageToPlane(camera, point, heightMm));
   const lengthMm = computeDistance(start, end);
   const lengthPx = Math.hypot(span[1].xPx - span[0].xPx, span[1].yPx - span[0].yPx);
   const distanceMm = camera.heightMm - heightMm;
   // The camera is above the origin, so this is the wall's visible width for each mm of thickness.
   const wallSlope = Math.hypot(start.x + end.x, start.y + end.y) / 2 / distanceMm;
-  const thicknessSigmaMm =
-    calibration.thicknessMm === null ? UNKNOWN_THICKNESS_SIGMA_MM : STATED_THICKNESS_SIGMA_MM;
   const wallSigmaMm = wallSlope * Math.hypot(thicknessSigmaMm / 2, WALL_SIGMA_FRACTION * heightMm);
   return {
     calibration: computeDistanceSigmaMm(camera, span, heightMm) ** 2,
