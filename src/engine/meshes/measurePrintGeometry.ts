@@ -9,7 +9,7 @@ import {
 } from '../../core/geometry/vector3';
 import type { PrintGeometry, ShellSurface } from '../../core/print/printGeometry';
 import type { SolidMetrics } from '../protocol/solidApi';
-import { findExitDistance } from './castRay';
+import { createExitFinder, type ExitFinder } from './castRay';
 import { isConvex } from './dihedral';
 import type { ConnectedMesh } from './topology';
 import { getNextHalfEdge, getTriangleIndex } from './TriangleMesh';
@@ -38,7 +38,11 @@ function sampleTriangle(mesh: ConnectedMesh, triangle: number, sampleIndex: numb
 }
 
 /** Measures thickness by systematic sampling, in proportion to each face's projected area. */
-function measureShellSurface(mesh: ConnectedMesh, [maskX, maskY, maskZ]: AxisMask): ShellSurface {
+function measureShellSurface(
+  mesh: ConnectedMesh,
+  [maskX, maskY, maskZ]: AxisMask,
+  findExitDistance: ExitFinder,
+): ShellSurface {
   const { normals, areas } = mesh.faces;
   const projectedAreas = areas.map(
     (area, triangle) =>
@@ -59,7 +63,7 @@ function measureShellSurface(mesh: ConnectedMesh, [maskX, maskY, maskZ]: AxisMas
       const [x, y, z] = getVector3(normals, triangle);
       const inward = normalizeVector3([-x * maskX, -y * maskY, -z * maskZ]);
       const origin = sampleTriangle(mesh, triangle, thicknessSamplesMm.length);
-      thicknessSamplesMm.push(Math.min(MAX_THICKNESS_MM, findExitDistance(mesh, origin, inward)));
+      thicknessSamplesMm.push(findExitDistance(origin, inward));
     }
   });
   return { areaMm2, thicknessSamplesMm };
@@ -104,11 +108,12 @@ function measureBandVolumeFractions(mesh: ConnectedMesh, { min, max }: Bounds3):
 }
 
 export function measurePrintGeometry(mesh: ConnectedMesh, metrics: SolidMetrics): PrintGeometry {
+  const findExitDistance = createExitFinder(mesh, MAX_THICKNESS_MM);
   return {
     volumeMm3: metrics.volumeMm3,
     heightMm: getBoundsSize3(metrics.bounds)[2],
-    sides: measureShellSurface(mesh, HORIZONTAL_AXES),
-    skins: measureShellSurface(mesh, VERTICAL_AXIS),
+    sides: measureShellSurface(mesh, HORIZONTAL_AXES, findExitDistance),
+    skins: measureShellSurface(mesh, VERTICAL_AXIS, findExitDistance),
     rimLengthMm: measureRimLength(mesh),
     bandVolumeFractions: measureBandVolumeFractions(mesh, metrics.bounds),
   };

@@ -1,20 +1,25 @@
-import type { CrossSection, Manifold, ManifoldToplevel, Vec2 } from 'manifold-3d';
+import type { CrossSection, Manifold, ManifoldToplevel } from 'manifold-3d';
 
 import type { Contour } from '../../core/geometry/contour';
-import type { CsgBody, CsgNode } from '../../core/geometry/csg';
+import type { CsgBody, CsgExtrusion, CsgNode } from '../../core/geometry/csg';
 import { connectMesh, type ConnectedMesh } from '../meshes/topology';
 import { mergeMeshes, type NamedMesh, type TriangleMesh } from '../meshes/TriangleMesh';
 import { EngineError } from '../protocol/EngineError';
+import { buildPrism } from './buildPrism';
 import { drillThroughHoles, type DrillTool } from './drilling/drillThroughHoles';
 import { createToolFrame, MODEL_FRAME } from './drilling/toolFrame';
 import { runWithHandles, type TrackHandle } from './handleScope';
 import { loadManifold } from './manifoldModule';
+import { convertToVectors, readPolygons } from './polygon';
 import { countCircleSegments, tessellateContour, type Tessellation } from './tessellation';
 
 /** The first simplification tolerance, relative to the profile's size: invisible on a phone. */
 const INITIAL_SIMPLIFICATION = 1e-4;
 /** A larger factor needs fewer attempts and can remove more points than necessary. */
 const SIMPLIFICATION_GROWTH = 1.6;
+
+/** Manifold's triangulation is quadratic in the number of holes, and as fast as `buildPrism` below this. */
+const MIN_PRISM_CONTOUR_COUNT = 16;
 
 const BOOLEAN_OPERATIONS = {
   union: 'union',
@@ -31,7 +36,7 @@ interface Evaluation {
 function buildProfile(contours: readonly Contour[], evaluation: Evaluation): CrossSection {
   const { manifold, tessellation, trackHandle } = evaluation;
   const polygons = contours.map((contour) =>
-    tessellateContour(contour, tessellation).map(({ x, y }): Vec2 => [x, y]),
+    convertToVectors(tessellateContour(contour, tessellation)),
   );
   let profile = trackHandle(manifold.CrossSection.evenOdd(polygons));
   const { min, max } = profile.bounds();
@@ -82,16 +87,29 @@ function createDrillTool(node: CsgNode, evaluation: Evaluation): DrillTool | nul
     return null;
   }
   return {
-    polygons: buildProfile(extrusion.contours, evaluation)
-      .toPolygons()
-      .map((polygon) => polygon.map(([x, y]) => ({ x, y }))),
+    polygons: readPolygons(buildProfile(extrusion.contours, evaluation)),
     height: extrusion.height,
     frame: node.kind === 'transform' ? createToolFrame(node) : MODEL_FRAME,
   };
 }
 
+/** Returns null when the contours of `node` cross or touch. */
+function buildPrismMesh(node: CsgExtrusion, evaluation: Evaluation): TriangleMesh | null {
+  const { tessellation } = evaluation;
+  const polygons = node.contours.map((contour) => tessellateContour(contour, tessellation));
+  const pointCount = polygons.reduce((sum, { length }) => sum + length, 0);
+  const needsSimplification = pointCount > tessellation.maxProfilePointCount;
+  return buildPrism(
+    needsSimplification ? readPolygons(buildProfile(node.contours, evaluation)) : polygons,
+    node.height,
+  );
+}
+
 /** When the last operation cuts through holes, drilling them is several times faster than a boolean. */
 function buildMesh(node: CsgNode, evaluation: Evaluation): TriangleMesh {
+  if (node.kind === 'extrude' && node.contours.length >= MIN_PRISM_CONTOUR_COUNT) {
+    return buildPrismMesh(node, evaluation) ?? readMesh(buildSolid(node, evaluation));
+  }
   if (node.kind !== 'subtract' || node.operands.length === 1) {
     return readMesh(buildSolid(node, evaluation));
   }

@@ -1,4 +1,5 @@
 import type { CsgBody } from '../../core/geometry/csg';
+import { getBoundsSize3, type Bounds3 } from '../../core/geometry/vector3';
 import type { EncodedDisplayMesh } from '../../core/rendering/displayMesh';
 import { encodeDisplayMesh } from '../meshes/encodeDisplayMesh';
 import type { ImportedMesh } from '../meshes/import/ImportedMeshCache';
@@ -20,8 +21,13 @@ const DISPLAY_PROFILE_POINT_COUNT = 12_000;
 /** Below this a profile loses its shape, so the size limit gives way instead. */
 const MIN_PROFILE_POINT_COUNT = 32;
 
+/** The chord error of a mesh that is too dense to show, relative to its size: invisible on a phone. */
+const COARSE_RELATIVE_TOLERANCE = 1e-4;
+/** With fewer, the viewer would draw a crease between the sides of a hole. */
+const COARSE_CIRCLE_SEGMENT_COUNT = 16;
+
 /** A chord of a 48-gon is within half a point of a circle that fills a phone's screen. */
-function createDisplayTessellation(maxProfilePointCount: number): Tessellation {
+function createDraftTessellation(maxProfilePointCount: number): Tessellation {
   return { tolerance: Infinity, minCircleSegmentCount: 48, maxProfilePointCount };
 }
 
@@ -34,7 +40,7 @@ export async function buildDraftPreview(
   bodies: readonly CsgBody[],
   pointCount = DRAFT_PROFILE_POINT_COUNT,
 ): Promise<SolidPreview> {
-  const mesh = await evaluateSolid(bodies, createDisplayTessellation(pointCount));
+  const mesh = await evaluateSolid(bodies, createDraftTessellation(pointCount));
   const preview = { mesh: encodeDisplayMesh(mesh), ...describeMesh(mesh) };
   const isTooLarge = JSON.stringify(preview).length > MAX_DRAFT_JSON_LENGTH;
   return isTooLarge && pointCount > MIN_PROFILE_POINT_COUNT
@@ -46,6 +52,7 @@ export async function buildDraftPreview(
 async function buildDisplayMesh(
   bodies: readonly CsgBody[],
   exportMesh: ConnectedMesh,
+  bounds: Bounds3,
 ): Promise<EncodedDisplayMesh> {
   let mesh = exportMesh;
   let pointCount = DISPLAY_PROFILE_POINT_COUNT;
@@ -53,7 +60,11 @@ async function buildDisplayMesh(
     countTriangles(mesh) > MAX_DISPLAY_TRIANGLE_COUNT &&
     pointCount > MIN_PROFILE_POINT_COUNT
   ) {
-    mesh = await evaluateSolid(bodies, createDisplayTessellation(pointCount));
+    mesh = await evaluateSolid(bodies, {
+      tolerance: Math.hypot(...getBoundsSize3(bounds)) * COARSE_RELATIVE_TOLERANCE,
+      minCircleSegmentCount: COARSE_CIRCLE_SEGMENT_COUNT,
+      maxProfilePointCount: pointCount,
+    });
     pointCount /= 2;
   }
   return encodeDisplayMesh(mesh);
@@ -61,7 +72,8 @@ async function buildDisplayMesh(
 
 export async function buildFullPreview(bodies: readonly CsgBody[]): Promise<SolidPreview> {
   const mesh = await evaluateSolid(bodies, EXPORT_TESSELLATION);
-  return { mesh: await buildDisplayMesh(bodies, mesh), ...describeMesh(mesh) };
+  const description = describeMesh(mesh);
+  return { mesh: await buildDisplayMesh(bodies, mesh, description.metrics.bounds), ...description };
 }
 
 export async function buildImportedPreview({
