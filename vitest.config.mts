@@ -1,21 +1,23 @@
 import { defineConfig, type Plugin } from 'vitest/config';
 
-/** Loads `.wasm` imports as bytes, like esbuild's `binary` loader in the engine build. */
-const wasmBytesLoader: Plugin = {
-  name: 'wasm-bytes-loader',
+const BINARY_FILE_PATTERN = /\.(wasm|ttf)$/;
+
+/** Loads `.wasm` and `.ttf` imports as bytes, like esbuild's `binary` loader in the engine build. */
+const binaryLoader: Plugin = {
+  name: 'binary-loader',
   enforce: 'pre',
   load: (id) =>
-    id.endsWith('.wasm')
+    BINARY_FILE_PATTERN.test(id)
       ? `import { readFileSync } from 'node:fs'; export default readFileSync(${JSON.stringify(id)});`
       : null,
 };
 
 export default defineConfig({
-  plugins: [wasmBytesLoader],
+  plugins: [binaryLoader],
   test: {
     include: ['src/{core,engine,storage}/**/*.test.ts', 'test/engine/**/*.test.ts'],
     setupFiles: ['test/support/seedPropertyTests.ts'],
-    server: { deps: { inline: [/\.wasm$/] } },
+    server: { deps: { inline: [BINARY_FILE_PATTERN] } },
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -1,5 +1,6 @@
 import type { CrossSection, Manifold, ManifoldToplevel } from 'manifold-3d';
 
+import { recognizeCircle } from '../../core/geometry/circle';
 import type { Contour } from '../../core/geometry/contour';
 import type { CsgBody, CsgExtrusion, CsgNode } from '../../core/geometry/csg';
 import { connectMesh, type ConnectedMesh } from '../meshes/topology';
@@ -86,8 +87,13 @@ function createDrillTool(node: CsgNode, evaluation: Evaluation): DrillTool | nul
   if (extrusion.kind !== 'extrude') {
     return null;
   }
+  const { contours } = extrusion;
+  // One circle is a simple counter-clockwise polygon already.
+  const isOneCircle = contours.length === 1 && recognizeCircle(contours[0]) !== null;
   return {
-    polygons: readPolygons(buildProfile(extrusion.contours, evaluation)),
+    polygons: isOneCircle
+      ? [tessellateContour(contours[0], evaluation.tessellation)]
+      : readPolygons(buildProfile(contours, evaluation)),
     height: extrusion.height,
     frame: node.kind === 'transform' ? createToolFrame(node) : MODEL_FRAME,
   };
@@ -116,7 +122,7 @@ function buildMesh(node: CsgNode, evaluation: Evaluation): TriangleMesh {
   const blank = buildSolid({ ...node, operands: node.operands.slice(0, -1) }, evaluation);
   const lastOperand = node.operands[node.operands.length - 1];
   const tool = createDrillTool(lastOperand, evaluation);
-  const drilledMesh = tool && drillThroughHoles(blank.getMesh64(), tool, evaluation.manifold);
+  const drilledMesh = tool && drillThroughHoles(blank.getMesh64(), tool);
   return (
     drilledMesh ??
     readMesh(evaluation.trackHandle(blank.subtract(buildSolid(lastOperand, evaluation))))

@@ -1,28 +1,33 @@
 import {
   clip,
-  closePath,
   concatTransformationMatrix,
   degrees,
   endPath,
   LineJoinStyle,
-  lineTo,
-  moveTo,
+  drawObject,
+  endMarkedContent,
+  PDFHexString,
+  PDFName,
+  PDFOperator,
+  PDFOperatorNames,
   popGraphicsState,
   pushGraphicsState,
   rectangle,
   setLineJoin,
-  setLineWidth,
-  stroke,
+  TextRenderingMode,
   type PDFFont,
+  type PDFImage,
   type PDFPage,
+  type PDFRef,
 } from '@cantoo/pdf-lib';
 
 import { createPolarPoint, type Point } from '../../../core/geometry/point';
 import { MM_PER_INCH } from '../../../core/units';
 import type { Size } from '../../../core/vector/templateLayout';
+import { createCrossStroke, createPolylineStroke } from './strokeOperators';
 
 export const POINTS_PER_MM = 72 / MM_PER_INCH;
-const FONT_SIZE_MM = 3;
+export const FONT_SIZE_MM = 3;
 
 export interface TextOptions {
   /** The share of the text's width that lies before its position: 0, 0.5 or 1. */
@@ -42,33 +47,21 @@ export class PdfPen {
     );
   }
 
-  strokePolyline([start, ...points]: readonly Point[], widthMm: number, closed = false): void {
-    this.page.pushOperators(setLineWidth(widthMm), moveTo(start.x, start.y));
-    for (const { x, y } of points) {
-      this.page.pushOperators(lineTo(x, y));
-    }
-    this.page.pushOperators(...(closed ? [closePath()] : []), stroke());
+  strokePolyline(points: readonly Point[], widthMm: number, closed = false): void {
+    this.page.pushOperators(...createPolylineStroke(points, widthMm, closed));
   }
 
   strokeCross(center: Point, sizeMm: number, widthMm: number): void {
-    for (const angleRad of [0, Math.PI / 2]) {
-      const ends = [-0.5, 0.5].map((share) => createPolarPoint(center, share * sizeMm, angleRad));
-      this.strokePolyline(ends, widthMm);
-    }
+    this.page.pushOperators(...createCrossStroke(center, sizeMm, widthMm));
   }
 
-  /** Sums single characters, because the library measures with kerning and draws without. */
+  /** Draws a form XObject, which any number of pages can share. */
+  drawForm(form: PDFRef): void {
+    this.page.pushOperators(drawObject(this.page.node.newXObject('Form', form)));
+  }
+
   measureText(text: string): number {
-    return [...text].reduce(
-      (width, character) => width + this.font.widthOfTextAtSize(character, FONT_SIZE_MM),
-      0,
-    );
-  }
-
-  /** The font has the glyphs of Windows-1252 only. */
-  canDrawText(text: string): boolean {
-    const codePoints = new Set(this.font.getCharacterSet());
-    return [...text].every((character) => codePoints.has(character.codePointAt(0) ?? 0));
+    return this.font.widthOfTextAtSize(text, FONT_SIZE_MM);
   }
 
   drawText(
@@ -83,6 +76,27 @@ export class PdfPen {
       size: FONT_SIZE_MM,
       rotate: degrees(isVertical ? 90 : 0),
     });
+  }
+
+  /** Draws `image`, a picture of `text`, so that a viewer can search for that text and copy it. */
+  drawTextPicture(image: PDFImage, area: Point & Size, text: string): void {
+    const properties = this.page.doc.context.obj({ ActualText: PDFHexString.fromText(text) });
+    this.page.drawImage(image, area);
+    this.page.pushOperators(
+      PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [
+        PDFName.of('Span'),
+        String(properties),
+      ]),
+    );
+    // A viewer applies `ActualText` only to a span that has a glyph.
+    this.page.drawText('_', {
+      x: area.x,
+      y: area.y,
+      font: this.font,
+      size: FONT_SIZE_MM,
+      renderMode: TextRenderingMode.Invisible,
+    });
+    this.page.pushOperators(endMarkedContent());
   }
 
   /** Runs `draw` clipped to a window at `position`, whose lower left corner has the coordinates `origin`. */

@@ -1,16 +1,16 @@
-import type { Bounds } from '../../../core/geometry/bounds';
+import type { PDFDocument, PDFOperator, PDFRef } from '@cantoo/pdf-lib';
+
+import { computeBounds, type Bounds } from '../../../core/geometry/bounds';
 import { recognizeCircle, type Circle } from '../../../core/geometry/circle';
 import type { Contour } from '../../../core/geometry/contour';
-import { flattenContour } from '../../../core/geometry/flatten';
 import { createPolarPoint, type Point } from '../../../core/geometry/point';
 import { convertToUnit, type LengthUnit } from '../../../core/units';
 import type { PdfPen } from './PdfPen';
+import { createContourStroke, createCrossStroke } from './strokeOperators';
 
 /** The part's edge is the centre of this line. A thinner one drops out on some printers. */
 export const CONTOUR_WIDTH_MM = 0.2;
 export const ANNOTATION_WIDTH_MM = 0.1;
-/** An eighth of a dot at 600 dpi. */
-const CHORD_TOLERANCE_MM = 0.005;
 const DIMENSION_OFFSET_MM = 7;
 const EXTENSION_MM = { start: 1.5, end: 8.5 };
 const LABEL_GAP_MM = 1.2;
@@ -46,7 +46,7 @@ function drawSideDimension(pen: PdfPen, start: Point, end: Point, outwardRad: nu
   });
 }
 
-export function drawOverallDimensions(pen: PdfPen, bounds: Bounds, unit: LengthUnit): void {
+function drawOverallDimensions(pen: PdfPen, bounds: Bounds, unit: LengthUnit): void {
   const { minX, minY, maxX, maxY, width, height } = bounds;
   const topRight = { x: maxX, y: maxY };
   drawSideDimension(pen, { x: minX, y: maxY }, topRight, Math.PI / 2);
@@ -70,18 +70,36 @@ function drawDiameterLabel(pen: PdfPen, { center, radius }: Circle, unit: Length
   pen.drawText(label, { x: center.x, y: center.y + clearanceMm + LABEL_GAP_MM }, { anchor: 0.5 });
 }
 
-/** Draws `contours`, with a centre mark and the diameter of each circle. */
-export function drawContours(pen: PdfPen, contours: readonly Contour[], unit: LengthUnit): void {
-  for (const contour of contours) {
-    const points = flattenContour(contour, { tolerance: CHORD_TOLERANCE_MM });
-    pen.strokePolyline(points, CONTOUR_WIDTH_MM, contour.closed);
-  }
+/** A form is clipped to its box, which must include the lines' width and the centre marks. */
+function embedForm(
+  { context }: PDFDocument,
+  operators: PDFOperator[],
+  { minX, minY, maxX, maxY }: Bounds,
+): PDFRef {
+  const marginMm = CENTER_MARK_SIZE_MM;
+  const box = [minX - marginMm, minY - marginMm, maxX + marginMm, maxY + marginMm];
+  return context.register(context.formXObject(operators, { BBox: box, Resources: {} }));
+}
+
+/** Stores `contours` and their centre marks once, and returns the function that draws the part. */
+export function embedPart(
+  pdf: PDFDocument,
+  contours: readonly Contour[],
+  unit: LengthUnit,
+): (pen: PdfPen) => void {
+  const bounds = computeBounds(contours);
   const circles = contours.map(recognizeCircle).filter((circle) => circle !== null);
-  for (const circle of circles) {
-    const sizeMm = Math.min(CENTER_MARK_SIZE_MM, circle.radius);
-    pen.strokeCross(circle.center, sizeMm, ANNOTATION_WIDTH_MM);
-    if (circles.length <= MAX_DIAMETER_LABEL_COUNT) {
-      drawDiameterLabel(pen, circle, unit);
-    }
-  }
+  const operators = [
+    ...contours.flatMap((contour) => createContourStroke(contour, CONTOUR_WIDTH_MM)),
+    ...circles.flatMap(({ center, radius }) =>
+      createCrossStroke(center, Math.min(CENTER_MARK_SIZE_MM, radius), ANNOTATION_WIDTH_MM),
+    ),
+  ];
+  const form = embedForm(pdf, operators, bounds);
+  const labelledCircles = circles.length <= MAX_DIAMETER_LABEL_COUNT ? circles : [];
+  return (pen) => {
+    pen.drawForm(form);
+    labelledCircles.forEach((circle) => drawDiameterLabel(pen, circle, unit));
+    drawOverallDimensions(pen, bounds, unit);
+  };
 }

@@ -1,4 +1,6 @@
-import { PDFDocument, PrintScaling, StandardFonts } from '@cantoo/pdf-lib';
+import fontkit from '@cantoo/fontkit';
+import { PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
+import fontBytes from '@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf';
 
 import type { PaperSize } from '../../../core/calibration/calibration';
 import { computeBounds } from '../../../core/geometry/bounds';
@@ -16,12 +18,8 @@ import {
 } from '../../../core/vector/templateLayout';
 import { toSingleLine } from '../projectTitle';
 import { APPLICATION_NAME } from '../solid/applicationName';
-import {
-  ANNOTATION_WIDTH_MM,
-  CONTOUR_WIDTH_MM,
-  drawContours,
-  drawOverallDimensions,
-} from './drawPart';
+import { ANNOTATION_WIDTH_MM, CONTOUR_WIDTH_MM, embedPart } from './drawPart';
+import { embedTitle } from './embedTitle';
 import { PdfPen, POINTS_PER_MM } from './PdfPen';
 
 const CHECK_BAR = { lengthMm: 100, tickSpacingMm: 10, tickHeightMm: 1.5, endHeightMm: 3 };
@@ -30,7 +28,6 @@ const CHECK_BAR_LABELS: Readonly<Record<LengthUnit, string>> = {
   in: '100 mm = 3.937 in',
 };
 const CAPTION_RISE_MM = 5;
-const MAX_TITLE_WIDTH_MM = 80;
 const REGISTRATION_MARK_SIZE_MM = 7;
 const TILE_POSITION = { x: PAGE_MARGIN_MM, y: PAGE_MARGIN_MM + FOOTER_HEIGHT_MM };
 
@@ -74,27 +71,13 @@ function drawCheckBar(pen: PdfPen, unit: LengthUnit): void {
   pen.drawText(CHECK_BAR_LABELS[unit], getPoint(lengthMm / 2, CAPTION_RISE_MM), { anchor: 0.5 });
 }
 
-function shortenTitle(pen: PdfPen, title: string): string {
-  const characters = [...title];
-  let text = title;
-  while (pen.measureText(text) > MAX_TITLE_WIDTH_MM) {
-    characters.pop();
-    text = `${characters.join('')}…`;
-  }
-  return text;
-}
-
 /** The page holds only figures and symbols, so that it reads the same in every language. */
-function drawCaption(pen: PdfPen, layout: TemplateLayout, tile: Tile, title: string): void {
+function drawCaption(pen: PdfPen, layout: TemplateLayout, tile: Tile): void {
   const { page, columnCount, rowCount } = layout;
   const x = page.width - PAGE_MARGIN_MM;
   const position = `x ${tile.columnIndex + 1}/${columnCount}   y ${tile.rowIndex + 1}/${rowCount}`;
   const caption = countPages(layout) > 1 ? `${position}   1:1 (100%)` : '1:1 (100%)';
   pen.drawText(caption, { x, y: PAGE_MARGIN_MM }, { anchor: 1 });
-  if (pen.canDrawText(title)) {
-    const titlePosition = { x, y: PAGE_MARGIN_MM + CAPTION_RISE_MM };
-    pen.drawText(shortenTitle(pen, title), titlePosition, { anchor: 1 });
-  }
 }
 
 /** Draws the line to trim along, and marks that coincide with those of the neighbouring pages. */
@@ -113,15 +96,14 @@ function drawRegistration(pen: PdfPen, { tile }: TemplateLayout): void {
 }
 
 /**
- * Returns a PDF of `contours` at a scale of 1:1, on as many pages as they need. `title` is always
- * the document's title, and is printed when the font has its characters.
+ * Returns a PDF of `contours` at a scale of 1:1, on as many pages as they need. `title` is the
+ * document's title, and is printed on each page.
  */
 export async function encodeTemplate(
   contours: readonly Contour[],
   { unit, paperSize, title }: TemplateOptions,
 ): Promise<Uint8Array> {
-  const bounds = computeBounds(contours);
-  const layout = layoutTemplate(bounds, paperSize);
+  const layout = layoutTemplate(computeBounds(contours), paperSize);
   const pageCount = countPages(layout);
   if (pageCount > MAX_TEMPLATE_PAGE_COUNT) {
     throw new RangeError(
@@ -133,19 +115,20 @@ export async function encodeTemplate(
   pdf.setTitle(singleLineTitle);
   pdf.setCreator(APPLICATION_NAME);
   pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  pdf.registerFontkit(fontkit);
+  const font = await pdf.embedFont(fontBytes, { subset: true });
+  const drawPart = embedPart(pdf, contours, unit);
+  const drawTitle = await embedTitle(pdf, font, singleLineTitle);
   const { width, height } = layout.page;
   for (const tile of listTiles(layout)) {
     const pen = new PdfPen(pdf.addPage([width * POINTS_PER_MM, height * POINTS_PER_MM]), font);
-    pen.drawInWindow(TILE_POSITION, layout.tile, tile.origin, () => {
-      drawContours(pen, contours, unit);
-      drawOverallDimensions(pen, bounds, unit);
-    });
+    pen.drawInWindow(TILE_POSITION, layout.tile, tile.origin, () => drawPart(pen));
     if (pageCount > 1) {
       drawRegistration(pen, layout);
     }
     drawCheckBar(pen, unit);
-    drawCaption(pen, layout, tile, singleLineTitle);
+    drawCaption(pen, layout, tile);
+    drawTitle(pen, { x: width - PAGE_MARGIN_MM, y: PAGE_MARGIN_MM + CAPTION_RISE_MM });
   }
   return pdf.save();
 }

@@ -1,18 +1,19 @@
-import type { ManifoldToplevel, Mesh64, Vec2 } from 'manifold-3d';
+import type { Mesh64 } from 'manifold-3d';
 
 import { computeSignedArea } from '../../../core/geometry/area';
 import { computePointBounds } from '../../../core/geometry/bounds';
 import { createPolygon } from '../../../core/geometry/contour';
 import { containsPoint } from '../../../core/geometry/nesting';
-import type { Point } from '../../../core/geometry/point';
 import { getVector3, type Vector3 } from '../../../core/geometry/vector3';
 import { removeUnusedVertices, type TriangleMesh } from '../../meshes/TriangleMesh';
+import type { Polygon } from '../polygon';
+import { triangulatePolygons } from '../triangulatePolygons';
 import { findPlanarFaces, traceBoundary, type PlanarFace } from './planarFaces';
 import { mapFromToolFrame, mapToToolFrame, type ToolFrame } from './toolFrame';
 
 /** An extrusion of disjoint polygons from z = 0 to `height` in `frame`. */
 export interface DrillTool {
-  readonly polygons: readonly (readonly Point[])[];
+  readonly polygons: readonly Polygon[];
   readonly height: number;
   readonly frame: ToolFrame;
 }
@@ -74,21 +75,22 @@ function appendHoleWall(
   }
 }
 
+/** Returns false when the face cannot be triangulated. */
 function appendFace(
   indices: number[],
   { loops, isExit }: BoundedFace,
   points: readonly Vector3[],
-  { triangulate }: ManifoldToplevel,
-): void {
-  // An entry face is mirrored, so that its outline is counter-clockwise too.
+): boolean {
+  // An entry face is mirrored, so that its triangles face the other way.
   const xSign = isExit ? 1 : -1;
-  const polygons = loops.map((loop) =>
-    loop.map((index): Vec2 => [xSign * points[index][0], points[index][1]]),
+  const region = triangulatePolygons(
+    loops.map((loop) =>
+      loop.map((index) => ({ x: xSign * points[index][0], y: points[index][1] })),
+    ),
   );
   const vertexIndices = loops.flat();
-  for (const [first, second, third] of triangulate(polygons)) {
-    indices.push(vertexIndices[first], vertexIndices[second], vertexIndices[third]);
-  }
+  region?.corners.forEach((corner) => indices.push(vertexIndices[corner]));
+  return region !== null;
 }
 
 /**
@@ -98,7 +100,6 @@ function appendFace(
 export function drillThroughHoles(
   { vertProperties, triVerts }: Mesh64,
   tool: DrillTool,
-  manifold: ManifoldToplevel,
 ): TriangleMesh | null {
   const points = mapToToolFrame(tool.frame, vertProperties);
   const faces = findBoundedFaces(points, triVerts, tool);
@@ -133,7 +134,9 @@ export function drillThroughHoles(
   });
 
   const piercedFaces = [...new Set(facesByHole.flat())];
-  piercedFaces.forEach((face) => appendFace(indices, face, points, manifold));
+  if (!piercedFaces.every((face) => appendFace(indices, face, points))) {
+    return null;
+  }
   const replacedTriangles = new Set(piercedFaces.flatMap(({ triangles }) => triangles));
   for (let triangle = 0; triangle < triVerts.length / 3; triangle++) {
     if (!replacedTriangles.has(triangle)) {
