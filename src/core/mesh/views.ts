@@ -1,4 +1,5 @@
 import type { Photo, Reference } from '../calibration/calibration';
+import type { Matrix3 } from '../geometry/matrix3';
 import type { PartGuide } from '../vector/partGuide';
 
 /** In display order. A project has each at most once. */
@@ -22,6 +23,11 @@ export interface View {
   readonly quarterTurnCount: QuarterTurnCount;
   /** The part's rough outline, once Smart cut-out has found it. */
   readonly guide?: PartGuide;
+  /**
+   * The scale that the user typed on the front view's outline, as the map from the photo to that
+   * outline in millimetres. It takes precedence over `reference`.
+   */
+  readonly typedImageToDrawing?: Matrix3;
 }
 
 /** Overall sizes that the user typed, in the model's unit. Null leaves a size to the photos. */

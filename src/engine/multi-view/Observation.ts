@@ -22,6 +22,8 @@ export interface TableOutline {
   readonly cameraHeight: number;
   /** True when that unit is the millimetre. Otherwise it is one pixel of this photo. */
   readonly isCalibrated: boolean;
+  /** Millimetres for each unit of `contours`, when the user typed the outline's scale. */
+  readonly typedScale?: number;
 }
 
 /** A table outline in the axes of its view's plane. */
@@ -49,7 +51,7 @@ function computeLineRotation(outline: Contour, size: number): number {
 
 /** Straightens `outline`, turns it as the user asked, and mirrors it when the view is an opposite one. */
 export function createObservation(
-  { contours, cameraHeight, isCalibrated }: TableOutline,
+  { contours, ...measurement }: TableOutline,
   label: ViewLabel,
   quarterTurnCount: QuarterTurnCount,
 ): Observation {
@@ -67,5 +69,5 @@ export function createObservation(
       tolerance: RELATIVE_FLATTENING_TOLERANCE * size,
     }),
   );
-  return { label, silhouette, cameraHeight, isCalibrated };
+  return { ...measurement, label, silhouette };
 }

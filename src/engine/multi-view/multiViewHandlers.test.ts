@@ -3,15 +3,19 @@ import { readFile } from 'node:fs/promises';
 import { expect, test, vi } from 'vitest';
 
 import { createNodeContext } from '../../../scripts/engine/createNodeContext';
+import { NO_REFERENCE } from '../../core/calibration/calibration';
+import { createScaling } from '../../core/geometry/matrix3';
 import { UNMEASURED_SIZE, type View, type ViewLabel } from '../../core/mesh/views';
 import type { CallContext } from '../CallContext';
 import { encodePng } from '../formats/imageEncoders';
 import { createEngineHandlers } from '../handlers';
 import { EngineError } from '../protocol/EngineError';
+import type { Reconstruction } from '../protocol/meshApi';
 
 const [WIDTH_PX, HEIGHT_PX] = [1008, 756];
 /** Of the stepped block in the photos. */
 const SIZE_MM = [60, 40, 36];
+const FRONT_WIDTH_PX = 224;
 
 function createView(label: ViewLabel, path = `test/fixtures/multi-view/${label}.jpg`): View {
   const photo = { path, widthPx: WIDTH_PX, heightPx: HEIGHT_PX, focalLength35Mm: 52 };
@@ -26,6 +30,14 @@ async function reconstructViews(views: readonly View[], overrides: Partial<CallC
     { views, measuredSize: UNMEASURED_SIZE },
     createNodeContext(overrides),
   );
+}
+
+/** Returns the largest relative error of `result` against the block, scaled by `factor`. */
+function measureSizeError(result: Reconstruction, factor = 1): number {
+  const errors = SIZE_MM.map((length, axis) =>
+    result.status === 'built' ? Math.abs(result.sizeMm[axis] / (factor * length) - 1) : Infinity,
+  );
+  return Math.max(...errors);
 }
 
 /** Returns the status of a left view that shows a dark disc of `radiusPx` at `centerXPx`. */
@@ -45,10 +57,7 @@ async function getDiscStatus(centerXPx: number, radiusPx: number) {
 test('three photos give the size of the part within 2.5%', async () => {
   const result = await reconstructViews(VIEWS);
 
-  const errors = SIZE_MM.map((length, axis) =>
-    result.status === 'built' ? Math.abs(result.sizeMm[axis] / length - 1) : Infinity,
-  );
-  expect(Math.max(...errors)).toBeLessThan(0.025);
+  expect(measureSizeError(result)).toBeLessThan(0.025);
 });
 
 test('a repeat call reads no photo', async () => {
@@ -66,6 +75,27 @@ test('a front view without a reference gives an uncalibrated solid', async () =>
   const result = await reconstructViews([{ ...front, reference: { method: 'none' } }, ...others]);
 
   expect(result).toMatchObject({ status: 'built', isCalibrated: false });
+});
+
+test('a card beside a skipped front view does not distort the proportions', async () => {
+  const [front, ...others] = VIEWS;
+
+  const result = await reconstructViews([{ ...front, reference: NO_REFERENCE }, ...others]);
+
+  const pxPerMm = result.status === 'built' ? result.sizeMm[0] / SIZE_MM[0] : NaN;
+  expect(measureSizeError(result, pxPerMm)).toBeLessThan(0.025);
+});
+
+test.each([
+  { name: 'a card', reference: null },
+  { name: 'no reference', reference: NO_REFERENCE },
+])('a typed scale on a front view with $name sets every size', async ({ reference }) => {
+  const [front, ...others] = VIEWS;
+  const typedImageToDrawing = createScaling((2 * SIZE_MM[0]) / FRONT_WIDTH_PX);
+
+  const result = await reconstructViews([{ ...front, reference, typedImageToDrawing }, ...others]);
+
+  expect(measureSizeError(result, 2)).toBeLessThan(0.025);
 });
 
 test('a blank photo has no outline', async () => {

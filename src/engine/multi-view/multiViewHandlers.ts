@@ -23,7 +23,12 @@ export function createMultiViewHandlers(services: VisionServices): Handlers<Mult
           reportProgress: (fraction) =>
             context.reportProgress((TRACED_PROGRESS * (index + fraction)) / views.length),
         };
-        const key = JSON.stringify([view.photo, view.reference, view.guide]);
+        const key = JSON.stringify([
+          view.photo,
+          view.reference,
+          view.guide,
+          view.typedImageToDrawing,
+        ]);
         const cached = tracesByLabel.get(view.label);
         const trace =
           cached?.key === key ? cached.trace : await traceView(view, services, viewContext);

@@ -1,3 +1,4 @@
+import { computePointBounds } from '../../core/geometry/bounds';
 import { recognizeCircle } from '../../core/geometry/circle';
 import { getBoundsSize3 } from '../../core/geometry/vector3';
 import type {
@@ -70,15 +71,34 @@ function applyMeasuredSize(
   );
 }
 
+/**
+ * Scales `estimate` uniformly to the width that the typed scale gives the front outline. The typed
+ * length already excludes the parallax, which must not be corrected twice.
+ */
+function applyTypedScale(estimate: ShapeEstimate, front: Observation): ShapeEstimate {
+  if (front.typedScale === undefined) {
+    return estimate;
+  }
+  const widthMm = front.typedScale * computePointBounds(front.silhouette[0]).width;
+  const factor = widthMm / estimate.size[0];
+  return { ...estimate, size: estimate.size.map((length) => factor * length) };
+}
+
+/** Returns the measured depth in the unit of `front`, or 0 without one. */
+function getAssumedDepth({ depthMm }: MeasuredSize, { typedScale = 1 }: Observation): number {
+  return (depthMm ?? 0) / typedScale;
+}
+
 async function buildFromObservations(
   observations: readonly Observation[],
+  front: Observation,
   measuredSize: MeasuredSize,
 ): Promise<BuiltSolid | null> {
-  const estimate = estimateShape(observations, measuredSize.depthMm ?? 0);
+  const estimate = estimateShape(observations, getAssumedDepth(measuredSize, front));
   if (!estimate) {
     return null;
   }
-  const size = applyMeasuredSize(estimate, measuredSize);
+  const size = applyMeasuredSize(applyTypedScale(estimate, front), measuredSize);
   return buildSolid(fitProfiles(estimate.silhouettes, size), size);
 }
 
@@ -95,12 +115,12 @@ export async function reconstructSolid(
   if (!front) {
     return { status: 'frontNeeded', viewStatuses: describeViews(views, observations) };
   }
-  const used = selectConsistentViews(observations, measuredSize.depthMm ?? 0);
+  const used = selectConsistentViews(observations, getAssumedDepth(measuredSize, front));
   const viewStatuses = describeViews(views, used);
   if (!showsDepth(used) && measuredSize.depthMm === null) {
     return { status: showsDepth(observations) ? 'noOverlap' : 'depthNeeded', viewStatuses };
   }
-  const solid = await buildFromObservations(used, measuredSize);
+  const solid = await buildFromObservations(used, front, measuredSize);
   if (!solid) {
     return { status: 'noOverlap', viewStatuses };
   }
@@ -109,6 +129,6 @@ export async function reconstructSolid(
     viewStatuses,
     bodies: solid.bodies,
     sizeMm: getBoundsSize3(solid.metrics.bounds),
-    isCalibrated: front.isCalibrated,
+    isCalibrated: front.isCalibrated || front.typedScale !== undefined,
   };
 }

@@ -4,6 +4,7 @@ import { computeSignedArea } from '../../core/geometry/area';
 import { computeBounds } from '../../core/geometry/bounds';
 import type { Contour } from '../../core/geometry/contour';
 import {
+  createScaling,
   invertMatrix,
   mapImageToDrawing,
   multiplyMatrices,
@@ -14,7 +15,7 @@ import type { RetakeReason, View } from '../../core/mesh/views';
 import { DEFAULT_TRACE_SETTINGS, type TraceSettings } from '../../core/vector/traceSettings';
 import type { CallContext, Handlers } from '../CallContext';
 import type { PhotoCache } from '../photos/PhotoCache';
-import { EngineError } from '../protocol/EngineError';
+import { isPhotoError } from '../protocol/EngineError';
 import type { ReferenceApi } from '../protocol/referenceApi';
 import type { TraceApi } from '../protocol/traceApi';
 import { loadManifold } from '../solids/manifoldModule';
@@ -52,12 +53,20 @@ function isCutOff(outline: Contour, tableToImage: Matrix3, { widthPx, heightPx }
   return clearancePx < BORDER_FRACTION * Math.max(widthPx, heightPx);
 }
 
+/** Returns the mean factor by which the homography `matrix` scales the lengths of `outline`. */
+function measureScale(outline: Contour, matrix: Matrix3): number {
+  const areaRatio =
+    computeSignedArea(transformContour(outline, matrix)) / computeSignedArea(outline);
+  return Math.sqrt(Math.abs(areaRatio));
+}
+
 async function traceWithReference(
-  { photo, guide }: View,
+  view: View,
   reference: Reference,
   { photoCache, handlers }: VisionServices,
   context: CallContext,
 ): Promise<ViewTrace> {
+  const { photo, guide, typedImageToDrawing } = view;
   // Without a thickness no wall is removed, so the trace is the whole silhouette.
   const { contours, summary } = await handlers.traceOutlines(
     {
@@ -84,9 +93,20 @@ async function traceWithReference(
   if (part.length === 0 || isSpeck(part[0], tableToImage, photo)) {
     return 'noOutline';
   }
-  return summary.touchesBorder && isCutOff(part[0], tableToImage, photo)
-    ? 'outlineCutOff'
-    : { contours: part, cameraHeight: camera.heightMm, isCalibrated: measuredCamera !== null };
+  if (summary.touchesBorder && isCutOff(part[0], tableToImage, photo)) {
+    return 'outlineCutOff';
+  }
+  // Skip on the front view chooses pixels, also where a detected card has helped the trace.
+  const isSkipped = view.label === 'front' && view.reference?.method === 'none';
+  const unitScale = isSkipped ? measureScale(part[0], tableToImage) : 1;
+  return {
+    contours: part.map((contour) => transformContour(contour, createScaling(unitScale))),
+    cameraHeight: unitScale * camera.heightMm,
+    isCalibrated: measuredCamera !== null && !isSkipped,
+    typedScale:
+      typedImageToDrawing &&
+      measureScale(part[0], multiplyMatrices(typedImageToDrawing, tableToImage)) / unitScale,
+  };
 }
 
 async function traceWithDetectedCard(
@@ -107,18 +127,15 @@ export async function traceView(
   services: VisionServices,
   context: CallContext,
 ): Promise<ViewTrace> {
-  const { label, reference } = view;
-  // Skip on the front view chooses pixels. In another view, a card that is there still helps.
-  const isStated = reference !== null && (label === 'front' || reference.method !== 'none');
+  const { reference } = view;
+  // A card that stays in the traced area shifts the threshold, which lets shadows into the outline.
+  const isStated = reference !== null && reference.method !== 'none';
   try {
     return await (isStated
       ? traceWithReference(view, reference, services, context)
       : traceWithDetectedCard(view, services, context));
   } catch (error) {
-    if (
-      error instanceof EngineError &&
-      (error.code === 'fileUnreadable' || error.code.startsWith('image'))
-    ) {
+    if (isPhotoError(error)) {
       return 'photoUnreadable';
     }
     throw error;

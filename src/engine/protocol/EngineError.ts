@@ -43,3 +43,11 @@ export class EngineError extends Error {
 export function hasEngineErrorCode(error: unknown, code: EngineErrorCode): boolean {
   return error instanceof EngineError && error.code === code;
 }
+
+/** Returns whether `error` means that a stored photo is missing or cannot be decoded. */
+export function isPhotoError(error: unknown): boolean {
+  return (
+    error instanceof EngineError &&
+    (error.code === 'fileUnreadable' || error.code.startsWith('image'))
+  );
+}

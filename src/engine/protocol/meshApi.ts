@@ -25,7 +25,7 @@ export type Reconstruction = { readonly viewStatuses: ViewStatuses } & (
       readonly bodies: readonly CsgBody[];
       /** Width, depth and height. */
       readonly sizeMm: Vector3;
-      /** False when the front view has no reference, so that lengths are pixels. */
+      /** False when the front view has no reference and no typed scale, so that lengths are pixels. */
       readonly isCalibrated: boolean;
     }
   | { readonly status: ReconstructionFailure }
