@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Focus from 'lucide-react-native/icons/focus';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Redo2 from 'lucide-react-native/icons/redo-2';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +19,8 @@ interface CanvasToolbarProps {
     readonly onRedo: () => void;
   };
   readonly photoToggle?: { readonly isOn: boolean; readonly onToggle: () => void };
+  /** Opens the buttons that turn, move and zoom a 3D view. */
+  readonly viewToggle?: { readonly isOn: boolean; readonly onToggle: () => void };
   readonly onZoomToFit: () => void;
   /** The scale bar or legend between the two button groups. */
   readonly children?: ReactNode;
@@ -26,6 +29,7 @@ interface CanvasToolbarProps {
 export function CanvasToolbar({
   history,
   photoToggle,
+  viewToggle,
   onZoomToFit,
   children,
 }: CanvasToolbarProps): ReactNode {
@@ -66,6 +70,15 @@ export function CanvasToolbar({
             accessibilityLabel={t`Show photo`}
             onPress={photoToggle.onToggle}
             isSelected={photoToggle.isOn}
+          />
+        )}
+        {viewToggle && (
+          <IconButton
+            variant="plain"
+            icon={Rotate3d}
+            accessibilityLabel={t`View controls`}
+            onPress={viewToggle.onToggle}
+            isSelected={viewToggle.isOn}
           />
         )}
         <IconButton

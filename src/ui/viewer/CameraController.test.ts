@@ -122,3 +122,16 @@ test('zoom to fit returns to the first view', () => {
 
   expect(controller.getCamera()).toEqual(firstCamera);
 });
+
+test('a step during the animation of another adds to it in full', () => {
+  const controller = createController();
+  const startX = projectPoint(controller, CORNER).x;
+  const panRight = (): void => controller.panBy({ x: 40, y: 0 });
+  controller.animateStep(panRight);
+  jest.advanceTimersByTime(ANIMATION_MS / 10);
+
+  controller.animateStep(panRight);
+  jest.advanceTimersByTime(ANIMATION_MS);
+
+  expect(projectPoint(controller, CORNER).x).toBeCloseTo(startX + 80);
+});

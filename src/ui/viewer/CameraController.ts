@@ -73,10 +73,24 @@ export class CameraController {
 
   readonly zoomToFit = (): void => {
     if (this.framing) {
-      this.isFitted = true;
-      this.animateToFit(this.framing, this.framing.homeAngles);
+      this.fitFromAngles(this.framing.homeAngles);
     }
   };
+
+  fitFromAngles(angles: CameraAngles): void {
+    if (this.framing) {
+      this.isFitted = true;
+      this.animateToFit(this.framing, angles);
+    }
+  }
+
+  /** Eases into the result of `move`. It continues from where a running animation would end. */
+  animateStep(move: () => void): void {
+    const startCamera = this.getCamera();
+    this.animation = null;
+    move();
+    this.animation = startCamera && { startCamera, startMs: Date.now() };
+  }
 
   orbitBy(change: ScreenPoint): void {
     this.moveCamera((camera) => orbitCamera(camera, change));
@@ -87,13 +101,19 @@ export class CameraController {
     this.moveCamera((camera) => panCamera(camera, change));
   }
 
-  zoomBy(factor: number, focus: ScreenPoint): void {
+  /** Without a `focus`, the middle of the framed area stays in place. */
+  zoomBy(factor: number, focus = this.getAreaCenter()): void {
     this.isFitted = false;
     this.moveCamera((camera) => {
       const zoom = camera.focalLength / this.fittedFocalLength;
       const nextZoom = clampValue(zoom * factor, MIN_ZOOM, MAX_ZOOM);
       return zoomCamera(camera, nextZoom / zoom, focus);
     });
+  }
+
+  private getAreaCenter(): ScreenPoint {
+    const { x = 0, y = 0, width = 0, height = 0 } = this.framing?.area ?? {};
+    return { x: x + width / 2, y: y + height / 2 };
   }
 
   private animateToFit(framing: Framing, angles: CameraAngles): void {

@@ -16,7 +16,9 @@ export class RenderLoop {
   private renderer: SolidRenderer | null = null;
   private content: { readonly scene: SolidScene; readonly onFrame: FrameListener } | null = null;
   private frameId: number | null = null;
-  private repairStartMs = 0;
+  private repairTimeoutId?: ReturnType<typeof setTimeout>;
+  /** Null while the repaired faces are fully opaque, which needs no further frame. */
+  private repairFadeStartMs: number | null = null;
   /** iOS stops expo-gl's thread while the app is not active, and a blocking call would hang. */
   private isPaused = true;
 
@@ -35,6 +37,7 @@ export class RenderLoop {
     return () => {
       removeCameraListener();
       subscription.remove();
+      clearTimeout(this.repairTimeoutId);
       this.setPaused(true);
     };
   }
@@ -48,8 +51,11 @@ export class RenderLoop {
   };
 
   setScene(scene: SolidScene, onFrame: FrameListener): void {
-    if (scene.repairedTriangles !== this.content?.scene.repairedTriangles) {
-      this.repairStartMs = Date.now();
+    if (
+      scene.repairedTriangles &&
+      scene.repairedTriangles !== this.content?.scene.repairedTriangles
+    ) {
+      this.startRepairHighlight();
     }
     this.content = { scene, onFrame };
     this.requestFrame();
@@ -70,9 +76,18 @@ export class RenderLoop {
     this.requestFrame();
   }
 
-  private computeRepairOpacity({ repairedTriangles }: SolidScene): number {
-    const endMs = this.repairStartMs + duration.repairHighlight + duration.repairFade;
-    return repairedTriangles ? Math.min(1, (endMs - Date.now()) / duration.repairFade) : 0;
+  private startRepairHighlight(): void {
+    clearTimeout(this.repairTimeoutId);
+    this.repairFadeStartMs = null;
+    this.repairTimeoutId = setTimeout(() => {
+      this.repairFadeStartMs = Date.now();
+      this.requestFrame();
+    }, duration.repairHighlight);
+  }
+
+  private computeRepairOpacity(): number {
+    const fadeMs = this.repairFadeStartMs === null ? 0 : Date.now() - this.repairFadeStartMs;
+    return 1 - fadeMs / duration.repairFade;
   }
 
   private drawFrame(): void {
@@ -81,9 +96,10 @@ export class RenderLoop {
     if (!gl || !content || gl.isContextLost()) {
       return;
     }
-    const repairOpacity = this.computeRepairOpacity(content.scene);
+    const repairOpacity = this.computeRepairOpacity();
+    const isFading = this.repairFadeStartMs !== null && repairOpacity > 0;
     // Read before the camera, so that the last frame of an animation shows its end.
-    const isAnimating = this.camera.isAnimating() || repairOpacity > 0;
+    const isAnimating = this.camera.isAnimating() || isFading;
     const camera = this.camera.getCamera();
     try {
       this.renderer ??= new SolidRenderer(gl);

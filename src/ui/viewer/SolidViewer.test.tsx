@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 import { Profiler } from 'react';
+import type { AccessibilityActionInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { fireGesture, waitForUiRuntime } from '../../../test/support/canvasGestures';
@@ -89,6 +90,17 @@ test('two fingers pan without turning the model', async () => {
   await dragFingers(2);
 
   expect(camera.getCamera()).toEqual({ ...before, screenX: Number(before?.screenX) + 40 });
+});
+
+test('a screen reader turns the model with an action', async () => {
+  const { camera } = await renderViewer();
+  const viewer = screen.getByLabelText('Cube');
+  const actions: AccessibilityActionInfo[] = viewer.props.accessibilityActions;
+  const actionName = actions.find(({ label }) => label === 'Turn up')?.name;
+
+  fireEvent(viewer, 'accessibilityAction', { nativeEvent: { actionName } });
+
+  expect(camera.getCamera()?.elevationRad).toBeCloseTo(0);
 });
 
 test('a context that replaces a lost one receives the mesh', async () => {

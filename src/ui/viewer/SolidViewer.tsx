@@ -15,6 +15,7 @@ import { InlineNotice } from '../components/InlineNotice';
 import { LoadingState } from '../components/LoadingState';
 import type { PanelInsets } from '../components/ToolPanel';
 import { useLayout, useTheme } from '../theme';
+import { VIEWER_ACTIONS } from './cameraCommands';
 import type { CameraController } from './CameraController';
 import { createOrbitGesture } from './createOrbitGesture';
 import { listFramedPoints, projectDimensions, type ModelDimension } from './projectDimensions';
@@ -118,6 +119,13 @@ export function SolidViewer({
           accessible
           role="img"
           accessibilityLabel={accessibilityLabel}
+          accessibilityActions={VIEWER_ACTIONS.map(({ name, label }) => ({
+            name,
+            label: t(label),
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            VIEWER_ACTIONS.find(({ name }) => name === nativeEvent.actionName)?.runCommand(camera)
+          }
           style={StyleSheet.absoluteFill}
         >
           {surface}

@@ -18,7 +18,7 @@ import type { DisplayMesh } from '../../core/rendering/displayMesh';
 import type { ScreenPoint } from '../canvas/viewTransform';
 
 /** A drag across a phone turns the model by about half a revolution. */
-const ORBIT_RAD_PER_PT = 0.009;
+export const ORBIT_RAD_PER_PT = 0.009;
 const MAX_ELEVATION_RAD = Math.PI / 2;
 
 /** What zoom to fit shows, and where. */

@@ -50,6 +50,14 @@ export class ShaderProgram {
     }
   }
 
+  /** Points each sampler in `unitsByName` at its texture unit. The others read unit 0. */
+  assignTextureUnits(unitsByName: Readonly<Record<string, number>>): void {
+    this.gl.useProgram(this.program);
+    for (const [name, unit] of Object.entries(unitsByName)) {
+      this.gl.uniform1i(this.getLocation(name), unit);
+    }
+  }
+
   private attachShader(type: GLenum, source: string): WebGLShader {
     const shader = this.gl.createShader(type);
     if (!shader) {

@@ -1,3 +1,9 @@
+import {
+  computeBoundingRadius,
+  getBoundsCenter3,
+  type Bounds3,
+} from '../../../core/geometry/vector3';
+import { computeShadowRegion } from './computeShadowRegion';
 import { BLUR_SHADER, FLATTEN_SHADER, SHADOW_TEXTURE_SIZE } from './groundShaders';
 import { ShaderProgram, type UniformValue } from './ShaderProgram';
 import type { QuadArray, TriangleArray } from './vertexArrays';
@@ -38,23 +44,40 @@ export class ShadowTexture {
     this.intermediate = createRenderTarget(gl);
   }
 
-  /** Leaves the result bound to texture unit 0. Changes the framebuffer, viewport and blending. */
-  renderShadows(faces: TriangleArray, placement: Record<'center' | 'radius', UniformValue>): void {
+  /** Leaves the result bound to texture unit 0. Changes the framebuffer and the viewport. */
+  renderShadows(faces: TriangleArray, bounds: Bounds3): void {
     const { gl } = this;
     gl.viewport(0, 0, SHADOW_TEXTURE_SIZE, SHADOW_TEXTURE_SIZE);
-    gl.disable(gl.CULL_FACE);
-    gl.blendFunc(gl.ONE, gl.ONE);
-    gl.bindFramebuffer(gl.FRAMEBUFFER, this.result.framebuffer);
     gl.clearColor(0, 0, 0, 0);
-    gl.clear(gl.COLOR_BUFFER_BIT);
-    for (const isCast of [1, 0]) {
-      this.flattenProgram.bindProgram({ ...placement, isCast });
-      faces.drawArray();
-    }
-    gl.blendFunc(gl.ONE, gl.ZERO);
+    this.clearTarget(this.intermediate);
+    this.clearTarget(this.result);
+    this.flattenFaces(faces, bounds);
+    // The shadows cover about a fifth of the texture, and the rest stays cleared.
+    const { x, y, width, height } = computeShadowRegion(bounds);
+    gl.enable(gl.SCISSOR_TEST);
+    gl.scissor(x, y, width, height);
     this.blurTexture(this.result, this.intermediate, [1, 0]);
     this.blurTexture(this.intermediate, this.result, [0, 1]);
+    gl.disable(gl.SCISSOR_TEST);
     gl.bindTexture(gl.TEXTURE_2D, this.result.texture);
+  }
+
+  private clearTarget({ framebuffer }: RenderTarget): void {
+    this.gl.bindFramebuffer(this.gl.FRAMEBUFFER, framebuffer);
+    this.gl.clear(this.gl.COLOR_BUFFER_BIT);
+  }
+
+  private flattenFaces(faces: TriangleArray, bounds: Bounds3): void {
+    const { gl } = this;
+    const [centerX, centerY] = getBoundsCenter3(bounds);
+    const center = [centerX, centerY, bounds.min[2]];
+    gl.enable(gl.BLEND);
+    gl.blendFunc(gl.ONE, gl.ONE);
+    for (const isCast of [1, 0]) {
+      this.flattenProgram.bindProgram({ center, radius: computeBoundingRadius(bounds), isCast });
+      faces.drawArray();
+    }
+    gl.disable(gl.BLEND);
   }
 
   private blurTexture(source: RenderTarget, target: RenderTarget, direction: UniformValue): void {

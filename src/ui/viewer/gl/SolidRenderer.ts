@@ -16,12 +16,13 @@ import {
   SOLID_PALETTES,
 } from '../../../core/rendering/solidShading';
 import type { SolidScene } from '../SolidScene';
+import { EDGE_TEXTURE_UNITS, EdgeList } from './EdgeList';
 import { EDGE_SHADER } from './edgeShader';
 import { FACE_SHADER } from './faceShader';
 import { GROUND_SHADER } from './groundShaders';
 import { convertColor, ShaderProgram, type UniformValue } from './ShaderProgram';
 import { ShadowTexture } from './ShadowTexture';
-import { EdgeArray, QuadArray, TriangleArray } from './vertexArrays';
+import { QuadArray, TriangleArray } from './vertexArrays';
 
 /** Faces recede by their depth slope over this many points, which uncovers an edge's full width. */
 const FACE_OFFSET_PT = 0.8;
@@ -34,7 +35,7 @@ const SHADOW_FADE_ELEVATION_RAD = 0.15;
 type Uniforms = Readonly<Record<string, UniformValue>>;
 
 /** The vertex array of one piece of data, which is uploaded again when that data changes. */
-class UploadedArray<Data, Uploaded extends QuadArray | TriangleArray> {
+class UploadedArray<Data, Uploaded extends EdgeList | TriangleArray> {
   private current: { readonly data: Data; readonly array: Uploaded } | null = null;
 
   constructor(private readonly uploadData: (data: Data) => Uploaded) {}
@@ -66,13 +67,13 @@ export class SolidRenderer {
     (mesh: DisplayMesh) => new TriangleArray(this.gl, mesh),
   );
   private readonly creases = new UploadedArray(
-    (mesh: DisplayMesh) => new EdgeArray(this.gl, mesh.creaseEdges),
+    (mesh: DisplayMesh) => new EdgeList(this.gl, mesh.creaseEdges),
   );
   private readonly silhouettes = new UploadedArray(
-    (mesh: DisplayMesh) => new EdgeArray(this.gl, mesh.smoothEdges, mesh.smoothEdgeNormals),
+    (mesh: DisplayMesh) => new EdgeList(this.gl, mesh.smoothEdges, mesh.smoothEdgeNormals),
   );
   private readonly openEdges = new UploadedArray(
-    (points: Float32Array) => new EdgeArray(this.gl, points),
+    (points: Float32Array) => new EdgeList(this.gl, points),
   );
   private readonly repairedFaces = new UploadedArray(
     (positions: Float32Array) => new TriangleArray(this.gl, { positions }),
@@ -84,7 +85,7 @@ export class SolidRenderer {
     this.edgeProgram = new ShaderProgram(gl, EDGE_SHADER);
     this.quad = new QuadArray(gl);
     this.shadows = new ShadowTexture(gl, this.quad);
-    gl.enable(gl.BLEND);
+    this.edgeProgram.assignTextureUnits(EDGE_TEXTURE_UNITS);
     gl.enable(gl.POLYGON_OFFSET_FILL);
   }
 
@@ -94,13 +95,12 @@ export class SolidRenderer {
     if (mesh && camera) {
       const uniforms = this.createFrameUniforms(scene, mesh, camera);
       if (mesh !== this.shadowedMesh) {
-        const { center, radius } = uniforms;
-        this.shadows.renderShadows(this.faces.getArray(mesh), { center, radius });
+        this.shadows.renderShadows(this.faces.getArray(mesh), mesh.bounds);
         this.shadowedMesh = mesh;
       }
       this.clearScreen(scene);
-      this.drawGround(scene, camera, uniforms);
       this.drawFaces(scene, mesh, uniforms, repairOpacity);
+      this.drawGround(scene, camera, uniforms);
       this.drawEdges(scene, mesh, uniforms);
     } else {
       this.clearScreen(scene);
@@ -135,6 +135,7 @@ export class SolidRenderer {
     this.groundProgram.bindProgram({
       ...uniforms,
       gridPitch: 10 ** Math.round(Math.log10(camera.radius / GRID_CELLS_PER_RADIUS)),
+      canvasColor: convertColor(COLORS[scheme].canvas),
       gridColor: convertColor(COLORS[scheme].text),
       shadowColor: convertColor(shadow),
       shadowOpacities: [strength * castShadowOpacity, strength * contactShadowOpacity],
@@ -166,7 +167,9 @@ export class SolidRenderer {
     if (scene.repairedTriangles && repairOpacity > 0) {
       const ramp = createRampUniforms(REPAIRED_FACE_COLORS);
       this.faceProgram.bindProgram({ ...ramp, opacity: repairOpacity });
+      gl.enable(gl.BLEND);
       this.repairedFaces.getArray(scene.repairedTriangles).drawArray();
+      gl.disable(gl.BLEND);
     }
     gl.disable(gl.CULL_FACE);
     gl.polygonOffset(0, 0);
@@ -175,6 +178,7 @@ export class SolidRenderer {
   private drawEdges(scene: SolidScene, mesh: DisplayMesh, uniforms: Uniforms): void {
     const { gl } = this;
     const palette = SOLID_PALETTES[scene.scheme];
+    gl.enable(gl.BLEND);
     this.edgeProgram.bindProgram({
       ...uniforms,
       viewportSize: [gl.drawingBufferWidth, gl.drawingBufferHeight],
@@ -191,5 +195,6 @@ export class SolidRenderer {
       });
       this.openEdges.getArray(scene.openEdges).drawArray();
     }
+    gl.disable(gl.BLEND);
   }
 }

@@ -51,7 +51,7 @@ float computeShade(vec3 normal) {
 
 // Bands fade out on level faces, and where they are too close together to be resolved.
 float computeBand() {
-  float phase = bandPitch > 0.0 ? elevation / bandPitch : 0.5;
+  float phase = elevation / bandPitch;
   float pixelPhase = fwidth(phase) + 0.0001;
   float band = clamp((0.17 - abs(fract(phase + 0.5) - 0.5)) / pixelPhase + 0.5, 0.0, 1.0);
   return band * smoothstep(0.1, 0.4, steepness) * (1.0 - smoothstep(0.25, 0.5, pixelPhase));
@@ -60,7 +60,10 @@ float computeBand() {
 void main() {
   vec3 flatNormal = cross(dFdx(viewPosition), dFdy(viewPosition));
   vec3 normal = normalize(length(viewNormal) > 0.0 ? viewNormal : flatNormal);
-  float shade = computeShade(normal) - ${formatFloat(LAYER_BANDS.shadeDrop)} * computeBand();
+  float shade = computeShade(normal);
+  if (bandPitch > 0.0) {
+    shade -= ${formatFloat(LAYER_BANDS.shadeDrop)} * computeBand();
+  }
   float ramp = 2.0 * clamp(shade, 0.0, 1.0) - 1.0;
   vec3 frontColor = mix(middleColor, ramp < 0.0 ? darkColor : lightColor, abs(ramp));
   color = opacity * vec4(

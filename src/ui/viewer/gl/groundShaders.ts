@@ -11,6 +11,9 @@ const CONTACT_HEIGHT = 0.01;
 const BLUR_TAP_SPACING = 1.5;
 const BLUR_SIDE_TAP_COUNT = 6;
 
+/** How far the blur carries a shadow, with one texel for the linear filter. */
+export const BLUR_REACH_TEXELS = BLUR_SIDE_TAP_COUNT * BLUR_TAP_SPACING + 1;
+
 const TEXELS_PER_MM = SHADOW_TEXTURE_SIZE / (2 * GRID.extent * SHADOWS.referenceRadiusMm);
 const BLUR_SIGMAS = [SHADOWS.castBlurSigmaMm, SHADOWS.contactBlurSigmaMm].map(
   (sigmaMm) => sigmaMm * TEXELS_PER_MM,
@@ -79,6 +82,7 @@ void main() {
 }`,
 };
 
+/** It is opaque and lies at the far plane, so it is shaded only where the model leaves it visible. */
 export const GROUND_SHADER: ShaderSource = {
   vertex: `${FRAME_UNIFORMS}
 uniform float gridPitch;
@@ -91,10 +95,12 @@ void main() {
   groundPoint = corner;
   gridPoint = point / gridPitch;
   gl_Position = projection * view * vec4(point, center.z, 1.0);
+  gl_Position.z = 0.999 * gl_Position.w;
 }`,
   fragment: `
 uniform sampler2D shadows;
 uniform float pixelRatio;
+uniform vec3 canvasColor;
 uniform vec3 gridColor;
 uniform vec3 shadowColor;
 uniform vec2 shadowOpacities;
@@ -117,6 +123,6 @@ void main() {
     ${formatFloat(GRID.minorOpacity)} * computeLines(gridPoint),
     ${formatFloat(GRID.majorOpacity)} * computeLines(gridPoint / ${formatFloat(GRID.majorInterval)}));
   vec2 light = 1.0 - shadowOpacities * texture(shadows, 0.5 + 0.5 * groundPoint).rg;
-  color = mix(vec4(shadowColor, 1.0), grid * vec4(gridColor, 1.0), light.x * light.y);
+  color = vec4(mix(shadowColor, mix(canvasColor, gridColor, grid), light.x * light.y), 1.0);
 }`,
 };

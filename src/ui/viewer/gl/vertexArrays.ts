@@ -3,13 +3,6 @@ import type { IndexArray } from '../../../core/rendering/displayMesh';
 const QUAD_CORNERS = new Float32Array([-1, -1, 1, -1, -1, 1, 1, 1]);
 const QUAD_CORNER_COUNT = 4;
 
-interface AttributeLayout {
-  /** The shader locations of the attributes that alternate in the buffer. */
-  readonly locations: readonly number[];
-  readonly componentCount: 2 | 3;
-  readonly isPerInstance?: boolean;
-}
-
 /** A vertex array object with its buffers. An attribute that has no buffer reads as zero. */
 class VertexArray {
   private readonly vertexArray: WebGLVertexArrayObject;
@@ -37,20 +30,17 @@ class VertexArray {
   }
 
   /** Int8 values are normalised to the range from −1 to 1. */
-  protected addAttributes(values: Float32Array | Int8Array, layout: AttributeLayout): void {
+  protected addAttribute(
+    location: number,
+    values: Float32Array | Int8Array,
+    componentCount: 2 | 3,
+  ): void {
     const { gl } = this;
-    const { locations, componentCount, isPerInstance = false } = layout;
     const isNormalized = values instanceof Int8Array;
     const type = isNormalized ? gl.BYTE : gl.FLOAT;
-    const byteCount = componentCount * values.BYTES_PER_ELEMENT;
-    const stride = locations.length * byteCount;
     this.addBuffer(gl.ARRAY_BUFFER, values);
-    locations.forEach((location, index) => {
-      const offset = index * byteCount;
-      gl.enableVertexAttribArray(location);
-      gl.vertexAttribPointer(location, componentCount, type, isNormalized, stride, offset);
-      gl.vertexAttribDivisor(location, isPerInstance ? 1 : 0);
-    });
+    gl.enableVertexAttribArray(location);
+    gl.vertexAttribPointer(location, componentCount, type, isNormalized, 0, 0);
   }
 }
 
@@ -58,32 +48,12 @@ class VertexArray {
 export class QuadArray extends VertexArray {
   constructor(gl: WebGL2RenderingContext) {
     super(gl);
-    this.addAttributes(QUAD_CORNERS, { locations: [0], componentCount: 2 });
+    this.addAttribute(0, QUAD_CORNERS, 2);
   }
 
   drawArray(): void {
     this.bindArray();
     this.gl.drawArrays(this.gl.TRIANGLE_STRIP, 0, QUAD_CORNER_COUNT);
-  }
-}
-
-/** One quad for each pair of `points`. Instancing spares Hermes from expanding every edge. */
-export class EdgeArray extends QuadArray {
-  private readonly edgeCount: number;
-
-  constructor(gl: WebGL2RenderingContext, points: Float32Array, faceNormals?: Int8Array) {
-    super(gl);
-    this.edgeCount = points.length / 6;
-    this.addAttributes(points, { locations: [1, 2], componentCount: 3, isPerInstance: true });
-    if (faceNormals) {
-      const layout = { locations: [3, 4], componentCount: 3, isPerInstance: true } as const;
-      this.addAttributes(faceNormals, layout);
-    }
-  }
-
-  override drawArray(): void {
-    this.bindArray();
-    this.gl.drawArraysInstanced(this.gl.TRIANGLE_STRIP, 0, QUAD_CORNER_COUNT, this.edgeCount);
   }
 }
 
@@ -100,9 +70,9 @@ export class TriangleArray extends VertexArray {
     private readonly triangles: Triangles,
   ) {
     super(gl);
-    this.addAttributes(triangles.positions, { locations: [0], componentCount: 3 });
+    this.addAttribute(0, triangles.positions, 3);
     if (triangles.normals) {
-      this.addAttributes(triangles.normals, { locations: [1], componentCount: 3 });
+      this.addAttribute(1, triangles.normals, 3);
     }
     if (triangles.indices) {
       this.addBuffer(gl.ELEMENT_ARRAY_BUFFER, triangles.indices);
