@@ -6,12 +6,14 @@ import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Printer from 'lucide-react-native/icons/printer';
 import Ruler from 'lucide-react-native/icons/ruler';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findView } from '../../core/mesh/meshDesign';
 import { hasEngineErrorCode } from '../../engine/protocol/EngineError';
 import { TopBarBacking } from '../../ui/canvas/TopBarBacking';
+import { Badge } from '../../ui/components/Badge';
 import { Button } from '../../ui/components/Button';
 import { CanvasToolbar } from '../../ui/components/CanvasToolbar';
 import type { IconComponent } from '../../ui/components/Icon';
@@ -22,6 +24,7 @@ import type { PanelInsets } from '../../ui/components/ToolPanel';
 import { ToolTabBar } from '../../ui/components/ToolTabBar';
 import { TopBar, useTopBarHeight } from '../../ui/components/TopBar';
 import { spacing, useLayout } from '../../ui/theme';
+import { CameraPanel } from '../../ui/viewer/CameraPanel';
 import { useCameraController } from '../../ui/viewer/useCameraController';
 import { EditorPanel, SaveFailureNotice, UnsavedChangesGuard } from '../editing';
 import { PrintEstimateTable } from '../print-estimate';
@@ -56,8 +59,11 @@ interface MeshWorkspaceProps {
   readonly modeTabs: readonly TabContent[];
   /** True while the solid is about to be replaced. */
   readonly isBuilding: boolean;
-  /** True while the solid predates the design: its rebuild is running, was cancelled or failed. */
-  readonly isSolidStale?: boolean;
+  /**
+   * Why the design has no solid of its own: its build is running, was cancelled or gave none. An
+   * earlier solid stays on screen, and is neither exported, checked nor estimated.
+   */
+  readonly pendingStatus?: ReactNode;
   readonly overlays?: ReactNode;
 }
 
@@ -67,7 +73,7 @@ export function MeshWorkspace({
   origin,
   modeTabs,
   isBuilding,
-  isSolidStale = false,
+  pendingStatus = null,
   overlays,
 }: MeshWorkspaceProps): ReactNode {
   const { t } = useLingui();
@@ -75,32 +81,43 @@ export function MeshWorkspace({
   const topBarHeight = useTopBarHeight();
   const camera = useCameraController();
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
+  const { isCameraPanelOpen, setIsCameraPanelOpen } = session;
   const { project, navigation, design, history, autosave, unit, source, preview } = session;
 
+  const hasSolid = source !== null && preview.error === null && session.meshCheck.error === null;
+  const isPending = pendingStatus !== null;
+  // A rebuild is usually quick, so the tabs keep the last solid's figures until it ends.
+  const hasFigures = hasSolid && (!isPending || isBuilding);
+  const status = pendingStatus ?? <BuildFailureNotice session={session} />;
   const tabContents: readonly TabContent[] = [
     ...modeTabs,
-    { tab: 'check', rows: <CheckPanel session={session} /> },
-    { tab: 'print', rows: <MeshPrintPanel session={session} /> },
+    { tab: 'check', rows: hasFigures ? <CheckPanel session={session} /> : status },
+    { tab: 'print', rows: hasFigures ? <MeshPrintPanel session={session} /> : status },
   ];
   const { tab, rows, toolbarAction } =
     tabContents.find((content) => content.tab === session.chosenTab) ?? tabContents[0];
-  const hasSolid = source !== null && preview.error === null && session.meshCheck.error === null;
+  const isModeTab = modeTabs.some((content) => content.tab === tab);
   const hasFront = findView(design.views, 'front') !== undefined;
   const needsCalibration = unit === 'px' && hasFront;
   const { canUndo, canRedo, undoEdit, redoEdit } = history;
 
   const toolbar =
-    tab === 'print' && unit !== 'px' ? (
+    tab === 'print' && unit !== 'px' && hasFigures ? (
       <PrintEstimateTable
-        geometry={hasSolid ? (preview.solid?.printGeometry ?? null) : null}
+        geometry={preview.solid?.printGeometry ?? null}
         settings={session.printHelper.settings}
       />
     ) : (
       <CanvasToolbar
         history={{ canUndo, canRedo, onUndo: undoEdit, onRedo: redoEdit }}
+        viewToggle={
+          preview.solid
+            ? { isOn: isCameraPanelOpen, onToggle: () => setIsCameraPanelOpen(!isCameraPanelOpen) }
+            : undefined
+        }
         onZoomToFit={camera.zoomToFit}
       >
-        {toolbarAction}
+        {!isCameraPanelOpen && toolbarAction}
       </CanvasToolbar>
     );
   const tabBar = (
@@ -143,29 +160,42 @@ export function MeshWorkspace({
           <Button
             isCompact
             label={t`Export`}
-            isDisabled={!hasSolid || isBuilding || isSolidStale}
+            isDisabled={!hasSolid || isBuilding || isPending}
             onPress={navigation.onExport}
           />
         }
       />
-      {hasSolid && (
+      {(hasSolid || preview.solid) && (
         <View style={[styles.badgeRow, { paddingHorizontal: panelPadding }]}>
-          <ManifoldBadge
-            result={isBuilding ? null : (session.meshCheck.check?.metrics ?? null)}
-            onPress={() => session.selectTab('check')}
-          />
+          {hasFigures ? (
+            <ManifoldBadge
+              result={isBuilding ? null : (session.meshCheck.check?.metrics ?? null)}
+              onPress={() => session.selectTab('check')}
+            />
+          ) : (
+            <Badge
+              size="large"
+              tone="warning"
+              icon={TriangleAlert}
+              label={t`Showing last valid model`}
+            />
+          )}
         </View>
       )}
       <EditorPanel
         entry={session.entry}
         onCloseEntry={() => session.setEntry(null)}
         toolbar={toolbar}
-        tabBar={tabBar}
+        tabBar={!isCameraPanelOpen && tabBar}
         onInsetsChange={setPanelInsets}
       >
         <SaveFailureNotice autosave={autosave} />
-        {source !== null && !hasSolid && <BuildFailureNotice session={session} />}
-        {rows}
+        {isModeTab && !hasSolid && !isPending && <BuildFailureNotice session={session} />}
+        {isCameraPanelOpen ? (
+          <CameraPanel camera={camera} onClose={() => setIsCameraPanelOpen(false)} />
+        ) : (
+          rows
+        )}
       </EditorPanel>
     </Screen>
   );
@@ -187,11 +217,11 @@ function BuildFailureNotice({ session }: { readonly session: MeshSession }): Rea
     <InlineNotice
       tone="error"
       message={t`The model couldn’t be built. Try again, or undo your last change.`}
-      action={{ label: t`Retry`, onPress: retryBuild }}
+      action={{ label: t`Try again`, onPress: retryBuild }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  badgeRow: { paddingTop: spacing.xxs, pointerEvents: 'box-none' },
+  badgeRow: { alignItems: 'flex-start', paddingTop: spacing.xxs, pointerEvents: 'box-none' },
 });

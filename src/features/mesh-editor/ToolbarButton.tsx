@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/components/Button';
 import type { IconComponent } from '../../ui/components/Icon';
+import { IconButton } from '../../ui/components/IconButton';
 import { spacing, useLayout, useTheme } from '../../ui/theme';
 
 interface ToolbarButtonProps {
@@ -10,22 +12,28 @@ interface ToolbarButtonProps {
   readonly onPress: () => void;
 }
 
-/** A labelled button that floats in the canvas toolbar, beside Zoom to fit. */
+/** A button that floats in the canvas toolbar. Where its label has no room, it shows its icon. */
 export function ToolbarButton({ icon, label, onPress }: ToolbarButtonProps): ReactNode {
   const { colors, elevation } = useTheme();
-  const { isSmallPhone, isLargeText } = useLayout();
+  const { isSmallPhone } = useLayout();
 
   return (
-    <Button
-      isCompact
-      variant="secondary"
-      icon={isSmallPhone || isLargeText ? undefined : icon}
-      label={label}
-      onPress={onPress}
-      style={[
-        elevation.control,
-        { alignSelf: 'flex-end', marginEnd: spacing.xxs, backgroundColor: colors.surface },
-      ]}
-    />
+    <View style={styles.container}>
+      {isSmallPhone ? (
+        <IconButton icon={icon} accessibilityLabel={label} onPress={onPress} />
+      ) : (
+        <Button
+          isCompact
+          variant="secondary"
+          label={label}
+          onPress={onPress}
+          style={[elevation.control, { backgroundColor: colors.surface }]}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'flex-end', maxWidth: '100%', paddingEnd: spacing.xxs },
+});

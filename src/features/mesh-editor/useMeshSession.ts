@@ -52,6 +52,8 @@ export interface MeshSession {
   /** A tab that the mode lacks stands for its first one. */
   readonly chosenTab: MeshTab | null;
   readonly selectTab: (tab: MeshTab) => void;
+  readonly isCameraPanelOpen: boolean;
+  readonly setIsCameraPanelOpen: (isOpen: boolean) => void;
   readonly entry: EntryRequest | null;
   readonly setEntry: (entry: EntryRequest | null) => void;
 }
@@ -65,6 +67,7 @@ export function useMeshSession(
   const printHelper = usePrintHelper(project.initialPrintSettings);
   const [isAdjusting, setIsAdjusting] = useState(false);
   const [chosenTab, setChosenTab] = useState<MeshTab | null>(null);
+  const [isCameraPanelOpen, setIsCameraPanelOpen] = useState(false);
   const [entry, setEntry] = useState<EntryRequest | null>(null);
   const { state: design, applyEdit } = history;
   const { importedFile, outline, typedLengths, reconstructedSolid } = design;
@@ -88,6 +91,7 @@ export function useMeshSession(
   );
   const selectTab = useCallback((tab: MeshTab) => {
     setChosenTab(tab);
+    setIsCameraPanelOpen(false);
     setEntry(null);
   }, []);
 
@@ -126,6 +130,8 @@ export function useMeshSession(
     printHelper,
     chosenTab,
     selectTab,
+    isCameraPanelOpen,
+    setIsCameraPanelOpen,
     entry,
     setEntry,
   };

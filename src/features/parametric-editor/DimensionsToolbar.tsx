@@ -26,6 +26,8 @@ interface DimensionsToolbarProps {
   readonly hasRejectedEdit: boolean;
   readonly unit: LengthUnit;
   readonly onUnitChange: (unit: LengthUnit) => void;
+  readonly isCameraPanelOpen: boolean;
+  readonly onToggleCameraPanel: () => void;
   readonly onZoomToFit: () => void;
 }
 
@@ -33,6 +35,8 @@ export const DimensionsToolbar = memo(function DimensionsToolbar({
   hasRejectedEdit,
   unit,
   onUnitChange,
+  isCameraPanelOpen,
+  onToggleCameraPanel,
   onZoomToFit,
   ...history
 }: DimensionsToolbarProps): ReactNode {
@@ -40,8 +44,14 @@ export const DimensionsToolbar = memo(function DimensionsToolbar({
   const { colors, elevation } = useTheme();
   const { formatUnit } = useFormat();
 
+  const viewToggle = { isOn: isCameraPanelOpen, onToggle: onToggleCameraPanel };
+
   return (
-    <CanvasToolbar history={history} onZoomToFit={onZoomToFit}>
+    <CanvasToolbar
+      history={history}
+      viewToggle={hasRejectedEdit ? undefined : viewToggle}
+      onZoomToFit={onZoomToFit}
+    >
       {hasRejectedEdit ? (
         <Badge tone="danger" label={t`Showing last valid model`} />
       ) : (
@@ -73,9 +83,9 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     marginEnd: spacing.xxs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.full,
   },
 });

@@ -2,10 +2,10 @@ import { memo, useState, type ReactNode } from 'react';
 
 import type { NumericParameterName } from '../../core/presets/parameter';
 import type { PresetId } from '../../core/presets/parametricModel';
-import { usePreferences } from '../../storage/StorageContext';
 import { Screen } from '../../ui/components/Screen';
 import type { PanelInsets } from '../../ui/components/ToolPanel';
 import { useStableCallback } from '../../ui/components/useStableCallback';
+import { CameraPanel } from '../../ui/viewer/CameraPanel';
 import { useCameraController } from '../../ui/viewer/useCameraController';
 import {
   EditorPanel,
@@ -23,6 +23,7 @@ import { ModelEstimateTable } from './ModelEstimateTable';
 import { ModelViewer } from './ModelViewer';
 import { PresetPanel } from './PresetPanel';
 import { PreviewFailureNotice } from './PreviewFailureNotice';
+import { useDisplayUnit } from './useDisplayUnit';
 import type { DesignActions } from './useParametricDesign';
 
 /** None of these changes from one tick of a drag to the next. */
@@ -55,7 +56,8 @@ export const EditorLayout = memo(function EditorLayout({
 }: EditorLayoutProps): ReactNode {
   const camera = useCameraController();
   const [tab, setTab] = useState<EditorTab>(isNew ? 'preset' : 'dimensions');
-  const [unit, setUnit] = useState(usePreferences().units);
+  const { unit, saveUnit } = useDisplayUnit();
+  const [isCameraPanelOpen, setIsCameraPanelOpen] = useState(false);
   const [entry, setEntry] = useState<EntryRequest | null>(null);
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
 
@@ -66,8 +68,10 @@ export const EditorLayout = memo(function EditorLayout({
   const selectDimension = useStableCallback((parameterName: NumericParameterName) => {
     actions.selectParameter(parameterName);
     setEntry(null);
+    setIsCameraPanelOpen(false);
     setTab('dimensions');
   });
+  const toggleCameraPanel = useStableCallback(() => setIsCameraPanelOpen(!isCameraPanelOpen));
 
   const tabContents: Record<EditorTab, { toolbar?: ReactNode; rows: ReactNode }> = {
     preset: { rows: <PresetPanel value={preset} onChange={actions.selectPreset} /> },
@@ -80,7 +84,9 @@ export const EditorLayout = memo(function EditorLayout({
           onRedo={actions.redoEdit}
           hasRejectedEdit={hasRejectedEdit}
           unit={unit}
-          onUnitChange={setUnit}
+          onUnitChange={saveUnit}
+          isCameraPanelOpen={isCameraPanelOpen}
+          onToggleCameraPanel={toggleCameraPanel}
           onZoomToFit={camera.zoomToFit}
         />
       ),
@@ -107,12 +113,16 @@ export const EditorLayout = memo(function EditorLayout({
         entry={entry}
         onCloseEntry={() => setEntry(null)}
         toolbar={tabContents[tab].toolbar}
-        tabBar={<EditorTabBar value={tab} onChange={selectTab} />}
+        tabBar={!isCameraPanelOpen && <EditorTabBar value={tab} onChange={selectTab} />}
         onInsetsChange={setPanelInsets}
       >
         <SaveFailureNotice autosave={autosave} />
         <PreviewFailureNotice />
-        {tabContents[tab].rows}
+        {isCameraPanelOpen ? (
+          <CameraPanel camera={camera} onClose={toggleCameraPanel} />
+        ) : (
+          tabContents[tab].rows
+        )}
       </EditorPanel>
     </Screen>
   );

@@ -1,6 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  getFieldValue,
+  pressButton,
+  pressEnabledButton,
+  selectRadio,
+  selectTab,
+  typeValue,
+} from '../../../test/support/controlActions';
+import {
   dragSliderByTicks,
   findModelSize,
   openParametricProject,
@@ -8,12 +16,6 @@ import {
 } from '../../../test/support/parametricEditorActions';
 import { renderApp } from '../../../test/support/renderApp';
 import { createTestServices } from '../../../test/support/renderWithProviders';
-import {
-  getFieldValue,
-  pressButton,
-  selectTab,
-  typeValue,
-} from '../../../test/support/vectorEditorActions';
 import { createModel } from '../../core/presets/parametricModel';
 
 const ENCLOSURE = createModel('enclosure');
@@ -27,7 +29,7 @@ function choosePreset(name: string): void {
 async function openNewPart() {
   const services = await createTestServices();
   await renderApp(services);
-  fireEvent.press(await screen.findByRole('button', { name: 'Parametric' }));
+  await pressEnabledButton('Parametric');
   await findModelSize();
   return services;
 }
@@ -61,11 +63,33 @@ describe('editing', () => {
   test('a value typed in inches is converted exactly', async () => {
     await openParametricProject(ENCLOSURE);
     pressButton('Show inches');
+    await screen.findByRole('button', { name: 'Show millimetres' });
 
     typeValue('Width', '2 1/2');
 
     pressButton('Show millimetres');
-    expect(getFieldValue('Width')).toBe('63.5 mm');
+    await waitFor(() => expect(getFieldValue('Width')).toBe('63.5 mm'));
+  });
+
+  test('Done leads from the view controls back to the fields', async () => {
+    await openParametricProject(ENCLOSURE);
+    pressButton('View controls');
+    pressButton('Top');
+
+    pressButton('Done');
+
+    expect(screen.getByRole('adjustable', { name: 'Width' })).toBeOnTheScreen();
+  });
+
+  test('the display unit is kept when the project opens again', async () => {
+    await openParametricProject(ENCLOSURE);
+    pressButton('Show inches');
+    pressButton('Back');
+    await screen.findByText('Projects');
+
+    await pressEnabledButton(/^Part/);
+
+    expect(await findModelSize()).toMatch(/^3\.150 in wide/);
   });
 
   test('a length in millimetres is typed on the decimal pad', async () => {
@@ -164,7 +188,7 @@ describe('saving', () => {
     typeValue('Width', '70');
     pressButton('Back');
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Part/ }));
+    await pressEnabledButton(/^Part/);
 
     expect(await findModelSize()).toMatch(/^70.0 mm wide/);
   });
@@ -173,7 +197,7 @@ describe('saving', () => {
     const { platform } = await openParametricProject(ENCLOSURE);
     selectTab('Print');
 
-    fireEvent.press(screen.getByRole('radio', { name: 'PETG' }));
+    selectRadio('PETG');
 
     await waitFor(async () =>
       expect(
@@ -196,7 +220,7 @@ describe('saving', () => {
     await storeParametricProject(services.storage, createModel('enclosure', { wallMm: 500 }));
     await renderApp(services);
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Part/ }));
+    await pressEnabledButton(/^Part/);
 
     expect(await screen.findByText(/saved data is damaged/)).toBeOnTheScreen();
   });

@@ -15,8 +15,8 @@ import { MeshStatistics } from './MeshStatistics';
 export function CheckPanel({ session }: { readonly session: MeshSession }): ReactNode {
   const { t } = useLingui();
   const { haptics } = usePlatform();
-  const { design, source, unit, editDesign } = session;
-  const { check, error } = session.meshCheck;
+  const { design, unit, editDesign } = session;
+  const { check } = session.meshCheck;
   const { importedFile } = design;
   const isAwaitingRepairRef = useRef(false);
 
@@ -37,14 +37,6 @@ export function CheckPanel({ session }: { readonly session: MeshSession }): Reac
 
   const statistics = <MeshStatistics metrics={check?.metrics ?? null} unit={unit} />;
 
-  if (source === null || error !== null) {
-    return (
-      <PanelTitle
-        title={t`Nothing to check yet`}
-        detail={t`The check runs once there’s a model.`}
-      />
-    );
-  }
   if (check === null) {
     const title = importedFile?.isRepaired ? t`Repairing…` : t`Checking the surface…`;
     return (

@@ -1,17 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import {
+  getFieldValue,
+  pressButton,
+  pressEnabledButton,
+  selectTab,
+  typeValue,
+} from '../../../../test/support/controlActions';
 import { getViewPhotoPath, openPhotoProject } from '../../../../test/support/meshEditorActions';
 import { dragSliderByTicks, findModelSize } from '../../../../test/support/parametricEditorActions';
 import { createTestServices } from '../../../../test/support/renderWithProviders';
 import { PLATE_DOCUMENT, storeVectorProject } from '../../../../test/support/storedVectorProject';
 import {
   dragOnCanvas,
-  getFieldValue,
   openPlateProject,
-  pressButton,
-  selectTab,
   tapCanvas,
-  typeValue,
 } from '../../../../test/support/vectorEditorActions';
 import type { VectorDocument } from '../../../core/vector/vectorDocument';
 
@@ -71,7 +74,7 @@ describe('depth', () => {
 
     pressButton('Back');
     await screen.findByText('Projects');
-    fireEvent.press(await screen.findByRole('button', { name: 'Block' }));
+    await pressEnabledButton('Block');
 
     await findModelSize();
     expect(getFieldValue('Extrusion depth')).toBe('6.35 mm');
@@ -83,6 +86,14 @@ describe('without a scale', () => {
     await openExtrusion(UNCALIBRATED_PLATE);
 
     expect(await findModelSize()).toBe('50 px wide, 50 px deep, 50 px high');
+  });
+
+  test('the card beside the part is not extruded', async () => {
+    const { calibration } = UNCALIBRATED_PLATE;
+
+    await openPhotoProject({ front: getViewPhotoPath('front') }, { calibration });
+
+    expect(await findModelSize()).toMatch(/^2[23]\d px wide/);
   });
 
   test('the Print tab offers Calibrate instead of an estimate', async () => {
@@ -130,13 +141,30 @@ test('an outline without a closed contour is explained and cannot be exported', 
   expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
 });
 
+test('the manifold badge leads from the view controls to the check', async () => {
+  await openBuiltExtrusion();
+  pressButton('View controls');
+  pressButton('Top');
+
+  await pressEnabledButton('Manifold');
+
+  expect(screen.getByText('Ready to print')).toBeOnTheScreen();
+});
+
+test('a photo that cannot be traced offers a retake', async () => {
+  await openPhotoProject({ front: 'package.json' });
+
+  expect(await screen.findByText('Its photo is missing or damaged.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retake' })).toBeOnTheScreen();
+});
+
 test('Make 3D extrudes the contours of a vector project without their kerf', async () => {
   const services = await createTestServices();
   await storeVectorProject(services.storage, { vectorDocument: { ...PLATE_DOCUMENT, kerfMm: 2 } });
   await openPlateProject(services);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Make 3D' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Create mesh project' }));
+  await pressEnabledButton('Make 3D');
+  await pressEnabledButton('Create mesh project');
 
   expect(await findModelSize()).toBe('50.0 mm wide, 50.0 mm deep, 1.5 mm high');
   expect(screen.getByRole('heading', { name: 'Plate 3D' })).toBeOnTheScreen();

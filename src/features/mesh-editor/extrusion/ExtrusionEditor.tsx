@@ -4,6 +4,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { SKIPPED_CALIBRATION } from '../../../core/calibration/calibration';
 import type { CapturedView } from '../../../core/mesh/meshDesign';
+import type { ViewStatus } from '../../../core/mesh/views';
+import { isPhotoError } from '../../../engine/protocol/EngineError';
 import { Button } from '../../../ui/components/Button';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
 import { Screen } from '../../../ui/components/Screen';
@@ -21,9 +23,11 @@ import { MeshWorkspace } from '../MeshWorkspace';
 import { PanelNote } from '../PanelNote';
 import { ToolbarButton } from '../ToolbarButton';
 import type { MeshSession } from '../useMeshSession';
+import { UnreadablePhotoNotice } from '../views/UnreadablePhotoNotice';
 import { useViewControls } from '../views/useViewControls';
 import { DepthPanel } from './DepthPanel';
 import { useOutlineHistory } from './useOutlineHistory';
+import { useSkippedCard } from './useSkippedCard';
 
 const OUTLINE_TABS = ['trace', 'contours', 'nodes'] as const;
 
@@ -36,21 +40,27 @@ interface ExtrusionEditorProps {
 export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): ReactNode {
   const { t } = useLingui();
   const [isCorrectingOutline, setIsCorrectingOutline] = useState(false);
+  const calibration = front.calibration ?? SKIPPED_CALIBRATION;
+  const skippedCard = useSkippedCard(front.photo, calibration, session.design.outline);
   const editor = useOutlineEditor({
     photo: front.photo,
-    calibration: front.calibration ?? SKIPPED_CALIBRATION,
-    history: useOutlineHistory(session),
+    calibration,
+    history: useOutlineHistory(session, skippedCard.corners),
     // Capture and Calibration write to the project, and a late autosave would overwrite that.
-    isPaused: !session.navigation.isFocused,
+    isPaused: !session.navigation.isFocused || skippedCard.isSearching,
   });
   const { vectorDocument: outline, initialTrace } = editor;
   const { source, navigation } = session;
-  const { slots, sheet } = useViewControls(
-    session,
-    outline && {
-      front: source ? { kind: 'used' } : { kind: 'retake', reason: 'noOutline' },
-    },
-  );
+  const isPhotoUnreadable =
+    initialTrace.state?.status === 'failed' && isPhotoError(initialTrace.state.error);
+  const viewControls = useViewControls(session, { front: getFrontStatus() });
+
+  function getFrontStatus(): ViewStatus | undefined {
+    if (!outline) {
+      return isPhotoUnreadable ? { kind: 'retake', reason: 'photoUnreadable' } : undefined;
+    }
+    return source ? { kind: 'used' } : { kind: 'retake', reason: 'noOutline' };
+  }
 
   if (isCorrectingOutline) {
     return (
@@ -62,13 +72,14 @@ export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): React
     );
   }
 
-  function renderDepthRows(): ReactNode {
+  function renderPendingStatus(): ReactNode {
+    if (isPhotoUnreadable) {
+      return <UnreadablePhotoNotice label="front" onRetake={navigation.onCapture} />;
+    }
     if (!outline) {
       return <InitialTracePanel initialTrace={initialTrace} onCalibrate={navigation.onCalibrate} />;
     }
-    return source ? (
-      <DepthPanel session={session} outline={outline} />
-    ) : (
+    return source ? null : (
       <InlineNotice
         tone="warning"
         title={t`No closed outline to extrude`}
@@ -78,6 +89,9 @@ export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): React
     );
   }
 
+  const pendingStatus = renderPendingStatus();
+  const depthRows =
+    pendingStatus ?? (outline && <DepthPanel session={session} outline={outline} />);
   const toolbarAction = outline && (
     <ToolbarButton
       icon={Spline}
@@ -87,7 +101,7 @@ export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): React
   );
   const viewRows = (
     <>
-      {slots}
+      {viewControls.rows}
       <PanelNote tone="info" message={t`Not a flat part? Add a side and the top view.`} />
     </>
   );
@@ -97,12 +111,12 @@ export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): React
       session={session}
       origin={t`1 photo`}
       modeTabs={[
-        { tab: 'depth', rows: renderDepthRows(), toolbarAction },
+        { tab: 'depth', rows: depthRows, toolbarAction },
         { tab: 'views', rows: viewRows },
       ]}
       isBuilding={initialTrace.state?.status === 'running'}
-      isSolidStale={initialTrace.state !== null}
-      overlays={sheet}
+      pendingStatus={pendingStatus}
+      overlays={viewControls.sheet}
     />
   );
 }

@@ -1,18 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  getFieldValue,
+  pressButton,
+  pressEnabledButton,
+  selectTab,
+  typeValue,
+} from '../../../../test/support/controlActions';
+import {
   getViewPhotoPath,
   importView,
   openPhotoProject,
 } from '../../../../test/support/meshEditorActions';
 import { openProjectMenu } from '../../../../test/support/openProjectMenu';
 import { findModelSize } from '../../../../test/support/parametricEditorActions';
-import {
-  getFieldValue,
-  pressButton,
-  selectTab,
-  typeValue,
-} from '../../../../test/support/vectorEditorActions';
+import { PLATE_DOCUMENT } from '../../../../test/support/storedVectorProject';
+import { SKIPPED_CALIBRATION } from '../../../core/calibration/calibration';
 
 const front = getViewPhotoPath('front');
 const back = getViewPhotoPath('back');
@@ -42,7 +45,7 @@ test('each view shows its status, and a bad one its reason', async () => {
 
 test('front and back alone are built with the depth that the user enters', async () => {
   await openPhotoProject({ front, back });
-  fireEvent.press(await screen.findByRole('button', { name: 'Enter depth' }));
+  await pressEnabledButton('Enter depth');
 
   fireEvent.changeText(screen.getByLabelText('Depth'), '40');
   pressButton('Apply');
@@ -75,6 +78,60 @@ test('without the front view, the last mesh is kept', async () => {
   expect(await findModelSize()).toBe(size);
 });
 
+test('the last mesh cannot be exported while the views give none', async () => {
+  await openTwoViews();
+
+  removeView('Front view');
+
+  await screen.findByText('Add the front view');
+  expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+});
+
+test.each(['Check', 'Print'])('the %s tab says why the views give no mesh', async (tabName) => {
+  await openTwoViews();
+  removeView('Front view');
+  await screen.findByText('Showing last valid model');
+
+  selectTab(tabName);
+
+  expect(screen.getByText('Add the front view')).toBeOnTheScreen();
+});
+
+test('a scale that was typed on the front outline sizes the solid in millimetres', async () => {
+  // The block is 224 px wide in the photo, and the outline has 0.1 mm/px.
+  const outline = { ...PLATE_DOCUMENT, calibration: SKIPPED_CALIBRATION, hasTypedScale: true };
+  await openPhotoProject({ front, right }, { calibration: SKIPPED_CALIBRATION, outline });
+
+  await screen.findByText('Mesh · 2 of 5 views used');
+
+  expect(await findModelSize('2')).toMatch(/^22\.\d mm wide/);
+});
+
+describe('a photo that was lost after the solid was built', () => {
+  async function reopenWithoutRightPhoto(): Promise<void> {
+    const { storage, platform, projectId } = await openTwoViews();
+    fireEvent.press(screen.getByLabelText('Back'));
+    await screen.findByText('Projects');
+    await platform.files.deletePath((await storage.meshes.listViews(projectId))[1].photo.path);
+    await pressEnabledButton(/^Block/);
+    await screen.findByText('Its photo is missing or damaged.');
+  }
+
+  test('is named', async () => {
+    await reopenWithoutRightPhoto();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Right view/);
+  });
+
+  test('can be retaken', async () => {
+    await reopenWithoutRightPhoto();
+
+    fireEvent.press(screen.getByLabelText('Retake'));
+
+    expect(await screen.findByText('Turn its right side to the camera')).toBeOnTheScreen();
+  });
+});
+
 test('Undo restores a removed view after it was saved', async () => {
   const { storage, platform, projectId } = await openTwoViews();
   const listViews = () => storage.meshes.listViews(projectId);
@@ -104,7 +161,7 @@ test('a view that Capture adds is used', async () => {
   await screen.findByText('Views · 2 of 5');
 
   await importView(platform, 3, getViewPhotoPath('top'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue', disabled: false }));
+  await pressEnabledButton('Continue');
 
   expect(await screen.findByText('Mesh · 3 of 5 views used')).toBeOnTheScreen();
 });
@@ -116,7 +173,7 @@ test('a duplicate opens with the stored solid, without a new reconstruction', as
   await openProjectMenu('Block');
   fireEvent.press(screen.getByRole('menuitem', { name: 'Duplicate' }));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Block copy' }));
+  await pressEnabledButton('Block copy');
 
   expect(await screen.findByText(/^Mesh · \d/)).toHaveTextContent('Mesh · 2 of 5 views used');
   expect(await findModelSize()).toBe(size);

@@ -6,12 +6,10 @@ import { MAX_VIEW_COUNT, VIEW_LABELS } from '../../../core/mesh/views';
 import { FieldMessage } from '../../../ui/components/FieldMessage';
 import { NumericField } from '../../../ui/components/NumericField';
 import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
-import { VIEW_TEXTS } from '../../capture';
 import { MeshWorkspace } from '../MeshWorkspace';
 import { PanelNote } from '../PanelNote';
 import type { MeshSession } from '../useMeshSession';
 import { ReconstructionStatus } from './ReconstructionStatus';
-import { RETAKE_TEXTS } from './retakeTexts';
 import { useReconstruction } from './useReconstruction';
 import { useSizeFields } from './useSizeFields';
 import { useViewControls } from './useViewControls';
@@ -22,7 +20,7 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
   const reconstruction = useReconstruction(session);
   const { outcome, task } = reconstruction;
   const statuses = outcome?.viewStatuses ?? null;
-  const { slots, sheet } = useViewControls(session, statuses);
+  const viewControls = useViewControls(session, statuses);
   const sizeFields = useSizeFields(session);
   const [, depthField] = sizeFields;
   const viewCount = session.design.views.length;
@@ -36,20 +34,10 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
       onEnterDepth={depthField.openEntry}
     />
   );
-  const retakeNotes = VIEW_LABELS.flatMap((label) => {
-    const viewStatus = statuses?.[label];
-    if (viewStatus?.kind !== 'retake') {
-      return [];
-    }
-    const view = t(VIEW_TEXTS[label].title);
-    const cause = t(RETAKE_TEXTS[viewStatus.reason].cause);
-    return <PanelNote key={label} tone="warning" message={t`${view}: ${cause}.`} />;
-  });
 
   const viewRows = (
     <>
-      {slots}
-      {retakeNotes}
+      {viewControls.rows}
       {status}
       {isBuilt && usedCount === MAX_VIEW_COUNT && (
         <PanelNote tone="info" message={t`Maximum of ${MAX_VIEW_COUNT} views reached.`} />
@@ -91,8 +79,8 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
         { tab: 'size', rows: sizeRows },
       ]}
       isBuilding={task?.status === 'running'}
-      isSolidStale={task !== null}
-      overlays={sheet}
+      pendingStatus={isBuilt ? null : status}
+      overlays={viewControls.sheet}
     />
   );
 }

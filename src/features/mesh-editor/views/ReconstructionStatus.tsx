@@ -22,8 +22,6 @@ export function ReconstructionStatus({
 }: ReconstructionStatusProps): ReactNode {
   const { t } = useLingui();
   const isSlow = useDelayedFlag(task?.status === 'running');
-  const addKeptNote = (message: string): string =>
-    source ? [message, t`This is your last model.`].join(' ') : message;
 
   if (task?.status === 'running') {
     return (
@@ -43,7 +41,7 @@ export function ReconstructionStatus({
       return (
         <InlineNotice
           tone="info"
-          message={addKeptNote(t`The views haven’t been combined.`)}
+          message={t`The views haven’t been combined.`}
           action={{ label: t`Combine`, onPress: restartTask }}
         />
       );
@@ -51,8 +49,8 @@ export function ReconstructionStatus({
       return (
         <InlineNotice
           tone="error"
-          message={addKeptNote(t`The views couldn’t be combined.`)}
-          action={{ label: t`Retry`, onPress: restartTask }}
+          message={t`The views couldn’t be combined.`}
+          action={{ label: t`Try again`, onPress: restartTask }}
         />
       );
     case 'frontNeeded': {
@@ -61,7 +59,7 @@ export function ReconstructionStatus({
         <InlineNotice
           tone="warning"
           title={hasFront ? t`Retake the front view` : t`Add the front view`}
-          message={addKeptNote(t`It sets the scale for the other views.`)}
+          message={t`It sets the scale for the other views.`}
           action={{
             label: hasFront ? t`Retake` : t`Add`,
             onPress: () => navigation.onCapture('front'),
@@ -74,7 +72,7 @@ export function ReconstructionStatus({
         <InlineNotice
           tone="info"
           title={t`How deep is the part?`}
-          message={addKeptNote(t`Measure it front to back, or add a side or top view.`)}
+          message={t`Measure it front to back, or add a side or top view.`}
           action={{ label: t`Enter depth`, onPress: onEnterDepth }}
         />
       );
@@ -83,7 +81,7 @@ export function ReconstructionStatus({
         <InlineNotice
           tone="error"
           title={t`These views don’t overlap`}
-          message={addKeptNote(t`Check that each shows its own side of the same part, upright.`)}
+          message={t`Check that each shows its own side of the same part, upright.`}
         />
       );
     default:

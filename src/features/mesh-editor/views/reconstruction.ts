@@ -1,3 +1,6 @@
+import { areCalibrationsEqual } from '../../../core/calibration/areCalibrationsEqual';
+import { SKIPPED_CALIBRATION } from '../../../core/calibration/calibration';
+import type { Matrix3 } from '../../../core/geometry/matrix3';
 import {
   findView,
   getCalibrationUnit,
@@ -7,23 +10,39 @@ import {
 import type { View } from '../../../core/mesh/views';
 import type { Reconstruction, ReconstructionRequest } from '../../../engine/protocol/meshApi';
 
+type ViewFields = Pick<MeshDesign, 'views' | 'outline'>;
+
+/** Returns the scale that was typed on the front outline, unless a calibration has replaced it. */
+function findTypedImageToDrawing({ views, outline }: ViewFields): Matrix3 | undefined {
+  const front = findView(views, 'front');
+  return front &&
+    outline?.hasTypedScale &&
+    areCalibrationsEqual(outline.calibration, front.calibration ?? SKIPPED_CALIBRATION)
+    ? outline.traceSummary.imageToDrawing
+    : undefined;
+}
+
 /** Returns the unit of the next reconstruction, and so of the sizes that the user types. */
-export function getViewsUnit({ views }: Pick<MeshDesign, 'views'>): ModelUnit {
-  return getCalibrationUnit(findView(views, 'front')?.calibration);
+export function getViewsUnit(design: ViewFields): ModelUnit {
+  return findTypedImageToDrawing(design)
+    ? 'mm'
+    : getCalibrationUnit(findView(design.views, 'front')?.calibration);
 }
 
 export function createReconstructionRequest({
   views,
+  outline,
   typedLengths,
-}: Pick<MeshDesign, 'views' | 'typedLengths'>): ReconstructionRequest {
+}: ViewFields & Pick<MeshDesign, 'typedLengths'>): ReconstructionRequest {
+  const typedImageToDrawing = findTypedImageToDrawing({ views, outline });
   return {
     views: views.map(({ label, photo, calibration, quarterTurnCount, guide }): View => {
+      const view = { label, photo, reference: null, quarterTurnCount, guide };
       // The engine looks for a card in the other views. The front's scale is the user's to confirm.
-      const frontReference = calibration?.reference ?? { method: 'none' };
-      const reference = label === 'front' ? frontReference : null;
-      return { label, photo, reference, quarterTurnCount, guide };
+      const { reference } = calibration ?? SKIPPED_CALIBRATION;
+      return label === 'front' ? { ...view, reference, typedImageToDrawing } : view;
     }),
-    measuredSize: typedLengths[getViewsUnit({ views })].measuredSize,
+    measuredSize: typedLengths[getViewsUnit({ views, outline })].measuredSize,
   };
 }
 

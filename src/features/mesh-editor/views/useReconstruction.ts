@@ -23,11 +23,11 @@ const STARTED: ReconstructionTask = { status: 'running', progress: 0 };
 /** Rebuilds the solid when the views or typed sizes differ from those of the stored outcome. */
 export function useReconstruction(session: MeshSession): ReconstructionControl {
   const engine = useEngine();
-  const { views, typedLengths, reconstruction } = session.design;
+  const { views, outline, typedLengths, reconstruction } = session.design;
   const { amendState } = session.history;
   const request = useMemo(
-    () => createReconstructionRequest({ views, typedLengths }),
-    [views, typedLengths],
+    () => createReconstructionRequest({ views, outline, typedLengths }),
+    [views, outline, typedLengths],
   );
   const inputKey = createInputKey(request);
   const outcome = reconstruction?.inputKey === inputKey ? reconstruction : null;

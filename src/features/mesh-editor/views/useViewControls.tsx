@@ -6,23 +6,29 @@ import {
   addQuarterTurn,
   VIEW_LABELS,
   type ViewLabel,
+  type ViewStatus,
   type ViewStatuses,
 } from '../../../core/mesh/views';
 import type { PartGuide } from '../../../core/vector/partGuide';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
-import { ViewSheet, ViewSlot, ViewSlotRow, type ViewSlotState } from '../../capture';
+import { VIEW_TEXTS, ViewSheet, ViewSlot, ViewSlotRow, type ViewSlotState } from '../../capture';
 import { CutOutSheet } from '../../model-files';
+import { PanelNote } from '../PanelNote';
 import type { MeshSession } from '../useMeshSession';
 import { RETAKE_TEXTS } from './retakeTexts';
+import { UnreadablePhotoNotice } from './UnreadablePhotoNotice';
+import { useUnreadableLabels } from './useUnreadableLabels';
+
+const UNREADABLE: ViewStatus = { kind: 'retake', reason: 'photoUnreadable' };
 
 interface ViewControls {
-  /** For the panel. */
-  readonly slots: ReactNode;
+  /** For the panel: the slots, and the reason for each retake. */
+  readonly rows: ReactNode;
   /** For the screen's overlays. */
   readonly sheet: ReactNode;
 }
 
-/** Returns the five view slots and the sheet that they open. `statuses` is null until they are known. */
+/** Returns the five view slots and their sheets. `statuses` is null until they are known. */
 export function useViewControls(
   { design: { views }, editDesign, navigation }: MeshSession,
   statuses: Partial<ViewStatuses> | null,
@@ -33,7 +39,10 @@ export function useViewControls(
     null,
   );
   const cutOutView = cutOutTarget && findView(views, cutOutTarget.label);
-  const openStatus = openLabel && statuses?.[openLabel];
+  const unreadableLabels = useUnreadableLabels(views, statuses);
+  const getStatus = (label: ViewLabel): ViewStatus | undefined =>
+    unreadableLabels.includes(label) ? UNREADABLE : statuses?.[label];
+  const openStatus = openLabel && getStatus(openLabel);
   const retakeText = openStatus?.kind === 'retake' ? RETAKE_TEXTS[openStatus.reason] : null;
 
   function editViews(edit: (currentViews: readonly CapturedView[]) => CapturedView[]): void {
@@ -61,10 +70,10 @@ export function useViewControls(
       return { state: 'empty', statusText: t`Add` };
     }
     const pendingSlot = { state: 'pending', statusText: t`Waiting` } as const;
-    switch (statuses?.[label]?.kind) {
+    switch (getStatus(label)?.kind) {
       case 'used':
         // No view is used without the front one.
-        return statuses.front?.kind === 'used'
+        return statuses?.front?.kind === 'used'
           ? { state: 'ready', statusText: t`Used` }
           : pendingSlot;
       case 'retake':
@@ -88,8 +97,26 @@ export function useViewControls(
     );
   }
 
+  function renderRetakeNote(label: ViewLabel): ReactNode {
+    const status = getStatus(label);
+    if (status?.kind !== 'retake') {
+      return null;
+    }
+    if (status.reason === 'photoUnreadable') {
+      return <UnreadablePhotoNotice key={label} label={label} onRetake={navigation.onCapture} />;
+    }
+    const view = t(VIEW_TEXTS[label].title);
+    const cause = t(RETAKE_TEXTS[status.reason].cause);
+    return <PanelNote key={label} tone="warning" message={t`${view}: ${cause}.`} />;
+  }
+
   return {
-    slots: <ViewSlotRow>{VIEW_LABELS.map(renderSlot)}</ViewSlotRow>,
+    rows: (
+      <>
+        <ViewSlotRow>{VIEW_LABELS.map(renderSlot)}</ViewSlotRow>
+        {VIEW_LABELS.map(renderRetakeNote)}
+      </>
+    ),
     sheet: (
       <>
         <ViewSheet
