@@ -1,15 +1,18 @@
 import type { Page } from 'playwright-core';
 
-import { dragAndHold, pressButton, setDiskFull, waitForText } from '../actions';
-import { SMALL_PHONE_SIZE } from '../openPreview';
+import { dragAndHold, pressButton, setDiskFull, typeValue, waitForText } from '../actions';
+import { setDatabaseUnreadable, setEngineFault } from '../faultActions';
 import { choosePreset, findSliderCenter, openNewPart, selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
-async function typeValue(page: Page, label: string, text: string): Promise<void> {
-  await pressButton(page, label);
-  await page.getByRole('textbox', { name: label }).fill(text);
-  await pressButton(page, 'Apply');
-}
+/** Makes the 3D view's shaders fail to link. Skia's contexts are left alone. */
+const LINK_FAILURE_SCRIPT = `{
+  const { getProgramParameter } = WebGL2RenderingContext.prototype;
+  WebGL2RenderingContext.prototype.getProgramParameter = function (...parameters) {
+    const isViewer = this.canvas.closest('[data-testid="solid-surface"]') !== null;
+    return !isViewer && getProgramParameter.apply(this, parameters);
+  };
+}`;
 
 async function dragSlider(page: Page, distancePt: number): Promise<void> {
   const center = await findSliderCenter(page);
@@ -21,10 +24,8 @@ async function dragSlider(page: Page, distancePt: number): Promise<void> {
   await page.mouse.up();
 }
 
-async function runMainJourney({ page, saveScreenshot }: SceneContext): Promise<void> {
+async function showEnclosure({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openNewPart(page);
-  await choosePreset(page, 'Flange');
-  await saveScreenshot('presets');
   await choosePreset(page, 'Enclosure');
   await selectTab(page, 'Dimensions');
   await saveScreenshot('dimensions');
@@ -33,15 +34,18 @@ async function runMainJourney({ page, saveScreenshot }: SceneContext): Promise<v
   await dragSlider(page, 90);
   await waitForText(page, 'Showing last valid model');
   await saveScreenshot('invalid');
-  await selectTab(page, 'Print');
-  await saveScreenshot('print');
-  await pressButton(page, 'Export');
-  await waitForText(page, 'Manifold');
-  await saveScreenshot('export');
+  await pressButton(page, 'Wall');
+  await typeValue(page, 'Wall', '35');
+  await saveScreenshot('typed-error');
+  await pressButton(page, 'Cancel');
+  await page.getByRole('switch', { name: 'Lid' }).click();
+  await saveScreenshot('lid');
+  await pressButton(page, 'View controls');
+  await pressButton(page, 'Top');
+  await saveScreenshot('view-controls');
 }
 
-async function runPresetJourney({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await saveScreenshot('empty-home');
+async function showPresets({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openNewPart(page);
   await saveScreenshot('new');
   await selectTab(page, 'Dimensions');
@@ -57,49 +61,56 @@ async function runPresetJourney({ page, saveScreenshot }: SceneContext): Promise
   await pressButton(page, 'Bolt circle');
   await pressButton(page, 'Show inches');
   await saveScreenshot('flange-inches');
-  await pressButton(page, 'Back');
-  await waitForText(page, /Today/);
-  await saveScreenshot('home');
 }
 
-async function runEnclosureJourney({ page, saveScreenshot }: SceneContext): Promise<void> {
+async function showPrint({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openNewPart(page);
   await choosePreset(page, 'Enclosure');
+  await selectTab(page, 'Print');
+  await saveScreenshot('estimates');
+  await pressButton(page, 'Nozzle');
+  await typeValue(page, 'Nozzle', '0.2');
+  await pressButton(page, 'Layer');
+  await typeValue(page, 'Layer', '0.3');
+  await waitForText(page, 'A layer can’t be thicker');
+  await saveScreenshot('thick-layer');
+}
+
+async function showFaults({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await waitForText(page, 'No projects yet');
+  await setDatabaseUnreadable(page, true);
+  await pressButton(page, /^Parametric/);
+  await waitForText(page, 'This project can’t be opened');
+  await saveScreenshot('load-error');
+  await setDatabaseUnreadable(page, false);
+  await setEngineFault(page, 'previewSolid', 'stalled');
+  await pressButton(page, 'Try again');
+  await selectTab(page, 'Print');
+  await saveScreenshot('loading');
+  await setEngineFault(page, 'previewSolid', null);
   await selectTab(page, 'Dimensions');
-  await typeValue(page, 'Width', '40');
-  await pressButton(page, 'Wall');
-  await typeValue(page, 'Wall', '25');
-  await saveScreenshot('typed-error');
-  await pressButton(page, 'Cancel');
-  await page.getByRole('switch', { name: 'Lid' }).click();
-  await saveScreenshot('lid');
-  await dragAndHold(page, { x: 300, y: 140 }, { x: 40, y: 130 });
-  await page.mouse.up();
-  await saveScreenshot('orbit');
+
+  await setEngineFault(page, 'previewSolid', 'failing');
+  await pressButton(page, 'Increase Width');
+  await waitForText(page, 'The preview couldn’t be updated');
+  await saveScreenshot('build-failed');
+  await setEngineFault(page, 'previewSolid', null);
   await setDiskFull(page, true);
-  await pressButton(page, 'Increase Wall');
+  await pressButton(page, 'Increase Width');
   await waitForText(page, 'Not enough storage');
   await saveScreenshot('storage-full');
 }
 
-async function runExportJourney({ page, saveScreenshot }: SceneContext): Promise<void> {
+async function showViewFailure({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openNewPart(page);
-  await pressButton(page, 'Export');
-  await page.getByRole('switch', { name: 'ZIP pack' }).click();
-  await page.getByRole('checkbox', { name: '3MF' }).click();
-  await page.getByRole('checkbox', { name: 'STEP' }).click();
-  await page.getByRole('radio', { name: 'in', exact: true }).click();
-  await saveScreenshot('zip-inches');
-  await pressButton(page, 'Save to files');
-  await waitForText(page, 'Creating the file…');
-  await saveScreenshot('progress');
+  await waitForText(page, 'The 3D view couldn’t be drawn');
+  await saveScreenshot('notice');
 }
 
 export const scenes: readonly Scene[] = [
-  { name: 'light', run: runMainJourney },
-  { name: 'dark', colorScheme: 'dark', run: runMainJourney },
-  { name: 'small', size: SMALL_PHONE_SIZE, run: runMainJourney },
-  { name: 'presets', run: runPresetJourney },
-  { name: 'enclosure', run: runEnclosureJourney },
-  { name: 'export', run: runExportJourney },
+  { name: 'enclosure', run: showEnclosure },
+  { name: 'presets', run: showPresets },
+  { name: 'print', run: showPrint },
+  { name: 'faults', run: showFaults },
+  { name: 'view-failure', initScript: LINK_FAILURE_SCRIPT, run: showViewFailure },
 ];

@@ -1,0 +1,77 @@
+import { VIEW_LABELS } from '../../../src/core/mesh/views';
+import { pressButton, typeValue, waitForText } from '../actions';
+import { runSql, setEngineFault } from '../faultActions';
+import {
+  BLANK_PHOTO,
+  createPhotoProject,
+  getViewPhoto,
+  removeView,
+  reopenProject,
+} from '../meshActions';
+import { selectTab } from '../parametricActions';
+import type { Scene, SceneContext } from '../Scene';
+
+const [FRONT, BACK, , RIGHT, TOP] = VIEW_LABELS.map(getViewPhoto);
+
+async function showStatuses({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await setEngineFault(page, 'reconstructViews', 'stalled');
+  await createPhotoProject(page, [FRONT, BACK, BLANK_PHOTO, RIGHT, TOP]);
+  await waitForText(page, 'Combining the views');
+  await saveScreenshot('combining');
+  await setEngineFault(page, 'reconstructViews', null);
+  await waitForText(page, 'Manifold');
+  await saveScreenshot('retake');
+  await pressButton(page, 'Left view');
+  await saveScreenshot('sheet');
+  await pressButton(page, 'Remove');
+  await selectTab(page, 'Size');
+  await waitForText(page, 'Manifold');
+  await saveScreenshot('size');
+  await typeValue(page, 'Width', '60');
+  await waitForText(page, 'Manifold');
+  await saveScreenshot('typed-size');
+
+  await selectTab(page, 'Views');
+  await removeView(page, 'Right view');
+  await removeView(page, 'Top view');
+  await waitForText(page, 'How deep is the part?');
+  await saveScreenshot('depth-question');
+  await removeView(page, 'Front view');
+  await waitForText(page, 'Add the front view');
+  await saveScreenshot('front-needed');
+}
+
+async function showFaults({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await setEngineFault(page, 'reconstructViews', 'stalled');
+  // The left slot gets the top view, which contradicts the front.
+  await createPhotoProject(page, [FRONT, BACK, TOP]);
+  await waitForText(page, 'Combining the views');
+  await pressButton(page, 'Cancel');
+  await saveScreenshot('cancelled');
+  await setEngineFault(page, 'reconstructViews', 'failing');
+  await pressButton(page, 'Combine');
+  await waitForText(page, 'The views couldn’t be combined');
+  await saveScreenshot('failed');
+  await setEngineFault(page, 'reconstructViews', null);
+  await pressButton(page, 'Try again');
+  await waitForText(page, 'These views don’t overlap');
+  await saveScreenshot('no-overlap');
+  await selectTab(page, 'Print');
+  await saveScreenshot('no-estimate');
+}
+
+async function showMissingPhoto({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await createPhotoProject(page, [FRONT, BACK, RIGHT, RIGHT, TOP]);
+  await waitForText(page, 'Manifold');
+  await runSql(page, "UPDATE source_images SET path = 'lost/' || path WHERE view_label = 'top'");
+  await reopenProject(page);
+  await waitForText(page, 'Its photo is missing or damaged');
+  await waitForText(page, 'Manifold');
+  await saveScreenshot('notice');
+}
+
+export const scenes: readonly Scene[] = [
+  { name: 'statuses', run: showStatuses },
+  { name: 'faults', run: showFaults },
+  { name: 'missing-photo', run: showMissingPhoto },
+];
