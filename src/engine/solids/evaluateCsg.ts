@@ -1,8 +1,8 @@
-import type { CrossSection, Manifold, ManifoldToplevel } from 'manifold-3d';
+import type { CrossSection, Manifold, ManifoldToplevel, Vec3 } from 'manifold-3d';
 
 import { recognizeCircle } from '../../core/geometry/circle';
 import type { Contour } from '../../core/geometry/contour';
-import type { CsgBody, CsgExtrusion, CsgNode } from '../../core/geometry/csg';
+import type { CsgBody, CsgBoolean, CsgExtrusion, CsgNode } from '../../core/geometry/csg';
 import { connectMesh, type ConnectedMesh } from '../meshes/topology';
 import { mergeMeshes, type NamedMesh, type TriangleMesh } from '../meshes/TriangleMesh';
 import { EngineError } from '../protocol/EngineError';
@@ -10,6 +10,7 @@ import { buildPrism } from './buildPrism';
 import { drillThroughHoles, type DrillTool } from './drilling/drillThroughHoles';
 import { createToolFrame, MODEL_FRAME } from './drilling/toolFrame';
 import { runWithHandles, type TrackHandle } from './handleScope';
+import { intersectConvexPrisms } from './intersectConvexPrisms';
 import { loadManifold } from './manifoldModule';
 import { convertToVectors, readPolygons } from './polygon';
 import { countCircleSegments, tessellateContour, type Tessellation } from './tessellation';
@@ -52,8 +53,18 @@ function buildProfile(contours: readonly Contour[], evaluation: Evaluation): Cro
   return profile;
 }
 
+function buildBoolean({ kind, operands }: CsgBoolean, evaluation: Evaluation): Manifold {
+  const { manifold, trackHandle } = evaluation;
+  const corners = kind === 'intersect' ? intersectConvexPrisms(operands) : null;
+  if (corners) {
+    return trackHandle(manifold.Manifold.hull(corners.map((corner): Vec3 => [...corner])));
+  }
+  const solids = operands.map((operand) => buildSolid(operand, evaluation));
+  return trackHandle(manifold.Manifold[BOOLEAN_OPERATIONS[kind]](solids));
+}
+
 function buildSolid(node: CsgNode, evaluation: Evaluation): Manifold {
-  const { manifold, tessellation, trackHandle } = evaluation;
+  const { tessellation, trackHandle } = evaluation;
   switch (node.kind) {
     case 'extrude':
       return trackHandle(buildProfile(node.contours, evaluation).extrude(node.height));
@@ -66,10 +77,8 @@ function buildSolid(node: CsgNode, evaluation: Evaluation): Manifold {
       const rotated = trackHandle(buildSolid(node.child, evaluation).rotate(node.rotationDeg));
       return trackHandle(rotated.translate(node.translation));
     }
-    default: {
-      const operands = node.operands.map((operand) => buildSolid(operand, evaluation));
-      return trackHandle(manifold.Manifold[BOOLEAN_OPERATIONS[node.kind]](operands));
-    }
+    default:
+      return buildBoolean(node, evaluation);
   }
 }
 
