@@ -9,6 +9,8 @@ export class SqlJsDatabase implements SqlDatabase {
   isDiskFull = false;
   /** While true, every query fails. */
   isUnreadable = false;
+  /** Replaces the result of `PRAGMA user_version`, and leaves the stored version unchanged. */
+  reportedVersion: number | null = null;
 
   /** `onCommit` receives the database file after each transaction, and is awaited. */
   constructor(
@@ -21,6 +23,9 @@ export class SqlJsDatabase implements SqlDatabase {
   async queryRows({ sql, parameters = [] }: SqlStatement): Promise<SqlRow[]> {
     if (this.isUnreadable) {
       throw new Error('disk I/O error');
+    }
+    if (sql === 'PRAGMA user_version' && this.reportedVersion !== null) {
+      return [{ user_version: this.reportedVersion }];
     }
     const statement = this.database.prepare(sql, [...parameters]);
     try {

@@ -7,7 +7,11 @@ export interface Scenario {
   readonly photo: 'bracket' | 'gasket' | 'paper' | 'no-reference';
   readonly tilt: 'settling' | 'level' | 'tilted' | 'absent';
   readonly storage: 'available' | 'full';
-  readonly engine: 'available' | 'unavailable' | 'slow';
+  /** `database`: its state at launch. */
+  readonly database: 'intact' | 'newer' | 'unreadable' | 'full';
+  /** `settings`: `crashing` throws while Settings renders, which shows the error boundary. */
+  readonly settings: 'working' | 'crashing';
+  readonly engine: 'available' | 'unavailable' | 'no-webassembly' | 'slow';
   /** `sharing`: the outcome of Save to files and Share. */
   readonly sharing: 'completed' | 'cancelled' | 'failing';
   /** `store`: the store account, or a fault of a free account's store. */
@@ -49,7 +53,9 @@ export function parseScenario(query: string): Scenario {
     photo: parseChoice('photo', ['bracket', 'gasket', 'paper', 'no-reference']),
     tilt: parseChoice('tilt', ['settling', 'level', 'tilted', 'absent']),
     storage: parseChoice('storage', ['available', 'full']),
-    engine: parseChoice('engine', ['available', 'unavailable', 'slow']),
+    database: parseChoice('database', ['intact', 'newer', 'unreadable', 'full']),
+    settings: parseChoice('settings', ['working', 'crashing']),
+    engine: parseChoice('engine', ['available', 'unavailable', 'no-webassembly', 'slow']),
     sharing: parseChoice('sharing', ['completed', 'cancelled', 'failing']),
     store: parseChoice('store', ['free', 'pro', 'failing', 'slow']),
     purchase: parseChoice('purchase', ['purchased', 'pending', 'cancelled', 'refused']),

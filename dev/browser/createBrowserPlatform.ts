@@ -1,5 +1,6 @@
 import packageManifest from '../../package.json';
 import type { Platform } from '../../src/platform/Platform';
+import { applyDatabaseScenario } from '../applyDatabaseScenario';
 import { FakeAdService } from '../FakeAdService';
 import { FakeNetwork } from '../FakeNetwork';
 import type { Scenario } from '../scenario';
@@ -35,6 +36,7 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
   const { camera, grantPermission } = createSampleCamera(scenario);
 
   exposeStorageFaults(database, files);
+  applyDatabaseScenario(database, scenario.database);
   window.setDiskFull = (isDiskFull) => {
     database.isDiskFull = isDiskFull;
     files.isDiskFull = isDiskFull;
@@ -68,7 +70,12 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
       setColorScheme: (scheme) => {
         document.documentElement.style.colorScheme = scheme ?? 'light dark';
       },
-      getAppVersion: () => packageManifest.version,
+      getAppVersion: () => {
+        if (scenario.settings === 'crashing') {
+          throw new Error('Simulated crash: the scenario has settings=crashing');
+        }
+        return packageManifest.version;
+      },
       openSettings: async () => {
         if (window.confirm('System settings (simulated): allow Photo CAD to use the camera?')) {
           grantPermission();

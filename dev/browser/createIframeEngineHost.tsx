@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import enginePage from '../../assets/engine/engine.html';
 import type { EngineHost, EngineHostProps } from '../../src/platform/engine-host/EngineHost';
 import type { Scenario } from '../scenario';
+import { UnsupportedEngineHost } from '../UnsupportedEngineHost';
 import { exposeEngineFaults } from './exposeFaultControls';
 
 /** Long enough to look at a loading state, and shorter than the client's timeouts. */
@@ -19,6 +20,9 @@ function UnavailableEngineHost({ onTerminate }: EngineHostProps): null {
 export function createIframeEngineHost(mode: Scenario['engine']): EngineHost {
   if (mode === 'unavailable') {
     return UnavailableEngineHost;
+  }
+  if (mode === 'no-webassembly') {
+    return UnsupportedEngineHost;
   }
 
   const addFaults = exposeEngineFaults();

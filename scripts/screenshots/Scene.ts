@@ -11,5 +11,7 @@ export interface SceneContext {
 /** One journey from a fresh install. Each file in scenes/ exports an array of them as `scenes`. */
 export interface Scene extends PreviewOptions {
   readonly name: string;
+  /** Matches the console errors that the scene causes on purpose. */
+  readonly expectedError?: RegExp;
   readonly run: (context: SceneContext) => Promise<void>;
 }

@@ -56,7 +56,7 @@ export async function runScene(
 
   try {
     await scene.run({ page, saveScreenshot });
-    return [...errors];
+    return errors.filter((error) => !scene.expectedError?.test(error));
   } catch (error) {
     writeImage('failure', await page.screenshot());
     return [...errors, String(error)];

@@ -7,7 +7,7 @@ import {
   setDiskFull,
   waitForText,
 } from '../actions';
-import { SMALL_PHONE_SIZE } from '../openPreview';
+import { setEngineFault } from '../faultActions';
 import type { Scene, SceneContext } from '../Scene';
 
 /** A point on the sample gasket in the Trace tab of a 390 × 844 screen. */
@@ -52,27 +52,30 @@ async function showFailures({ page, saveScreenshot }: SceneContext): Promise<voi
 
 async function showCutOut({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openCutOut(page);
-  await saveScreenshot('fix');
   await pressButton(page, 'Smart cut-out');
   await saveScreenshot('download-required');
   await pressButton(page, 'Download');
   await waitForText(page, 'Tap the part');
   await saveScreenshot('waiting');
+  await setEngineFault(page, 'findPartGuide', 'stalled');
   await page.mouse.click(GASKET_POINT.x, GASKET_POINT.y);
   await waitForText(page, 'Finding the part');
   await saveScreenshot('running');
+  await setEngineFault(page, 'findPartGuide', 'failing');
+  await waitForText(page, 'Smart cut-out stopped');
+  await saveScreenshot('failed');
+  await setEngineFault(page, 'findPartGuide', null);
+  await page.mouse.click(GASKET_POINT.x, GASKET_POINT.y);
   await waitForText(page, 'Tap another part');
   await saveScreenshot('found');
 }
 
 async function showOfflineCutOut({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openCutOut(page);
-  await saveScreenshot('fix');
   await pressButton(page, 'Smart cut-out');
-  await saveScreenshot('download-required');
   await pressButton(page, 'Download');
   await waitForText(page, 'Can’t reach the server');
-  await saveScreenshot('offline');
+  await saveScreenshot('cut-out');
 }
 
 async function showViewCutOut({ page, saveScreenshot }: SceneContext): Promise<void> {
@@ -85,14 +88,16 @@ async function showViewCutOut({ page, saveScreenshot }: SceneContext): Promise<v
   await waitForText(page, 'Card found');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Front view');
-  await saveScreenshot('sheet');
   await pressButton(page, 'Smart cut-out');
   await saveScreenshot('download-required');
   await pressButton(page, 'Download');
   await waitForText(page, 'Tap the part');
+  await saveScreenshot('waiting');
+  await setEngineFault(page, 'findPartGuide', 'stalled');
   await pressButton(page, 'Photo');
   await waitForText(page, 'Finding the part');
   await saveScreenshot('running');
+  await setEngineFault(page, 'findPartGuide', null);
   await waitForText(page, /This outline is rough|No part found there/);
   await saveScreenshot('result');
 }
@@ -100,13 +105,8 @@ async function showViewCutOut({ page, saveScreenshot }: SceneContext): Promise<v
 /** Start the preview with MODEL_FILE_PATH, so that these scenes need no connection. */
 export const scenes: Scene[] = [
   { name: 'download', scenario: { download: 'slow' }, run: showDownload },
-  { name: 'dark', colorScheme: 'dark', scenario: { download: 'damaged' }, run: showFailures },
+  { name: 'damaged', scenario: { download: 'damaged' }, run: showFailures },
   { name: 'cut-out', run: showCutOut },
-  { name: 'view', colorScheme: 'dark', run: showViewCutOut },
-  {
-    name: 'small',
-    size: SMALL_PHONE_SIZE,
-    scenario: { network: 'offline' },
-    run: showOfflineCutOut,
-  },
+  { name: 'view', run: showViewCutOut },
+  { name: 'offline', scenario: { network: 'offline' }, run: showOfflineCutOut },
 ];

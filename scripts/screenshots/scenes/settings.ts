@@ -1,7 +1,6 @@
 import type { Page } from 'playwright-core';
 
 import { openSampleCalibration, pressButton, setDiskFull, waitForText } from '../actions';
-import { SMALL_PHONE_SIZE } from '../openPreview';
 import type { Scene, SceneContext } from '../Scene';
 
 function chooseRadio(page: Page, name: string): Promise<void> {
@@ -15,33 +14,45 @@ async function runSettings({ page, saveScreenshot }: SceneContext): Promise<void
 
   await pressButton(page, 'Language');
   await saveScreenshot('language');
-  await chooseRadio(page, 'English');
-
-  await pressButton(page, 'Default kerf');
-  await page.getByRole('textbox', { name: 'Kerf width' }).fill('0.2');
-  await saveScreenshot('kerf');
-  await setDiskFull(page, true);
-  await pressButton(page, 'Apply');
-  await saveScreenshot('storage-full');
-  await setDiskFull(page, false);
-  await pressButton(page, 'Apply');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Appearance');
   await saveScreenshot('appearance');
-  await chooseRadio(page, 'Dark');
-  await saveScreenshot('dark');
+  await pressButton(page, 'Close');
 
   await page.getByText('Version', { exact: true }).scrollIntoViewIfNeeded();
   await saveScreenshot('bottom');
+}
+
+async function runKerf({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Default kerf');
+  const field = page.getByRole('textbox', { name: 'Kerf width' });
+  await field.fill('0.2');
+  await saveScreenshot('entry');
+  await setDiskFull(page, true);
+  await pressButton(page, 'Apply');
+  await saveScreenshot('storage-full');
+  await field.fill('9');
+  await pressButton(page, 'Apply');
+  await saveScreenshot('invalid');
+  await pressButton(page, 'Close');
+  await chooseRadio(page, 'in');
+  await saveScreenshot('units-storage-full');
+}
+
+async function runLicences({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await pressButton(page, 'Settings');
   await pressButton(page, 'Open-source licences');
-  await saveScreenshot('licences');
+  await saveScreenshot('list');
   await pressButton(page, '@babel/runtime');
-  await saveScreenshot('licence-text');
+  await saveScreenshot('text');
 }
 
 export const scenes: Scene[] = [
   { name: 'phone', run: runSettings },
-  { name: 'small', size: SMALL_PHONE_SIZE, run: runSettings },
+  { name: 'kerf', run: runKerf },
+  { name: 'licences', run: runLicences },
   {
     name: 'defaults',
     async run({ page, saveScreenshot }) {
