@@ -1,26 +1,15 @@
 import type { Page } from 'playwright-core';
 
-import {
-  dragAndHold,
-  openSampleCalibration,
-  pressButton,
-  setDiskFull,
-  typeValue,
-  waitForText,
-} from '../actions';
-import { SMALL_PHONE_SIZE } from '../openPreview';
+import { dragAndHold, pressButton, setDiskFull, typeValue, waitForText } from '../actions';
+import { setEngineFault } from '../faultActions';
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
+import { chooseOption, openSampleEditor, pressButtons } from '../vectorActions';
 
 /** Where the Nodes tab of a 390 × 844 screen centres a selected node that was out of view. */
 const FRAME_CENTER = { x: 185, y: 356 };
+const EMPTY_POINT = { x: 16, y: 140 };
 const CAMERA_DURATION_MS = 600;
-
-async function openEditor(page: Page, calibrationButton = 'Continue'): Promise<void> {
-  await openSampleCalibration(page);
-  await pressButton(page, calibrationButton);
-  await waitForText(page, 'Threshold');
-}
 
 async function holdSlider(page: Page, distance: number): Promise<void> {
   const box = await page.getByRole('slider').boundingBox();
@@ -47,61 +36,68 @@ async function pinchCanvas(page: Page, factor: number): Promise<void> {
 }
 
 async function showTabs({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await openEditor(page);
+  await openSampleEditor(page);
   await saveScreenshot('trace');
   await selectTab(page, 'Contours');
   await pressButton(page, 'Contour 4');
   await page.getByRole('switch').click();
+  await saveScreenshot('contour-off');
   await pressButton(page, 'Contour 2');
   await saveScreenshot('contours');
+  await page.mouse.click(EMPTY_POINT.x, EMPTY_POINT.y);
+  await waitForText(page, 'Pick a contour');
+  await saveScreenshot('no-contour');
   await selectTab(page, 'Nodes');
+  await saveScreenshot('no-node');
   await pressButton(page, 'Next node');
   await saveScreenshot('nodes');
+  await pressButton(page, 'Bend');
+  await saveScreenshot('bend');
+  await pressButton(page, 'Cancel');
   await selectTab(page, 'Kerf');
+  await saveScreenshot('no-kerf');
   await typeValue(page, 'Kerf width', '0,2');
   await saveScreenshot('kerf');
 }
 
 async function showNodeGestures({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await openEditor(page);
+  await openSampleEditor(page);
   await selectTab(page, 'Nodes');
   await page.waitForTimeout(CAMERA_DURATION_MS);
   await pinchCanvas(page, 3);
-  await saveScreenshot('pinched');
   await pressButton(page, 'Next node');
   await page.waitForTimeout(CAMERA_DURATION_MS);
   await dragAndHold(page, FRAME_CENTER, { x: FRAME_CENTER.x + 40, y: FRAME_CENTER.y - 50 });
   await saveScreenshot('dragging');
   await page.mouse.up();
-  await saveScreenshot('moved');
-  await pressButton(page, 'X');
-  await saveScreenshot('typing');
-  await pressButton(page, 'Cancel');
-  await page.mouse.dblclick(60, 200, { delay: 30 });
-  await saveScreenshot('fitted');
+  await pressButton(page, 'Zoom to fit');
+  await page.waitForTimeout(CAMERA_DURATION_MS);
+  await page.mouse.dblclick(FRAME_CENTER.x + 60, FRAME_CENTER.y, { delay: 30 });
+  await saveScreenshot('double-tapped');
+  await pressButton(page, 'Zoom to fit');
   await selectTab(page, 'Trace');
-  await holdSlider(page, -30);
-  await page.mouse.up();
+  await pressButton(page, 'Increase Threshold');
   await waitForText(page, 'Trace again?');
   await saveScreenshot('confirmation');
 }
 
 async function showTraceTools({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await openEditor(page);
+  await openSampleEditor(page);
   await holdSlider(page, 40);
   await saveScreenshot('threshold');
   await page.mouse.up();
   await pressButton(page, 'Fix the trace');
-  await page.getByRole('radio', { name: 'Erase' }).click();
-  await dragAndHold(page, { x: 50, y: 260 }, { x: 190, y: 320 });
-  await saveScreenshot('painting');
-  await page.mouse.up();
-  await page.getByRole('button', { name: 'Remove all fixes' }).waitFor();
+  await chooseOption(page, 'Erase');
   await page.waitForTimeout(CAMERA_DURATION_MS);
-  await saveScreenshot('erased');
-  await pressButton(page, 'Remove all fixes');
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Show photo');
+  await setEngineFault(page, 'traceOutlines', 'stalled');
+  await dragAndHold(page, { x: 50, y: 260 }, { x: 190, y: 320 });
+  await page.mouse.up();
+  await saveScreenshot('painted');
+  await setEngineFault(page, 'traceOutlines', null);
+  await page.getByLabel('Tracing again').waitFor({ state: 'hidden' });
+  await pressButton(page, 'Pick with buttons');
+  await saveScreenshot('cursor');
+  await pressButtons(page, 'Remove all fixes', 'Done', 'Show photo');
   await saveScreenshot('photo');
   await pressButton(page, 'Show photo');
   await typeValue(page, 'Threshold', '255');
@@ -110,15 +106,13 @@ async function showTraceTools({ page, saveScreenshot }: SceneContext): Promise<v
 }
 
 async function showWarnings({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await openEditor(page, 'Skip');
+  await openSampleEditor(page, 'Skip');
   await pressButton(page, 'Smoothing');
   await saveScreenshot('uncalibrated');
   await selectTab(page, 'Kerf');
   await saveScreenshot('uncalibrated-kerf');
-  await pressButton(page, 'Calibrate');
-  await pressButton(page, 'Continue');
+  await pressButtons(page, 'Calibrate', 'Continue');
   await waitForText(page, 'Kerf width');
-  await saveScreenshot('recalibrated');
   await setDiskFull(page, true);
   await pressButton(page, 'Increase Kerf width');
   await waitForText(page, 'Not enough storage');
@@ -128,23 +122,13 @@ async function showWarnings({ page, saveScreenshot }: SceneContext): Promise<voi
   await saveScreenshot('leaving');
 }
 
-async function showProgress({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await openSampleCalibration(page);
-  await pressButton(page, 'Continue');
-  await waitForText(page, 'Tracing outlines…');
-  await pressButton(page, 'Cancel');
-  await saveScreenshot('cancelled');
-  await pressButton(page, 'Trace outlines');
-  await saveScreenshot('tracing');
-}
-
 /** Shrinks the sample's smallest hole by moving one of its two nodes, so that a kerf collapses it. */
 async function showCollapse({ page, saveScreenshot }: SceneContext): Promise<void> {
   const readField = async (label: string): Promise<number> => {
     const field = page.getByRole('button', { name: label, exact: true });
     return parseFloat((await field.getAttribute('aria-valuetext')) ?? '');
   };
-  await openEditor(page);
+  await openSampleEditor(page);
   await selectTab(page, 'Nodes');
   await pressButton(page, 'Next node');
   await pressButton(page, 'Previous node');
@@ -159,12 +143,9 @@ async function showCollapse({ page, saveScreenshot }: SceneContext): Promise<voi
 }
 
 export const scenes: Scene[] = [
-  { name: 'light', run: showTabs },
-  { name: 'dark', colorScheme: 'dark', run: showTabs },
-  { name: 'small', size: SMALL_PHONE_SIZE, run: showTabs },
+  { name: 'tabs', run: showTabs },
   { name: 'gestures', run: showNodeGestures },
   { name: 'tools', run: showTraceTools },
-  { name: 'warnings', colorScheme: 'dark', run: showWarnings },
-  { name: 'collapse', colorScheme: 'dark', run: showCollapse },
-  { name: 'progress', colorScheme: 'dark', scenario: { engine: 'slow' }, run: showProgress },
+  { name: 'warnings', run: showWarnings },
+  { name: 'collapse', run: showCollapse },
 ];

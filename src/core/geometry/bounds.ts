@@ -55,6 +55,27 @@ export function computeBounds(contours: readonly Contour[]): Bounds {
   return computePointBounds(listExtremePoints(contours));
 }
 
+/** Returns the bounding box of all `boxes`, or an empty box at the origin when there are none. */
+export function mergeBounds(boxes: readonly Bounds[]): Bounds {
+  const lowerCorners = boxes.map(({ minX, minY }) => ({ x: minX, y: minY }));
+  const upperCorners = boxes.map(({ maxX, maxY }) => ({ x: maxX, y: maxY }));
+  return computePointBounds(lowerCorners.concat(upperCorners));
+}
+
+/** Boxes that only touch count as overlapping. */
+export function areBoundsOverlapping(first: Bounds, second: Bounds): boolean {
+  return (
+    first.minX <= second.maxX &&
+    second.minX <= first.maxX &&
+    first.minY <= second.maxY &&
+    second.minY <= first.maxY
+  );
+}
+
+export function computeContourBounds(contour: Contour): Bounds {
+  return computeBounds([contour]);
+}
+
 export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }

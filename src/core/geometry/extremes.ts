@@ -1,5 +1,5 @@
-import { listExtremePoints } from './bounds';
-import type { Contour } from './contour';
+import { computeContourBounds, listExtremePoints, mergeBounds, type Bounds } from './bounds';
+import { countSegments, type Contour } from './contour';
 import type { Point } from './point';
 
 /** Points this close to an extreme count as equally extreme, such as both ends of an edge. */
@@ -25,9 +25,25 @@ function findMaximum(
     .reduce((best, point) => (getTieValue(point) > getTieValue(best) ? point : best));
 }
 
+/** Returns the `contours` that reach a side of their common bounding box. */
+function selectOutermostContours(
+  contours: readonly Contour[],
+  getBounds: (contour: Contour) => Bounds,
+): Contour[] {
+  const drawnContours = contours.filter((contour) => countSegments(contour) > 0);
+  const boxes = drawnContours.map(getBounds);
+  const outer = mergeBounds(boxes);
+  const computeGap = ({ minX, minY, maxX, maxY }: Bounds): number =>
+    Math.min(minX - outer.minX, minY - outer.minY, outer.maxX - maxX, outer.maxY - maxY);
+  return drawnContours.filter((_, index) => computeGap(boxes[index]) <= EXTREME_TOLERANCE_MM);
+}
+
 /** Returns the extremes nearest to the dimension lines, or null when there is no segment. */
-export function findExtremes(contours: readonly Contour[]): Extremes | null {
-  const points = listExtremePoints(contours);
+export function findExtremes(
+  contours: readonly Contour[],
+  getBounds = computeContourBounds,
+): Extremes | null {
+  const points = listExtremePoints(selectOutermostContours(contours, getBounds));
   if (points.length === 0) {
     return null;
   }

@@ -1,5 +1,12 @@
 import { computeSignedArea } from './area';
-import { computeBounds, computePointBounds, findExtremePoints, type Bounds } from './bounds';
+import {
+  areBoundsOverlapping,
+  computeContourBounds,
+  computePointBounds,
+  findExtremePoints,
+  mergeBounds,
+  type Bounds,
+} from './bounds';
 import { BoundsGrid } from './BoundsGrid';
 import { countSegments, getSegment, getSegments, type Contour, type Segment } from './contour';
 import { computeDistance, type Point } from './point';
@@ -75,9 +82,11 @@ function sampleContour(contour: Contour): Point[] {
 
 interface Shape {
   readonly contour: Contour;
-  readonly index: number;
   readonly area: number;
   readonly bounds: Bounds;
+  /** In the latest list of contours, as is `parent`. */
+  index: number;
+  parent?: Shape;
   /** Built for the first containment test, which most holes never get. */
   segmentRows?: BoundsGrid<Segment>;
 }
@@ -108,37 +117,77 @@ function isWithinBounds({ x, y }: Point, { minX, minY, maxX, maxY }: Bounds): bo
   return x >= minX && x <= maxX && y >= minY && y <= maxY;
 }
 
-function computeOverallBounds(shapes: readonly Shape[]): Bounds {
-  const lowerCorners = shapes.map(({ bounds }) => ({ x: bounds.minX, y: bounds.minY }));
-  const upperCorners = shapes.map(({ bounds }) => ({ x: bounds.maxX, y: bounds.maxY }));
-  return computePointBounds(lowerCorners.concat(upperCorners));
+/** Returns the `shapes` that one of `changedShapes` may surround, or may have surrounded. */
+function selectAffectedShapes(shapes: readonly Shape[], changedShapes: readonly Shape[]): Shape[] {
+  const changedBounds = mergeBounds(changedShapes.map(({ bounds }) => bounds));
+  const maxArea = changedShapes.reduce((largest, { area }) => Math.max(largest, area), 0);
+  return shapes.filter(
+    ({ area, bounds }) => area < maxArea && areBoundsOverlapping(bounds, changedBounds),
+  );
+}
+
+/** Sets the parent of each of `staleShapes` to one of `shapes`. */
+function assignParents(staleShapes: readonly Shape[], shapes: readonly Shape[]): void {
+  const staleBounds = mergeBounds(staleShapes.map(({ bounds }) => bounds));
+  const sideCellCount = Math.ceil(Math.sqrt(staleShapes.length));
+  const grid = new BoundsGrid<Shape>(staleBounds, sideCellCount, sideCellCount);
+  for (const shape of shapes) {
+    if (shape.area > 0 && areBoundsOverlapping(shape.bounds, staleBounds)) {
+      grid.insertEntry(shape, shape.bounds);
+    }
+  }
+  for (const shape of staleShapes) {
+    shape.parent = findParent(shape, grid);
+  }
+}
+
+function countAncestors({ parent }: Shape): number {
+  let ancestorCount = 0;
+  for (let ancestor = parent; ancestor; ancestor = ancestor.parent) {
+    ancestorCount++;
+  }
+  return ancestorCount;
+}
+
+export type NestingFunction = (contours: readonly Contour[]) => Nesting[];
+
+/**
+ * Returns a `computeNesting` that remembers its last argument. It tests containment only for the
+ * contours that are new, by identity, and for those near a new or a removed one.
+ */
+export function createIncrementalNesting(getBounds = computeContourBounds): NestingFunction {
+  const knownShapes = new Map<Contour, Shape>();
+
+  return (contours) => {
+    const addedShapes: Shape[] = [];
+    const shapes = contours.map((contour, index) => {
+      let shape = knownShapes.get(contour);
+      if (!shape) {
+        const area = contour.closed ? Math.abs(computeSignedArea(contour)) : 0;
+        shape = { contour, index, area, bounds: getBounds(contour) };
+        knownShapes.set(contour, shape);
+        addedShapes.push(shape);
+      }
+      shape.index = index;
+      return shape;
+    });
+    const removedShapes = [...knownShapes.values()].filter(
+      (shape) => shapes[shape.index] !== shape,
+    );
+    removedShapes.forEach(({ contour }) => knownShapes.delete(contour));
+    const affectedShapes = selectAffectedShapes(shapes, addedShapes.concat(removedShapes));
+    const staleShapes = [...new Set(addedShapes.concat(affectedShapes))];
+    if (staleShapes.length > 0) {
+      assignParents(staleShapes, shapes);
+    }
+    return shapes.map((shape) => ({
+      parentIndex: shape.parent?.index ?? null,
+      depth: countAncestors(shape),
+    }));
+  };
 }
 
 /** Returns the nesting of each of `contours`, whatever their winding. An open contour is never a parent. */
 export function computeNesting(contours: readonly Contour[]): Nesting[] {
-  const largestFirst = contours
-    .map((contour, index): Shape => ({
-      contour,
-      index,
-      area: contour.closed ? Math.abs(computeSignedArea(contour)) : 0,
-      bounds: computeBounds([contour]),
-    }))
-    .sort((first, second) => second.area - first.area);
-  const sideCellCount = Math.ceil(Math.sqrt(contours.length));
-  const grid = new BoundsGrid<Shape>(
-    computeOverallBounds(largestFirst),
-    sideCellCount,
-    sideCellCount,
-  );
-  const nestings = new Array<Nesting>(contours.length);
-  for (const shape of largestFirst) {
-    const parent = findParent(shape, grid);
-    nestings[shape.index] = parent
-      ? { parentIndex: parent.index, depth: nestings[parent.index].depth + 1 }
-      : { parentIndex: null, depth: 0 };
-    if (shape.area > 0) {
-      grid.insertEntry(shape, shape.bounds);
-    }
-  }
-  return nestings;
+  return createIncrementalNesting()(contours);
 }

@@ -1,5 +1,5 @@
 import type { Contour } from '../geometry/contour';
-import { computeNesting } from '../geometry/nesting';
+import { createContourCache } from '../geometry/ContourCache';
 import type { KerfMode, VectorPath } from './vectorDocument';
 
 /** Returns the kerf side that keeps a part at size: outside for outlines and islands, inside for holes. */
@@ -20,8 +20,11 @@ export function getNextPathNumber(paths: readonly VectorPath[]): number {
 }
 
 /** Returns one enabled path for each of `contours`, in the same order, with its default kerf side. */
-export function createVectorPaths(contours: readonly Contour[]): VectorPath[] {
-  return computeNesting(contours).map(({ depth }, index) => ({
+export function createVectorPaths(
+  contours: readonly Contour[],
+  cache = createContourCache(),
+): VectorPath[] {
+  return cache.computeNesting(contours).map(({ depth }, index) => ({
     id: formatPathId(index + 1),
     contour: contours[index],
     enabled: true,

@@ -19,7 +19,12 @@ import { CadPanel } from './cad/panels/CadPanel';
 import { useCadTools } from './cad/useCadTools';
 import { useLengthEntries, type EntryOpener } from './cad/useLengthEntries';
 import { EditorCanvas } from './canvas/EditorCanvas';
-import { useEditorViewport } from './canvas/useEditorViewport';
+import { useEditorViewport, useRevealedPoint } from './canvas/useEditorViewport';
+import { useRegionTool } from './canvas/useRegionTool';
+import { PositionControls } from './cursor/PositionControls';
+import { StopControls } from './cursor/StopControls';
+import { useCursor } from './cursor/useCursor';
+import { findSelectedNode } from './document/selection';
 import { ContoursPanel } from './panels/ContoursPanel';
 import { EditorToolbar } from './panels/EditorToolbar';
 import { InitialTracePanel } from './panels/InitialTracePanel';
@@ -63,8 +68,7 @@ export function OutlineEditor({
   onCalibrate,
 }: OutlineEditorProps): ReactNode {
   const { t } = useLingui();
-  const { vectorDocument, paths, selection, retrace } = editor;
-  const [chosenTab, setChosenTab] = useState<EditorTab>('trace');
+  const { vectorDocument, paths, tab, selection, retrace } = editor;
   const [traceParameter, setTraceParameter] = useState<TraceParameterName>('threshold');
   const [chosenRegionTool, setRegionTool] = useState<RegionTool | null>(null);
   const [isPhotoOn, setIsPhotoOn] = useState(false);
@@ -77,14 +81,21 @@ export function OutlineEditor({
   const lengthEntries = useLengthEntries(editor, openEntry);
   const cadTools = useCadTools(editor);
   const { tool, holePath, mirror } = cadTools;
-  // Without a contour, only the Trace tab has something to offer.
-  const tab = paths.length > 0 ? chosenTab : 'trace';
+  const canvasTab = getCanvasTab(tab, tool);
   const routerPaths = tab === 'kerf' && vectorDocument?.router ? editor.cut.drawing : null;
-  const viewport = useEditorViewport(editor, panelInsets, {
-    previewContours: mirror.axis ? mirror.contours : routerPaths?.contours,
-    selectedHoleCenter: holePath?.hole.center,
-  });
+  const viewport = useEditorViewport(
+    editor,
+    panelInsets,
+    canvasTab,
+    mirror.axis ? mirror.contours : routerPaths?.contours,
+  );
   const regionTool = vectorDocument ? chosenRegionTool : null;
+  const regionControls = useRegionTool(editor, viewport, regionTool);
+  const cursorControls = useCursor(editor, cadTools, regionTool && regionControls.correctRegionAt);
+  const { cursor, pickCursor } = cursorControls;
+  const node = findSelectedNode(paths, selection);
+  const nodePoint = node?.path.contour.vertices[node.nodeIndex];
+  useRevealedPoint(viewport, cursor?.point ?? nodePoint ?? holePath?.hole.center, panelInsets);
   useAndroidBack(regionTool !== null, () => setRegionTool(null));
 
   const tabItems = {
@@ -95,8 +106,7 @@ export function OutlineEditor({
   };
 
   function selectTab(nextTab: EditorTab): void {
-    setChosenTab(nextTab);
-    setRegionTool(null);
+    editor.setTab(nextTab);
     if (retrace.pending?.status === 'failed') {
       retrace.discardPendingTrace();
     }
@@ -145,12 +155,9 @@ export function OutlineEditor({
     }
   }
 
-  const toggles = !isUnreadable && {
+  const photoActions = !isUnreadable && {
     photoToggle: { isOn: isPhotoOn, onToggle: () => setIsPhotoOn(!isPhotoOn) },
-    regionToggle: {
-      isOn: regionTool !== null,
-      onToggle: () => setRegionTool(regionTool ? null : 'keep'),
-    },
+    onOpenRegions: () => setRegionTool('keep'),
   };
   const toolbar = vectorDocument && (
     <EditorToolbar
@@ -158,10 +165,22 @@ export function OutlineEditor({
       viewport={viewport}
       tab={tool ? null : tab}
       onOpenTools={() => cadTools.openTool({ kind: 'menu' })}
-      {...toggles}
+      cursorToggle={cursorControls.toggle}
+      {...photoActions}
     />
   );
-  const tabBar = !tool && (
+  const footer =
+    cursor?.kind === 'position' ? (
+      <PositionControls
+        cursor={cursor}
+        editor={editor}
+        lengthEntries={lengthEntries}
+        onPick={pickCursor}
+      />
+    ) : (
+      cursor && <StopControls cursor={cursor} unit={editor.unit} onPick={pickCursor} />
+    );
+  const tabBar = !tool && !regionTool && (
     <ToolTabBar
       tabs={tabs.map((value) => ({ value, ...tabItems[value] }))}
       value={tab}
@@ -175,8 +194,10 @@ export function OutlineEditor({
       <EditorCanvas
         editor={editor}
         viewport={viewport}
-        tab={getCanvasTab(tab, tool)}
+        tab={canvasTab}
         regionTool={regionTool}
+        regionControls={regionControls}
+        cursorPoint={cursor?.point}
         cadTools={cadTools}
         lengthEntries={lengthEntries}
         typedDimensionId={entry?.dimensionId}
@@ -192,6 +213,7 @@ export function OutlineEditor({
         onCloseEntry={() => setEntry(null)}
         toolbar={toolbar}
         tabBar={tabBar}
+        footer={footer}
         onInsetsChange={setPanelInsets}
       >
         {notice}

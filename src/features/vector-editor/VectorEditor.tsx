@@ -76,18 +76,15 @@ export function VectorEditor({
       : scale;
   }
 
-  // Both drop a pending trace, so that the outline stays as the user last saw it.
-  function openCalibration(): void {
-    retrace.discardPendingTrace();
-    onCalibrate();
-  }
-
+  /** Drops a pending trace, so that the outline stays as the user last saw it. */
   async function runAfterSave(action: () => void): Promise<void> {
     retrace.discardPendingTrace();
     if (await autosave.flushSave()) {
       action();
     }
   }
+
+  const openCalibration = (): void => void runAfterSave(onCalibrate);
 
   const topBar = (
     <TopBar

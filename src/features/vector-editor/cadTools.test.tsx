@@ -78,6 +78,16 @@ describe('a hole', () => {
     expect(screen.getByText('That is off the part.')).toBeOnTheScreen();
   });
 
+  test('stays editable when it crosses the edge of the part', async () => {
+    await openPanel();
+    await tapCanvas({ x: 100, y: 100 });
+
+    typeValue('From bottom', '0.1');
+
+    await screen.findByText(/^Lines cross/);
+    expect(getFieldValue('Hole diameter')).toBe('6.40 mm');
+  });
+
   test('can be deleted', async () => {
     await openPanel();
     await tapCanvas({ x: 100, y: 100 });
@@ -161,7 +171,7 @@ test('an axis from a pair of holes keeps the side of the first', async () => {
 test('an axis through two points restores the chipped corner', async () => {
   const { leaveEditor } = await openPanel();
   openCadTool('Mirror repair');
-  fireEvent.press(screen.getByRole('radio', { name: 'Two points' }));
+  selectRadio('Two points');
   await tapCanvas({ x: 248, y: 2 });
   await tapCanvas({ x: 250, y: 150 });
 

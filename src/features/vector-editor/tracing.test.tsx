@@ -12,6 +12,7 @@ import { readPhoto } from '../../../test/support/readPhoto';
 import { createTestServices } from '../../../test/support/renderWithProviders';
 import { RULER_CALIBRATION } from '../../../test/support/storedVectorProject';
 import {
+  dragOnCanvas,
   findOutlineSize,
   openPlateProject,
   tapCanvas,
@@ -19,10 +20,12 @@ import {
 import type { Calibration } from '../../core/calibration/calibration';
 
 const PHOTO_DATA = readPhoto('test/fixtures/photos/square-100mm.jpg').data;
+const CUT_OFF_PHOTO_DATA = readPhoto('test/fixtures/photos/cut-off-plate.jpg').data;
+const STROKE_PHOTO_DATA = readPhoto('test/fixtures/photos/pen-stroke.jpg').data;
 const SKIPPED: Calibration = { reference: { method: 'none' }, thicknessMm: null };
 
 /** Stores a calibrated photo that has not been traced. */
-async function storePhotoProject(calibration = RULER_CALIBRATION) {
+async function storePhotoProject(calibration = RULER_CALIBRATION, photoData = PHOTO_DATA) {
   const services = await createTestServices();
   const { projects, sourceImages, writer } = services.storage;
   const id = writer.createUuid();
@@ -30,7 +33,7 @@ async function storePhotoProject(calibration = RULER_CALIBRATION) {
   const photo = { path, widthPx: 1200, heightPx: 900, focalLength35Mm: 26 };
   await projects.createProject(
     { id, name: 'Plate', type: 'vector' },
-    sourceImages.createPhotoChange(id, 'single', photo, PHOTO_DATA),
+    sourceImages.createPhotoChange(id, 'single', photo, photoData),
     sourceImages.createCalibrationChange(id, 'single', calibration, 0.1),
   );
   return { ...services, photoPath: path };
@@ -117,6 +120,87 @@ test('dropping a region removes its contour', async () => {
 
   await waitForTrace();
   expect(screen.queryByText(subtitle)).not.toBeOnTheScreen();
+});
+
+test('a part at the edge of the photo is reported as cut off', async () => {
+  await openPlateProject(await storePhotoProject(RULER_CALIBRATION, CUT_OFF_PHOTO_DATA));
+
+  expect(await screen.findByText(/^The part touches the edge/)).toBeOnTheScreen();
+});
+
+describe('the subject switch', () => {
+  async function traceStrokeAs(subject: 'Part' | 'Sketch') {
+    await openPlateProject(await storePhotoProject(RULER_CALIBRATION, STROKE_PHOTO_DATA));
+    await pressEnabledButton('Fix the trace');
+    selectRadio(subject);
+    await waitForTrace();
+    pressButton('Done');
+    selectTab('Contours');
+  }
+
+  test('traces the centreline of a pen stroke as a sketch', async () => {
+    await traceStrokeAs('Sketch');
+
+    expect(screen.getByText('Contour 1 · open line')).toBeOnTheScreen();
+  });
+
+  test('traces the boundary of a pen stroke as a part', async () => {
+    await traceStrokeAs('Part');
+
+    expect(screen.getByText('Contour 1 · outline')).toBeOnTheScreen();
+  });
+});
+
+describe('a correction', () => {
+  /** The square of the photo is at the left of the drawing, and covers this point. */
+  const SQUARE_POSITION = { fromLeft: '22', fromBottom: '22' };
+
+  async function pickPosition(tool: string, { fromLeft, fromBottom }: typeof SQUARE_POSITION) {
+    selectRadio(tool);
+    typeValue('From left', fromLeft);
+    typeValue('From bottom', fromBottom);
+    pressButton('Pick');
+    await waitForTrace();
+  }
+
+  async function openCorrections() {
+    const tracedSize = await openTracedProject();
+    pressButton('Fix the trace');
+    pressButton('Pick with buttons');
+    return tracedSize;
+  }
+
+  test('with Keep brings back a dropped region', async () => {
+    const tracedSize = await openCorrections();
+    await pickPosition('Drop', SQUARE_POSITION);
+    expect((await findOutlineSize()).width).toBeLessThan(tracedSize.width / 2);
+    selectRadio('Keep');
+
+    pressButton('Pick');
+
+    await waitForTrace();
+    expect(await findOutlineSize()).toEqual(tracedSize);
+  });
+
+  test('with Add paints one dab of the brush at a typed position', async () => {
+    await openCorrections();
+
+    await pickPosition('Add', { fromLeft: '12', fromBottom: '46' });
+
+    // Without a layout, the brush has a radius of 12 mm.
+    expect((await findOutlineSize()).height).toBeCloseTo(46 + 12, 0);
+  });
+
+  test('with Add paints along a drag', async () => {
+    const tracedSize = await openCorrections();
+    selectRadio('Add');
+
+    await dragOnCanvas([8, 14, 20].map((y) => ({ x: -20, y })));
+
+    await waitForTrace();
+    // The brush reaches y = 32, and the traced drawing ends at y = 22.
+    expect((await findOutlineSize()).height - tracedSize.height).toBeCloseTo(10, 0);
+  });
 });
 
 describe('over manual edits', () => {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { areCalibrationsEqual } from '../../core/calibration/areCalibrationsEqual';
 import type { Calibration, Photo } from '../../core/calibration/calibration';
 import { DEFAULT_TRACE_SETTINGS } from '../../core/vector/traceSettings';
 import type { VectorDocument } from '../../core/vector/vectorDocument';
@@ -8,7 +9,7 @@ import { hasEngineErrorCode } from '../../engine/protocol/EngineError';
 import type { TraceResult } from '../../engine/protocol/traceApi';
 import { usePreferences } from '../../storage/StorageContext';
 import type { EditHistory } from '../editing';
-import { applyCalibration, areCalibrationsEqual } from './document/applyTrace';
+import { applyCalibration } from './document/applyTrace';
 
 /** The state is null until the first trace. */
 export type OutlineHistory = EditHistory<VectorDocument | null>;

@@ -2,16 +2,18 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { Calibration, Photo } from '../../core/calibration/calibration';
 import type { Contour } from '../../core/geometry/contour';
+import { createContourCache, type ContourCache } from '../../core/geometry/ContourCache';
 import type { DrawingUnit } from '../../core/units';
 import { hasScale, type VectorDocument, type VectorPath } from '../../core/vector/vectorDocument';
 import { usePlatform } from '../../platform/PlatformContext';
 import { usePreferences } from '../../storage/StorageContext';
 import { useCutOut, type CutOut } from '../model-files';
+import { useCutPlan, type Cut } from './cut/useCutPlan';
 import { createRecipe } from './document/createRecipe';
 import { classifyPaths, createDrawing, type Drawing } from './document/drawing';
 import { setContour } from './document/pathEdits';
 import type { Selection } from './document/selection';
-import { useCutPlan, type Cut } from './useCutPlan';
+import type { EditorTab } from './tools';
 import { useInitialTrace, type InitialTrace, type OutlineHistory } from './useInitialTrace';
 import { useRetrace, type Retrace } from './useRetrace';
 
@@ -31,6 +33,9 @@ export interface OutlineEditorModel {
   readonly photo: Photo;
   readonly history: OutlineHistory;
   readonly unit: DrawingUnit;
+  readonly tab: EditorTab;
+  readonly setTab: (tab: EditorTab) => void;
+  readonly contourCache: ContourCache;
   /** Null while `initialTrace` has a state. */
   readonly vectorDocument: VectorDocument | null;
   readonly paths: readonly VectorPath[];
@@ -60,8 +65,10 @@ export function useOutlineEditor({
 }: OutlineEditorOptions): OutlineEditorModel {
   const { haptics } = usePlatform();
   const { units } = usePreferences();
+  const [contourCache] = useState(createContourCache);
+  const [chosenTab, setTab] = useState<EditorTab>('trace');
   const initialTrace = useInitialTrace(photo, calibration, history, isPaused);
-  const retrace = useRetrace(photo, history);
+  const retrace = useRetrace(photo, history, contourCache);
   const cutOut = useCutOut({
     photo,
     reference: calibration.reference,
@@ -75,8 +82,13 @@ export function useOutlineEditor({
   const [selection, setStoredSelection] = useState<Selection | null>(null);
   const vectorDocument = initialTrace.state ? null : history.state;
   const paths = vectorDocument?.paths ?? NO_PATHS;
-  const drawing = useMemo(() => createDrawing(classifyPaths(paths)), [paths]);
-  const cut = useCutPlan(vectorDocument);
+  const drawing = useMemo(
+    () => createDrawing(classifyPaths(paths, contourCache), contourCache),
+    [paths, contourCache],
+  );
+  // Without a contour, only the Trace tab has something to offer.
+  const tab = paths.length > 0 ? chosenTab : 'trace';
+  const cut = useCutPlan(vectorDocument, tab === 'kerf');
   const isCalibrated = vectorDocument
     ? hasScale(vectorDocument)
     : calibration.reference.method !== 'none';
@@ -115,6 +127,9 @@ export function useOutlineEditor({
     photo,
     history,
     unit: isCalibrated ? units : 'px',
+    tab,
+    setTab,
+    contourCache,
     vectorDocument,
     paths,
     drawing,

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { Photo } from '../../core/calibration/calibration';
+import type { ContourCache } from '../../core/geometry/ContourCache';
 import { DEFAULT_TRACE_SETTINGS, type TraceSettings } from '../../core/vector/traceSettings';
 import { useEngine } from '../../engine/client/EngineContext';
 import { LatestCallRunner } from '../../engine/client/LatestCallRunner';
@@ -30,7 +31,11 @@ export interface Retrace {
 }
 
 /** Traces again when a setting changes. The document keeps its outline until the new one is ready. */
-export function useRetrace(photo: Photo, history: OutlineHistory): Retrace {
+export function useRetrace(
+  photo: Photo,
+  history: OutlineHistory,
+  contourCache: ContourCache,
+): Retrace {
   const engine = useEngine();
   const [runner] = useState(() => new LatestCallRunner());
   const [pending, setPending] = useState<PendingTrace | null>(null);
@@ -56,7 +61,7 @@ export function useRetrace(photo: Photo, history: OutlineHistory): Retrace {
         engine.call('traceOutlines', request, { signal }),
       );
       history.applyEdit(
-        createRecipe((current) => applyRetrace(current, requestSettings, result)),
+        createRecipe((current) => applyRetrace(current, requestSettings, result, contourCache)),
         groupId,
       );
       settlePending(null);

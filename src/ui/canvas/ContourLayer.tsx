@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import type { Contour } from '../../core/geometry/contour';
 import { ConstantStroke } from './ConstantStroke';
 import { ContentGroup } from './ContentGroup';
-import { createContourPath } from './createContourPath';
+import { useContourPath } from './useContourPath';
 import type { Viewport } from './useViewport';
 
 /** How much wider the halo is than the stroke. */
@@ -30,11 +30,15 @@ export function ContourLayer({
   haloColor,
   ...stroke
 }: ContourLayerProps): ReactNode {
-  const path = useMemo(() => createContourPath(contours), [contours]);
-  const fillPath = useMemo(() => {
-    const closedContours = contours.filter(({ closed }) => closed);
-    return closedContours.length === contours.length ? path : createContourPath(closedContours);
-  }, [contours, path]);
+  const path = useContourPath(contours);
+  const hasOpenContour = useMemo(() => contours.some(({ closed }) => !closed), [contours]);
+  const closedPath = useContourPath(
+    useMemo(
+      () => (hasOpenContour ? contours.filter(({ closed }) => closed) : []),
+      [contours, hasOpenContour],
+    ),
+  );
+  const fillPath = hasOpenContour ? closedPath : path;
 
   return (
     <ContentGroup viewport={viewport}>

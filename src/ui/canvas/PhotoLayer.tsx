@@ -14,9 +14,10 @@ import type { PhotoInfo } from '../../core/calibration/calibration';
 import type { Contour } from '../../core/geometry/contour';
 import { IDENTITY_MATRIX, type Matrix3 } from '../../core/geometry/matrix3';
 import { ContentGroup } from './ContentGroup';
-import { createContourPath } from './createContourPath';
+import { useContourPath } from './useContourPath';
 import type { Viewport } from './useViewport';
 
+const NO_CONTOURS: readonly Contour[] = [];
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 /** Rec. 709 luma in each colour channel. */
 const LUMA_ROW = [0.2126, 0.7152, 0.0722, 0, 0];
@@ -50,11 +51,11 @@ export function PhotoLayer({
       (imageToContent[6] * widthPx + imageToContent[7] * heightPx) / 2 + imageToContent[8];
     return Skia.Matrix(imageToContent.map((entry) => entry / centerWeight));
   }, [imageToContent, widthPx, heightPx]);
-  const clip = useMemo(() => clipContours && createContourPath(clipContours), [clipContours]);
+  const clipPath = useContourPath(clipContours ?? NO_CONTOURS);
 
   return (
     <ContentGroup viewport={viewport}>
-      <Group clip={clip}>
+      <Group clip={clipContours && clipPath}>
         <Group matrix={matrix} opacity={opacity}>
           <Image
             image={image}

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import {
+  clamp,
   useDerivedValue,
   useSharedValue,
   withTiming,
@@ -17,12 +18,17 @@ import {
   createAnchoredTransform,
   getRectCenter,
   isInsideRect,
+  mapFromScreen,
   mapToScreen,
+  type ScreenPoint,
   type ScreenRect,
   type ViewTransform,
 } from './viewTransform';
 
 const CAMERA_TIMING = { duration: duration.camera, easing: EASING };
+/** Zoom limits, as multiples of the fitted scale. */
+const MIN_ZOOM = 0.25;
+const MAX_ZOOM = 60;
 /** A frame leaves margins for dimensions, so a point this far outside it is still visible. */
 const REVEAL_MARGIN_PT = 40;
 
@@ -40,6 +46,8 @@ export interface ViewportOptions {
 export interface Viewport {
   readonly transform: DerivedValue<ViewTransform>;
   readonly fitTransform: SharedValue<ViewTransform>;
+  /** The part of the canvas that the content is fitted into. */
+  readonly fitFrame: SharedValue<ScreenRect>;
   /** True until the user moves the view. While true, the view follows `bounds` and `frame`. */
   readonly isFitted: SharedValue<boolean>;
   /** Worklet. Includes changes of the current frame, which `transform` shows in the next one. */
@@ -60,6 +68,7 @@ export function useViewport({ bounds, frame, yAxis, imageToContent }: ViewportOp
   const offsetY = useSharedValue(0);
   const isFitted = useSharedValue(true);
   const fitTransform = useSharedValue<ViewTransform>({ scale: 1, offsetX: 0, offsetY: 0, ySign });
+  const fitFrame = useSharedValue<ScreenRect>({ x: 0, y: 0, width: 0, height: 0 });
   const transform = useDerivedValue<ViewTransform>(() => ({
     scale: scale.get(),
     offsetX: offsetX.get(),
@@ -92,13 +101,14 @@ export function useViewport({ bounds, frame, yAxis, imageToContent }: ViewportOp
     return {
       transform,
       fitTransform,
+      fitFrame,
       isFitted,
       getTransform,
       setTransform,
       animateTransform,
       zoomToFit,
     };
-  }, [transform, fitTransform, isFitted, scale, offsetX, offsetY, ySign]);
+  }, [transform, fitTransform, fitFrame, isFitted, scale, offsetX, offsetY, ySign]);
 
   const previousRef = useRef<{ fit: ViewTransform; imageToContent?: Matrix3 } | null>(null);
   useLayoutEffect(() => {
@@ -109,6 +119,7 @@ export function useViewport({ bounds, frame, yAxis, imageToContent }: ViewportOp
     const fit = computeFitTransform(bounds, frame, ySign);
     previousRef.current = { fit, imageToContent };
     viewport.fitTransform.set(fit);
+    viewport.fitFrame.set(frame);
     if (!previous) {
       viewport.setTransform(fit);
       return;
@@ -123,6 +134,25 @@ export function useViewport({ bounds, frame, yAxis, imageToContent }: ViewportOp
   }, [bounds, frame, ySign, imageToContent, viewport]);
 
   return viewport;
+}
+
+/** Returns `scale` within the zoom limits of `viewport`. */
+export function clampScale({ fitTransform }: Viewport, scale: number): number {
+  'worklet';
+  const fitScale = fitTransform.get().scale;
+  return clamp(scale, fitScale * MIN_ZOOM, fitScale * MAX_ZOOM);
+}
+
+/** Brings what is at `screenPoint` to the centre of the frame, and zooms by `factor`. */
+export function centerViewOn(viewport: Viewport, screenPoint: ScreenPoint, factor: number): void {
+  'worklet';
+  const current = viewport.getTransform();
+  const zoomed = { ...current, scale: clampScale(viewport, current.scale * factor) };
+  const center = getRectCenter(viewport.fitFrame.get());
+  viewport.isFitted.set(false);
+  viewport.animateTransform(
+    createAnchoredTransform(zoomed, mapFromScreen(current, screenPoint), center),
+  );
 }
 
 /** Pans `point` to the centre of `frame` when the user has moved the view and it is well outside. */

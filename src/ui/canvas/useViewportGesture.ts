@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { clamp, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DOUBLE_TAP_DISTANCE_PT, DRAG_THRESHOLD_PT } from '../gestureThresholds';
-import type { Viewport } from './useViewport';
+import { centerViewOn, clampScale, type Viewport } from './useViewport';
 import { createAnchoredTransform, mapFromScreen, type ScreenPoint } from './viewTransform';
 
-/** Zoom limits, as multiples of the fitted scale. */
-const MIN_ZOOM = 0.25;
-const MAX_ZOOM = 60;
+const DOUBLE_TAP_ZOOM_FACTOR = 3;
+/** From this multiple of the fitted scale, a double tap fits again: the third of a series does. */
+const DOUBLE_TAP_FIT_ZOOM = 8;
 /** A single tap is reported only after this delay, so a longer one makes selection feel slow. */
 const DOUBLE_TAP_DELAY_MS = 200;
 
@@ -28,7 +28,7 @@ export interface ViewportGestureOptions {
   readonly onTap?: (point: ScreenPoint) => void;
 }
 
-/** Returns the pinch, pan, tap and double-tap-to-fit gestures of `viewport`, all on the UI thread. */
+/** Returns the pinch, pan, tap and double tap gestures of `viewport`, all on the UI thread. */
 export function useViewportGesture(
   viewport: Viewport,
   { dragHandler, onTap }: ViewportGestureOptions = {},
@@ -80,8 +80,7 @@ export function useViewportGesture(
 
     const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
       const current = getTransform();
-      const fitScale = fitTransform.get().scale;
-      const scale = clamp(current.scale * scaleChange, fitScale * MIN_ZOOM, fitScale * MAX_ZOOM);
+      const scale = clampScale(viewport, current.scale * scaleChange);
       const focus = { x: focalX, y: focalY };
       isFitted.set(false);
       setTransform(
@@ -90,11 +89,16 @@ export function useViewportGesture(
     });
 
     const doubleTap = Gesture.Tap()
+      .withTestId('canvas-double-tap')
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_DELAY_MS)
       .maxDistance(DOUBLE_TAP_DISTANCE_PT)
-      .onStart(() => {
-        zoomToFit();
+      .onStart(({ x, y }) => {
+        if (getTransform().scale < DOUBLE_TAP_FIT_ZOOM * fitTransform.get().scale) {
+          centerViewOn(viewport, { x, y }, DOUBLE_TAP_ZOOM_FACTOR);
+        } else {
+          zoomToFit();
+        }
       });
 
     const tap = Gesture.Tap()

@@ -9,10 +9,11 @@ import {
   starContourArbitrary,
 } from '../../../../test/support/contourFixtures';
 import { computeSignedArea } from '../area';
+import { computeBounds } from '../bounds';
 import { recognizeCircle } from '../circle';
-import { createCircle, createPolygon, getSegment } from '../contour';
+import { createCircle, createPolygon, getSegment, reverseContour } from '../contour';
 import { computeSegmentDistance } from '../segment';
-import { bendSegment, deleteNode, insertNode, moveNode } from './nodes';
+import { bendSegment, computeSagitta, deleteNode, insertNode, moveNode, setSagitta } from './nodes';
 import { computeTurnAngle } from './tangency';
 
 const CIRCLE = createCircle({ x: 0, y: 0 }, 5);
@@ -127,5 +128,22 @@ describe('bendSegment', () => {
     const arcIndex = HALF_DISC.vertices.findIndex(({ bulge }) => bulge !== 0);
 
     expect(bendSegment(HALF_DISC, arcIndex, HALF_DISC.vertices[0], 0.5)).toBe(HALF_DISC);
+  });
+});
+
+describe('setSagitta', () => {
+  test.each([createSquare(10), reverseContour(createSquare(10))])(
+    'bows a positive sagitta outwards (winding %#)',
+    (square) => {
+      expect(computeBounds([setSagitta(square, 0, 2)]).height).toBeCloseTo(12, 9);
+    },
+  );
+
+  test('is the inverse of computeSagitta', () => {
+    expect(computeSagitta(setSagitta(createSquare(10), 1, -1.5), 1)).toBeCloseTo(-1.5, 9);
+  });
+
+  test('refuses to remove the last arc of a closed contour of two nodes', () => {
+    expect(setSagitta(HALF_DISC, 1, 0)).toBe(HALF_DISC);
   });
 });

@@ -1,3 +1,4 @@
+import { computeSignedArea } from '../area';
 import { getSegment, type Contour } from '../contour';
 import { computeDistance, type Point } from '../point';
 import { computeBulgeThrough, computeSegmentDistance, computeSegmentPoint } from '../segment';
@@ -92,6 +93,32 @@ export function bendSegment(
   const { start, end } = getSegment(contour, segmentIndex);
   const isOnChord = computeSegmentDistance({ start, end, bulge: 0 }, point) <= snapDistance;
   const bulge = isOnChord ? 0 : clampBulge(computeBulgeThrough(start, point, end));
+  const result = setBulges(contour, { [segmentIndex]: bulge });
+  return isDrawable(result) ? result : contour;
+}
+
+/**
+ * Returns the signed sagitta that a bulge of 1 gives a segment. A positive sagitta is outside a
+ * closed contour, and on the right of an open one.
+ */
+function computeUnitSagitta(contour: Contour, segmentIndex: number): number {
+  const { start, end } = getSegment(contour, segmentIndex);
+  const isClockwise = contour.closed && computeSignedArea(contour) < 0;
+  return ((isClockwise ? -1 : 1) * computeDistance(start, end)) / 2;
+}
+
+/** Returns the signed distance between the midpoints of a segment and of its chord. */
+export function computeSagitta(contour: Contour, segmentIndex: number): number {
+  return contour.vertices[segmentIndex].bulge * computeUnitSagitta(contour, segmentIndex) || 0;
+}
+
+export function computeMaxSagitta(contour: Contour, segmentIndex: number): number {
+  return MAX_BULGE * Math.abs(computeUnitSagitta(contour, segmentIndex));
+}
+
+/** The inverse of `computeSagitta`. Returns `contour` itself when it would enclose no area. */
+export function setSagitta(contour: Contour, segmentIndex: number, sagitta: number): Contour {
+  const bulge = clampBulge(sagitta / computeUnitSagitta(contour, segmentIndex)) || 0;
   const result = setBulges(contour, { [segmentIndex]: bulge });
   return isDrawable(result) ? result : contour;
 }

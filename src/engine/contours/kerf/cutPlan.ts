@@ -1,14 +1,8 @@
 import { computeSignedArea, orientCounterClockwise } from '../../../core/geometry/area';
-import {
-  countSegments,
-  getSegments,
-  reverseContour,
-  type Contour,
-} from '../../../core/geometry/contour';
-import { findSegmentCrossings } from '../../../core/geometry/findCrossings';
-import { computeNesting } from '../../../core/geometry/nesting';
-import type { Point } from '../../../core/geometry/point';
-import type { CutRequest } from '../../../core/vector/cutRequest';
+import { countSegments, reverseContour, type Contour } from '../../../core/geometry/contour';
+import { createContourCache } from '../../../core/geometry/ContourCache';
+import { createIncrementalCrossings } from '../../../core/geometry/incrementalCrossings';
+import { isPartReshaped, type CutRequest, type CutSettings } from '../../../core/vector/cutRequest';
 import type { KerfMode } from '../../../core/vector/vectorDocument';
 import type { CutPath, CutPlan } from '../../protocol/vectorApi';
 import { addDogbones } from './dogbones';
@@ -23,6 +17,19 @@ const CROSSING_TOLERANCE_MM = 0.005;
 interface NestedCut extends Omit<CutPath, 'role'> {
   readonly depth: number;
   readonly kerfMode: KerfMode;
+}
+
+/** What becomes of one closed path. It has no `cuts` when the kerf collapses it. */
+interface PathPlan {
+  readonly drawnCut: NestedCut;
+  readonly settingsKey: string;
+  readonly finishedCuts: readonly NestedCut[];
+  readonly cuts: readonly NestedCut[];
+}
+
+/** A `CutPlan` whose costly and optional parts are computed on demand. */
+export interface LazyCutPlan extends Pick<CutPlan, 'collapsedPathIds' | 'crossings'> {
+  readonly computePaths: () => Pick<CutPlan, 'cutPaths' | 'finishedPaths' | 'unreachableEdges'>;
 }
 
 async function offsetCut(cut: NestedCut, distanceMm: number): Promise<NestedCut[]> {
@@ -54,7 +61,7 @@ function orientWasteLeft({ contour, depth, kerfMode }: NestedCut): Contour {
 /** Applies the fit clearance and the dogbones, which shape the part itself. */
 async function finishCuts(
   cuts: readonly NestedCut[],
-  { fitClearanceMm = 0, router }: CutRequest,
+  { fitClearanceMm = 0, router }: CutSettings,
 ): Promise<NestedCut[]> {
   const fittedCuts = await offsetCuts(cuts, ({ depth }) => (depth === 0 ? -fitClearanceMm : 0));
   return router?.hasDogbones
@@ -65,17 +72,12 @@ async function finishCuts(
     : fittedCuts;
 }
 
-function findToolConflicts(cuts: readonly NestedCut[], { kerfMm, router }: CutRequest): Contour[] {
+function findToolConflicts(cuts: readonly NestedCut[], { kerfMm, router }: CutSettings): Contour[] {
   if (router) {
     return findUnreachableEdges(cuts.map(orientWasteLeft), router.bitDiameterMm, 'allContours');
   }
   const offsetContours = cuts.filter(({ kerfMode }) => kerfMode !== 'none').map(orientWasteLeft);
   return kerfMm > 0 ? findUnreachableEdges(offsetContours, kerfMm, 'otherContours') : [];
-}
-
-function findCutCrossings(cuts: readonly NestedCut[]): Point[] {
-  const segments = cuts.flatMap(({ contour }) => getSegments(contour));
-  return findSegmentCrossings(segments, CROSSING_TOLERANCE_MM).map(({ point }) => point);
 }
 
 function orderInnermostFirst(cuts: readonly NestedCut[]): CutPath[] {
@@ -94,42 +96,96 @@ function assertLength(name: string, lengthMm: number): void {
   }
 }
 
+async function planPath(
+  drawnCut: NestedCut,
+  settings: CutSettings,
+  settingsKey: string,
+): Promise<PathPlan> {
+  const finishedCuts = await finishCuts([drawnCut], settings);
+  const cuts = await offsetCuts(
+    finishedCuts,
+    ({ kerfMode }) => (OFFSET_SIGNS[kerfMode] * settings.kerfMm) / 2,
+  );
+  return { drawnCut, settingsKey, finishedCuts, cuts };
+}
+
+function isPlanFor(plan: PathPlan, drawnCut: NestedCut, settingsKey: string): boolean {
+  return (
+    plan.settingsKey === settingsKey &&
+    plan.drawnCut.pathId === drawnCut.pathId &&
+    plan.drawnCut.kerfMode === drawnCut.kerfMode &&
+    plan.drawnCut.depth === drawnCut.depth
+  );
+}
+
+/** Returns a planner that reuses its work for each contour that it has seen, by identity. */
+export function createCutPlanner(): (request: CutRequest) => Promise<LazyCutPlan> {
+  const { computeNesting, getBounds } = createContourCache();
+  const findDrawnCrossings = createIncrementalCrossings(CROSSING_TOLERANCE_MM, getBounds);
+  const findFinishedCrossings = createIncrementalCrossings(CROSSING_TOLERANCE_MM, getBounds);
+  const knownPlans = new WeakMap<Contour, PathPlan>();
+
+  async function planPaths(
+    closedPaths: CutRequest['paths'],
+    settings: CutSettings,
+  ): Promise<PathPlan[]> {
+    const settingsKey = JSON.stringify([settings.kerfMm, settings.fitClearanceMm, settings.router]);
+    const nestings = computeNesting(closedPaths.map(({ contour }) => contour));
+    const plans: PathPlan[] = [];
+    for (const [index, { id, contour, kerfMode }] of closedPaths.entries()) {
+      const drawnCut = { pathId: id, contour, kerfMode, depth: nestings[index].depth };
+      let plan = knownPlans.get(contour);
+      if (!plan || !isPlanFor(plan, drawnCut, settingsKey)) {
+        plan = await planPath(drawnCut, settings, settingsKey);
+        knownPlans.set(contour, plan);
+      }
+      plans.push(plan);
+    }
+    return plans;
+  }
+
+  return async (request) => {
+    assertLength('kerfMm', request.kerfMm);
+    assertLength('fitClearanceMm', request.fitClearanceMm ?? 0);
+    const enabledPaths = request.paths.filter(
+      ({ enabled, contour }) => enabled && countSegments(contour) > 0,
+    );
+    const openCutPaths = enabledPaths
+      .filter(({ contour }) => !contour.closed)
+      .map(({ id, contour }): CutPath => ({ pathId: id, role: 'open', contour }));
+    const closedPaths = enabledPaths.filter(({ contour }) => contour.closed);
+    const plans = await planPaths(closedPaths, request);
+    const remainingCuts = plans
+      .filter(({ cuts }) => cuts.length > 0)
+      .flatMap(({ finishedCuts }) => finishedCuts);
+    const drawnCrossings = findDrawnCrossings(closedPaths.map(({ contour }) => contour));
+    const listPaths = (stage: 'cuts' | 'finishedCuts'): CutPath[] => [
+      ...openCutPaths,
+      ...orderInnermostFirst(plans.flatMap((plan) => plan[stage])),
+    ];
+    return {
+      collapsedPathIds: plans
+        .filter(({ cuts }) => cuts.length === 0)
+        .map(({ drawnCut }) => drawnCut.pathId),
+      // A dogbone or a clearance can break through a thin wall.
+      crossings:
+        drawnCrossings.length === 0 && isPartReshaped(request)
+          ? findFinishedCrossings(remainingCuts.map(({ contour }) => contour))
+          : drawnCrossings,
+      computePaths: () => ({
+        cutPaths: listPaths('cuts'),
+        finishedPaths: listPaths('finishedCuts'),
+        unreachableEdges: findToolConflicts(remainingCuts, request),
+      }),
+    };
+  };
+}
+
 /**
  * Offsets each enabled path by half of `kerfMm` and orders the cuts so that nothing is cut in a
  * piece that is already loose: open paths first, then closed paths from the innermost outwards.
  */
 export async function computeCutPlan(request: CutRequest): Promise<CutPlan> {
-  const { paths, kerfMm, fitClearanceMm = 0 } = request;
-  assertLength('kerfMm', kerfMm);
-  assertLength('fitClearanceMm', fitClearanceMm);
-  const enabledPaths = paths.filter(
-    ({ enabled, contour }) => enabled && countSegments(contour) > 0,
-  );
-  const openCutPaths = enabledPaths
-    .filter(({ contour }) => !contour.closed)
-    .map(({ id, contour }): CutPath => ({ pathId: id, role: 'open', contour }));
-  const closedPaths = enabledPaths.filter(({ contour }) => contour.closed);
-  const closedContours = closedPaths.map(({ contour }) => contour);
-  const drawnCuts = computeNesting(closedContours).map(({ depth }, index): NestedCut => {
-    const { id, contour, kerfMode } = closedPaths[index];
-    return { pathId: id, contour, kerfMode, depth };
-  });
-  const finishedCuts = await finishCuts(drawnCuts, request);
-  const cuts = await offsetCuts(
-    finishedCuts,
-    ({ kerfMode }) => (OFFSET_SIGNS[kerfMode] * kerfMm) / 2,
-  );
-  const cutPathIds = new Set(cuts.map(({ pathId }) => pathId));
-  const remainingCuts = finishedCuts.filter(({ pathId }) => cutPathIds.has(pathId));
-  const drawnCrossings = findCutCrossings(drawnCuts);
-  const isReshaped = fitClearanceMm > 0 || request.router?.hasDogbones === true;
-  return {
-    cutPaths: [...openCutPaths, ...orderInnermostFirst(cuts)],
-    collapsedPathIds: closedPaths.map(({ id }) => id).filter((id) => !cutPathIds.has(id)),
-    finishedPaths: [...openCutPaths, ...orderInnermostFirst(finishedCuts)],
-    // A dogbone or a clearance can break through a thin wall.
-    crossings:
-      drawnCrossings.length === 0 && isReshaped ? findCutCrossings(remainingCuts) : drawnCrossings,
-    unreachableEdges: findToolConflicts(remainingCuts, request),
-  };
+  const { computePaths, ...faults } = await createCutPlanner()(request);
+  return { ...faults, ...computePaths() };
 }

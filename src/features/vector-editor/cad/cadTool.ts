@@ -20,6 +20,8 @@ export interface HoleTool {
 export interface AddHoleTool {
   readonly kind: 'addHole';
   readonly shape: 'round' | 'slot';
+  /** True after a tap that was off the part. */
+  readonly hasMissed?: boolean;
 }
 
 export interface MeasureTool {

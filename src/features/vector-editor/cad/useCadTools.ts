@@ -51,9 +51,9 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
   const holePath = useMemo(
     () =>
       chosenTool?.kind === 'hole' && chosenTool.pathId === selection?.pathId
-        ? findHolePath(drawing, chosenTool.pathId)
+        ? findHolePath({ paths, drawing }, chosenTool.pathId)
         : null,
-    [chosenTool, drawing, selection],
+    [chosenTool, paths, drawing, selection],
   );
   // An undo or a new trace can remove what a tool works on.
   const hasTarget = chosenTool?.kind === 'hole' ? holePath !== null : drawing.bounds !== null;
@@ -82,13 +82,14 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
     return holeTool;
   }
 
-  function addHoleAtPoint({ shape }: AddHoleTool, point: Point): void {
+  function addHoleAtPoint(addTool: AddHoleTool, point: Point): void {
     if (!isOnMaterial(drawing, point)) {
       haptics.playFeedback('error');
+      setTool({ ...addTool, hasMissed: true });
       return;
     }
     const pathId = formatPathId(getNextPathNumber(paths));
-    const newHolePath = { pathId, hole: createDefaultHole(drawing, point, shape) };
+    const newHolePath = { pathId, hole: createDefaultHole(drawing, point, addTool.shape) };
     editGeometry((current) => addHole(current, newHolePath));
     openHole(newHolePath);
   }

@@ -15,6 +15,14 @@ import type { ScalingLength } from './measurement';
 /** Both limits only catch typing mistakes. */
 const LENGTH_RANGE_MM = { min: 0.1, max: 5000 };
 
+/** Largest typed coordinate in each unit. It only catches typing mistakes. */
+const MAX_COORDINATES = { mm: 5000, in: 200, px: 10_000 };
+
+export function getCoordinateRange(unit: DrawingUnit): { minMm: number; maxMm: number } {
+  const maxMm = convertFromUnit(MAX_COORDINATES[unit], unit);
+  return { minMm: -maxMm, maxMm };
+}
+
 /** A value to type. `dimensionId` names the dimension on the canvas that shows it. */
 export type EntryOpener = (request: EntryRequest, dimensionId?: string) => void;
 

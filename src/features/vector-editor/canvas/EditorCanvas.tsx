@@ -14,6 +14,7 @@ import { HoleMarkLayer } from '../../../ui/canvas/HoleMarkLayer';
 import { PhotoLayer } from '../../../ui/canvas/PhotoLayer';
 import { RingLayer } from '../../../ui/canvas/RingLayer';
 import type { Viewport } from '../../../ui/canvas/useViewport';
+import { useViewportActions } from '../../../ui/canvas/useViewportActions';
 import { useViewportGesture } from '../../../ui/canvas/useViewportGesture';
 import { mapFromScreen, type ScreenPoint } from '../../../ui/canvas/viewTransform';
 import { useTopBarHeight } from '../../../ui/components/TopBar';
@@ -23,6 +24,7 @@ import { HoleLayer, MirrorLayers, ReplacedLayer } from '../cad/ToolLayers';
 import type { CadTools } from '../cad/useCadTools';
 import { useHoleDrag } from '../cad/useHoleDrag';
 import type { LengthEntries } from '../cad/useLengthEntries';
+import { CursorLayer } from '../cursor/CursorLayer';
 import { findHolePath } from '../document/holeEdits';
 import type { EditorTab, RegionTool } from '../tools';
 import type { OutlineEditorModel } from '../useOutlineEditor';
@@ -33,7 +35,7 @@ import { TraceLayers } from './TraceLayers';
 import { getMeasuredDrawing, useDimensions } from './useDimensions';
 import { getImageToDrawing } from './useEditorViewport';
 import { useNodeTool } from './useNodeTool';
-import { BRUSH_RADIUS_PT, useRegionTool } from './useRegionTool';
+import { BRUSH_RADIUS_PT, type RegionToolControls } from './useRegionTool';
 
 /** A tap this close to an edge picks its contour. More would steal taps from a narrow part. */
 const EDGE_HIT_DISTANCE_PT = 10;
@@ -45,6 +47,8 @@ interface EditorCanvasProps {
   readonly viewport: Viewport;
   readonly tab: EditorTab;
   readonly regionTool: RegionTool | null;
+  readonly regionControls: RegionToolControls;
+  readonly cursorPoint: Point | undefined;
   readonly cadTools: CadTools;
   readonly lengthEntries: LengthEntries;
   readonly typedDimensionId: string | undefined;
@@ -60,6 +64,8 @@ export function EditorCanvas({
   viewport,
   tab,
   regionTool,
+  regionControls,
+  cursorPoint,
   cadTools,
   lengthEntries,
   typedDimensionId,
@@ -69,22 +75,24 @@ export function EditorCanvas({
   isLocked,
 }: EditorCanvasProps): ReactNode {
   const { t } = useLingui();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const { formatLength } = useFormat();
   const { width, height } = useLayout();
   const topBarHeight = useTopBarHeight();
   const { photo, paths, drawing, cut, vectorDocument, selection, unit, retrace } = editor;
   const { bounds, roundHoles } = getMeasuredDrawing(editor, tab);
   const { tool, holePath, mirror } = cadTools;
+  const visibleHeight = height - topBarHeight - panelHeight;
   const dimensions = useDimensions(editor, {
     tab,
     cadTools,
     lengthEntries: isLocked ? null : lengthEntries,
     typedDimensionId,
+    visibleHeight,
   });
   const geometries = useProjectedDimensions(viewport, regionTool ? [] : dimensions);
   const nodeTool = useNodeTool(editor, viewport, tab === 'nodes');
-  const regionControls = useRegionTool(editor, viewport, regionTool);
+  const viewportActions = useViewportActions(viewport);
   const holeDrag = useHoleDrag(editor, viewport, holePath);
   // A press on a dimension's label also reaches the canvas, later and with the earlier callback.
   const isLockedRef = useRef(isLocked);
@@ -99,7 +107,7 @@ export function EditorCanvas({
     const contours = candidates.map(({ contour }) => contour);
     const index = findContourIndexAt(contours, point, EDGE_HIT_DISTANCE_PT / scale);
     const pathId = index === null ? undefined : candidates[index].id;
-    const tappedHole = isChoosingContours || tab === 'kerf' ? null : findHolePath(drawing, pathId);
+    const tappedHole = isChoosingContours || tab === 'kerf' ? null : findHolePath(editor, pathId);
     if (tappedHole) {
       cadTools.openHole(tappedHole);
     } else if (tool?.kind === 'hole') {
@@ -151,6 +159,7 @@ export function EditorCanvas({
         accessibilityLabel={
           bounds ? t`Outline, ${overallWidth} wide and ${overallHeight} high` : t`Photo of the part`
         }
+        {...viewportActions}
         style={StyleSheet.absoluteFill}
       >
         <DimensionedCanvas dimensions={dimensions} geometries={geometries}>
@@ -158,18 +167,14 @@ export function EditorCanvas({
             <TraceLayers
               viewport={viewport}
               colors={colors}
+              scheme={scheme}
               source={source}
               strength={isPhotoOn ? 'full' : defaultStrength}
               drawing={drawing}
               traceProgress={
                 traceState && (traceState.status === 'running' ? traceState.progress : 0)
               }
-              visibleRect={{
-                x: 0,
-                y: topBarHeight,
-                width,
-                height: height - topBarHeight - panelHeight,
-              }}
+              visibleRect={{ x: 0, y: topBarHeight, width, height: visibleHeight }}
             />
           ) : (
             <>
@@ -212,6 +217,7 @@ export function EditorCanvas({
           )}
           <RingLayer viewport={viewport} points={pickedPoints} color={colors.accent} />
           <RingLayer viewport={viewport} points={cut.crossings} color={colors.danger} />
+          {cursorPoint && <CursorLayer viewport={viewport} colors={colors} point={cursorPoint} />}
           {regionTool && (
             <Path
               path={regionControls.strokePathData}

@@ -12,8 +12,8 @@ import { ContourLayer } from '../../../ui/canvas/ContourLayer';
 import { createContourPath } from '../../../ui/canvas/createContourPath';
 import { RingLayer } from '../../../ui/canvas/RingLayer';
 import type { Viewport } from '../../../ui/canvas/useViewport';
+import type { Cut } from '../cut/useCutPlan';
 import type { Drawing } from '../document/drawing';
-import type { Cut } from '../useCutPlan';
 
 const CUT_WIDTH_PT = 2;
 const UNREACHABLE_WIDTH_PT = 3.5;

@@ -4,7 +4,7 @@ import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanim
 
 import type { Photo } from '../../../core/calibration/calibration';
 import type { Matrix3 } from '../../../core/geometry/matrix3';
-import type { Colors } from '../../../core/rendering/colors';
+import type { Colors, ColorScheme } from '../../../core/rendering/colors';
 import { ContourLayer } from '../../../ui/canvas/ContourLayer';
 import { PhotoLayer } from '../../../ui/canvas/PhotoLayer';
 import type { Viewport } from '../../../ui/canvas/useViewport';
@@ -13,7 +13,7 @@ import { duration, EASING } from '../../../ui/theme';
 import type { Drawing } from '../document/drawing';
 
 /** At a higher opacity, white paper in the dark theme is as bright as a black part on it. */
-const GREYSCALE_OPACITY = 0.08;
+const GREYSCALE_OPACITIES = { light: 0.08, dark: 0.025 };
 const COLOR_OPACITY = { faded: 0, working: 0.6, full: 1 };
 const SCAN_GLOW_HEIGHT = 44;
 const FADE_TIMING = { duration: duration.panel, easing: EASING };
@@ -30,6 +30,7 @@ export interface PhotoSource {
 interface TraceLayersProps {
   readonly viewport: Viewport;
   readonly colors: Colors;
+  readonly scheme: ColorScheme;
   /** Null while the photo loads, and when it is unreadable. */
   readonly source: PhotoSource | null;
   readonly strength: PhotoStrength;
@@ -44,6 +45,7 @@ interface TraceLayersProps {
 export function TraceLayers({
   viewport,
   colors,
+  scheme,
   source,
   strength,
   drawing,
@@ -88,7 +90,12 @@ export function TraceLayers({
     <>
       {source && (
         <>
-          <PhotoLayer viewport={viewport} {...source} opacity={GREYSCALE_OPACITY} isGreyscale />
+          <PhotoLayer
+            viewport={viewport}
+            {...source}
+            opacity={GREYSCALE_OPACITIES[scheme]}
+            isGreyscale
+          />
           <PhotoLayer viewport={viewport} {...source} opacity={colorOpacity} />
         </>
       )}

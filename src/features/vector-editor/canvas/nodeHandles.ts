@@ -1,4 +1,4 @@
-import { computeBounds } from '../../../core/geometry/bounds';
+import type { Bounds } from '../../../core/geometry/bounds';
 import { getSegment, type Contour } from '../../../core/geometry/contour';
 import { findNearestNode } from '../../../core/geometry/editing/hitTest';
 import { getAdjacentSegmentIndices } from '../../../core/geometry/editing/tangency';
@@ -26,8 +26,7 @@ export interface Handle {
   readonly point: Point;
 }
 
-export function measureContour(contour: Contour): SizedContour {
-  const { width, height } = computeBounds([contour]);
+export function createSizedContour(contour: Contour, { width, height }: Bounds): SizedContour {
   return { contour, extent: Math.max(width, height) };
 }
 

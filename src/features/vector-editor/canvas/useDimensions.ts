@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 
 import { computeBounds, getBoundsCenter } from '../../../core/geometry/bounds';
-import { recognizeCircle, type Circle } from '../../../core/geometry/circle';
+import { recognizeCircle } from '../../../core/geometry/circle';
 import { MIN_SEGMENT_LENGTH_MM } from '../../../core/geometry/editing/nodes';
 import { isSlot } from '../../../core/geometry/hole';
 import { convertToUnit } from '../../../core/units';
@@ -11,6 +11,7 @@ import {
   createOverallDimensions,
   type DrawingDimension,
 } from '../../../ui/canvas/dimensions/drawingDimensions';
+import { LARGE_TEXT_FONT_SCALE, useLayout } from '../../../ui/theme';
 import { canRescale, createOverallLength, type ScalingLength } from '../cad/measurement';
 import type { CadTools } from '../cad/useCadTools';
 import type { LengthEntries, ScalingDimensionId } from '../cad/useLengthEntries';
@@ -22,6 +23,8 @@ import type { OutlineEditorModel } from '../useOutlineEditor';
 /** Each label is a native view that moves every frame. Further holes are labelled when selected. */
 const MAX_HOLE_LABEL_COUNT = 12;
 const MAX_COLLAPSE_MARKER_COUNT = 3;
+/** On a shorter canvas, the height's label with its ± would reach the toolbar and the other label. */
+const MIN_UNCERTAINTY_HEIGHT_PT = 180;
 
 /** Returns the drawing that the dimensions of `tab` measure. */
 export function getMeasuredDrawing({ drawing, cut }: OutlineEditorModel, tab: EditorTab): Drawing {
@@ -34,17 +37,22 @@ export interface DimensionOptions {
   /** Null makes the labels read-only. */
   readonly lengthEntries: LengthEntries | null;
   readonly typedDimensionId: string | undefined;
+  /** Of the canvas between the top bar and the toolbar. */
+  readonly visibleHeight: number;
 }
 
 export function useDimensions(
   editor: OutlineEditorModel,
-  { tab, cadTools, lengthEntries, typedDimensionId }: DimensionOptions,
+  { tab, cadTools, lengthEntries, typedDimensionId, visibleHeight }: DimensionOptions,
 ): DrawingDimension[] {
   const { t } = useLingui();
   const format = useFormat();
+  const { fontScale } = useLayout();
   const { unit, selection, paths, cut, vectorDocument } = editor;
   const { tool, measurement, openHole } = cadTools;
   const { extremes, bounds, roundHoles } = getMeasuredDrawing(editor, tab);
+  const hasRoomForUncertainty =
+    visibleHeight >= MIN_UNCERTAINTY_HEIGHT_PT * Math.min(fontScale, LARGE_TEXT_FONT_SCALE);
   const uncertaintyMm = vectorDocument?.traceSummary.uncertaintyMm ?? null;
   // The Kerf tab measures the cut path, which a caliper cannot.
   const entries = tab === 'kerf' ? null : lengthEntries;
@@ -52,7 +60,7 @@ export function useDimensions(
   const hasFaultMarks = hasCollapseMarkers || (tab === 'kerf' && cut.unreachableEdges.length > 0);
 
   function formatOverallLength(lengthMm: number): string {
-    if (uncertaintyMm === null) {
+    if (uncertaintyMm === null || !hasRoomForUncertainty) {
       return format.formatLength(lengthMm, unit);
     }
     // Rounded up, so that the displayed bound still holds.
@@ -109,7 +117,7 @@ export function useDimensions(
   }
 
   function typeDiameter(pathId: string): void {
-    const holePath = findHolePath(editor.drawing, pathId);
+    const holePath = findHolePath(editor, pathId);
     if (holePath) {
       entries?.typeDiameter(holePath, openHole(holePath));
     }
@@ -117,19 +125,8 @@ export function useDimensions(
 
   function createHoleDimensions(): DrawingDimension[] {
     const selectedPathId = selection?.nodeIndex === null ? selection.pathId : null;
-    const chooseLeader = (
-      pathId: string,
-      { center }: Circle,
-      index: number,
-    ): 'up' | 'down' | null => {
-      if (selectedPathId === null) {
-        return index === 0 && !hasFaultMarks ? 'down' : null;
-      }
-      // Below a low hole, the label would slip under the toolbar.
-      const isLow = bounds !== null && center.y < getBoundsCenter(bounds).y;
-      const direction = isLow ? 'up' : 'down';
-      return pathId === selectedPathId ? direction : null;
-    };
+    const hasLeader = (pathId: string, index: number): boolean =>
+      selectedPathId === null ? index === 0 && !hasFaultMarks : pathId === selectedPathId;
     const labelCount = tab === 'trace' || tab === 'kerf' ? MAX_HOLE_LABEL_COUNT : 0;
     const holes = roundHoles.filter(
       ({ pathId }, index) => index < labelCount || pathId === selectedPathId,
@@ -146,11 +143,7 @@ export function useDimensions(
       variant: pathId === selectedPathId ? 'selected' : 'default',
       accessibilityLabel: t`Type the diameter`,
       onPress: entries ? () => typeDiameter(pathId) : undefined,
-      anchor: {
-        kind: 'diameter',
-        circle,
-        leader: chooseLeader(pathId, circle, index),
-      },
+      anchor: { kind: 'diameter', circle, hasLeader: hasLeader(pathId, index) },
     }));
   }
 

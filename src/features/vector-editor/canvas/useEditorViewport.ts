@@ -7,13 +7,18 @@ import type { Point } from '../../../core/geometry/point';
 import { useCanvasFrame } from '../../../ui/canvas/useCanvasFrame';
 import { revealPoint, useViewport, type Viewport } from '../../../ui/canvas/useViewport';
 import type { PanelInsets } from '../../../ui/components/ToolPanel';
-import { findSelectedNode } from '../document/selection';
+import type { EditorTab } from '../tools';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 
 /** The top and right margins hold the overall dimensions. */
 const DRAWING_MARGINS = {
   regular: { top: 70, right: 62, bottom: 28, left: 42 },
   smallPhone: { top: 54, right: 52, bottom: 8, left: 32 },
+};
+/** The Nodes tab shows no dimensions, and a larger part has more nodes in reach. */
+const NODE_MARGINS = {
+  regular: { top: 24, right: 32, bottom: 20, left: 32 },
+  smallPhone: { top: 14, right: 24, bottom: 12, left: 24 },
 };
 const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
 const PHOTO_MARGINS = { regular: NO_MARGINS, smallPhone: NO_MARGINS };
@@ -25,20 +30,19 @@ export function getImageToDrawing({ vectorDocument }: OutlineEditorModel): Matri
   return vectorDocument?.traceSummary.imageToDrawing ?? UNRECTIFIED_MATRIX;
 }
 
-interface ViewportTargets {
-  /** Memoised contours that reach beyond the drawing, and are fitted with it. */
-  readonly previewContours: readonly Contour[] | undefined;
-  readonly selectedHoleCenter: Point | undefined;
-}
-
-/** Fits the drawing, or the photo when there is none, and keeps the selected node or hole in view. */
+/**
+ * Fits the drawing, or the photo when there is none. `previewContours` must be memoised. They reach
+ * beyond the drawing, and are fitted with it.
+ */
 export function useEditorViewport(
   editor: OutlineEditorModel,
   panelInsets: PanelInsets | null,
-  { previewContours, selectedHoleCenter }: ViewportTargets,
+  tab: EditorTab,
+  previewContours: readonly Contour[] | undefined,
 ): Viewport {
-  const { photo, drawing, paths, selection } = editor;
-  const frame = useCanvasFrame(panelInsets, drawing.bounds ? DRAWING_MARGINS : PHOTO_MARGINS);
+  const { photo, drawing } = editor;
+  const drawingMargins = tab === 'nodes' ? NODE_MARGINS : DRAWING_MARGINS;
+  const frame = useCanvasFrame(panelInsets, drawing.bounds ? drawingMargins : PHOTO_MARGINS);
   const imageToContent = getImageToDrawing(editor);
   const photoBounds = useMemo(() => {
     const corners = [0, photo.widthPx].flatMap((x) => [0, photo.heightPx].map((y) => ({ x, y })));
@@ -49,15 +53,20 @@ export function useEditorViewport(
     [drawing, previewContours],
   );
   const bounds = previewBounds ?? drawing.bounds ?? photoBounds;
-  const viewport = useViewport({ bounds, frame, yAxis: 'up', imageToContent });
+  return useViewport({ bounds, frame, yAxis: 'up', imageToContent });
+}
 
-  const selectedNode = findSelectedNode(paths, selection);
-  const focus = selectedNode?.path.contour.vertices[selectedNode.nodeIndex] ?? selectedHoleCenter;
+/** Keeps `point` in view when it moves, and when `panelInsets` change. */
+export function useRevealedPoint(
+  viewport: Viewport,
+  point: Point | undefined,
+  panelInsets: PanelInsets | null,
+): void {
+  const frame = useCanvasFrame(panelInsets, DRAWING_MARGINS);
+  const { x, y } = point ?? {};
   useEffect(() => {
-    if (focus && frame) {
-      revealPoint(viewport, focus, frame);
+    if (x !== undefined && y !== undefined && frame) {
+      revealPoint(viewport, { x, y }, frame);
     }
-  }, [viewport, focus, frame]);
-
-  return viewport;
+  }, [viewport, x, y, frame]);
 }

@@ -19,8 +19,8 @@ import { findSelectedNode } from '../document/selection';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 import {
   createBendHandles,
+  createSizedContour,
   findHandle,
-  measureContour,
   type Handle,
   type SizedContour,
 } from './nodeHandles';
@@ -37,6 +37,7 @@ export interface DragPreview {
 export interface NodeTool {
   readonly contours: DerivedValue<readonly SizedContour[]>;
   readonly selectedPoint: Point | null;
+  /** The last one is on the segment that the Bend field changes. */
   readonly bendHandles: readonly Handle[];
   readonly preview: SharedValue<DragPreview | null>;
   readonly dragHandler: DragHandler;
@@ -55,7 +56,7 @@ function applyHandle(contour: Contour, { kind, index, point }: Handle, scale: nu
  * document once, on release, so it renders nothing in between and is one undo entry.
  */
 export function useNodeTool(
-  { paths, selection, setSelection, editContour }: OutlineEditorModel,
+  { paths, contourCache, selection, setSelection, editContour }: OutlineEditorModel,
   { transform }: Viewport,
   isActive: boolean,
 ): NodeTool {
@@ -65,8 +66,11 @@ export function useNodeTool(
     [paths, isActive],
   );
   const sizedContours = useMemo(
-    () => editablePaths.map(({ contour }) => measureContour(contour)),
-    [editablePaths],
+    () =>
+      editablePaths.map(({ contour }) =>
+        createSizedContour(contour, contourCache.getBounds(contour)),
+      ),
+    [editablePaths, contourCache],
   );
   // One copy on the UI thread, instead of one for each worklet that reads it.
   const contours = useDerivedValue<readonly SizedContour[]>(() => sizedContours);

@@ -1,5 +1,11 @@
 import type { Calibration } from '../../../core/calibration/calibration';
-import { invertMatrix, multiplyMatrices, type Matrix3 } from '../../../core/geometry/matrix3';
+import { createContourCache } from '../../../core/geometry/ContourCache';
+import {
+  IDENTITY_MATRIX,
+  invertMatrix,
+  multiplyMatrices,
+  type Matrix3,
+} from '../../../core/geometry/matrix3';
 import { transformContour } from '../../../core/geometry/transformContour';
 import { createVectorPaths } from '../../../core/vector/createVectorPaths';
 import type { TraceSettings, TraceSummary } from '../../../core/vector/traceSettings';
@@ -9,25 +15,9 @@ import {
   type VectorDocument,
 } from '../../../core/vector/vectorDocument';
 import type { TraceResult } from '../../../engine/protocol/traceApi';
-import { carryOverChoices } from './carryOverChoices';
+import { carryOverChoices, selectChosenPaths } from './carryOverChoices';
+import { transformPaths } from './pathEdits';
 import { getOrientation, transformKeepingTypedSizes, transformSummary } from './placement';
-
-function areValuesEqual(first: unknown, second: unknown): boolean {
-  if (typeof first !== 'object' || typeof second !== 'object' || !first || !second) {
-    return first === second;
-  }
-  const firstEntries = Object.entries(first);
-  const secondValues = new Map(Object.entries(second));
-  return (
-    firstEntries.length === secondValues.size &&
-    firstEntries.every(([key, value]) => areValuesEqual(value, secondValues.get(key)))
-  );
-}
-
-/** Compares by value, because the photo's and the document's calibration are stored separately. */
-export function areCalibrationsEqual(first: Calibration, second: Calibration): boolean {
-  return areValuesEqual(first, second);
-}
 
 /** Returns the transform from the coordinates of `vectorDocument` to those of `summary`. */
 function computeCoordinateChange(vectorDocument: VectorDocument, summary: TraceSummary): Matrix3 {
@@ -45,16 +35,21 @@ export function applyRetrace(
   vectorDocument: VectorDocument,
   traceSettings: TraceSettings,
   { contours, summary }: TraceResult,
+  cache = createContourCache(),
 ): VectorDocument {
   const { paths, traceToDrawing, hasTypedScale } = vectorDocument;
   const traceSummary = transformSummary(summary, traceToDrawing, hasTypedScale);
+  const chosenPaths = transformPaths(
+    selectChosenPaths(paths, cache),
+    computeCoordinateChange(vectorDocument, traceSummary),
+  );
+  const isIdentity = traceToDrawing.every((entry, index) => entry === IDENTITY_MATRIX[index]);
+  const placedContours = isIdentity
+    ? contours
+    : contours.map((contour) => transformContour(contour, traceToDrawing));
   return {
     ...vectorDocument,
-    paths: carryOverChoices(
-      paths,
-      createVectorPaths(contours.map((contour) => transformContour(contour, traceToDrawing))),
-      computeCoordinateChange(vectorDocument, traceSummary),
-    ),
+    paths: carryOverChoices(chosenPaths, createVectorPaths(placedContours, cache), cache),
     traceSettings,
     traceSummary,
     typedPathIds: [],

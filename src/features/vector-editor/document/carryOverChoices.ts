@@ -1,7 +1,7 @@
-import { computeBounds, type Bounds } from '../../../core/geometry/bounds';
-import type { Matrix3 } from '../../../core/geometry/matrix3';
+import type { Bounds } from '../../../core/geometry/bounds';
+import type { ContourCache } from '../../../core/geometry/ContourCache';
 import type { VectorPath } from '../../../core/vector/vectorDocument';
-import { computeDefaultKerfModes, setPathsEnabled, transformPaths } from './pathEdits';
+import { computeDefaultKerfModes, setPathsEnabled } from './pathEdits';
 
 /**
  * Smallest intersection over union of the bounding boxes of one contour in two traces. A lower
@@ -28,11 +28,12 @@ function computeOverlap(first: Bounds, second: Bounds): number {
 function matchPaths(
   previousPaths: readonly VectorPath[],
   paths: readonly VectorPath[],
+  { getBounds }: ContourCache,
 ): Map<string, VectorPath> {
-  const candidates = paths.map((path) => ({ path, bounds: computeBounds([path.contour]) }));
+  const candidates = paths.map((path) => ({ path, bounds: getBounds(path.contour) }));
   const matches = new Map<string, VectorPath>();
   for (const previousPath of previousPaths) {
-    const previousBounds = computeBounds([previousPath.contour]);
+    const previousBounds = getBounds(previousPath.contour);
     const [best] = candidates
       .filter(({ path }) => path.contour.closed === previousPath.contour.closed)
       .map(({ path, bounds }) => ({ id: path.id, overlap: computeOverlap(previousBounds, bounds) }))
@@ -45,23 +46,27 @@ function matchPaths(
   return matches;
 }
 
+/** Returns the `paths` that the user switched off or gave another kerf side. */
+export function selectChosenPaths(paths: readonly VectorPath[], cache: ContourCache): VectorPath[] {
+  const defaults = computeDefaultKerfModes(paths, cache);
+  return paths.filter(({ id, kerfMode }) => defaults.get(id) !== kerfMode);
+}
+
 /**
- * Copies the toggles and kerf sides that the user changed in `previousPaths` to the same contours
- * in the newly traced `paths`. `previousToCurrent` maps between their coordinate systems.
+ * Copies the toggles and kerf sides of `chosenPaths` to the same contours in the newly traced
+ * `paths`. Both must be in one coordinate system.
  */
 export function carryOverChoices(
-  previousPaths: readonly VectorPath[],
+  chosenPaths: readonly VectorPath[],
   paths: readonly VectorPath[],
-  previousToCurrent: Matrix3,
+  cache: ContourCache,
 ): readonly VectorPath[] {
-  const defaults = computeDefaultKerfModes(previousPaths);
-  const changedPaths = previousPaths.filter(({ id, kerfMode }) => defaults.get(id) !== kerfMode);
-  if (changedPaths.length === 0) {
+  if (chosenPaths.length === 0) {
     return paths;
   }
-  const matches = matchPaths(transformPaths(changedPaths, previousToCurrent), paths);
+  const matches = matchPaths(chosenPaths, paths, cache);
   const disabledIds = [...matches].filter(([, { enabled }]) => !enabled).map(([id]) => id);
-  return setPathsEnabled(paths, new Set(disabledIds), false).map((path) => ({
+  return setPathsEnabled(paths, new Set(disabledIds), false, cache).map((path) => ({
     ...path,
     kerfMode: (matches.get(path.id) ?? path).kerfMode,
   }));

@@ -1,8 +1,8 @@
 import { computePointBounds, type Bounds } from '../../../core/geometry/bounds';
-import { recognizeCircle, type Circle } from '../../../core/geometry/circle';
+import type { Circle } from '../../../core/geometry/circle';
 import type { Contour } from '../../../core/geometry/contour';
+import { createContourCache } from '../../../core/geometry/ContourCache';
 import { findExtremes, type Extremes } from '../../../core/geometry/extremes';
-import { computeNesting } from '../../../core/geometry/nesting';
 import type { VectorPath } from '../../../core/vector/vectorDocument';
 import type { CutPath } from '../../../engine/protocol/vectorApi';
 
@@ -24,23 +24,25 @@ export interface Drawing {
 }
 
 /** Returns the enabled paths with their roles, as they would be cut without kerf. */
-export function classifyPaths(paths: readonly VectorPath[]): CutPath[] {
+export function classifyPaths(
+  paths: readonly VectorPath[],
+  cache = createContourCache(),
+): CutPath[] {
   const enabledPaths = paths.filter(({ enabled }) => enabled);
-  const nestings = computeNesting(enabledPaths.map(({ contour }) => contour));
+  const nestings = cache.computeNesting(enabledPaths.map(({ contour }) => contour));
   return enabledPaths.map(({ id, contour }, index) => {
     const closedRole = nestings[index].depth % 2 === 0 ? 'outline' : 'hole';
     return { pathId: id, contour, role: contour.closed ? closedRole : 'open' };
   });
 }
 
-export function createDrawing(cutPaths: readonly CutPath[]): Drawing {
+export function createDrawing(cutPaths: readonly CutPath[], cache = createContourCache()): Drawing {
   const contours = cutPaths.map(({ contour }) => contour);
-  const extremes = findExtremes(contours);
+  const extremes = findExtremes(contours, cache.getBounds);
   const roundHoles = cutPaths
-    .flatMap(({ pathId, contour, role }) => {
-      const circle = role === 'hole' ? recognizeCircle(contour) : null;
-      return circle ? [{ pathId, circle }] : [];
-    })
+    .filter(({ role }) => role === 'hole')
+    .map(({ pathId, contour }) => ({ pathId, circle: cache.getCircle(contour) }))
+    .filter((hole): hole is RoundHole => hole.circle !== null)
     .sort((first, second) => second.circle.radius - first.circle.radius);
   return {
     cutPaths,

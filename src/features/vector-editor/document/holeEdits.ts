@@ -28,11 +28,19 @@ export interface HolePath {
 
 export type HoleSize = Partial<Pick<Hole, 'diameter' | 'length' | 'angleRad'>>;
 
-/** Returns the round hole or slot of the enabled path `pathId`, or null when it is something else. */
-export function findHolePath({ cutPaths }: Drawing, pathId: string | undefined): HolePath | null {
-  const cutPath = cutPaths.find((candidate) => candidate.pathId === pathId);
-  const hole = cutPath?.role === 'hole' ? estimateHole(cutPath.contour) : null;
-  return cutPath && hole ? { pathId: cutPath.pathId, hole } : null;
+/**
+ * Returns the round hole or slot of the enabled path `pathId`, or null when it is something else.
+ * A hole that was moved across the part's edge nests as an outline, but is still cut on the inside.
+ */
+export function findHolePath(
+  { paths, drawing }: { readonly paths: readonly VectorPath[]; readonly drawing: Drawing },
+  pathId: string | undefined,
+): HolePath | null {
+  const path = paths.find(({ id, enabled }) => enabled && id === pathId);
+  const role = drawing.cutPaths.find((cutPath) => cutPath.pathId === pathId)?.role;
+  const isHole = role === 'hole' || path?.kerfMode === 'inside';
+  const hole = path && isHole ? estimateHole(path.contour) : null;
+  return path && hole ? { pathId: path.id, hole } : null;
 }
 
 /**

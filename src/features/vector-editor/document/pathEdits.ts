@@ -1,14 +1,17 @@
 import type { Contour } from '../../../core/geometry/contour';
+import { createContourCache } from '../../../core/geometry/ContourCache';
 import type { Matrix3 } from '../../../core/geometry/matrix3';
-import { computeNesting } from '../../../core/geometry/nesting';
 import { transformContour } from '../../../core/geometry/transformContour';
 import { getDefaultKerfMode } from '../../../core/vector/createVectorPaths';
 import type { KerfMode, VectorDocument, VectorPath } from '../../../core/vector/vectorDocument';
 
 /** Returns the kerf side that each enabled path gets from its nesting among the enabled paths. */
-export function computeDefaultKerfModes(paths: readonly VectorPath[]): Map<string, KerfMode> {
+export function computeDefaultKerfModes(
+  paths: readonly VectorPath[],
+  cache = createContourCache(),
+): Map<string, KerfMode> {
   const enabledPaths = paths.filter(({ enabled }) => enabled);
-  const nestings = computeNesting(enabledPaths.map(({ contour }) => contour));
+  const nestings = cache.computeNesting(enabledPaths.map(({ contour }) => contour));
   return new Map(
     enabledPaths.map(({ id, contour }, index) => [
       id,
@@ -25,10 +28,11 @@ export function setPathsEnabled(
   paths: readonly VectorPath[],
   pathIds: ReadonlySet<string>,
   enabled: boolean,
+  cache = createContourCache(),
 ): VectorPath[] {
   const toggledPaths = paths.map((path) => (pathIds.has(path.id) ? { ...path, enabled } : path));
-  const previousDefaults = computeDefaultKerfModes(paths);
-  const defaults = computeDefaultKerfModes(toggledPaths);
+  const previousDefaults = computeDefaultKerfModes(paths, cache);
+  const defaults = computeDefaultKerfModes(toggledPaths, cache);
   return toggledPaths.map((path) => {
     const kerfMode = defaults.get(path.id) ?? path.kerfMode;
     const wasDefault = previousDefaults.get(path.id) === path.kerfMode;
@@ -44,8 +48,9 @@ export function setPathEnabled(
   vectorDocument: VectorDocument,
   pathId: string,
   enabled: boolean,
+  cache = createContourCache(),
 ): VectorDocument {
-  const paths = setPathsEnabled(vectorDocument.paths, new Set([pathId]), enabled);
+  const paths = setPathsEnabled(vectorDocument.paths, new Set([pathId]), enabled, cache);
   return { ...vectorDocument, paths };
 }
 

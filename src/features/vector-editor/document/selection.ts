@@ -1,3 +1,4 @@
+import { countSegments } from '../../../core/geometry/contour';
 import type { VectorPath } from '../../../core/vector/vectorDocument';
 
 export interface Selection {
@@ -21,6 +22,11 @@ export function findSelectedNode(
   return path && nodeIndex !== null && nodeIndex < path.contour.vertices.length
     ? { path, nodeIndex }
     : null;
+}
+
+/** Returns the segment that Add and Bend change: the next one, or the last of an open contour. */
+export function getEditedSegmentIndex({ path, nodeIndex }: SelectedNode): number {
+  return Math.min(nodeIndex, countSegments(path.contour) - 1);
 }
 
 /**

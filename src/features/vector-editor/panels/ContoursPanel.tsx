@@ -1,18 +1,22 @@
 import { useLingui } from '@lingui/react/macro';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import type { VectorPath } from '../../../core/vector/vectorDocument';
-import { SegmentedControl } from '../../../ui/components/SegmentedControl';
+import { IconButton } from '../../../ui/components/IconButton';
 import { Switch } from '../../../ui/components/Switch';
-import { setKerfMode, setPathEnabled } from '../document/pathEdits';
+import { findHolePath } from '../document/holeEdits';
+import { setPathEnabled } from '../document/pathEdits';
 import { ContourList } from './ContourList';
+import { KerfSideRow } from './KerfSideRow';
 import { PanelHeading } from './PanelHeading';
 import type { PanelProps } from './panelProps';
 
-export function ContoursPanel({ editor }: PanelProps): ReactNode {
+export function ContoursPanel({ editor, cadTools }: PanelProps): ReactNode {
   const { t } = useLingui();
   const { paths, drawing, cut, selection, unit, editDocument } = editor;
   const path = paths.find(({ id }) => id === selection?.pathId);
+  const holePath = findHolePath(editor, path?.id);
 
   function getTitle(selectedPath: VectorPath): string {
     const number = paths.indexOf(selectedPath) + 1;
@@ -39,11 +43,21 @@ export function ContoursPanel({ editor }: PanelProps): ReactNode {
       <ContourList editor={editor} />
       {path ? (
         <PanelHeading title={getTitle(path)} detail={getStatus(path)}>
+          {holePath && (
+            <IconButton
+              variant="muted"
+              icon={Pencil}
+              accessibilityLabel={t`Edit hole`}
+              onPress={() => cadTools.openHole(holePath)}
+            />
+          )}
           <Switch
             accessibilityLabel={t`Include in the export`}
             isOn={path.enabled}
             onChange={(enabled) =>
-              editDocument((current) => setPathEnabled(current, path.id, enabled))
+              editDocument((current) =>
+                setPathEnabled(current, path.id, enabled, editor.contourCache),
+              )
             }
           />
         </PanelHeading>
@@ -53,21 +67,7 @@ export function ContoursPanel({ editor }: PanelProps): ReactNode {
           detail={t`Tap it on the drawing or in the strip.`}
         />
       )}
-      {unit !== 'px' && (
-        <SegmentedControl
-          accessibilityLabel={t`Kerf side`}
-          segments={[
-            { value: 'outside', label: t`Outside` },
-            { value: 'inside', label: t`Inside` },
-            { value: 'none', label: t`None` },
-          ]}
-          value={path?.kerfMode ?? null}
-          isDisabled={!path?.enabled || !path.contour.closed}
-          onChange={(kerfMode) =>
-            path && editDocument((current) => setKerfMode(current, path.id, kerfMode))
-          }
-        />
-      )}
+      {unit !== 'px' && <KerfSideRow editor={editor} path={path} />}
     </>
   );
 }

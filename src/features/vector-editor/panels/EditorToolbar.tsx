@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Brush from 'lucide-react-native/icons/brush';
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,9 +27,11 @@ interface EditorToolbarProps {
   /** Null while a CAD tool is open. */
   readonly tab: EditorTab | null;
   readonly onOpenTools: () => void;
-  /** Both toggles are absent when the photo is unreadable. */
+  /** Both are absent when the photo is unreadable. */
   readonly photoToggle?: Toggle;
-  readonly regionToggle?: Toggle;
+  readonly onOpenRegions?: () => void;
+  /** Present while a tool waits for a tap. */
+  readonly cursorToggle?: Toggle;
 }
 
 export function EditorToolbar({
@@ -37,12 +40,13 @@ export function EditorToolbar({
   tab,
   onOpenTools,
   photoToggle,
-  regionToggle,
+  onOpenRegions,
+  cursorToggle,
 }: EditorToolbarProps): ReactNode {
   const { t } = useLingui();
   const { isSmallPhone } = useLayout();
   const { history, retrace, unit, cut } = editor;
-  const hasRegionButton = tab === 'trace' && regionToggle !== undefined;
+  const hasRegionButton = tab === 'trace' && onOpenRegions !== undefined && !cursorToggle;
 
   function renderCenter(): ReactNode {
     if (retrace.pending?.status === 'running' && !retrace.isAdjusting) {
@@ -61,7 +65,7 @@ export function EditorToolbar({
     if (tab === 'kerf' && cut.drawing) {
       return <KerfLegend />;
     }
-    const hasRoom = !(isSmallPhone && hasRegionButton);
+    const hasRoom = !(isSmallPhone && (hasRegionButton || cursorToggle));
     return unit !== 'px' && hasRoom && <ScaleBar viewport={viewport} unit={unit} />;
   }
 
@@ -79,13 +83,16 @@ export function EditorToolbar({
     >
       <View style={styles.row}>
         <View style={styles.center}>{renderCenter()}</View>
-        {hasRegionButton && (
+        {cursorToggle && (
           <IconButton
-            icon={Brush}
-            accessibilityLabel={t`Fix the trace`}
-            isSelected={regionToggle.isOn}
-            onPress={regionToggle.onToggle}
+            icon={Crosshair}
+            accessibilityLabel={t`Pick with buttons`}
+            isSelected={cursorToggle.isOn}
+            onPress={cursorToggle.onToggle}
           />
+        )}
+        {hasRegionButton && (
+          <IconButton icon={Brush} accessibilityLabel={t`Fix the trace`} onPress={onOpenRegions} />
         )}
       </View>
     </CanvasToolbar>

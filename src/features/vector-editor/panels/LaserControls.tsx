@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { convertFromUnit, convertToUnit, type DrawingUnit } from '../../../core/units';
 import { MAX_FIT_CLEARANCE_MM, MAX_KERF_MM } from '../../../core/vector/vectorDocument';
@@ -7,8 +8,10 @@ import { getLengthFractionDigits } from '../../../i18n/measurementUnits';
 import { useFormat } from '../../../i18n/useFormat';
 import { NumericField } from '../../../ui/components/NumericField';
 import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
+import { Text } from '../../../ui/components/Text';
 import { RulerSlider } from '../../../ui/slider/RulerSlider';
 import type { SliderRange } from '../../../ui/slider/sliderScale';
+import { spacing, useLayout } from '../../../ui/theme';
 import { LengthField } from './LengthField';
 import type { PanelProps } from './panelProps';
 
@@ -26,15 +29,21 @@ function createRange(maxMm: number, unit: DrawingUnit): SliderRange {
 export function LaserControls({ editor, vectorDocument, openEntry }: PanelProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
+  const { isSmallPhone, isLargeText } = useLayout();
   const { unit, history, editDocument } = editor;
   const [selectedName, setSelectedName] = useState<ParameterName>('kerfMm');
   const labels = { kerfMm: t`Kerf width`, fitClearanceMm: t`Fit clearance` };
-  const clearanceHint = t`Shrinks the outline by this much on each side, so that the part drops into its opening.`;
+  const hints = {
+    kerfMm: t`Kerf is the width that the cut removes. Leave it at 0 if your cutting software allows for it.`,
+    fitClearanceMm: t`Shrinks the outline by this much on each side, so that the part drops into its opening.`,
+  };
   const range = createRange(MAX_LENGTHS_MM[selectedName], unit);
   const value = convertToUnit(vectorDocument[selectedName], unit);
   const kerf = convertToUnit(vectorDocument.kerfMm, unit);
   const fractionDigits = getLengthFractionDigits(unit, 'fine');
   const isOddKerfStep = Math.round(kerf / range.step) % 2 === 1;
+  // Without room for it here, the hint is shown only while typing.
+  const showsHint = value === 0 && !isSmallPhone && !isLargeText;
 
   const setValue = (nextValue: number, groupId?: symbol): void =>
     editDocument(
@@ -50,7 +59,7 @@ export function LaserControls({ editor, vectorDocument, openEntry }: PanelProps)
       fractionDigits,
       min: range.min,
       max: range.max,
-      hint: selectedName === 'fitClearanceMm' ? clearanceHint : undefined,
+      hint: hints[selectedName],
       onApply: setValue,
     });
 
@@ -66,6 +75,11 @@ export function LaserControls({ editor, vectorDocument, openEntry }: PanelProps)
 
   return (
     <>
+      {showsHint && (
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
+          {hints[selectedName]}
+        </Text>
+      )}
       <NumericFieldRow>
         {renderField('kerfMm')}
         <NumericField
@@ -89,3 +103,7 @@ export function LaserControls({ editor, vectorDocument, openEntry }: PanelProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.xxs },
+});

@@ -62,6 +62,11 @@ export function TracePanel({
       unit: 'px2',
     },
   };
+  const hints: Record<TraceParameterName, string> = {
+    threshold: t`Lower it if some of the part is missing. Raise it if shadows are traced.`,
+    smoothing: t`Higher values give calmer edges and fewer nodes.`,
+    minAreaPx2: t`Specks and holes smaller than this are ignored.`,
+  };
   const { label, value, unit } = parameters[selectedName];
   const range = RANGES[selectedName];
   const showsHistogram = selectedName === 'threshold' && hasMidtones(traceSummary.histogram);
@@ -74,6 +79,7 @@ export function TracePanel({
       fractionDigits: 0,
       min: range.min,
       max: range.max,
+      hint: hints[selectedName],
       onApply: (typedValue) => retrace.applySettings({ [selectedName]: typedValue }),
     });
 

@@ -29,7 +29,7 @@ export interface LeaderGeometry {
   readonly kind: 'leader';
   readonly center: ScreenPoint;
   readonly radius: number;
-  /** The quadrant of the label: each component is 1 or −1. */
+  /** The quadrant of the label: each component is 1 or −1. A y of 0 gives a level leader. */
   readonly direction: ScreenPoint;
   /** Draws the circle as a ring, for a feature that is not visible itself. */
   readonly hasRing?: boolean;

@@ -5,18 +5,25 @@ import type { Extremes } from '../../../core/geometry/extremes';
 import type { Point } from '../../../core/geometry/point';
 import { RING_RADIUS_PT } from '../RingLayer';
 import type { Viewport } from '../useViewport';
-import { mapToScreen, type ScreenPoint, type ViewTransform } from '../viewTransform';
+import {
+  mapToScreen,
+  type ScreenPoint,
+  type ScreenRect,
+  type ViewTransform,
+} from '../viewTransform';
 import type { Dimension, DimensionGeometries, DimensionGeometry } from './dimension';
 
 /** Distance between the part and its overall dimension lines. */
 export const DIMENSION_OFFSET_PT = 27;
 /** Room that a leader and its label need. With less on the left, the leader goes to the right. */
 const LEADER_CLEARANCE_PT = 110;
+/** How far a slanted leader and its label reach above or below their circle. */
+const LEADER_REACH_PT = 36;
 
 /** What a dimension measures, in drawing space. */
 export type DimensionAnchor =
   | { readonly kind: 'width' | 'height'; readonly extremes: Extremes }
-  | { readonly kind: 'diameter'; readonly circle: Circle; readonly leader: 'up' | 'down' | null }
+  | { readonly kind: 'diameter'; readonly circle: Circle; readonly hasLeader: boolean }
   | { readonly kind: 'distance'; readonly start: Point; readonly end: Point }
   | { readonly kind: 'marker'; readonly point: Point };
 
@@ -39,17 +46,33 @@ export function createOverallDimensions(
   }));
 }
 
-/** Leaders go down and to the left, away from the overall dimensions, where there is room. */
-function chooseLeaderDirection(center: ScreenPoint, radius: number): ScreenPoint {
+/**
+ * Leaders go down and to the left, away from the overall dimensions. Where the label would leave
+ * `frame` and meet the toolbar, they go up, or level when there is no room above either.
+ */
+export function chooseLeaderDirection(
+  center: ScreenPoint,
+  radius: number,
+  frame: ScreenRect,
+): ScreenPoint {
   'worklet';
-  return { x: center.x - radius < LEADER_CLEARANCE_PT ? 1 : -1, y: 1 };
+  const x = center.x - radius < LEADER_CLEARANCE_PT ? 1 : -1;
+  const reach = radius + LEADER_REACH_PT;
+  if (center.y + reach <= frame.y + frame.height) {
+    return { x, y: 1 };
+  }
+  return { x, y: center.y - reach >= frame.y ? -1 : 0 };
 }
 
-function projectAnchor(anchor: DimensionAnchor, transform: ViewTransform): DimensionGeometry {
+function projectAnchor(
+  anchor: DimensionAnchor,
+  transform: ViewTransform,
+  frame: ScreenRect,
+): DimensionGeometry {
   'worklet';
   if (anchor.kind === 'marker') {
     const center = mapToScreen(transform, anchor.point);
-    const direction = chooseLeaderDirection(center, RING_RADIUS_PT);
+    const direction = chooseLeaderDirection(center, RING_RADIUS_PT, frame);
     return { kind: 'leader', center, radius: RING_RADIUS_PT, direction, hasRing: true };
   }
   if (anchor.kind === 'distance') {
@@ -63,10 +86,7 @@ function projectAnchor(anchor: DimensionAnchor, transform: ViewTransform): Dimen
   if (anchor.kind === 'diameter') {
     const center = mapToScreen(transform, anchor.circle.center);
     const radius = anchor.circle.radius * transform.scale;
-    const leaderDirection = anchor.leader && {
-      ...chooseLeaderDirection(center, radius),
-      y: anchor.leader === 'up' ? -1 : 1,
-    };
+    const leaderDirection = anchor.hasLeader ? chooseLeaderDirection(center, radius, frame) : null;
     return { kind: 'diameter', center, radius, leaderDirection };
   }
   const top = mapToScreen(transform, anchor.extremes.top);
@@ -85,14 +105,14 @@ function projectAnchor(anchor: DimensionAnchor, transform: ViewTransform): Dimen
 
 /** Projects the anchors of `dimensions` through `viewport` on the UI thread. */
 export function useProjectedDimensions(
-  { transform }: Viewport,
+  { transform, fitFrame }: Viewport,
   dimensions: readonly DrawingDimension[],
 ): DerivedValue<DimensionGeometries> {
   const anchors = dimensions.map(({ id, anchor }) => ({ id, anchor }));
   return useDerivedValue<DimensionGeometries>(() => {
     const geometries: Record<string, DimensionGeometry> = {};
     for (const { id, anchor } of anchors) {
-      geometries[id] = projectAnchor(anchor, transform.get());
+      geometries[id] = projectAnchor(anchor, transform.get(), fitFrame.get());
     }
     return geometries;
   });

@@ -34,7 +34,7 @@ export function CadPanel({ tool, ...props }: ToolPanelProps<CadTool>): ReactNode
         <ToolHeading
           cadTools={props.cadTools}
           title={tool.shape === 'slot' ? t`Add slot` : t`Add hole`}
-          detail={t`Tap the part where it goes.`}
+          detail={tool.hasMissed ? t`That is off the part.` : t`Tap the part where it goes.`}
           closeLabel={t`Cancel`}
         />
       );
