@@ -2,6 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from 'vitest';
 
 import { createSquare } from '../../../../test/support/contourFixtures';
+import { createCircle } from '../../../core/geometry/contour';
 import { parseSvgPathData } from '../../../core/geometry/svgPathData';
 import { encodeTemplate, type TemplateOptions } from './encodeTemplate';
 
@@ -37,6 +38,17 @@ test('a wide part gets one landscape Letter page', async () => {
   );
 
   expect(pdf.getPages().map((page) => page.getWidth())).toEqual([expect.closeTo(792, 6)]);
+});
+
+test('the pages of a tiled part share one copy of its contours', async () => {
+  const holes = Array.from({ length: 500 }, (_, index) =>
+    createCircle({ x: 5 + 7 * (index % 23), y: 5 + 7 * Math.floor(index / 23) }, 2),
+  );
+
+  const onePage = await encodeTemplate([createSquare(170), ...holes], OPTIONS);
+  const sixPages = await encodeTemplate([createSquare(400), ...holes], OPTIONS);
+
+  expect(sixPages.length).toBeLessThan(1.5 * onePage.length);
 });
 
 test('a part of more than 100 pages is refused', async () => {

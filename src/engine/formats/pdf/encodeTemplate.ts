@@ -1,6 +1,4 @@
-import fontkit from '@cantoo/fontkit';
 import { PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
-import fontBytes from '@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf';
 
 import type { PaperSize } from '../../../core/calibration/calibration';
 import { computeBounds } from '../../../core/geometry/bounds';
@@ -19,6 +17,7 @@ import {
 import { toSingleLine } from '../projectTitle';
 import { APPLICATION_NAME } from '../solid/applicationName';
 import { ANNOTATION_WIDTH_MM, CONTOUR_WIDTH_MM, embedPart } from './drawPart';
+import { embedFont } from './embedFont';
 import { embedTitle } from './embedTitle';
 import { PdfPen, POINTS_PER_MM } from './PdfPen';
 
@@ -115,8 +114,7 @@ export async function encodeTemplate(
   pdf.setTitle(singleLineTitle);
   pdf.setCreator(APPLICATION_NAME);
   pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  pdf.registerFontkit(fontkit);
-  const font = await pdf.embedFont(fontBytes, { subset: true });
+  const font = await embedFont(pdf);
   const drawPart = embedPart(pdf, contours, unit);
   const drawTitle = await embedTitle(pdf, font, singleLineTitle);
   const { width, height } = layout.page;

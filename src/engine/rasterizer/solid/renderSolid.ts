@@ -13,7 +13,7 @@ import { encodeDisplayMesh } from '../../meshes/encodeDisplayMesh';
 import type { ConnectedMesh } from '../../meshes/topology';
 import type { ImageSize, RgbaImage } from '../../photos/RgbaImage';
 import { computeStrokeCoverage, type Coverage } from '../coverage';
-import { paintLayer, paintLayers } from '../paintLayers';
+import { paintLayer } from '../paintLayers';
 import { findVisibleEdges } from './findVisibleEdges';
 import { renderFaces, type FaceBuffer } from './renderFaces';
 import { renderShadows, type Shadows } from './renderShadows';
@@ -80,26 +80,31 @@ function createShadeRamp(scheme: ColorScheme): Uint8ClampedArray {
   return new Uint8ClampedArray(colors.flat());
 }
 
+/** Returns the RGBA colour of the shadow at each opacity from 0 to 255. */
+function createShadowRamp(scheme: ColorScheme): Uint8ClampedArray {
+  const channels = parseColorChannels(SOLID_PALETTES[scheme].shadow);
+  return new Uint8ClampedArray(
+    Array.from({ length: 256 }, (_, alpha) => [...channels, alpha]).flat(),
+  );
+}
+
 export function paintSolid({ shadows, faces, edges }: SolidLayers, scheme: ColorScheme): RgbaImage {
-  const palette = SOLID_PALETTES[scheme];
-  const image = paintLayers(faces, [
-    {
-      coverage: shadows.cast.map((value) => value * palette.castShadowOpacity),
-      color: palette.shadow,
-    },
-    {
-      coverage: shadows.contact.map((value) => value * palette.contactShadowOpacity),
-      color: palette.shadow,
-    },
-  ]);
-  const pixels = new Uint32Array(image.data.buffer);
-  const ramp = new Uint32Array(createShadeRamp(scheme).buffer);
+  const { width, height, inverseDepths, shades } = faces;
+  const { castShadowOpacity, contactShadowOpacity, edge } = SOLID_PALETTES[scheme];
+  const shadeRamp = new Uint32Array(createShadeRamp(scheme).buffer);
+  const shadowRamp = new Uint32Array(createShadowRamp(scheme).buffer);
+  const pixels = new Uint32Array(width * height);
   for (let index = 0; index < pixels.length; index++) {
-    if (faces.inverseDepths[index] > 0) {
-      pixels[index] = ramp[faces.shades[index]];
+    if (inverseDepths[index] > 0) {
+      pixels[index] = shadeRamp[shades[index]];
+    } else if (shadows.cast[index] > 0 || shadows.contact[index] > 0) {
+      const castAlpha = shadows.cast[index] * castShadowOpacity;
+      const contactAlpha = shadows.contact[index] * contactShadowOpacity;
+      pixels[index] = shadowRamp[Math.round(contactAlpha + castAlpha * (1 - contactAlpha / 255))];
     }
   }
-  paintLayer(image, { coverage: edges, color: palette.edge });
+  const image = { width, height, data: new Uint8ClampedArray(pixels.buffer) };
+  paintLayer(image, { coverage: edges, color: edge });
   return image;
 }
 
