@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/components/Button';
-import { EmptyState } from '../../ui/components/EmptyState';
 import { Screen } from '../../ui/components/Screen';
-import { TopBar, useTopBarHeight } from '../../ui/components/TopBar';
+import { ScreenMessage } from '../../ui/components/ScreenMessage';
+import { TopBar } from '../../ui/components/TopBar';
 
 interface CalibrationFailureProps {
   readonly message: string;
@@ -21,26 +20,16 @@ export function CalibrationFailure({
   onBack,
 }: CalibrationFailureProps): ReactNode {
   const { t } = useLingui();
-  const paddingBottom = useTopBarHeight();
 
   return (
     <Screen>
       <TopBar title={t`Set the scale`} onBack={onBack} />
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
-        <EmptyState
-          icon={ImageOff}
-          title={t`This photo can’t be opened`}
-          message={message}
-          action={<Button {...action} />}
-        />
-      </ScrollView>
+      <ScreenMessage
+        icon={ImageOff}
+        title={t`This photo can’t be opened`}
+        message={message}
+        action={<Button {...action} />}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
-});

@@ -5,7 +5,7 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/components/Button';
 import { ButtonRow } from '../../ui/components/ButtonRow';
@@ -31,6 +31,9 @@ const FAILURE_TEXTS: Readonly<
   share: { title: msg`Couldn’t share the file`, message: msg`Try again, or use Save to files.` },
 };
 
+/** Share of the screen's height above which the notices scroll, so that the options stay in reach. */
+const MAX_NOTICE_HEIGHT_FRACTION = 0.27;
+
 interface ExportActionsProps {
   readonly flow: ExportFlow;
   readonly hasFormat: boolean;
@@ -40,7 +43,7 @@ interface ExportActionsProps {
 /** The two export buttons with their errors and the allowance, or the progress of a slow export. */
 export function ExportActions({ flow, hasFormat, obstacle }: ExportActionsProps): ReactNode {
   const { t } = useLingui();
-  const { isSmallPhone, isLargeText } = useLayout();
+  const { height, isSmallPhone, isLargeText } = useLayout();
   const isPro = useIsPro();
   const { state } = flow;
   const isSlow = useDelayedFlag(state.step === 'creating');
@@ -64,17 +67,25 @@ export function ExportActions({ flow, hasFormat, obstacle }: ExportActionsProps)
 
   return (
     <View style={styles.actions}>
-      {failure !== undefined && (
-        <InlineNotice
-          tone="error"
-          icon={failure === 'storageFull' ? HardDrive : undefined}
-          title={t(FAILURE_TEXTS[failure].title)}
-          message={t(FAILURE_TEXTS[failure].message)}
-        />
-      )}
-      {obstacle !== undefined && <InlineNotice tone="warning" message={obstacle} />}
-      {!hasFormat && (
-        <InlineNotice tone="info" message={t`Choose at least one format for the ZIP pack.`} />
+      {(failure !== undefined || !canExport) && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{ maxHeight: height * MAX_NOTICE_HEIGHT_FRACTION }}
+          contentContainerStyle={styles.actions}
+        >
+          {failure !== undefined && (
+            <InlineNotice
+              tone="error"
+              icon={failure === 'storageFull' ? HardDrive : undefined}
+              title={t(FAILURE_TEXTS[failure].title)}
+              message={t(FAILURE_TEXTS[failure].message)}
+            />
+          )}
+          {obstacle !== undefined && <InlineNotice tone="warning" message={obstacle} />}
+          {!hasFormat && (
+            <InlineNotice tone="info" message={t`Choose at least one format for the ZIP pack.`} />
+          )}
+        </ScrollView>
       )}
       {!isPro && <ExportAllowance />}
       <ButtonRow>

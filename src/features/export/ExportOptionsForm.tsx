@@ -23,7 +23,7 @@ export interface ExportOptionsFormProps<Format extends string> {
   /** Formats with short details, which share one row below `choices` where the width allows. */
   readonly minorChoices?: readonly FormatChoice<Format>[];
   /** About the selected formats. Below the choices, so that selecting one moves none of them. */
-  readonly formatNotices?: ReactNode;
+  readonly formatNotice?: ReactNode;
   readonly options: ExportOptions<Format>;
   /** An uncalibrated project has no unit to choose. */
   readonly isCalibrated: boolean;
@@ -36,7 +36,7 @@ export interface ExportOptionsFormProps<Format extends string> {
 export function ExportOptionsForm<Format extends string>({
   choices,
   minorChoices = [],
-  formatNotices,
+  formatNotice,
   options,
   isCalibrated,
   unitDetail,
@@ -74,7 +74,7 @@ export function ExportOptionsForm<Format extends string>({
           </Grid>
         )}
       </View>
-      {formatNotices}
+      {formatNotice}
       <ListGroup>
         {isCalibrated && (
           <UnitsRow detail={unitDetail} value={options.unit} onChange={options.setUnit} />

@@ -29,7 +29,7 @@ function TestExport({ project }: { readonly project: Project }) {
       choices={[]}
       options={options}
       isCalibrated
-      minPreviewHeight={168}
+      previewHeight={168}
       preview={null}
       longestDimension="50.0 mm"
       createFile={createFile}

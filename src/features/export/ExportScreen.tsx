@@ -1,27 +1,31 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import type { Project } from '../../storage/ProjectRepository';
 import { RulerArtwork } from '../../ui/artwork/RulerArtwork';
 import { BottomPanel } from '../../ui/components/BottomPanel';
-import { BUTTON_HEIGHT } from '../../ui/components/Button';
 import { ConfirmationSheet } from '../../ui/components/ConfirmationSheet';
 import { InlineNotice } from '../../ui/components/InlineNotice';
-import { useTopBarHeight } from '../../ui/components/TopBar';
 import { MAX_CONTENT_WIDTH, radius, spacing, useLayout, useTheme } from '../../ui/theme';
-import { EXPORT_ALLOWANCE_HEIGHT, useIsPro } from '../subscription';
 import { ExportActions } from './ExportActions';
 import { ExportFrame } from './ExportFrame';
 import { ExportOptionsForm, type ExportOptionsFormProps } from './ExportOptionsForm';
 import { useExportFlow, type FileCreator } from './useExportFlow';
 
+/** The preview takes up the difference between the screen's height and this one. */
+const DESIGN_HEIGHT = 844;
+const SHORT_PREVIEW_HEIGHT = 140;
+const MIN_PREVIEW_HEIGHT = 168;
+const MAX_PREVIEW_HEIGHT = 400;
+
 interface ExportScreenProps<Format extends string> extends ExportOptionsFormProps<Format> {
   readonly project: Project;
   /** Fills the preview card. */
   readonly preview: ReactNode;
-  /** The card's height when the options leave it no more room, except on a short screen. */
-  readonly minPreviewHeight: number;
+  /** The card's height on a screen of `DESIGN_HEIGHT`. */
+  readonly previewHeight: number;
   readonly notices?: ReactNode;
   /** Says why the selected formats cannot be written, and disables the export. */
   readonly obstacle?: string;
@@ -37,7 +41,7 @@ interface ExportScreenProps<Format extends string> extends ExportOptionsFormProp
 export function ExportScreen<Format extends string>({
   project,
   preview,
-  minPreviewHeight,
+  previewHeight,
   notices,
   obstacle,
   overlays,
@@ -49,14 +53,13 @@ export function ExportScreen<Format extends string>({
 }: ExportScreenProps<Format>): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { height, isShort, panelPadding, bottomPadding } = useLayout();
+  const { height, isShort, panelPadding } = useLayout();
   const flow = useExportFlow(project, createFile);
   const [panelHeight, setPanelHeight] = useState(0);
   const isBusy = flow.state.step === 'creating' || flow.state.step === 'delivering';
-  const allowanceHeight = useIsPro() ? 0 : EXPORT_ALLOWANCE_HEIGHT + spacing.md;
-  // The preview fills the room above the panel at rest, so that an error or progress moves nothing.
-  const restingPanelHeight = panelPadding + allowanceHeight + BUTTON_HEIGHT + bottomPadding;
-  const contentHeight = height - useTopBarHeight() - restingPanelHeight - spacing.md;
+  const cardHeight = isShort
+    ? SHORT_PREVIEW_HEIGHT
+    : clamp(previewHeight + height - DESIGN_HEIGHT, MIN_PREVIEW_HEIGHT, MAX_PREVIEW_HEIGHT);
   const columnStyle = [styles.column, { paddingHorizontal: panelPadding }];
 
   const reminder = (
@@ -88,23 +91,8 @@ export function ExportScreen<Format extends string>({
         alwaysBounceVertical={false}
         contentContainerStyle={{ paddingBottom: panelHeight + spacing.md }}
       >
-        <View
-          style={[
-            columnStyle,
-            styles.content,
-            { minHeight: contentHeight },
-            isBusy && styles.inert,
-          ]}
-        >
-          <View
-            style={[
-              styles.preview,
-              isShort
-                ? styles.smallPreview
-                : [styles.flexiblePreview, { minHeight: minPreviewHeight }],
-              { backgroundColor: colors.canvas },
-            ]}
-          >
+        <View style={[columnStyle, styles.content, isBusy && styles.inert]}>
+          <View style={[styles.preview, { minHeight: cardHeight, backgroundColor: colors.canvas }]}>
             {preview}
           </View>
           {!formProps.isCalibrated && (
@@ -136,6 +124,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.xxs },
   inert: { pointerEvents: 'none' },
   preview: { overflow: 'hidden', borderRadius: radius.card },
-  smallPreview: { height: 140 },
-  flexiblePreview: { flexGrow: 1, maxHeight: 400 },
 });

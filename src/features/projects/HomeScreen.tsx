@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Project } from '../../storage/ProjectRepository';
 import { BottomSheet } from '../../ui/components/BottomSheet';
 import { Button } from '../../ui/components/Button';
-import { EmptyState } from '../../ui/components/EmptyState';
 import { LoadingState } from '../../ui/components/LoadingState';
 import { Screen } from '../../ui/components/Screen';
+import { ScreenMessage } from '../../ui/components/ScreenMessage';
 import { Text } from '../../ui/components/Text';
 import { useTopPadding } from '../../ui/components/TopBar';
 import { spacing, TOUCH_TARGET_SIZE, useLayout } from '../../ui/theme';
@@ -63,20 +63,18 @@ export function HomeScreen({
     }
     if (projectList.isError) {
       return (
-        <View style={styles.failure}>
-          <EmptyState
-            icon={CircleAlert}
-            title={t`Couldn’t load your projects`}
-            message={t`They are still on this phone. Try again, or restart the app.`}
-            action={
-              <Button
-                label={t`Try again`}
-                isLoading={projectList.isFetching}
-                onPress={() => void projectList.refetch()}
-              />
-            }
-          />
-        </View>
+        <ScreenMessage
+          icon={CircleAlert}
+          title={t`Couldn’t load your projects`}
+          message={t`They are still on this phone. Try again, or restart the app.`}
+          action={
+            <Button
+              label={t`Try again`}
+              isLoading={projectList.isFetching}
+              onPress={() => void projectList.refetch()}
+            />
+          }
+        />
       );
     }
     if (projectList.data.length === 0) {
@@ -128,5 +126,4 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   title: { flex: 1, paddingStart: spacing.xxs },
-  failure: { flex: 1, justifyContent: 'center' },
 });

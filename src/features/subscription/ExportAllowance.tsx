@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/components/Text';
-import { spacing, TOUCH_TARGET_SIZE, useLayout, useTheme } from '../../ui/theme';
+import { spacing, useLayout, useTheme } from '../../ui/theme';
 import { FREE_EXPORTS_PER_DAY } from './allowance';
 import { usePaywallOpener } from './PaywallOpenerContext';
 import { TextLink } from './TextLink';
@@ -12,8 +12,6 @@ import { useRemainingFreeExports } from './useRemainingFreeExports';
 
 /** How far the link's touch target reaches into the gaps above and below the row. */
 const TOUCH_OVERLAP = 6;
-
-export const EXPORT_ALLOWANCE_HEIGHT = TOUCH_TARGET_SIZE - 2 * TOUCH_OVERLAP;
 
 /** A free user's remaining exports, as bars and text, with a link to the Paywall. */
 export function ExportAllowance(): ReactNode {
@@ -59,5 +57,5 @@ const styles = StyleSheet.create({
   },
   bars: { flexDirection: 'row', gap: 3 },
   bar: { width: 5, height: 16, borderWidth: 1, borderRadius: 2 },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: TOUCH_OVERLAP / 2 },
 });

@@ -1,5 +1,5 @@
 export { FREE_EXPORTS_PER_DAY, readRemainingExportCount } from './allowance';
-export { ExportAllowance, EXPORT_ALLOWANCE_HEIGHT } from './ExportAllowance';
+export { ExportAllowance } from './ExportAllowance';
 export { PaywallScreen } from './paywall/PaywallScreen';
 export { PaywallOpenerContext, usePaywallOpener } from './PaywallOpenerContext';
 export { SubscriptionGroup } from './SubscriptionGroup';

@@ -8,7 +8,7 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const BUTTON_HEIGHT = 52;
+const BUTTON_HEIGHT = 52;
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'destructive';
 

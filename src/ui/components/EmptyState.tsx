@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   icon: { paddingBottom: spacing.md },
-  action: { paddingTop: spacing.lg },
+  action: { minWidth: 180, paddingTop: spacing.lg },
 });

@@ -37,7 +37,7 @@ const IMPORT_FORMAT_CHOICES = FORMAT_CHOICES.map(({ format, detail }) => ({
   detail: IMPORT_FORMAT_DETAILS[format] ?? detail,
 }));
 
-const MIN_PREVIEW_HEIGHT = 168;
+const PREVIEW_HEIGHT = 168;
 
 const UNITLESS_FORMATS: readonly SolidFormat[] = ['stl', 'obj', 'scad'];
 
@@ -86,7 +86,7 @@ export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps):
       isCalibrated={isCalibrated}
       unitDetail={describeFileUnit()}
       preview={<SolidSummary source={source} unit={unit} />}
-      minPreviewHeight={MIN_PREVIEW_HEIGHT}
+      previewHeight={PREVIEW_HEIGHT}
       obstacle={
         exceedsStepLimit
           ? t`STEP holds up to ${maxTriangleCount} triangles, and this mesh has ${triangleCount}. Use STL or 3MF instead.`

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../../ui/components/Button';
 import { LoadingState } from '../../../ui/components/LoadingState';
+import { ScreenMessage } from '../../../ui/components/ScreenMessage';
 import { ExportFrame } from '../ExportFrame';
-import { ExportMessage } from '../ExportMessage';
 import { SolidExport, type SolidExportNavigation } from './SolidExport';
 import { useSolidExportSource, type SolidLoader } from './useSolidExportSource';
 
@@ -30,7 +30,7 @@ export function SolidExportScreen({
       {isFetching ? (
         <LoadingState accessibilityLabel={t`Building the model`} />
       ) : (
-        <ExportMessage
+        <ScreenMessage
           icon={CircleAlert}
           title={t`Couldn’t build the model`}
           message={t`Your project is as you last saved it.`}

@@ -11,7 +11,7 @@ import { getLengthFractionDigits } from '../../../i18n/measurementUnits';
 import { useFormat } from '../../../i18n/useFormat';
 import { ManifoldBadge } from '../../../ui/components/ManifoldBadge';
 import { Text } from '../../../ui/components/Text';
-import { LARGE_TEXT_FONT_SCALE, spacing, useLayout, useTheme } from '../../../ui/theme';
+import { spacing, useLayout, useTheme } from '../../../ui/theme';
 import type { SolidExportSource } from './useSolidExportSource';
 
 /** A longer size is set smaller, so that it stays on one line beside the picture. */
@@ -32,34 +32,30 @@ interface SolidSummaryProps {
 export function SolidSummary({ source, unit }: SolidSummaryProps): ReactNode {
   const { t } = useLingui();
   const { scheme } = useTheme();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, isLargeText } = useLayout();
   const format = useFormat();
   const size = getBoundsSize3(source.metrics.bounds)
     .map((sideMm) =>
       format.formatShortNumber(convertToUnit(sideMm, unit), getLengthFractionDigits(unit)),
     )
     .join(' × ');
-  const isSizeLarge = size.length <= MAX_LARGE_SIZE_LENGTH && !isSmallPhone;
+  const isSizeLarge = size.length <= MAX_LARGE_SIZE_LENGTH && !isSmallPhone && !isLargeText;
 
   return (
-    <View style={styles.summary}>
+    <View style={isLargeText ? styles.stack : styles.row}>
       <Image
         source={{ uri: `data:image/png;base64,${source.thumbnails[scheme]}` }}
         cachePolicy="none"
         contentFit="contain"
         accessibilityLabel=""
-        style={styles.picture}
+        style={isLargeText ? styles.stackedPicture : styles.picture}
       />
-      <View style={styles.details}>
+      <View style={[styles.details, !isLargeText && styles.narrowDetails]}>
         <View accessible>
-          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}>
+          <Text variant="label" color="textSecondary">
             {t(SIZE_LABELS[unit])}
           </Text>
-          <Text
-            variant={isSizeLarge ? 'numeric' : 'bodyStrong'}
-            maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
-            style={styles.size}
-          >
+          <Text variant={isSizeLarge ? 'numeric' : 'bodyStrong'} style={styles.size}>
             {size}
           </Text>
         </View>
@@ -70,14 +66,11 @@ export function SolidSummary({ source, unit }: SolidSummaryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    position: 'absolute',
-    inset: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingEnd: spacing.xl,
-  },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xl },
+  stack: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   picture: { flex: 1, alignSelf: 'stretch' },
-  details: { maxWidth: '55%', gap: spacing.sm },
+  stackedPicture: { height: 140 },
+  details: { gap: spacing.sm },
+  narrowDetails: { maxWidth: '55%' },
   size: { writingDirection: 'ltr' },
 });

@@ -16,11 +16,13 @@ interface CutNoticesProps {
 /** How the cut paths in a file differ from the drawing. */
 export function CutNotices({ source: { cutRequest, cutPlan }, unit }: CutNoticesProps): ReactNode {
   const { t } = useLingui();
-  const { formatLength, formatMeasurement } = useFormat();
+  const { formatLength, formatShortNumber, formatUnit } = useFormat();
   const { paths, kerfMm, fitClearanceMm = 0, router } = cutRequest;
   const collapsedCount = cutPlan.collapsedPathIds.length;
   const kerf = formatLength(kerfMm, unit, 'fine');
-  const bit = formatMeasurement(convertToUnit(kerfMm, unit), unit, BIT_FRACTION_DIGITS);
+  // Without trailing zeros, because "6.000" reads as six thousand in many languages.
+  const bitDiameter = formatShortNumber(convertToUnit(kerfMm, unit), BIT_FRACTION_DIGITS);
+  const bit = `${bitDiameter}\u00a0${formatUnit(unit)}`;
   const clearance = formatLength(fitClearanceMm, unit, 'fine');
   const isOffset = kerfMm > 0 && paths.some((path) => path.enabled && path.kerfMode !== 'none');
   const offsetMessage = router

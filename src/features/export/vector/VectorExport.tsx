@@ -36,7 +36,7 @@ const PICTURE_CHOICES: readonly FormatChoice<VectorFormat>[] = [
 ];
 
 /** Keeps small holes legible, and the formats, the units and ZIP pack in view at 390 × 844. */
-const MIN_PREVIEW_HEIGHT = 288;
+const PREVIEW_HEIGHT = 288;
 
 interface VectorExportProps {
   readonly source: VectorExportSource;
@@ -90,24 +90,24 @@ export function VectorExport({
   }
 
   const allowAction = { label: t`Allow`, onPress: () => setAcceptsCrossings(true) };
-  const crossingNotice = cutPlan.crossings.length > 0 && (
-    <InlineNotice
-      tone="error"
-      title={t`Lines cross at the red marks`}
-      message={t`The part won’t be cut in one piece.`}
-      action={acceptsCrossings ? undefined : allowAction}
-    />
-  );
-  const formatNotices = (
+  const notices = (
     <>
-      {!isPdfOnly && <CutNotices source={source} unit={unit} />}
-      {hasPdf && isCalibrated && (
+      {cutPlan.crossings.length > 0 && (
         <InlineNotice
-          tone="info"
-          message={t`Print at 100% and check the 100\u00a0mm bar. The PDF has no kerf, so the real part should cover it.`}
+          tone="error"
+          title={t`Lines cross at the red marks`}
+          message={t`The part won’t be cut in one piece.`}
+          action={acceptsCrossings ? undefined : allowAction}
         />
       )}
+      {!isPdfOnly && <CutNotices source={source} unit={unit} />}
     </>
+  );
+  const printNotice = hasPdf && isCalibrated && (
+    <InlineNotice
+      tone="info"
+      message={t`Print at 100% and check the 100\u00a0mm bar. The PDF has no kerf, so the real part should cover it.`}
+    />
   );
 
   // An array, because the list draws a divider between its direct children.
@@ -154,9 +154,9 @@ export function VectorExport({
           style={StyleSheet.absoluteFill}
         />
       }
-      minPreviewHeight={MIN_PREVIEW_HEIGHT}
-      notices={crossingNotice}
-      formatNotices={formatNotices}
+      previewHeight={PREVIEW_HEIGHT}
+      notices={notices}
+      formatNotice={printNotice}
       obstacle={getObstacle()}
       longestDimension={formatLength(Math.max(bounds.width, bounds.height), unit)}
       createFile={(callOptions) =>

@@ -5,8 +5,8 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../ui/components/Button';
 import { LoadingState } from '../../../ui/components/LoadingState';
+import { ScreenMessage } from '../../../ui/components/ScreenMessage';
 import { ExportFrame } from '../ExportFrame';
-import { ExportMessage } from '../ExportMessage';
 import { useVectorExportSource } from './useVectorExportSource';
 import { VectorExport } from './VectorExport';
 
@@ -35,7 +35,7 @@ export function VectorExportScreen({
   if (source === undefined) {
     return (
       <ExportFrame onClose={onClose}>
-        <ExportMessage
+        <ScreenMessage
           icon={CircleAlert}
           title={t`Couldn’t load the drawing`}
           message={t`Your project is as you last saved it.`}
@@ -47,7 +47,7 @@ export function VectorExportScreen({
   if (source.cutPlan.cutPaths.length === 0) {
     return (
       <ExportFrame projectName={source.project.name} onClose={onClose}>
-        <ExportMessage
+        <ScreenMessage
           icon={ScanLine}
           title={t`Nothing to export`}
           message={

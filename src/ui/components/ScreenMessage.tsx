@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../ui/components/EmptyState';
-import { useTopBarHeight } from '../../ui/components/TopBar';
+import { EmptyState } from './EmptyState';
+import { useTopBarHeight } from './TopBar';
 
-/** Takes the place of the options when there is nothing to export, centred on the screen. */
-export function ExportMessage(props: ComponentProps<typeof EmptyState>): ReactNode {
+/** An `EmptyState` that fills a screen below its top bar. It is centred on the screen, and scrolls. */
+export function ScreenMessage(props: ComponentProps<typeof EmptyState>): ReactNode {
   const paddingBottom = useTopBarHeight();
 
   return (
