@@ -9,11 +9,11 @@ import {
   setDiskFull,
   waitForText,
 } from '../actions';
-import { SMALL_PHONE_SIZE } from '../openPreview';
+import { damageFiles, setDatabaseUnreadable, setEngineFault } from '../faultActions';
 import type { Scene, SceneContext } from '../Scene';
 
-/** Drags the handle with the accessibility label `name`, and keeps the pointer down. */
-async function holdHandle(page: Page, name: string, deltaX: number, deltaY: number): Promise<void> {
+/** Drags the handle with the accessibility label `name`. */
+async function dragHandle(page: Page, name: string, deltaX: number, deltaY: number): Promise<void> {
   const handle = page.getByLabel(name, { exact: true });
   await handle.hover();
   const box = await handle.boundingBox();
@@ -22,10 +22,6 @@ async function holdHandle(page: Page, name: string, deltaX: number, deltaY: numb
   }
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   await dragAndHold(page, start, { x: start.x + deltaX, y: start.y + deltaY });
-}
-
-async function dragHandle(page: Page, name: string, deltaX: number, deltaY: number): Promise<void> {
-  await holdHandle(page, name, deltaX, deltaY);
   await page.mouse.up();
 }
 
@@ -51,12 +47,16 @@ async function showCardStates({ page, saveScreenshot }: SceneContext): Promise<v
   await saveScreenshot('thickness');
   await pressButton(page, 'Paper-thin');
 
-  await holdHandle(page, 'Corner 1', 5, 3);
-  await saveScreenshot('dragging');
-  await page.mouse.up();
+  await page.getByLabel('Corner 1', { exact: true }).click();
+  await waitForText(page, 'Tap where this corner belongs');
+  await saveScreenshot('corner-selected');
 
   await dragHandle(page, 'Corner 1', 0, -160);
   await saveScreenshot('misplaced');
+
+  await pressButton(page, 'Back');
+  await saveScreenshot('exit-question');
+  await pressButton(page, 'Keep editing');
 
   await pressButton(page, 'Reset');
   await setDiskFull(page, true);
@@ -106,39 +106,57 @@ async function showGalleryStates({ page, saveScreenshot }: SceneContext): Promis
   await pickGalleryPhoto(page, 'test/fixtures/photos/two-cards.jpg');
   await waitForText(page, 'Card found');
   await saveScreenshot('two-cards');
-
-  await page.mouse.click(270, 470);
-  await saveScreenshot('other-card');
 }
 
-const PHONE_SCENES: Scene[] = [
+async function showDetectionStates({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await setEngineFault(page, 'detectReferences', 'stalled');
+  await takePhoto(page);
+  await waitForText(page, 'Looking for a card or sheet');
+  await saveScreenshot('running');
+  await setEngineFault(page, 'detectReferences', 'failing');
+  await waitForText(page, 'The search didn’t finish');
+  await saveScreenshot('failed');
+
+  await setEngineFault(page, 'detectReferences', 'stalled');
+  await pressButton(page, 'Try again');
+  await pressButton(page, 'Cancel');
+  await saveScreenshot('cancelled');
+}
+
+async function showEditorStates({ page, saveScreenshot }: SceneContext): Promise<void> {
+  const openCalibration = (): Promise<void> => pressButton(page, /^Sample gasket, /);
+  await openSampleCalibration(page);
+  await pressButton(page, 'Continue');
+  await page.getByLabel('Type the width').click();
+  await typeLength(page, 'Overall width', '100');
+  await openCalibration();
+  await pressButton(page, /^Part thickness/);
+  await pressButton(page, 'Paper-thin');
+  await pressButton(page, 'Continue');
+  await saveScreenshot('typed-scale-question');
+  await pressButton(page, 'Keep my size');
+
+  await setDatabaseUnreadable(page, true);
+  await openCalibration();
+  await waitForText(page, 'The project’s data couldn’t be read');
+  await saveScreenshot('load-failed');
+}
+
+async function showUnreadablePhoto({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openSampleCalibration(page);
+  await pressButton(page, 'Back');
+  await damageFiles(page, 'photo');
+  await pressButton(page, 'Sample gasket');
+  await waitForText(page, 'Its file is missing or damaged');
+  await saveScreenshot('photo');
+}
+
+export const scenes: Scene[] = [
   { name: 'card', run: showCardStates },
   { name: 'paper', scenario: { photo: 'paper' }, run: showPaperStates },
   { name: 'manual', scenario: { photo: 'no-reference' }, run: showManualStates },
-];
-
-export const scenes: Scene[] = [
-  {
-    name: 'exit',
-    async run({ page, saveScreenshot }) {
-      await openCapture(page);
-      await pickGalleryPhoto(page, 'test/fixtures/photo-formats/animated.webp');
-      await waitForText(page, 'This image is an animation');
-      await saveScreenshot('animation');
-      await pickGalleryPhoto(page, 'dev/photos/bracket.jpg');
-      await waitForText(page, 'Card found');
-      await pressButton(page, 'Part thickness (optional)');
-      await typeLength(page, 'Part thickness (optional)', '3');
-      await pressButton(page, 'Back');
-      await waitForText(page, 'Leave without saving?');
-      await saveScreenshot('question');
-    },
-  },
-  ...PHONE_SCENES,
   { name: 'gallery', run: showGalleryStates },
-  ...PHONE_SCENES.map((scene) => ({
-    ...scene,
-    name: `small-${scene.name}`,
-    size: SMALL_PHONE_SIZE,
-  })),
+  { name: 'detection', run: showDetectionStates },
+  { name: 'editor', run: showEditorStates },
+  { name: 'unreadable', run: showUnreadablePhoto },
 ];

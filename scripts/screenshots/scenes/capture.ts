@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { openCapture, pickGalleryPhoto, pressButton, setDiskFull, waitForText } from '../actions';
-import { SMALL_PHONE_SIZE } from '../openPreview';
+import { setDatabaseUnreadable, setEngineFault } from '../faultActions';
+import { addView, BROKEN_TORUS, getViewPhoto, openMeshCapture, pickStl } from '../meshActions';
 import type { Scene, SceneContext } from '../Scene';
 
 const TRUNCATED_PHOTO = {
@@ -26,43 +27,72 @@ async function showCameraStates({ page, saveScreenshot }: SceneContext): Promise
   await saveScreenshot('storage-full');
 }
 
-async function showDeniedStates({ page, saveScreenshot }: SceneContext): Promise<void> {
+async function showTiltedStates({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openCapture(page);
+  await saveScreenshot('guide');
+  await setEngineFault(page, 'preparePhoto', 'stalled');
+  await pressButton(page, 'Take photo');
+  await waitForText(page, 'Preparing the photo');
+  await saveScreenshot('importing');
+}
+
+async function showObstacle({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openCapture(page);
   await saveScreenshot('explanation');
+}
 
+async function showDeniedStates(context: SceneContext): Promise<void> {
+  const { page, saveScreenshot } = context;
+  await showObstacle(context);
   await pickGalleryPhoto(page, 'package.json');
   await waitForText(page, 'This file type isn’t supported');
   await saveScreenshot('unsupported-file');
+
+  await pressButton(page, 'Close');
+  await openMeshCapture(page);
+  await saveScreenshot('mesh');
+}
+
+async function showViews({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openMeshCapture(page);
+  await saveScreenshot('empty');
+  await addView(page, getViewPhoto('front'), 1);
+  await saveScreenshot('one');
+  for (const [index, label] of ['back', 'left', 'right', 'top'].entries()) {
+    await addView(page, getViewPhoto(label), index + 2);
+  }
+  await saveScreenshot('maximum');
+
+  await pressButton(page, 'Front view');
+  await saveScreenshot('sheet');
+  await pressButton(page, 'Remove');
+  await waitForText(page, 'Add the front view');
+  await saveScreenshot('front-needed');
+
+  await setDatabaseUnreadable(page, true);
+  await pressButton(page, 'Top view');
+  await pressButton(page, 'Remove');
+  await waitForText(page, 'Couldn’t load your views');
+  await saveScreenshot('load-failed');
+}
+
+async function showStlImport({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openMeshCapture(page);
+  await pickStl(page, 'Open STL', 'This is a letter, not a model.');
+  await waitForText(page, 'This isn’t an STL file');
+  await saveScreenshot('unsupported');
+  await setEngineFault(page, 'checkMesh', 'stalled');
+  await pickStl(page, 'Open STL', BROKEN_TORUS);
+  await waitForText(page, 'Reading the model');
+  await saveScreenshot('reading');
 }
 
 export const scenes: Scene[] = [
   { name: 'camera', run: showCameraStates },
-  { name: 'small-camera', size: SMALL_PHONE_SIZE, run: showCameraStates },
+  { name: 'tilted', scenario: { tilt: 'tilted' }, run: showTiltedStates },
+  { name: 'prompt', scenario: { camera: 'prompt-dismissed' }, run: showObstacle },
+  { name: 'failing', scenario: { camera: 'failing' }, run: showObstacle },
   { name: 'denied', scenario: { camera: 'denied' }, run: showDeniedStates },
-  {
-    name: 'small-denied',
-    size: SMALL_PHONE_SIZE,
-    scenario: { camera: 'denied' },
-    run: showDeniedStates,
-  },
-  {
-    name: 'failing',
-    scenario: { camera: 'failing' },
-    async run({ page, saveScreenshot }) {
-      await openCapture(page);
-      await saveScreenshot('explanation');
-    },
-  },
-  {
-    name: 'slow',
-    scenario: { engine: 'slow', tilt: 'tilted' },
-    async run({ page, saveScreenshot }) {
-      await openCapture(page);
-      await saveScreenshot('tilted');
-      await pressButton(page, 'Take photo');
-      await saveScreenshot('importing');
-      await waitForText(page, 'Looking for a card or sheet');
-      await saveScreenshot('detecting');
-    },
-  },
+  { name: 'views', run: showViews },
+  { name: 'stl', run: showStlImport },
 ];
