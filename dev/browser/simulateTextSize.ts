@@ -17,6 +17,8 @@ const LIMITED_CONTAINER_SELECTOR = [
   '[data-testid="top-bar"]',
   '[data-testid="canvas-toolbar"]',
   '[data-testid="print-estimates"]',
+  // A sheet's artwork.
+  '[role="dialog"] [aria-hidden="true"]',
   // The canvases and sliders, which are the views that never mirror.
   '[data-testid="app-root"] [style*="direction: ltr"]',
 ].join();

@@ -29,13 +29,13 @@ describe('formatDate', () => {
   test.each([
     [new Date(2027, 2, 1, 0, 1), 'Today'],
     [new Date(2027, 1, 28, 23, 59), 'Yesterday'],
-    [new Date(2027, 0, 6), '6 Jan'],
-    [new Date(2026, 11, 28), '28 Dec 2026'],
+    [new Date(2027, 0, 6), '6\u00a0Jan'],
+    [new Date(2026, 11, 28), '28\u00a0Dec\u00a02026'],
   ])('%s reads %j', (date, expected) => {
     expect(createLocaleFormat('en-GB').formatDate(date, now)).toBe(expected);
   });
 
   test('Arabic uses Western digits', () => {
-    expect(createLocaleFormat('ar-EG').formatDate(new Date(2027, 0, 6), now)).toBe('6 يناير');
+    expect(createLocaleFormat('ar-EG').formatDate(new Date(2027, 0, 6), now)).toBe('6\u00a0يناير');
   });
 });

@@ -15,7 +15,7 @@ import type { DecimalSeparator } from './parseNumber';
 const NO_BREAK_SPACE = '\u00a0';
 /** Keeps a minus sign on the left of its digits in right-to-left text. */
 const LEFT_TO_RIGHT_MARK = '\u200e';
-/** The numbers between these two keep their order in right-to-left text. */
+/** The text between these two keeps its order in right-to-left text. */
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
@@ -38,6 +38,8 @@ export interface Format {
   formatScale(mmPerPx: number, unit: DrawingUnit): { valueText: string; unitText: string };
   /** Formats "85.2 ± 0.5 mm" from values that are already in `unit`. */
   formatTolerance(value: number, tolerance: number, unit: DrawingUnit): string;
+  /** Keeps the punctuation of a Latin name, such as "@babel/runtime", in order in Arabic text. */
+  formatLatinText(text: string): string;
   formatPercent(fraction: number): string;
   /** Formats a file size in megabytes. */
   formatByteCount(byteCount: number): string;
@@ -80,6 +82,10 @@ export function createFormat(i18n: I18n): Format {
     return `${formatNumber(value, fractionDigits)}${separator}${formatUnit(unit)}`;
   }
 
+  function formatLatinText(text: string): string {
+    return isRightToLeft ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}` : text;
+  }
+
   function formatTolerance(value: number, tolerance: number, unit: DrawingUnit): string {
     const fractionDigits = getLengthFractionDigits(unit);
     const numbers = [
@@ -87,10 +93,7 @@ export function createFormat(i18n: I18n): Format {
       '±',
       formatNumber(tolerance, fractionDigits),
     ].join(NO_BREAK_SPACE);
-    const isolatedNumbers = isRightToLeft
-      ? `${LEFT_TO_RIGHT_ISOLATE}${numbers}${POP_DIRECTIONAL_ISOLATE}`
-      : numbers;
-    return `${isolatedNumbers}${NO_BREAK_SPACE}${formatUnit(unit)}`;
+    return `${formatLatinText(numbers)}${NO_BREAK_SPACE}${formatUnit(unit)}`;
   }
 
   function formatDate(date: Date, now = new Date()): string {
@@ -101,7 +104,8 @@ export function createFormat(i18n: I18n): Format {
     if (date.toDateString() === yesterday.toDateString()) {
       return i18n._(msg`Yesterday`);
     }
-    return (date.getFullYear() === now.getFullYear() ? dayFormat : dateFormat).format(date);
+    const format = date.getFullYear() === now.getFullYear() ? dayFormat : dateFormat;
+    return format.format(date).replaceAll(' ', NO_BREAK_SPACE);
   }
 
   return {
@@ -120,6 +124,7 @@ export function createFormat(i18n: I18n): Format {
     formatLengthValue: (lengthMm, unit, precision) =>
       formatNumber(convertToUnit(lengthMm, unit), getLengthFractionDigits(unit, precision)),
     formatTolerance,
+    formatLatinText,
     formatCount: (count) => countFormat.format(count),
     formatScale: (mmPerPx, unit) => ({
       valueText: formatNumber(convertToUnit(mmPerPx, unit), unit === 'in' ? 4 : 3),

@@ -28,12 +28,12 @@ test('a count has Western digits in a region that defaults to Arabic-Indic ones'
 });
 
 test('a negative length in Arabic starts with a left-to-right mark', () => {
-  expect(createFormat(createI18n('ar-EG')).formatLength(-6.5, 'mm')).toBe('\u200e-6.5 مم');
+  expect(createFormat(createI18n('ar-EG')).formatLength(-6.5, 'mm')).toBe('\u200e-6.5\u00a0مم');
 });
 
 test('a value and its tolerance in Arabic are isolated as left-to-right text', () => {
   expect(createFormat(createI18n('ar-EG')).formatTolerance(85.2, 0.5, 'mm')).toBe(
-    '\u206685.2 ± 0.5\u2069 مم',
+    '\u206685.2\u00a0±\u00a00.5\u2069\u00a0مم',
   );
 });
 

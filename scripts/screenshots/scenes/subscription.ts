@@ -74,11 +74,18 @@ export const scenes: Scene[] = [
   { name: 'restore', scenario: { store: 'slow' }, run: runRestore },
   { name: 'consent', run: runConsent },
   {
+    name: 'loading',
+    scenario: { store: 'slow' },
+    async run({ page, saveScreenshot }) {
+      await openPaywall(page);
+      await saveScreenshot('paywall');
+    },
+  },
+  {
     name: 'slow',
     scenario: { store: 'slow', purchase: 'pending' },
     async run({ page, saveScreenshot }) {
       await openPaywall(page);
-      await saveScreenshot('loading');
       await pressButton(page, PLANS_TEXT);
       await saveScreenshot('purchasing');
       await waitForText(page, 'Purchase pending');

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { usePlatform } from '../../platform/PlatformContext';
-import { spacing, useLayout } from '../../ui/theme';
+import { radius, spacing, useLayout } from '../../ui/theme';
 import { AdContext } from './AdContext';
 
 /** Home's banner. It takes no room until an ad has loaded, and none while the keyboard is open. */
@@ -16,14 +16,14 @@ export function AdBannerSlot(): ReactNode {
 
 function PaddedBanner(): ReactNode {
   const { Banner } = usePlatform().ads;
-  const { panelPadding } = useLayout();
+  const { isSmallPhone, panelPadding } = useLayout();
+  // A banner as wide as the screen must start below the panel's rounded corners.
+  const paddingTop = isSmallPhone ? radius.panel - spacing.xxs : panelPadding;
   const [isLoaded, setIsLoaded] = useState(false);
   const markLoaded = useCallback(() => setIsLoaded(true), []);
 
   return (
-    <View
-      style={[styles.slot, isLoaded && { paddingTop: panelPadding, paddingBottom: spacing.xxs }]}
-    >
+    <View style={[styles.slot, isLoaded && { paddingTop, paddingBottom: spacing.xxs }]}>
       <Banner onLoad={markLoaded} />
     </View>
   );

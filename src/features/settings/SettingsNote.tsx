@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconComponent } from '../../ui/components/Icon';
+import type { IconComponent } from '../../ui/components/Icon';
+import { LeadingIcon } from '../../ui/components/LeadingIcon';
 import { Text } from '../../ui/components/Text';
 import { spacing } from '../../ui/theme';
 
@@ -14,7 +15,7 @@ interface SettingsNoteProps {
 export function SettingsNote({ icon, title, message }: SettingsNoteProps): ReactNode {
   return (
     <View accessible style={styles.note}>
-      <Icon icon={icon} color="textSecondary" size={18} />
+      <LeadingIcon textVariant="dimension" icon={icon} color="textSecondary" size={18} />
       <View style={styles.texts}>
         <Text variant="dimension" weight={600}>
           {title}

@@ -181,7 +181,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingBottom: spacing.xxs,
   },
-  title: { flex: 1, paddingStart: spacing.xxs },
+  title: { flex: 1, minWidth: 0, paddingStart: spacing.xxs },
   scroller: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.lg, paddingTop: spacing.sm },
 });

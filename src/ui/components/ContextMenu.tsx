@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { useLayoutDirection } from '../../i18n/useLayoutDirection';
@@ -56,13 +56,6 @@ export function ContextMenu({
     transform: [{ scale: 1 - (1 - progress.get()) * scaleReduction }],
   }));
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-
-  // Unlike a sheet, the menu does not rise with the keyboard.
-  useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-    }
-  }, [isOpen]);
 
   if (!isMounted) {
     return null;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
-import { Icon } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -18,11 +18,7 @@ export function FieldMessage({ message, isError }: FieldMessageProps): ReactNode
 
   return (
     <View style={styles.row}>
-      {isError && (
-        <View style={styles.icon}>
-          <Icon icon={CircleAlert} color="danger" size={16} />
-        </View>
-      )}
+      {isError && <LeadingIcon textVariant="caption" icon={CircleAlert} color="danger" size={16} />}
       <Text variant="caption" color={isError ? 'danger' : 'textSecondary'} style={styles.message}>
         {message}
       </Text>
@@ -32,6 +28,5 @@ export function FieldMessage({ message, isError }: FieldMessageProps): ReactNode
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xxs },
-  icon: { paddingTop: 1 },
   message: { flex: 1 },
 });

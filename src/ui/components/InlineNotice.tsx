@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, TOUCH_TARGET_SIZE, useLayout, useTheme } from '../theme';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -46,7 +47,7 @@ export function InlineNotice({ tone, title, message, icon, action }: InlineNotic
           title === undefined && styles.untitledContent,
         ]}
       >
-        <Icon icon={icon ?? defaultIcon} color={color} />
+        <LeadingIcon textVariant="bodyStrong" icon={icon ?? defaultIcon} color={color} />
         <View style={styles.texts}>
           {title !== undefined && (
             <Text variant="bodyStrong" weight={600} color={color}>

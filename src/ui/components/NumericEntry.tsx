@@ -66,7 +66,9 @@ export function NumericEntry({
   const text =
     typedText ??
     (value === null ? '' : format.formatNumber(value, countInitialDigits(value, rules)));
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [wasRejected, setWasRejected] = useState(false);
+  const rejection = wasRejected ? validateText(text) : null;
+  const errorMessage = rejection?.isValid === false ? rejection.message : null;
   useAndroidBack(true, onCancel);
 
   function applyText(): void {
@@ -80,7 +82,7 @@ export function NumericEntry({
       onApply(isUnedited ? clampValue(value, rules.min, rules.max) : validation.value);
       return;
     }
-    setErrorMessage(validation.message);
+    setWasRejected(true);
     haptics.playFeedback('error');
     inputRef.current?.focus();
   }
@@ -121,7 +123,7 @@ export function NumericEntry({
                   value={text}
                   onChangeText={(nextText) => {
                     setTypedText(nextText);
-                    setErrorMessage(null);
+                    setWasRejected(false);
                   }}
                   onSubmitEditing={applyText}
                   style={styles.input}

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { MeasurementUnit } from '../../i18n/measurementUnits';
 import { useFormat } from '../../i18n/useFormat';
-import { useTheme } from '../theme';
+import { useLayout, useTheme } from '../theme';
 import { FIELD_LABEL_COLORS, fieldStyles, getFieldColors } from './fieldStyles';
 import { FieldRevealContext } from './ScrollingFieldRow';
 import { Text } from './Text';
@@ -37,6 +37,7 @@ export function NumericField({
 }: NumericFieldProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const format = useFormat();
   const revealField = use(FieldRevealContext);
   useEffect(() => {
@@ -56,7 +57,7 @@ export function NumericField({
       <Text variant="label" color={FIELD_LABEL_COLORS[state]}>
         {label}
       </Text>
-      <View style={fieldStyles.valueRow}>
+      <View style={[fieldStyles.valueRow, isLargeText && styles.wrappingRow]}>
         <Text variant="numeric" style={styles.value}>
           {valueText}
         </Text>
@@ -98,5 +99,6 @@ export function NumericField({
 const styles = StyleSheet.create({
   field: { flexGrow: 1 },
   readOnly: { borderColor: 'transparent' },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
   value: { writingDirection: 'ltr' },
 });

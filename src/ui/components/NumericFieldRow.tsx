@@ -4,23 +4,18 @@ import { useLayout } from '../theme';
 import { Grid } from './Grid';
 import { ScrollingFieldRow } from './ScrollingFieldRow';
 
-const COLUMN_COUNT = { default: 3, largeText: 2 };
+const MAX_COLUMN_COUNT = 3;
 
-/** More fields than this would push the slider and its messages out of the panel. */
-const MAX_GRID_FIELD_COUNT = { smallPhone: 2, largeText: 4 };
+/** On a small phone or with large text, a second row of fields would leave the part little room. */
+const MAX_NARROW_COLUMN_COUNT = 2;
 
 /** Lays out fields in equal columns, or in one scrolling row when the panel cannot fit them. */
 export function NumericFieldRow({ children }: { readonly children: ReactNode }): ReactNode {
   const { isSmallPhone, isLargeText } = useLayout();
   const fields = Children.toArray(children);
-  const isScrolling =
-    (isSmallPhone && fields.length > MAX_GRID_FIELD_COUNT.smallPhone) ||
-    (isLargeText && fields.length > MAX_GRID_FIELD_COUNT.largeText);
 
-  if (isScrolling) {
+  if ((isSmallPhone || isLargeText) && fields.length > MAX_NARROW_COLUMN_COUNT) {
     return <ScrollingFieldRow>{fields}</ScrollingFieldRow>;
   }
-
-  const columnCount = Math.min(fields.length, COLUMN_COUNT[isLargeText ? 'largeText' : 'default']);
-  return <Grid columnCount={columnCount}>{fields}</Grid>;
+  return <Grid columnCount={Math.min(fields.length, MAX_COLUMN_COUNT)}>{fields}</Grid>;
 }

@@ -51,6 +51,7 @@ export function PanelScrollView({ contentStyle, children }: PanelScrollViewProps
 
   return (
     <Animated.ScrollView
+      testID="panel-scroll-view"
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="always"
       onLayout={(event) => viewportHeight.set(event.nativeEvent.layout.height)}

@@ -52,10 +52,11 @@ export function Toast({ content, isOpen, panelHeight, onClose }: ToastProps): Re
   }
   return (
     <Animated.View
+      testID="toast"
       style={[
         styles.toast,
         {
-          width: Math.min(width - 2 * panelPadding, MAX_CONTENT_WIDTH),
+          width: Math.min(width, MAX_CONTENT_WIDTH) - 2 * panelPadding,
           bottom: Math.max(panelHeight + spacing.md, bottomPadding),
           backgroundColor: colors.text,
         },

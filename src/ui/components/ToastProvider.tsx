@@ -3,6 +3,7 @@ import { use, useCallback, useEffect, useId, useMemo, useState, type ReactNode }
 import { createRequiredContext } from '../../platform/createRequiredContext';
 import { duration } from '../theme';
 import { Toast, type ToastContent } from './Toast';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface ToastController {
   showToast(content: ToastContent): void;
@@ -13,7 +14,7 @@ interface ToastController {
 
 const [ToastContext, useToastController] = createRequiredContext<ToastController>('ToastContext');
 
-/** Shows one toast at a time, above the bottom panel that was mounted last. */
+/** Shows one toast at a time, above the bottom panel of the focused screen. */
 export function ToastProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const [content, setContent] = useState<ToastContent | null>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -56,7 +57,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
         <Toast
           content={content}
           isOpen={isOpen}
-          panelHeight={[...panelHeights.values()].at(-1) ?? 0}
+          panelHeight={Math.max(0, ...panelHeights.values())}
           onClose={hideToast}
         />
       )}
@@ -73,9 +74,15 @@ export function useToast(): ToastController['showToast'] {
 export function useToastClearance(height: number): void {
   const { setPanelHeight } = useToastController();
   const panelId = useId();
+  const isFocused = useIsScreenFocused();
 
-  useEffect(() => setPanelHeight(panelId, height), [height, panelId, setPanelHeight]);
-  useEffect(() => () => setPanelHeight(panelId, null), [panelId, setPanelHeight]);
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    setPanelHeight(panelId, height);
+    return () => setPanelHeight(panelId, null);
+  }, [height, isFocused, panelId, setPanelHeight]);
 }
 
 /** Hides the current toast when the calling overlay opens, because a toast is drawn above it. */

@@ -2,7 +2,9 @@ export interface LicensedPackage {
   readonly name: string;
   /** An SPDX expression. */
   readonly licence: string;
-  /** Empty when the package publishes no licence file. */
+  /** Where its source code is. */
+  readonly url: string;
+  /** Empty when no installed package has its licence file. */
   readonly textIndices: readonly number[];
 }
 

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import licenceData from '../../../../assets/licences.json';
+import { useFormat } from '../../../i18n/useFormat';
 import { BottomSheet } from '../../../ui/components/BottomSheet';
 import { Button } from '../../../ui/components/Button';
 import { ListGroup } from '../../../ui/components/ListGroup';
@@ -19,6 +20,7 @@ const CATALOG: LicenceCatalog = licenceData;
 
 export function LicencesScreen({ onBack }: { readonly onBack: () => void }): ReactNode {
   const { t } = useLingui();
+  const { formatLatinText } = useFormat();
   const { panelPadding, bottomPadding } = useLayout();
   // The selection outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [selectedPackage, setSelectedPackage] = useState(CATALOG.packages[0]);
@@ -30,7 +32,11 @@ export function LicencesScreen({ onBack }: { readonly onBack: () => void }): Rea
   }
 
   const sheet = (
-    <BottomSheet isOpen={isOpen} title={selectedPackage.name} onClose={() => setIsOpen(false)}>
+    <BottomSheet
+      isOpen={isOpen}
+      title={formatLatinText(selectedPackage.name)}
+      onClose={() => setIsOpen(false)}
+    >
       <LicenceText {...selectedPackage} />
     </BottomSheet>
   );
@@ -50,7 +56,7 @@ export function LicencesScreen({ onBack }: { readonly onBack: () => void }): Rea
         renderItem={({ item }) => (
           <ListGroup>
             <SettingsRow
-              title={item.name}
+              title={formatLatinText(item.name)}
               detail={item.licence}
               onPress={() => showLicence(item)}
             />
@@ -65,7 +71,7 @@ export function LicencesScreen({ onBack }: { readonly onBack: () => void }): Rea
   );
 }
 
-function LicenceText({ name, licence, textIndices }: LicensedPackage): ReactNode {
+function LicenceText({ licence, url, textIndices }: LicensedPackage): ReactNode {
   const { t } = useLingui();
   const openUrl = useUrlOpener();
   const paragraphs = textIndices.flatMap((index) => CATALOG.texts[index].split('\n'));
@@ -73,9 +79,11 @@ function LicenceText({ name, licence, textIndices }: LicensedPackage): ReactNode
   return (
     <>
       <View style={styles.paragraphs}>
-        <Text variant="bodyStrong">{licence}</Text>
+        <Text variant="bodyStrong" style={styles.english}>
+          {licence}
+        </Text>
         {paragraphs.map((paragraph, index) => (
-          <Text key={index} variant="caption" color="textSecondary">
+          <Text key={index} variant="caption" color="textSecondary" style={styles.english}>
             {paragraph}
           </Text>
         ))}
@@ -84,7 +92,7 @@ function LicenceText({ name, licence, textIndices }: LicensedPackage): ReactNode
         variant="secondary"
         icon={ExternalLink}
         label={t`Package and source code`}
-        onPress={() => openUrl(`https://www.npmjs.com/package/${name}`)}
+        onPress={() => openUrl(url)}
       />
     </>
   );
@@ -93,5 +101,6 @@ function LicenceText({ name, licence, textIndices }: LicensedPackage): ReactNode
 const styles = StyleSheet.create({
   list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: spacing.xs },
   introduction: { padding: spacing.xxs, paddingBottom: spacing.sm },
+  english: { writingDirection: 'ltr' },
   paragraphs: { gap: spacing.sm, paddingHorizontal: spacing.xxs },
 });

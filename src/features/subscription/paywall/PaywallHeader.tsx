@@ -13,7 +13,8 @@ import { useRemainingFreeExports } from '../useRemainingFreeExports';
 
 export function PaywallHeader(): ReactNode {
   const { t } = useLingui();
-  const { isSmallPhone, panelPadding } = useLayout();
+  const { isSmallPhone, isLargeText, panelPadding } = useLayout();
+  const isCompact = isSmallPhone || isLargeText;
   const isPro = useIsPro();
   const isAllowanceUsed = useRemainingFreeExports() === 0 && !isPro;
   const dailyCount = FREE_EXPORTS_PER_DAY;
@@ -24,11 +25,11 @@ export function PaywallHeader(): ReactNode {
         styles.header,
         {
           paddingHorizontal: panelPadding + spacing.xxs,
-          paddingBottom: isSmallPhone ? spacing.md : 32,
+          paddingBottom: isCompact ? spacing.md : 32,
         },
       ]}
     >
-      <Text role="heading" variant={isSmallPhone ? 'title' : 'display'}>{t`Photo CAD Pro`}</Text>
+      <Text role="heading" variant={isCompact ? 'title' : 'display'}>{t`Photo CAD Pro`}</Text>
       <Text color="textSecondary">
         {isAllowanceUsed
           ? t`Today’s ${dailyCount} free exports are used. More tomorrow.`

@@ -20,8 +20,8 @@ import { PlanChooser } from './PlanChooser';
 import { usePlans } from './usePlans';
 import { usePurchase } from './usePurchase';
 
-/** The fraction of the screen's height that keeps a toast visible above a panel that scrolls. */
-const MAX_TOAST_CLEARANCE = 0.7;
+/** Above a panel taller than this fraction of the screen, a toast would cover the Close button. */
+const MAX_TOAST_CLEARANCE = 0.65;
 
 interface PaywallPanelProps {
   readonly onClose: () => void;
@@ -34,7 +34,7 @@ export function PaywallPanel({ onClose }: PaywallPanelProps): ReactNode {
   const openUrl = useUrlOpener();
   const { isRestoring, restorePurchases } = useRestore();
   const [height, setHeight] = useState(0);
-  useToastClearance(Math.min(height, MAX_TOAST_CLEARANCE * screenHeight));
+  useToastClearance(height > MAX_TOAST_CLEARANCE * screenHeight ? 0 : height);
 
   return (
     <View
@@ -50,7 +50,7 @@ export function PaywallPanel({ onClose }: PaywallPanelProps): ReactNode {
       <PanelContent onClose={onClose} />
       <View style={styles.links}>
         <TextLink label={t`Restore purchases`} isLoading={isRestoring} onPress={restorePurchases} />
-        <View style={styles.links}>
+        <View style={[styles.links, styles.legalLinks]}>
           <TextLink role="link" label={t`Terms`} onPress={() => openUrl(ownerConfig.termsUrl)} />
           <TextLink
             role="link"
@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
   },
+  legalLinks: { flexShrink: 1, columnGap: spacing.sm },
 });

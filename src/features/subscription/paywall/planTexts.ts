@@ -13,21 +13,21 @@ export function getPlanTexts({ id, priceText: price }: Plan): PlanTexts {
         title: msg`Yearly`,
         period: msg`/ year`,
         action: msg`Subscribe for ${price} a year`,
-        terms: msg`Renews automatically at ${price} a year. Cancel in your store account at least 24 hours before renewal.`,
+        terms: msg`Renews automatically at ${price} a year. Cancel in your store account at least 24\u00a0hours before renewal.`,
       };
     case 'monthly':
       return {
         title: msg`Monthly`,
         period: msg`/ month`,
         action: msg`Subscribe for ${price} a month`,
-        terms: msg`Renews automatically at ${price} a month. Cancel in your store account at least 24 hours before renewal.`,
+        terms: msg`Renews automatically at ${price} a month. Cancel in your store account at least 24\u00a0hours before renewal.`,
       };
     case 'weekly':
       return {
         title: msg`Weekly`,
         period: msg`/ week`,
         action: msg`Subscribe for ${price} a week`,
-        terms: msg`Renews automatically at ${price} a week. Cancel in your store account at least 24 hours before renewal.`,
+        terms: msg`Renews automatically at ${price} a week. Cancel in your store account at least 24\u00a0hours before renewal.`,
       };
   }
 }
