@@ -1,4 +1,4 @@
-/** Renders the photo of a broken bracket beside a card in diffuse light, for the repair journey. */
+/** Renders the photo of a broken 3 mm bracket beside a card, lit by a lamp, for the repair journey. */
 import { writeFileSync } from 'node:fs';
 
 import { computeBounds } from '../src/core/geometry/bounds';
@@ -28,10 +28,12 @@ function measureBracketDistanceMm(point: Point): number {
 const BRACKET: SceneObject = {
   widthMm: BOUNDS.width,
   heightMm: BOUNDS.height,
-  thicknessMm: 1.5,
+  thicknessMm: 3,
   cornerRadiusMm: 0,
   center: { x: -48, y: -5 },
   angleDeg: 11,
+  shadowOffset: { x: 1.2, y: -0.9 },
+  penumbraMm: 0.8,
   measureShapeDistanceMm: measureBracketDistanceMm,
   wallColor: [128, 54, 24],
   paint: (x, y) => [196 + x / 8, 84 + y / 6, 36],

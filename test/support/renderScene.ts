@@ -28,6 +28,8 @@ export interface SceneObject extends SceneRectangle {
   readonly measureShapeDistanceMm?: (point: Point) => number;
   /** Displacement of the object's shadow on the table. */
   readonly shadowOffset?: Point;
+  /** Width of the shadow's soft edge. Without it, the shadow is as sharp as the object. */
+  readonly penumbraMm?: number;
 }
 
 export interface Scene {
@@ -91,12 +93,14 @@ export function renderScene({ camera, table, objects }: Scene): RgbaImage {
   const rampMm = backProject(width / 2 + EDGE_WIDTH_PX, height / 2, 0).x;
   const frames = objects.map(createLocalFrame);
   const data = new Uint8ClampedArray(width * height * 4).fill(255);
-  const measureCoverage = (object: SceneObject, local: Point): number =>
+  const measureCoverage = (object: SceneObject, local: Point, edgeWidthMm = rampMm): number =>
     Math.min(
       1,
       Math.max(
         0,
-        0.5 - (object.measureShapeDistanceMm?.(local) ?? measureDistanceMm(object, local)) / rampMm,
+        0.5 -
+          (object.measureShapeDistanceMm?.(local) ?? measureDistanceMm(object, local)) /
+            edgeWidthMm,
       ),
     );
   let color: Color = [0, 0, 0];
@@ -121,7 +125,7 @@ export function renderScene({ camera, table, objects }: Scene): RgbaImage {
       if (object.shadowOffset && topCoverage < 1) {
         blendColor(
           color,
-          measureCoverage(object, frames[index](onTable, object.shadowOffset)),
+          measureCoverage(object, frames[index](onTable, object.shadowOffset), object.penumbraMm),
           SHADOW_LIGHT,
         );
       }

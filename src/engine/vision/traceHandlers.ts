@@ -7,7 +7,7 @@ import { applyGuides } from '../smart-cut-out/applyGuides';
 import { analyzePhoto, type PhotoAnalysis } from './analyzePhoto';
 import { createDrawing } from './createDrawing';
 import { LastValueCache } from './LastValueCache';
-import { computeTopToBottom } from './outline/wallGeometry';
+import { computePartProjection } from './outline/wallGeometry';
 import { measureCamera } from './reference/measureCamera';
 import {
   createStatedThickness,
@@ -70,7 +70,11 @@ export function createTraceHandlers(photoCache: PhotoCache): Handlers<TraceApi> 
         () =>
           isSketch
             ? traceStrokes(analysis, regionSettings)
-            : traceSilhouettes(analysis, regionSettings, computeTopToBottom(camera, wallHeightMm)),
+            : traceSilhouettes(
+                analysis,
+                regionSettings,
+                computePartProjection(camera, wallHeightMm),
+              ),
       );
       const drawing = createDrawing(polylines, {
         camera,

@@ -1,5 +1,4 @@
 import { createPolygon, getSegments } from '../../core/geometry/contour';
-import { IDENTITY_MATRIX, type Matrix3 } from '../../core/geometry/matrix3';
 import type { Point } from '../../core/geometry/point';
 import { computeSegmentDistance } from '../../core/geometry/segment';
 import type { RegionCorrection, TraceSettings } from '../../core/vector/traceSettings';
@@ -8,6 +7,7 @@ import type { PhotoAnalysis } from './analyzePhoto';
 import { applyCorrections } from './outline/corrections';
 import { removeSmallRegions, thresholdMap } from './outline/selectRegions';
 import { traceTopFace } from './outline/traceTopFace';
+import type { PartProjection } from './outline/wallGeometry';
 import { BORDER_CELL_COUNT } from './segmentation/searchArea';
 import { traceCenterlines } from './sketch/traceCenterlines';
 
@@ -36,12 +36,12 @@ export function resolveRegionSettings(
 
 /**
  * Returns the closed sub-pixel boundaries of the parts and their holes, in photo pixels. They follow
- * the top face when `topToBottom` describes the walls, and the whole silhouette without it.
+ * the top face, which is the whole silhouette when `projection` has no walls.
  */
 export function traceSilhouettes(
   { image, reducedImage, map }: PhotoAnalysis,
   { threshold, minAreaPx2, corrections }: RegionSettings,
-  topToBottom: Matrix3 = IDENTITY_MATRIX,
+  projection: PartProjection,
 ): Polyline[] {
   const mask = thresholdMap(map, threshold);
   const regions = removeSmallRegions(mask, minAreaPx2);
@@ -53,7 +53,7 @@ export function traceSilhouettes(
   const sliverAreaPx2 = Math.min(minAreaPx2, AUTOMATIC_MIN_CELL_COUNT * map.cellSizePx ** 2);
   const correctedRegions =
     corrections.length > 0 ? removeSmallRegions(mask, sliverAreaPx2) : regions;
-  return traceTopFace({ image, mask, topToBottom, brushMask }, correctedRegions, sliverAreaPx2);
+  return traceTopFace({ ...projection, image, mask, brushMask }, correctedRegions, sliverAreaPx2);
 }
 
 /** Returns the centrelines of the pen strokes, in photo pixels. */

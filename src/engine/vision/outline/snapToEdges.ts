@@ -1,5 +1,6 @@
 import { getNormalLine, smoothCyclic, type EdgePath } from './EdgePath';
 import { computeContrast, locateStep, sampleColors, scoreContrast } from './edgeProfile';
+import { sampleFaceColors, scoreFaceMismatch } from './faceMismatch';
 import { findBestStates } from './findBestStates';
 import {
   computeBottomShares,
@@ -16,12 +17,23 @@ import {
 const BLUR_REACH_PX = 2;
 /** Weight of the wall edge that is expected to be the fainter one. */
 const MINOR_EDGE_WEIGHT = 0.4;
+/** The top face's colour is read this far inside the search range. */
+const FACE_DEPTH_PX = 4;
+/** A higher weight avoids the edges of more shadows, and cuts into the shaded rim of a bevel. */
+const FACE_MISMATCH_WEIGHT = 0.5;
 /** Edge score that a pixel of offset costs: from the initial path, and from the previous point. */
 const DISTANCE_COST = 0.03;
 const CHANGE_COST = 0.25;
 /** The bottom edge depends on the typed thickness, so it must be much clearer than the top to be used. */
 const MIN_BOTTOM_PREFERENCE = 0.15;
 const PREFERENCE_PASS_COUNT = 4;
+
+export interface EdgeSearch {
+  /** An integer. */
+  readonly radiusPx: number;
+  /** Prefers an edge with the top face's colour inside it. Too coarse for the last pixel or two. */
+  readonly matchesFaceColor: boolean;
+}
 
 interface ShadedWalls extends Walls {
   readonly bottomShares: Float64Array;
@@ -33,13 +45,15 @@ interface Profiles {
   readonly topColors: Float32Array;
   /** Zero where the bottom edge is hidden, or blurred into the top edge. */
   readonly bottomColors: Float32Array;
+  /** One colour for each point. Null when the search ignores the face's colour. */
+  readonly faceColors: Float32Array | null;
 }
 
 function sampleProfiles(
   view: PartView,
   path: EdgePath,
   walls: ShadedWalls,
-  radiusPx: number,
+  { radiusPx, matchesFaceColor }: EdgeSearch,
 ): Profiles {
   const { image, mask } = view;
   const sampleCount = 2 * (radiusPx + BLUR_REACH_PX) + 1;
@@ -58,12 +72,15 @@ function sampleProfiles(
       sampleColors(image, bottomLine, bottomColors, index * sampleCount * 3);
     }
   }
-  return { sampleCount, topColors, bottomColors };
+  const faceColors = matchesFaceColor
+    ? sampleFaceColors(view, path, radiusPx + FACE_DEPTH_PX)
+    : null;
+  return { sampleCount, topColors, bottomColors, faceColors };
 }
 
 /** Returns the offset into the profiles of each point's edge, along the best continuous path. */
 function findEdgeOffsets(profiles: Profiles, walls: ShadedWalls, radiusPx: number): Int32Array {
-  const { sampleCount, topColors, bottomColors } = profiles;
+  const { sampleCount, topColors, bottomColors, faceColors } = profiles;
   const pointCount = walls.widthsPx.length;
   const stateCount = 2 * radiusPx + 1;
   const getOffset = (index: number, state: number): number =>
@@ -77,9 +94,13 @@ function findEdgeOffsets(profiles: Profiles, walls: ShadedWalls, radiusPx: numbe
     const topWeight = Math.min(1, 1 + MINOR_EDGE_WEIGHT - bottomWeight);
     for (let state = 0; state < stateCount; state++) {
       const offset = getOffset(index, state);
+      const faceMismatch = faceColors
+        ? scoreFaceMismatch(topColors, offset, BLUR_REACH_PX, faceColors, index * 3)
+        : 0;
       scores[index * stateCount + state] =
         topWeight * scoreContrast(computeContrast(topColors, offset)) +
         (isResolved ? bottomWeight * scoreContrast(computeContrast(bottomColors, offset)) : 0) -
+        FACE_MISMATCH_WEIGHT * faceMismatch -
         DISTANCE_COST * Math.abs(state - radiusPx);
     }
   }
@@ -109,15 +130,15 @@ function removeReversals(coordinates: Float64Array, normals: Float64Array): Floa
 }
 
 /**
- * Moves each point of `path` by up to `radiusPx` (an integer) along its normal onto the top edge of
+ * Moves each point of `path` by up to `search.radiusPx` along its normal onto the top edge of
  * the part, with sub-pixel accuracy. Where the bottom edge is clearer, the top edge follows from it.
  */
-export function snapToEdges(view: PartView, path: EdgePath, radiusPx: number): Float64Array {
+export function snapToEdges(view: PartView, path: EdgePath, search: EdgeSearch): Float64Array {
   const { vectors, widthsPx } = computeWalls(view.topToBottom, path);
   const walls = { vectors, widthsPx, bottomShares: computeBottomShares(view, path, widthsPx) };
-  const profiles = sampleProfiles(view, path, walls, radiusPx);
+  const profiles = sampleProfiles(view, path, walls, search);
   const { sampleCount, topColors, bottomColors } = profiles;
-  const offsets = findEdgeOffsets(profiles, walls, radiusPx);
+  const offsets = findEdgeOffsets(profiles, walls, search.radiusPx);
   const bottomContrasts = walls.widthsPx.map((_, index) =>
     computeContrast(bottomColors, offsets[index]),
   );

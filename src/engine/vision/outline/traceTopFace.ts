@@ -2,6 +2,7 @@ import type { Polyline } from '../../contours/Polyline';
 import { containsCell, type Component } from '../image/labelComponents';
 import { traceBoundary } from '../image/traceBoundary';
 import { bridgeDetours } from './bridgeDetours';
+import { repairDents } from './dents/repairDents';
 import { createEdgePath } from './EdgePath';
 import { removeWalls } from './removeWalls';
 import { removeSmallRegions } from './selectRegions';
@@ -35,13 +36,16 @@ function refineBoundary(view: PartView, region: Component): Polyline {
     Math.max(FINE_SPACING_PX, cellSizePx),
   );
   // The mask is off by under two cells. A wider search would find a grid line beside the edge.
-  const coarseBoundary = snapToEdges(
-    view,
-    maskPath,
-    cellSizePx + Math.min(cellSizePx, FINE_RADIUS_PX),
-  );
+  const coarseBoundary = snapToEdges(view, maskPath, {
+    radiusPx: cellSizePx + Math.min(cellSizePx, FINE_RADIUS_PX),
+    matchesFaceColor: true,
+  });
   const finePath = createEdgePath(bridgeDetours(view, coarseBoundary), FINE_SPACING_PX);
-  return { coordinates: snapToEdges(view, finePath, FINE_RADIUS_PX), closed: true };
+  const coordinates = snapToEdges(view, finePath, {
+    radiusPx: FINE_RADIUS_PX,
+    matchesFaceColor: false,
+  });
+  return repairDents(view, { coordinates, closed: true });
 }
 
 /**

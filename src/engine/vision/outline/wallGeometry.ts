@@ -1,7 +1,6 @@
 import { computeImageToPlane, type Camera } from '../../../core/calibration/camera';
 import { clampValue } from '../../../core/clampValue';
 import {
-  IDENTITY_MATRIX,
   invertMatrix,
   multiplyMatrices,
   transformPoint,
@@ -18,19 +17,25 @@ export const MIN_RESOLVED_WALL_PX = 3;
 /** A wall receives less light than the top face. */
 const WALL_INTENSITY_RATIO = 0.4;
 /** A bottom edge is visible when the top face starts at least this far beyond it. */
-const CLEARANCE_PX = 3;
+export const CLEARANCE_PX = 3;
 /** Distance from the boundary at which the colours of its two sides are read. */
 const SIDE_DISTANCE_PX = 4;
 /** The share changes slowly, so it is measured at every third point and then smoothed. */
 const SHARE_INTERVAL = 3;
 const SHARE_PASS_COUNT = 5;
 
-/** A photo of an extruded part, with the cells that the part covers. */
-export interface PartView {
-  readonly image: RgbaImage;
-  readonly mask: PhotoRaster;
+/** How the camera sees an extruded part. */
+export interface PartProjection {
+  /** Maps a pixel onto the plane of the top face. */
+  readonly imageToTop: Matrix3;
   /** Moves a pixel of the top face to the pixel of the table below it. */
   readonly topToBottom: Matrix3;
+}
+
+/** A photo of an extruded part, with the cells that the part covers. */
+export interface PartView extends PartProjection {
+  readonly image: RgbaImage;
+  readonly mask: PhotoRaster;
   /** The cells in which the user painted the boundary, which must stay as it is. */
   readonly brushMask: PhotoRaster | null;
 }
@@ -70,13 +75,11 @@ export function getWallVector({ vectors }: Walls, index: number, fraction: numbe
   return { x: fraction * vectors[index * 2], y: fraction * vectors[index * 2 + 1] };
 }
 
-export function computeTopToBottom(camera: Camera | null, thicknessMm: number): Matrix3 {
-  return camera
-    ? multiplyMatrices(
-        invertMatrix(computeImageToPlane(camera, 0)),
-        computeImageToPlane(camera, thicknessMm),
-      )
-    : IDENTITY_MATRIX;
+/** Without a `camera`, the part has no walls. */
+export function computePartProjection(camera: Camera | null, thicknessMm: number): PartProjection {
+  const imageToTop = computeImageToPlane(camera, thicknessMm);
+  const tableToImage = invertMatrix(computeImageToPlane(camera, 0));
+  return { imageToTop, topToBottom: multiplyMatrices(tableToImage, imageToTop) };
 }
 
 /**

@@ -5,7 +5,7 @@ import type { PhotoAnalysis } from '../analyzePhoto';
 import { traceBoundary } from '../image/traceBoundary';
 import { createEdgePath } from '../outline/EdgePath';
 import { findRegions, thresholdMap } from '../outline/selectRegions';
-import { computeTopToBottom } from '../outline/wallGeometry';
+import { computePartProjection } from '../outline/wallGeometry';
 import { findParallelEdges, type WallProfile } from './findParallelEdges';
 import { MAX_WALL_HEIGHT_MM, measureWallHeight, MIN_MEASURABLE_WALL_PX } from './measureWallHeight';
 
@@ -44,7 +44,7 @@ export function createStatedThickness(heightMm: number): Thickness {
 
 function collectProfiles({ image, map }: PhotoAnalysis, camera: Camera): WallProfile[] {
   const mask = thresholdMap(map, map.automaticThreshold);
-  const view = { image, mask, topToBottom: computeTopToBottom(camera, 1), brushMask: null };
+  const view = { ...computePartProjection(camera, 1), image, mask, brushMask: null };
   return findRegions(mask)
     .filter(({ cellCount }) => cellCount >= MIN_REGION_CELL_COUNT)
     .sort((first, second) => second.cellCount - first.cellCount)
