@@ -140,10 +140,23 @@ async function checkTiles(plate: PlateCase): Promise<void> {
   checkLength('width across two tiles', rightMark - left + (right - leftMark), plate.widthMm);
 }
 
+async function checkPrintedName(plate: PlateCase): Promise<void> {
+  const text = execFileSync('pdftotext', ['-', '-'], {
+    input: await exportPlate(plate),
+    encoding: 'utf8',
+  });
+  const isPrinted = text.includes(plate.projectName);
+  console.log(`${isPrinted ? 'ok  ' : 'FAIL'} the page has the text "${plate.projectName}"`);
+  if (!isPrinted) {
+    process.exitCode = 1;
+  }
+}
+
 async function checkPdfScale(): Promise<void> {
   const plate = { widthMm: 150.3, heightMm: 120.7 };
   await checkSinglePage({ ...plate, projectName: 'Träger', paperSize: 'a4', unit: 'mm' });
   await checkSinglePage({ ...plate, projectName: 'حامل 金具', paperSize: 'letter', unit: 'in' });
+  await checkPrintedName({ ...plate, projectName: 'Фланец Işık', paperSize: 'a4', unit: 'mm' });
   const largePlate = { widthMm: 320.4, heightMm: 210 };
   await checkTiles({ ...largePlate, projectName: 'Panel', paperSize: 'a4', unit: 'mm' });
 }

@@ -10,6 +10,8 @@ import type { ExportedFile } from '../../../src/engine/protocol/exportApi';
 import { unzipSync } from 'fflate';
 
 export const MODEL_PATH = 'model.onnx';
+/** The PDF's font lacks these characters, so a browser draws them on a canvas. */
+const PROJECT_NAME = '部品';
 
 /** Uses each WebAssembly module of the engine. Returns figures that every JavaScript engine must agree on. */
 export async function runEngineScenario(
@@ -36,12 +38,12 @@ export async function runEngineScenario(
     calibration: { reference: candidates[0], thicknessMm: null },
     settings: { ...DEFAULT_TRACE_SETTINGS, guides: guide ? [guide] : [] },
   });
-  const packOptions = { projectName: 'Part', isZipPack: true, unit: 'mm' } as const;
+  const packOptions = { projectName: PROJECT_NAME, isZipPack: true, unit: 'mm' } as const;
   const vectorPack = await engine.call('exportVector', {
     ...packOptions,
     paths: createVectorPaths(contours),
     kerfMm: 0.2,
-    formats: ['dxf', 'svg', 'png', 'jpg'],
+    formats: ['dxf', 'svg', 'png', 'jpg', 'pdf'],
     isDxfLinesOnly: false,
   });
   const vectorFileNames = await listPackedFileNames(engine, vectorPack);

@@ -1,6 +1,8 @@
 import {
   assembleWire,
   basicFaceExtrusion,
+  cast,
+  getOC,
   makeCircle,
   makeCompound,
   makeFace,
@@ -23,13 +25,22 @@ import {
   type Contour,
   type Segment,
 } from '../../../../core/geometry/contour';
-import type { CsgNode, CsgTransform } from '../../../../core/geometry/csg';
+import type { CsgBoolean, CsgNode, CsgTransform } from '../../../../core/geometry/csg';
 import { computeNesting } from '../../../../core/geometry/nesting';
 import { computeDistance, type Point } from '../../../../core/geometry/point';
 import { computeArc, computeSegmentPoint } from '../../../../core/geometry/segment';
 
 /** OpenCascade's confusion tolerance: it cannot make a shorter edge. */
 const MIN_EDGE_LENGTH_MM = 1e-7;
+
+/** Adjacent faces and edges of a boolean's result merge when their directions differ by less. */
+const MERGE_ANGLE_RAD = 1e-3;
+
+const BOOLEAN_CLASS_NAMES = {
+  union: 'BRepAlgoAPI_Fuse',
+  subtract: 'BRepAlgoAPI_Cut',
+  intersect: 'BRepAlgoAPI_Common',
+} as const;
 
 const ORIGIN: SimplePoint = [0, 0, 0];
 const AXES: readonly SimplePoint[] = [
@@ -90,6 +101,13 @@ function moveShape(shape: Shape3D, { rotationDeg, translation }: CsgTransform): 
   return rotated.translate(...translation);
 }
 
+/** The constructor runs the operation. Replicad's `cut`, `fuse` and `intersect` then run it again. */
+function combineShapes(kind: CsgBoolean['kind'], first: Shape3D, second: Shape3D): Shape3D {
+  const operation = new (getOC()[BOOLEAN_CLASS_NAMES[kind]])(first.wrapped, second.wrapped);
+  operation.SimplifyResult(true, true, MERGE_ANGLE_RAD);
+  return cast(operation.Shape()).asShape3D();
+}
+
 function buildOperation(node: CsgNode, buildOperand: (operand: CsgNode) => Shape3D): Shape3D {
   switch (node.kind) {
     case 'extrude': {
@@ -102,12 +120,10 @@ function buildOperation(node: CsgNode, buildOperand: (operand: CsgNode) => Shape
       return revolution(buildFaces([node.contour])[0].rotate(90, ORIGIN, AXES[0]));
     case 'transform':
       return moveShape(buildOperand(node.child), node);
-    case 'union':
-      return node.operands.map(buildOperand).reduce((result, shape) => result.fuse(shape));
-    case 'subtract':
-      return node.operands.map(buildOperand).reduce((result, shape) => result.cut(shape));
-    case 'intersect':
-      return node.operands.map(buildOperand).reduce((result, shape) => result.intersect(shape));
+    default:
+      return node.operands
+        .map(buildOperand)
+        .reduce((result, shape) => combineShapes(node.kind, result, shape));
   }
 }
 
