@@ -1,13 +1,17 @@
 /**
  * Usage: npm run write:licences, after build:engine and check:bundles. Lists the packages in the
- * engine's and the phones' bundles, and the direct dependencies, which bring the native code.
+ * engine's and the phones' bundles, the direct dependencies, and the native libraries they bring.
  */
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import appManifest from '../package.json';
-import type { LicenceCatalog } from '../src/features/settings/licences/LicenceCatalog';
+import type {
+  LicenceCatalog,
+  LicensedPackage,
+} from '../src/features/settings/licences/LicenceCatalog';
 import { ENGINE_INPUTS_DIRECTORY, PHONE_EXPORT_DIRECTORY } from './engine/enginePaths';
+import { NATIVE_LIBRARIES, type NativeLibrary } from './licences/nativeLibraries';
 
 const OUTPUT_PATH = 'assets/licences.json';
 const PACKAGE_DIRECTORY_PATTERN = /^\/?(node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+)/;
@@ -19,6 +23,8 @@ interface PackageManifest {
   readonly name: string;
   readonly license?: string;
 }
+
+type LicenceEntry = Omit<LicensedPackage, 'textIndices'> & { readonly texts: readonly string[] };
 
 function readJson<Content>(filePath: string): Content {
   return JSON.parse(readFileSync(filePath, 'utf8'));
@@ -66,24 +72,37 @@ function readLicenceTexts(packageDirectory: string): string[] {
     );
 }
 
-function createCatalog(): LicenceCatalog {
-  const packagesByName = new Map<string, { licence: string; texts: string[] }>();
-  for (const directory of listPackageDirectories()) {
-    const { name, license } = readJson<PackageManifest>(path.join(directory, 'package.json'));
-    if (typeof license !== 'string' || /\bA?GPL/.test(license)) {
-      throw new Error(`${name} must declare a licence other than the GPL, received "${license}"`);
-    }
-    packagesByName.set(name, { licence: license, texts: readLicenceTexts(directory) });
+function readPackageEntry(directory: string): LicenceEntry {
+  const { name, license } = readJson<PackageManifest>(path.join(directory, 'package.json'));
+  if (typeof license !== 'string' || /\bA?GPL/.test(license)) {
+    throw new Error(`${name} must declare a licence other than the GPL, received "${license}"`);
   }
-  const entries = [...packagesByName].sort(([first], [second]) => (first < second ? -1 : 1));
-  const texts = [...new Set(entries.flatMap(([, entry]) => entry.texts))];
+  const url = `https://www.npmjs.com/package/${name}`;
+  return { name, licence: license, url, texts: readLicenceTexts(directory) };
+}
+
+function readLibraryEntry({ name, licence, repository, textPaths }: NativeLibrary): LicenceEntry {
+  const texts = textPaths.map((textPath) => unwrapText(readFileSync(textPath, 'utf8')));
+  return { name, licence, url: `https://github.com/${repository}`, texts };
+}
+
+function createCatalog(): LicenceCatalog {
+  // Two installed versions of a package give one entry.
+  const packageEntries = new Map(
+    listPackageDirectories()
+      .map(readPackageEntry)
+      .map((entry) => [entry.name, entry]),
+  );
+  const entries = [...packageEntries.values(), ...NATIVE_LIBRARIES.map(readLibraryEntry)].sort(
+    (first, second) => (first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1),
+  );
+  const distinctTexts = [...new Set(entries.flatMap(({ texts }) => texts))];
   return {
-    packages: entries.map(([name, entry]) => ({
-      name,
-      licence: entry.licence,
-      textIndices: entry.texts.map((text) => texts.indexOf(text)),
+    packages: entries.map(({ texts, ...entry }) => ({
+      ...entry,
+      textIndices: texts.map((text) => distinctTexts.indexOf(text)),
     })),
-    texts,
+    texts: distinctTexts,
   };
 }
 

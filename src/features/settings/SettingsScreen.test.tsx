@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import licenceCatalog from '../../../assets/licences.json';
 import { renderApp } from '../../../test/support/renderApp';
 import { createTestServices, type TestServices } from '../../../test/support/renderWithProviders';
 import { storeVectorProject } from '../../../test/support/storedVectorProject';
@@ -134,6 +135,15 @@ test('the licences name Open CASCADE and the LGPL', async () => {
   await pressWhenShown('Open-source licences');
 
   expect(await screen.findByText(/Open CASCADE Technology.*LGPL/)).toBeOnTheScreen();
+});
+
+test('Open CASCADE is listed with its exception and the text of the LGPL', () => {
+  const { textIndices } = licenceCatalog.packages.find(({ name }) => name.includes('CASCADE'));
+
+  expect(textIndices.map((index) => licenceCatalog.texts[index])).toEqual([
+    expect.stringMatching(/^Open CASCADE exception/),
+    expect.stringMatching(/^GNU LESSER GENERAL PUBLIC LICENSE Version 2\.1/),
+  ]);
 });
 
 test('a package opens its licence text', async () => {
