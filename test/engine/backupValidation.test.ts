@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { beforeAll, expect, test, vi } from 'vitest';
 
-import { MAX_ENTRY_BYTE_COUNT } from '../../src/engine/protocol/archiveApi';
+import { MAX_ARCHIVE_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT } from '../../src/engine/protocol/archiveApi';
 import { StorageFullError } from '../../src/platform/files/StorageFullError';
 import { BackupError, type BackupProblem } from '../../src/storage/backup/BackupError';
 import {
@@ -123,6 +123,27 @@ test('entries outside the backup’s directory are ignored', async () => {
   await restoreBytes(phone, bytes);
 
   expect(phone.files.listPaths().join()).not.toContain('stray');
+});
+
+test('a picked file past the size limit is refused without being copied', async () => {
+  const phone = await createTestPhone();
+  const writeFile = vi.spyOn(phone.files, 'writeFile');
+
+  const restore = restoreBytes(phone, backup, { byteCount: MAX_ARCHIVE_BYTE_COUNT + 1 });
+
+  await expect(restore).rejects.toMatchObject({ problem: 'tooLarge' });
+  expect(writeFile).not.toHaveBeenCalled();
+});
+
+test('a file of unstated size past the limit is refused without being read', async () => {
+  const phone = await createTestPhone();
+  vi.spyOn(phone.files, 'getByteCount').mockResolvedValue(MAX_ARCHIVE_BYTE_COUNT + 1);
+  const readFileRange = vi.spyOn(phone.files, 'readFileRange');
+
+  const restore = restoreBytes(phone, backup, { byteCount: null });
+
+  await expect(restore).rejects.toMatchObject({ problem: 'tooLarge' });
+  expect(readFileRange).not.toHaveBeenCalled();
 });
 
 test('an entry that declares more than the size limit is refused', () =>

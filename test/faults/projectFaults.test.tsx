@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createModel } from '../../src/core/presets/parametricModel';
+import { SCHEMA_VERSION } from '../../src/storage/migrations';
 import { storeImportedMeshProject } from '../support/backupFixtures';
 import { changeAppState } from '../support/changeAppState';
 import { pressButton, selectTab, typeValue } from '../support/controlActions';
@@ -116,4 +117,32 @@ test('a launch deletes the files that an interrupted save left', async () => {
   await renderApp({ platform });
 
   await waitFor(() => expect(platform.files.listPaths()).toEqual(expectedPaths));
+});
+
+describe('a database from a newer version', () => {
+  async function createNewerData() {
+    const projects = await createProjects();
+    await damageRecord(projects, `PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
+    // This version would delete the file as an orphan.
+    await projects.platform.files.writeFile('projects/newer/drawing', 'AAAA');
+    return projects.platform;
+  }
+
+  test('asks for an update', async () => {
+    await renderApp({ platform: await createNewerData() });
+
+    expect(await screen.findByText('Update Photo CAD')).toBeOnTheScreen();
+  });
+
+  test('is not written to, and keeps its files', async () => {
+    const platform = await createNewerData();
+    const expectedPaths = platform.files.listPaths();
+    const runTransaction = jest.spyOn(platform.database, 'runTransaction');
+
+    await renderApp({ platform });
+    await screen.findByText('Update Photo CAD');
+
+    expect(runTransaction).not.toHaveBeenCalled();
+    expect(platform.files.listPaths()).toEqual(expectedPaths);
+  });
 });

@@ -8,6 +8,7 @@ import { startNodeWorker } from '../../scripts/engine/startNodeWorker';
 import { EngineClient } from '../../src/engine/client/EngineClient';
 import { importPhoto } from '../../src/features/capture/importPhoto';
 import { useNewStlProject } from '../../src/features/capture/mesh/useNewStlProject';
+import { deleteStagedExport, stageExport } from '../../src/features/export/stagedExport';
 import { StorageFullError } from '../../src/platform/files/StorageFullError';
 import { listFilePaths, readProjectRows } from '../../src/storage/projectRows';
 import { openStorage } from '../../src/storage/Storage';
@@ -30,9 +31,9 @@ import { FAULT_KINDS, injectFault, type Disk, type Fault } from './injectFault';
 
 type Operation = (phone: TestPhone) => Promise<unknown>;
 
-const photoEngine = new EngineClient({}, () => undefined);
-const photoWorker = startNodeWorker(readFileSync(ENGINE_WORKER_PATH, 'utf8'), {
-  onMessage: (message) => photoEngine.receiveMessage(message),
+const engine = new EngineClient({}, () => undefined);
+const worker = startNodeWorker(readFileSync(ENGINE_WORKER_PATH, 'utf8'), {
+  onMessage: (message) => engine.receiveMessage(message),
   onError: console.error,
 });
 /** Every trial starts from this backup, so that its ids and paths are the same. */
@@ -41,7 +42,7 @@ let otherBackup: Buffer;
 let plateId: string;
 
 beforeAll(async () => {
-  photoEngine.openConnection(photoWorker.postMessage);
+  engine.openConnection(worker.postMessage);
   const phone = await createTestPhone();
   plateId = await storeVectorProject(phone.storage);
   await storeParametricProject(phone.storage);
@@ -53,11 +54,11 @@ beforeAll(async () => {
   otherBackup = (await createBackup(otherPhone)).bytes;
 });
 
-afterAll(() => photoWorker.terminate());
+afterAll(() => worker.terminate());
 
 function importTestPhoto({ storage }: TestPhone, projectId?: string) {
   return importPhoto(
-    { storage, engine: photoEngine, platform: { createUuid: storage.writer.createUuid } },
+    { storage, engine, platform: { createUuid: storage.writer.createUuid } },
     readPhoto('test/fixtures/photo-formats/baseline.jpg'),
     { projectId, projectType: 'vector', viewLabel: 'single', formatProjectName: () => 'Photo' },
     new AbortController().signal,
@@ -83,6 +84,15 @@ async function importTestStl({ storage, files }: TestPhone) {
   }
 }
 
+/** Stages a file and logs it, as the Export screen does. */
+async function exportTestFile({ files, storage: { writer, exportLog } }: TestPhone) {
+  const request = { projectName: 'Plate', isZipPack: false, unit: 'mm', formats: ['dxf'] };
+  const file = await engine.call('exportVector', { ...PLATE_DOCUMENT, ...request });
+  await stageExport({ engine, files, writer }, file, {});
+  await exportLog.recordExport(plateId, 'dxf');
+  await deleteStagedExport(writer);
+}
+
 const OPERATIONS: Record<string, Operation> = {
   'creating a project': ({ storage }) => storeVectorProject(storage, { name: 'New' }),
   'saving an edit': ({ storage: { writer, vectorDocuments } }) =>
@@ -97,7 +107,7 @@ const OPERATIONS: Record<string, Operation> = {
   'importing a photo': (phone) => importTestPhoto(phone),
   'retaking a photo': (phone) => importTestPhoto(phone, plateId),
   'importing an STL file': importTestStl,
-  'logging an export': ({ storage }) => storage.exportLog.recordExport(plateId, 'dxf'),
+  exporting: exportTestFile,
   'backing up': createBackup,
   restoring: (phone) => restoreBytes(phone, otherBackup),
 };

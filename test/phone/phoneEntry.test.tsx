@@ -1,4 +1,5 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { AppRegistry, Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 
@@ -60,6 +61,7 @@ jest.mock('../../src/platform/files/fileOperations', () => ({
 }));
 
 let PhoneApp;
+const leftoverFile = new File(Paths.cache, 'Camera/left-by-a-killed-process.jpg');
 
 beforeAll(async () => {
   const { SqlJsDatabase } = require('../../dev/SqlJsDatabase');
@@ -67,6 +69,7 @@ beforeAll(async () => {
   mockDatabase = new SqlJsDatabase(new Database());
   removeMissingHermesApis();
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  leftoverFile.create({ intermediates: true });
   require('../../index');
   const [, getComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
   PhoneApp = getComponent();
@@ -112,4 +115,8 @@ test('the phone entry starts the ad SDK for a store account without a subscripti
   await launchApp();
 
   expect(mockInitializeAds).toHaveBeenCalledTimes(1);
+});
+
+test('the phone entry deletes the temporary files of the last launch', () => {
+  expect(leftoverFile.exists).toBe(false);
 });

@@ -71,11 +71,15 @@ export async function createBackup(phone: TestPhone) {
 export function restoreBytes(
   phone: TestPhone,
   bytes: Uint8Array,
-  { signal = new AbortController().signal, onProgress = (): void => undefined } = {},
+  {
+    signal = new AbortController().signal,
+    onProgress = (): void => undefined,
+    byteCount = bytes.length as number | null,
+  } = {},
 ) {
   const file = {
     name: 'Backup.zip',
-    byteCount: bytes.length,
+    byteCount,
     copyTo: (path: string) => phone.files.writeFile(path, Buffer.from(bytes).toString('base64')),
     releaseFile: () => undefined,
   };

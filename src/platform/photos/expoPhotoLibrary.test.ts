@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getImageMetaData, Image } from 'react-native-compressor';
 
+import { readPhoto } from '../../../test/support/readPhoto';
 import { MAX_PHOTO_BYTE_COUNT } from '../../core/photoLimits';
 import { writeBase64File } from '../files/fileOperations';
 import { expoPhotoLibrary } from './expoPhotoLibrary';
@@ -41,6 +42,13 @@ test('a 12 MP photo is returned unchanged', async () => {
   await stubPickedFile();
 
   expect(await pickPhoto()).toEqual({ data: 'AAEC', focalLength35Mm: null });
+});
+
+test('a PNG with the extension .jpg is returned unchanged, for the engine to identify', async () => {
+  const { data } = readPhoto('test/fixtures/photo-formats/palette.png');
+  await writeBase64File(await stubPickedFile({ mimeType: 'image/jpeg' }), data);
+
+  expect(await pickPhoto()).toMatchObject({ data });
 });
 
 test('a cancelled picker gives null', async () => {
