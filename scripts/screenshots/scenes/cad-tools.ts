@@ -29,13 +29,14 @@ async function showMirror({ page, saveScreenshot }: SceneContext): Promise<void>
   await chooseOption(page, 'Two points');
   await pressButtons(page, 'Pick with buttons', 'Next point', 'Pick', 'Next contour');
   await saveScreenshot('two-points');
-  await pressButton(page, 'Cancel');
+}
+
+async function showMissingAxis({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openPhotoEditor(page, BROKEN_BRACKET_PHOTO_PATH);
   await setEngineFault(page, 'findSymmetryAxes', 'failing');
-  await page.getByRole('button', { name: 'Contour 2', exact: true }).click();
-  await page.getByRole('switch').click();
   await openCadTool(page, 'Mirror repair');
   await waitForText(page, 'No axis found');
-  await saveScreenshot('no-axis');
+  await saveScreenshot('panel');
 }
 
 async function showMeasure({ page, saveScreenshot }: SceneContext): Promise<void> {
@@ -103,6 +104,7 @@ async function showRouter({ page, saveScreenshot }: SceneContext): Promise<void>
 
 export const scenes: Scene[] = [
   { name: 'mirror', run: showMirror },
+  { name: 'no-axis', run: showMissingAxis },
   { name: 'measure', run: showMeasure },
   { name: 'holes', run: showHoles },
   { name: 'nodes', run: showNodeRepairs },

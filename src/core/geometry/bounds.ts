@@ -72,6 +72,15 @@ export function areBoundsOverlapping(first: Bounds, second: Bounds): boolean {
   );
 }
 
+/** Returns whether `point` is inside `bounds` after they are widened by `margin` on each side. */
+export function isWithinBounds(
+  { x, y }: Point,
+  { minX, minY, maxX, maxY }: Bounds,
+  margin = 0,
+): boolean {
+  return x >= minX - margin && x <= maxX + margin && y >= minY - margin && y <= maxY + margin;
+}
+
 export function computeContourBounds(contour: Contour): Bounds {
   return computeBounds([contour]);
 }

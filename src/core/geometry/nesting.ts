@@ -4,6 +4,7 @@ import {
   computeContourBounds,
   computePointBounds,
   findExtremePoints,
+  isWithinBounds,
   mergeBounds,
   type Bounds,
 } from './bounds';
@@ -111,10 +112,6 @@ function findParent({ contour, area }: Shape, grid: BoundsGrid<Shape>): Shape | 
   return [...candidates]
     .sort((first, second) => first.area - second.area)
     .find((candidate) => containsMajority(candidate, samples));
-}
-
-function isWithinBounds({ x, y }: Point, { minX, minY, maxX, maxY }: Bounds): boolean {
-  return x >= minX && x <= maxX && y >= minY && y <= maxY;
 }
 
 /** Returns the `shapes` that one of `changedShapes` may surround, or may have surrounded. */

@@ -1,5 +1,5 @@
 import type { CallContext } from '../CallContext';
-import { computeCutPlan } from '../contours/kerf/cutPlan';
+import { computeCutPaths } from '../contours/kerf/cutPlan';
 import { EngineError } from '../protocol/EngineError';
 import type { CutPath, VectorExportRequest, VectorFormat } from '../protocol/vectorApi';
 import { renderDrawing } from '../rasterizer/renderDrawing';
@@ -51,7 +51,7 @@ export async function exportVector(
 ): Promise<PackagedFile> {
   // Kerf is a physical length, so it has no meaning in an uncalibrated drawing.
   const cutRequest = request.unit === 'px' ? { paths: request.paths, kerfMm: 0 } : request;
-  const { cutPaths } = await computeCutPlan(cutRequest);
+  const cutPaths = await computeCutPaths(cutRequest);
   if (cutPaths.length === 0) {
     throw new EngineError(
       'nothingToExport',

@@ -2,6 +2,7 @@ import { computeSignedArea, orientCounterClockwise } from '../../../core/geometr
 import { countSegments, reverseContour, type Contour } from '../../../core/geometry/contour';
 import { createContourCache } from '../../../core/geometry/ContourCache';
 import { createIncrementalCrossings } from '../../../core/geometry/incrementalCrossings';
+import type { Point } from '../../../core/geometry/point';
 import { isPartReshaped, type CutRequest, type CutSettings } from '../../../core/vector/cutRequest';
 import type { KerfMode } from '../../../core/vector/vectorDocument';
 import type { CutPath, CutPlan } from '../../protocol/vectorApi';
@@ -27,9 +28,12 @@ interface PathPlan {
   readonly cuts: readonly NestedCut[];
 }
 
-/** A `CutPlan` whose costly and optional parts are computed on demand. */
-export interface LazyCutPlan extends Pick<CutPlan, 'collapsedPathIds' | 'crossings'> {
-  readonly computePaths: () => Pick<CutPlan, 'cutPaths' | 'finishedPaths' | 'unreachableEdges'>;
+/** The parts of a `CutPlan`, each computed on demand. */
+export interface LazyCutPlan {
+  readonly listCutPaths: () => CutPath[];
+  readonly listFinishedPaths: () => CutPath[];
+  readonly findFaults: () => Pick<CutPlan, 'collapsedPathIds' | 'crossings'>;
+  readonly findUnreachableEdges: () => Contour[];
 }
 
 async function offsetCut(cut: NestedCut, distanceMm: number): Promise<NestedCut[]> {
@@ -158,25 +162,29 @@ export function createCutPlanner(): (request: CutRequest) => Promise<LazyCutPlan
     const remainingCuts = plans
       .filter(({ cuts }) => cuts.length > 0)
       .flatMap(({ finishedCuts }) => finishedCuts);
-    const drawnCrossings = findDrawnCrossings(closedPaths.map(({ contour }) => contour));
     const listPaths = (stage: 'cuts' | 'finishedCuts'): CutPath[] => [
       ...openCutPaths,
       ...orderInnermostFirst(plans.flatMap((plan) => plan[stage])),
     ];
-    return {
-      collapsedPathIds: plans
-        .filter(({ cuts }) => cuts.length === 0)
-        .map(({ drawnCut }) => drawnCut.pathId),
+
+    function findCrossings(): Point[] {
+      const drawnCrossings = findDrawnCrossings(closedPaths.map(({ contour }) => contour));
       // A dogbone or a clearance can break through a thin wall.
-      crossings:
-        drawnCrossings.length === 0 && isPartReshaped(request)
-          ? findFinishedCrossings(remainingCuts.map(({ contour }) => contour))
-          : drawnCrossings,
-      computePaths: () => ({
-        cutPaths: listPaths('cuts'),
-        finishedPaths: listPaths('finishedCuts'),
-        unreachableEdges: findToolConflicts(remainingCuts, request),
+      return drawnCrossings.length === 0 && isPartReshaped(request)
+        ? findFinishedCrossings(remainingCuts.map(({ contour }) => contour))
+        : drawnCrossings;
+    }
+
+    return {
+      listCutPaths: () => listPaths('cuts'),
+      listFinishedPaths: () => listPaths('finishedCuts'),
+      findFaults: () => ({
+        collapsedPathIds: plans
+          .filter(({ cuts }) => cuts.length === 0)
+          .map(({ drawnCut }) => drawnCut.pathId),
+        crossings: findCrossings(),
       }),
+      findUnreachableEdges: () => findToolConflicts(remainingCuts, request),
     };
   };
 }
@@ -186,6 +194,16 @@ export function createCutPlanner(): (request: CutRequest) => Promise<LazyCutPlan
  * piece that is already loose: open paths first, then closed paths from the innermost outwards.
  */
 export async function computeCutPlan(request: CutRequest): Promise<CutPlan> {
-  const { computePaths, ...faults } = await createCutPlanner()(request);
-  return { ...faults, ...computePaths() };
+  const plan = await createCutPlanner()(request);
+  return {
+    ...plan.findFaults(),
+    cutPaths: plan.listCutPaths(),
+    finishedPaths: plan.listFinishedPaths(),
+    unreachableEdges: plan.findUnreachableEdges(),
+  };
+}
+
+/** Returns the `cutPaths` of `computeCutPlan`, without searching for faults. */
+export async function computeCutPaths(request: CutRequest): Promise<CutPath[]> {
+  return (await createCutPlanner()(request)).listCutPaths();
 }

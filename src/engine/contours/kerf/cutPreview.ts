@@ -27,17 +27,14 @@ export function createCutPreviewHandler(): (
     removedPathIds.forEach((id) => pathsById.delete(id));
     changedPaths.forEach((path) => pathsById.set(path.id, path));
     heldRevision = revision;
-    const { computePaths, ...faults } = await planCuts({
-      ...settings,
-      paths: [...pathsById.values()],
-    });
-    if (!includesPaths) {
-      return { ...faults, paths: null };
-    }
-    const { finishedPaths, ...paths } = computePaths();
-    return {
-      ...faults,
-      paths: { ...paths, finishedPaths: isPartReshaped(settings) ? finishedPaths : null },
-    };
+    const plan = await planCuts({ ...settings, paths: [...pathsById.values()] });
+    const paths = includesPaths
+      ? {
+          cutPaths: plan.listCutPaths(),
+          finishedPaths: isPartReshaped(settings) ? plan.listFinishedPaths() : null,
+          unreachableEdges: plan.findUnreachableEdges(),
+        }
+      : null;
+    return { ...plan.findFaults(), paths };
   };
 }

@@ -16,8 +16,8 @@ import type { HoleDrag } from './useHoleDrag';
 
 const REPLACED_DASH_PT = [3, 3] as const;
 const AXIS_DASH_PT = [12, 4] as const;
-/** Half the length of the drawn axis, relative to the diagonal of the drawing. */
-const AXIS_REACH_RATIO = 0.6;
+/** Half the length of the drawn axis, relative to the extent of the drawing along it. */
+const AXIS_REACH_RATIO = 0.58;
 
 interface LayerProps {
   readonly viewport: Viewport;
@@ -59,11 +59,14 @@ export function MirrorLayers({
 }: MirrorLayersProps): ReactNode {
   const { axisContours, keptSide, material } = useMemo(() => {
     const bounds = computeBounds([...sourceContours, ...mirroredContours]);
-    const reach = AXIS_REACH_RATIO * Math.hypot(bounds.width, bounds.height);
+    const { width, height } = bounds;
+    const reach =
+      AXIS_REACH_RATIO *
+      (width * Math.abs(Math.cos(axis.angleRad)) + height * Math.abs(Math.sin(axis.angleRad)));
     const middle = projectOntoLine(axis, getBoundsCenter(bounds));
     const ends = [-reach, reach].map((length) => createPolarPoint(middle, length, axis.angleRad));
     const farCorners = ends.map((end) =>
-      createPolarPoint(end, 2 * reach, axis.angleRad + Math.PI / 2),
+      createPolarPoint(end, Math.hypot(width, height), axis.angleRad + Math.PI / 2),
     );
     return {
       axisContours: [{ ...createPolygon(ends), closed: false }],

@@ -1,5 +1,7 @@
-import { snapPoint, type Snap } from '../../../core/geometry/editing/snap';
+import { isWithinBounds } from '../../../core/geometry/bounds';
 import type { Contour } from '../../../core/geometry/contour';
+import type { ContourCache } from '../../../core/geometry/ContourCache';
+import { snapPoint, type Snap } from '../../../core/geometry/editing/snap';
 import {
   getSimilarityScale,
   invertMatrix,
@@ -27,10 +29,16 @@ export function appendTap(
 export function snapTaps(
   taps: readonly CanvasTap[],
   contours: readonly Contour[],
+  { getBounds }: ContourCache,
   traceToDrawing: Matrix3,
   options?: Parameters<typeof snapPoint>[3],
 ): Snap[] {
   return taps
     .map((tap) => transformTap(tap, traceToDrawing))
-    .map(({ point, snapDistance }) => snapPoint(contours, point, snapDistance, options));
+    .map(({ point, snapDistance }) => {
+      const nearbyContours = contours.filter((contour) =>
+        isWithinBounds(point, getBounds(contour), snapDistance),
+      );
+      return snapPoint(nearbyContours, point, snapDistance, options);
+    });
 }

@@ -45,7 +45,8 @@ export interface CadTools {
 /** The state of the CAD tools, of which at most one is open. */
 export function useCadTools(editor: OutlineEditorModel): CadTools {
   const { haptics } = usePlatform();
-  const { vectorDocument, paths, drawing, selection, setSelection, editGeometry } = editor;
+  const { vectorDocument, paths, drawing, contourCache, selection, setSelection, editGeometry } =
+    editor;
   const [chosenTool, setTool] = useState<CadTool | null>(null);
   const traceToDrawing = vectorDocument?.traceToDrawing ?? IDENTITY_MATRIX;
   const holePath = useMemo(
@@ -61,8 +62,8 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
   const snaps = useMemo(() => {
     const taps = tool && 'taps' in tool ? tool.taps : [];
     const hasMidpoints = tool?.kind === 'mirror' && tool.axisSource === 'through';
-    return snapTaps(taps, drawing.contours, traceToDrawing, { hasMidpoints });
-  }, [tool, drawing, traceToDrawing]);
+    return snapTaps(taps, drawing.contours, contourCache, traceToDrawing, { hasMidpoints });
+  }, [tool, drawing, contourCache, traceToDrawing]);
   const mirror = useMirrorPreview(drawing.contours, tool?.kind === 'mirror' ? tool : null, snaps);
 
   function openTool(nextTool: CadTool | null): void {

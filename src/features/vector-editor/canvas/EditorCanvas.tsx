@@ -4,6 +4,7 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { isWithinBounds } from '../../../core/geometry/bounds';
 import { findContourIndexAt } from '../../../core/geometry/editing/hitTest';
 import type { Point } from '../../../core/geometry/point';
 import { useFormat } from '../../../i18n/useFormat';
@@ -103,9 +104,14 @@ export function EditorCanvas({
   /** A hole opens its tool, except where a tap has another use: to switch it off, or to see its cut. */
   function selectContourAt(point: Point, scale: number): void {
     const isChoosingContours = tab === 'contours' && !tool;
-    const candidates = paths.filter(({ enabled }) => enabled || isChoosingContours);
+    const hitDistance = EDGE_HIT_DISTANCE_PT / scale;
+    const candidates = paths
+      .filter(({ enabled }) => enabled || isChoosingContours)
+      .filter(({ contour }) =>
+        isWithinBounds(point, editor.contourCache.getBounds(contour), hitDistance),
+      );
     const contours = candidates.map(({ contour }) => contour);
-    const index = findContourIndexAt(contours, point, EDGE_HIT_DISTANCE_PT / scale);
+    const index = findContourIndexAt(contours, point, hitDistance);
     const pathId = index === null ? undefined : candidates[index].id;
     const tappedHole = isChoosingContours || tab === 'kerf' ? null : findHolePath(editor, pathId);
     if (tappedHole) {

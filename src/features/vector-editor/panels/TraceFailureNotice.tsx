@@ -2,16 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 
-import { hasEngineErrorCode, type EngineErrorCode } from '../../../engine/protocol/EngineError';
+import { hasEngineErrorCode, isPhotoError } from '../../../engine/protocol/EngineError';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
-
-const PHOTO_ERROR_CODES: readonly EngineErrorCode[] = [
-  'fileUnreadable',
-  'imageEmpty',
-  'imageUnsupported',
-  'imageTruncated',
-  'imageCorrupt',
-];
 
 interface TraceFailureNoticeProps {
   readonly error: unknown;
@@ -27,7 +19,7 @@ export function TraceFailureNotice({
   const { t } = useLingui();
   const retryAction = { label: t`Try again`, onPress: onRetry };
 
-  if (PHOTO_ERROR_CODES.some((code) => hasEngineErrorCode(error, code))) {
+  if (isPhotoError(error)) {
     return (
       <InlineNotice
         tone="error"

@@ -23,7 +23,7 @@ interface HolePanelProps extends ToolPanelProps<HoleTool> {
 export function HolePanel(props: HolePanelProps): ReactNode {
   const { editor, vectorDocument, cadTools, lengthEntries, tool, holePath } = props;
   const { t } = useLingui();
-  const { formatLength } = useFormat();
+  const { formatLength, formatLatinText } = useFormat();
   const { unit, editGeometry } = editor;
   const { pathId, hole } = holePath;
   const isTyped = vectorDocument.typedPathIds.includes(pathId);
@@ -64,7 +64,8 @@ export function HolePanel(props: HolePanelProps): ReactNode {
           accessibilityLabel={t`Clearance for a screw`}
           choices={clearanceSizes
             .filter(({ diameterMm }) => !isSlot(hole) || diameterMm < hole.length)
-            .map(({ screwName, diameterMm }) => {
+            .map(({ diameterMm, ...size }) => {
+              const screwName = formatLatinText(size.screwName);
               const diameter = formatLength(diameterMm, unit, 'fine');
               return { label: t`${screwName} screw · ${diameter}`, sizeMm: diameterMm };
             })}

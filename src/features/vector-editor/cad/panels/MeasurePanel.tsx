@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
+import { useFormat } from '../../../../i18n/useFormat';
 import { NumericFieldRow } from '../../../../ui/components/NumericFieldRow';
+import { useAnnouncement } from '../../../../ui/components/useAnnouncement';
 import { LengthField } from '../../panels/LengthField';
 import type { PanelProps } from '../../panels/panelProps';
 import { canRescale, createOverallLength, type ScalingLength } from '../measurement';
@@ -10,6 +12,7 @@ import { ToolHeading } from './ToolHeading';
 
 export function MeasurePanel({ editor, cadTools, lengthEntries }: PanelProps): ReactNode {
   const { t } = useLingui();
+  const { formatLength } = useFormat();
   const { unit, drawing } = editor;
   const { snaps, measurement } = cadTools;
   const steps = [
@@ -17,6 +20,9 @@ export function MeasurePanel({ editor, cadTools, lengthEntries }: PanelProps): R
     t`Tap the other end.`,
     t`Tap the distance to type your own reading.`,
   ];
+  useAnnouncement(
+    measurement && `${t`Distance`} ${formatLength(measurement.length, unit, 'fine')}`,
+  );
 
   function renderScalingField(
     id: ScalingDimensionId,
