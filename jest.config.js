@@ -49,6 +49,7 @@ function createProject(preset, testMatch) {
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '@shopify/react-native-skia/jestSetup.js',
+      '<rootDir>/test/support/jest/unmountAfterEach.ts',
       '<rootDir>/test/support/jest/setUpEnvironment.ts',
     ],
   };

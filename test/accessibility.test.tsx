@@ -10,20 +10,12 @@ import {
   typeValue,
 } from './support/controlActions';
 import { findControlViolations } from './support/controlAudit';
+import { createTestPlatform } from './support/createTestPlatform';
 import { openMeshCapture, openStlProject } from './support/meshEditorActions';
 import { createCubeTriangles, formatAsciiStl } from './support/meshFixtures';
 import { findModelSize, openParametricProject } from './support/parametricEditorActions';
 import { renderApp } from './support/renderApp';
-import { createTestServices } from './support/renderWithProviders';
-import { storeVectorProject } from './support/storedVectorProject';
-import { findOutlineSize, openPlateProject } from './support/vectorEditorActions';
-
-async function openVectorEditor(): Promise<void> {
-  const services = await createTestServices();
-  await storeVectorProject(services.storage);
-  await openPlateProject(services);
-  await findOutlineSize();
-}
+import { openVectorEditor } from './support/vectorEditorActions';
 
 function findViolationsInEveryTab(): string[] {
   const tabNames = screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel);
@@ -43,6 +35,18 @@ describe('every control has a role, a label, its state and a 44 pt target', () =
 
     expect(findControlViolations()).toEqual([]);
   });
+
+  test.each(['Model files', 'Back up and restore', 'Open-source licences'])(
+    'in %s',
+    async (name) => {
+      await renderApp();
+      await pressEnabledButton('Settings');
+      await pressEnabledButton(name);
+      await screen.findByRole('heading', { name });
+
+      expect(findControlViolations()).toEqual([]);
+    },
+  );
 
   test('in Capture', async () => {
     await openMeshCapture();
@@ -92,6 +96,17 @@ describe('every control has a role, a label, its state and a 44 pt target', () =
 
     expect(findViolationsInEveryTab()).toEqual([]);
   });
+});
+
+test('a failed start is announced', async () => {
+  const platform = await createTestPlatform();
+  platform.database.isUnreadable = true;
+
+  await renderApp({ platform });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Couldn’t open your projects',
+  );
 });
 
 test('an invalid value is announced', async () => {

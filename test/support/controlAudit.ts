@@ -66,19 +66,36 @@ function listViolations(control: ReactTestInstance): string[] {
     .map((violation) => `${role} "${accessibilityLabel}" ${violation}`);
 }
 
-/**
- * Describes each mounted pressable that lacks a role, a label, its state or a 44 pt target.
- * Pressables with `accessible={false}`, such as a scrim, duplicate another control and are skipped.
- */
-export function findControlViolations(): string[] {
-  const controls = screen.UNSAFE_root.findAll(
+function listControls(root: ReactTestInstance): ReactTestInstance[] {
+  const controls = root.findAll(
     (element) =>
       isHostElement(element) &&
       element.props.onClick !== undefined &&
       element.props.accessible !== false,
   );
   if (controls.length === 0) {
-    throw new Error('The rendered tree contains no pressable');
+    throw new Error('root contains no pressable');
   }
-  return controls.flatMap(listViolations);
+  return controls;
+}
+
+/** Unlike Testing Library's check, this ignores `accessibilityViewIsModal`, as Android does. */
+function hasHiddenAncestor({ parent }: ReactTestInstance): boolean {
+  return parent !== null && (parent.props['aria-hidden'] === true || hasHiddenAncestor(parent));
+}
+
+/**
+ * Describes each mounted pressable that lacks a role, a label, its state or a 44 pt target.
+ * Pressables with `accessible={false}`, such as a scrim, duplicate another control and are skipped.
+ */
+export function findControlViolations(): string[] {
+  return listControls(screen.UNSAFE_root).flatMap(listViolations);
+}
+
+/** Returns the label of each pressable outside `overlay` that a screen reader can still reach. */
+export function listExposedControlLabels(overlay: ReactTestInstance): string[] {
+  const overlayControls = listControls(overlay);
+  return listControls(screen.UNSAFE_root)
+    .filter((control) => !overlayControls.includes(control) && !hasHiddenAncestor(control))
+    .map(({ props }) => props.accessibilityLabel);
 }

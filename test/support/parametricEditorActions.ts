@@ -23,7 +23,7 @@ export async function storeParametricProject(storage: Storage, model: Parametric
 /** Waits for the viewer to show a model. With `sizePattern`, waits for a model of that size. */
 export async function findModelSize(sizePattern = '.*'): Promise<string> {
   const viewer = await screen.findByLabelText(new RegExp(`^3D model, ${sizePattern}`));
-  return viewer.props.accessibilityLabel.replace('3D model, ', '');
+  return viewer.props.accessibilityLabel.replace('3D model, ', '').replaceAll('\u00a0', ' ');
 }
 
 /** Launches the app with one stored project of `model`, opens it and waits for its model. */

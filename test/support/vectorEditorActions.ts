@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Point } from '../../src/core/geometry/point';
+import type { VectorDocument } from '../../src/core/vector/vectorDocument';
 import { dragThroughScreenPoints, tapScreenPoint } from './canvasGestures';
 import { pressButton, pressEnabledButton, selectTab } from './controlActions';
 import { renderApp } from './renderApp';
-import type { TestServices } from './renderWithProviders';
+import { createTestServices, type TestServices } from './renderWithProviders';
+import { storeVectorProject } from './storedVectorProject';
 
 export function openCadTool(name: string): void {
   selectTab('Contours');
@@ -23,6 +25,15 @@ export async function findOutlineSize(): Promise<{ width: number; height: number
 export async function openPlateProject({ platform }: TestServices): Promise<void> {
   await renderApp({ platform });
   await pressEnabledButton(/^Plate/);
+}
+
+/** Stores a project named Plate, opens it and waits for its outline. */
+export async function openVectorEditor(vectorDocument?: VectorDocument): Promise<TestServices> {
+  const services = await createTestServices();
+  await storeVectorProject(services.storage, { vectorDocument });
+  await openPlateProject(services);
+  await findOutlineSize();
+  return services;
 }
 
 /** Without a layout, the screen point of a drawing point only has its y negated. */

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 
-import { duration, useFadeTiming, useTiming } from './motion';
+import { duration, useFadeTiming, useHeightTransition, useTiming } from './motion';
 
 // Reanimated reads the system setting once, when it loads.
 jest.mock('react-native-reanimated', () => ({
@@ -14,6 +14,12 @@ describe('with reduced motion', () => {
     const { result } = renderHook(() => useFadeTiming(duration.panel));
 
     expect(result.current).toMatchObject({ duration: 120, reduceMotion: ReduceMotion.Never });
+  });
+
+  test('a change of height has no transition', () => {
+    const { result } = renderHook(useHeightTransition);
+
+    expect(result.current).toBeNull();
   });
 
   test('a movement leaves Reanimated to skip it', () => {
