@@ -1,5 +1,6 @@
 import { transformPoint } from '../../../core/geometry/matrix3';
 import {
+  addVectors,
   computeCrossProduct,
   computeDistance,
   computeDotProduct,
@@ -8,8 +9,9 @@ import {
   subtractVectors,
   type Point,
 } from '../../../core/geometry/point';
-import { computeMedian } from '../../../core/statistics';
+import { computeMean, computeMedian } from '../../../core/statistics';
 import { createPolyline, getPoints } from '../../contours/Polyline';
+import { measureEdgeSupport } from './dents/measureEdgeSupport';
 import { computeContrast, NOISE_CONTRAST, sampleColors } from './edgeProfile';
 import { isPainted, MIN_RESOLVED_WALL_PX, type PartView } from './wallGeometry';
 
@@ -30,6 +32,12 @@ const MIN_CONTRAST_RATIO = 0.3;
 /** The chord of a narrow-necked speck has no direction until it is extended by this many points. */
 const NECK_EXTENSION = 2;
 const PROBE_FRACTIONS = [0.3, 0.4, 0.5, 0.6, 0.7];
+/** Busy print has contrast everywhere, so one of these parallels of a bridge must also follow an edge. */
+const EDGE_OFFSETS_PX = [0, -1.5, 1.5];
+const EDGE_SPACING_PX = 2.5;
+const MIN_EDGE_SUPPORT = 0.5;
+/** The corners of the detour disturb the edge along this fraction of the bridge at each end. */
+const END_FRACTION = 0.2;
 
 function computeDirection(start: Point, end: Point): Point {
   return scaleVector(subtractVectors(end, start), 1 / (computeDistance(start, end) || 1));
@@ -52,6 +60,20 @@ function measureContrast({ image, topToBottom }: PartView, point: Point, directi
     }
   }
   return Math.max(...contrasts);
+}
+
+function hasContinuousEdge(view: PartView, start: Point, end: Point): boolean {
+  const direction = computeDirection(start, end);
+  const first = interpolatePoints(start, end, END_FRACTION);
+  const last = interpolatePoints(end, start, END_FRACTION);
+  const stepCount = Math.ceil(computeDistance(first, last) / EDGE_SPACING_PX);
+  return EDGE_OFFSETS_PX.some((offsetPx) => {
+    const shift = scaleVector({ x: direction.y, y: -direction.x }, offsetPx);
+    const points = Array.from({ length: stepCount + 1 }, (_, step) =>
+      addVectors(interpolatePoints(first, last, step / stepCount), shift),
+    );
+    return computeMean(measureEdgeSupport(view, points)) >= MIN_EDGE_SUPPORT;
+  });
 }
 
 /** Returns whether the photo shows the boundary going straight on from point `start` to point `end`. */
@@ -99,7 +121,10 @@ function canBridge(
     (measureContrast(view, getPoint(start - 1), incoming) +
       measureContrast(view, getPoint(end + 1), outgoing)) /
     2;
-  return contrast > Math.max(NOISE_CONTRAST, MIN_CONTRAST_RATIO * neighborContrast);
+  return (
+    contrast > Math.max(NOISE_CONTRAST, MIN_CONTRAST_RATIO * neighborContrast) &&
+    hasContinuousEdge(view, startPoint, endPoint)
+  );
 }
 
 /**

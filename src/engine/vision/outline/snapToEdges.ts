@@ -92,10 +92,12 @@ function findEdgeOffsets(profiles: Profiles, walls: ShadedWalls, radiusPx: numbe
       ? MINOR_EDGE_WEIGHT + (1 - MINOR_EDGE_WEIGHT) * walls.bottomShares[index]
       : 0;
     const topWeight = Math.min(1, 1 + MINOR_EDGE_WEIGHT - bottomWeight);
+    const profile = topColors.subarray(index * sampleCount * 3);
+    const faceColor = faceColors?.subarray(index * 3);
     for (let state = 0; state < stateCount; state++) {
       const offset = getOffset(index, state);
-      const faceMismatch = faceColors
-        ? scoreFaceMismatch(topColors, offset, BLUR_REACH_PX, faceColors, index * 3)
+      const faceMismatch = faceColor
+        ? scoreFaceMismatch(profile, getOffset(0, state), BLUR_REACH_PX, faceColor)
         : 0;
       scores[index * stateCount + state] =
         topWeight * scoreContrast(computeContrast(topColors, offset)) +
