@@ -1,9 +1,8 @@
 import type { CsgBody } from '../../core/geometry/csg';
-import { getBoundsSize3, type Bounds3 } from '../../core/geometry/vector3';
-import type { EncodedDisplayMesh } from '../../core/rendering/displayMesh';
+import { getBoundsSize3 } from '../../core/geometry/vector3';
 import { encodeDisplayMesh } from '../meshes/encodeDisplayMesh';
 import type { ImportedMesh } from '../meshes/import/ImportedMeshCache';
-import { measureMesh } from '../meshes/measureMesh';
+import { computeMeshBounds, measureMesh } from '../meshes/measureMesh';
 import { measurePrintGeometry } from '../meshes/measurePrintGeometry';
 import type { ConnectedMesh } from '../meshes/topology';
 import { countTriangles } from '../meshes/TriangleMesh';
@@ -16,8 +15,8 @@ const MAX_DRAFT_JSON_LENGTH = 99_000;
 
 /** An extruded point costs up to 104 characters, so this many fill a draft with a bore to spare. */
 const DRAFT_PROFILE_POINT_COUNT = 850;
-/** An extruded point makes four triangles. */
-const DISPLAY_PROFILE_POINT_COUNT = 12_000;
+/** An extruded point makes four triangles, and each hole adds a few. */
+const TRIANGLES_PER_PROFILE_POINT = 4.2;
 /** Below this a profile loses its shape, so the size limit gives way instead. */
 const MIN_PROFILE_POINT_COUNT = 32;
 
@@ -48,32 +47,30 @@ export async function buildDraftPreview(
     : preview;
 }
 
-/** Returns `exportMesh` for display, or a coarser mesh of `bodies` when it has too many triangles. */
-async function buildDisplayMesh(
+/** Returns `exportMesh`, or a coarser mesh of `bodies` when it has too many triangles. */
+export async function limitTriangleCount(
   bodies: readonly CsgBody[],
   exportMesh: ConnectedMesh,
-  bounds: Bounds3,
-): Promise<EncodedDisplayMesh> {
+  maxTriangleCount: number,
+): Promise<ConnectedMesh> {
   let mesh = exportMesh;
-  let pointCount = DISPLAY_PROFILE_POINT_COUNT;
-  while (
-    countTriangles(mesh) > MAX_DISPLAY_TRIANGLE_COUNT &&
-    pointCount > MIN_PROFILE_POINT_COUNT
-  ) {
+  let pointCount = maxTriangleCount / TRIANGLES_PER_PROFILE_POINT;
+  while (countTriangles(mesh) > maxTriangleCount && pointCount > MIN_PROFILE_POINT_COUNT) {
     mesh = await evaluateSolid(bodies, {
-      tolerance: Math.hypot(...getBoundsSize3(bounds)) * COARSE_RELATIVE_TOLERANCE,
+      tolerance:
+        Math.hypot(...getBoundsSize3(computeMeshBounds(exportMesh))) * COARSE_RELATIVE_TOLERANCE,
       minCircleSegmentCount: COARSE_CIRCLE_SEGMENT_COUNT,
       maxProfilePointCount: pointCount,
     });
     pointCount /= 2;
   }
-  return encodeDisplayMesh(mesh);
+  return mesh;
 }
 
 export async function buildFullPreview(bodies: readonly CsgBody[]): Promise<SolidPreview> {
   const mesh = await evaluateSolid(bodies, EXPORT_TESSELLATION);
-  const description = describeMesh(mesh);
-  return { mesh: await buildDisplayMesh(bodies, mesh, description.metrics.bounds), ...description };
+  const displayMesh = await limitTriangleCount(bodies, mesh, MAX_DISPLAY_TRIANGLE_COUNT);
+  return { mesh: encodeDisplayMesh(displayMesh), ...describeMesh(mesh) };
 }
 
 export async function buildImportedPreview({
