@@ -19,6 +19,8 @@ const MIN_FLOOR_SHARE = 0.3;
 const MAX_DARK_LIGHTNESS = -0.3;
 /** A core that grey pieces extend by more than this factor belongs to an assembled object. */
 const MAX_PLAIN_GROWTH = 1.1;
+/** A core below this share of the body is some dark piece of wall, and not a material of the part. */
+const MAX_STRAY_CORE_SHARE = 0.03;
 
 function scoreForeignColors({ background }: Regions): Float32Array {
   return background.logDensities.map((logDensity, index) => {
@@ -129,6 +131,36 @@ function countCells({ cellCounts }: Regions, selection: Uint8Array): number {
   return cellCounts.reduce((sum, count, region) => sum + count * selection[region], 0);
 }
 
+/**
+ * Returns the regions with the part's colours, and the body that they extend to. A part that is all
+ * grey has no such regions, so the largest region of its body then teaches the colours.
+ */
+function findBody(
+  regions: Regions,
+  hull: Uint8Array,
+  foreignScores: Float32Array,
+): { core: Uint8Array; model: PartModel | null; body: Uint8Array } {
+  const { core, model } = findCore(regions, addFaceScores(regions, hull, foreignScores));
+  const body = extendCore(regions, core, hull, model);
+  const bodyCounts = regions.cellCounts.map((count, region) => count * body[region]);
+  const faceCount = bodyCounts.reduce((max, count) => Math.max(max, count), 0);
+  const bodyCount = countCells(regions, body);
+  if (
+    countCells(regions, core) >= MAX_STRAY_CORE_SHARE * bodyCount ||
+    faceCount < MIN_FACE_SHARE * bodyCount
+  ) {
+    return { core, model, body };
+  }
+  const face = bodyCounts.indexOf(faceCount);
+  const grey = findCore(
+    regions,
+    foreignScores.map((score, index) => (regions.labels[index] === face ? 1 : score)),
+  );
+  return grey.core[face]
+    ? { ...grey, body: extendCore(regions, grey.core, hull, grey.model) }
+    : { core, model, body };
+}
+
 function removeStains(regions: Regions, selection: Uint8Array): Uint8Array {
   const grouping = groupRegions(regions, selection);
   const [mainPart] = grouping.groups
@@ -141,8 +173,7 @@ function removeStains(regions: Regions, selection: Uint8Array): Uint8Array {
 export function classifyRegions(regions: Regions): Uint8Array {
   const foreignScores = scoreForeignColors(regions);
   const hull = findHull(regions, foreignScores);
-  const { core, model } = findCore(regions, addFaceScores(regions, hull, foreignScores));
-  const body = extendCore(regions, core, hull, model);
+  const { core, model, body } = findBody(regions, hull, foreignScores);
   const hasOtherMaterial = countCells(regions, body) > MAX_PLAIN_GROWTH * countCells(regions, core);
   if (!model?.isPlain || hasOtherMaterial) {
     return removeStains(regions, fillHighlights(regions, body, null));
