@@ -15,10 +15,12 @@ export interface Scenario {
   /** `sharing`: the outcome of Save to files and Share. */
   readonly sharing: 'completed' | 'cancelled' | 'failing';
   /** `store`: the store account, or a fault of a free account's store. */
-  readonly store: 'free' | 'pro' | 'failing' | 'slow';
+  readonly store: 'free' | 'pro' | 'pro-undated' | 'failing' | 'slow';
   readonly purchase: 'purchased' | 'pending' | 'cancelled' | 'refused';
   /** `allowance`: how much of today's free allowance is left at launch. */
   readonly allowance: 'available' | 'last' | 'used';
+  /** `consent`: what the ad network says about consent. `failing` cannot load its form. */
+  readonly consent: 'granted' | 'not-required' | 'failing';
   readonly network: 'online' | 'offline';
   /** `download`: how a model file arrives. */
   readonly download: 'intact' | 'slow' | 'damaged';
@@ -57,9 +59,10 @@ export function parseScenario(query: string): Scenario {
     settings: parseChoice('settings', ['working', 'crashing']),
     engine: parseChoice('engine', ['available', 'unavailable', 'no-webassembly', 'slow']),
     sharing: parseChoice('sharing', ['completed', 'cancelled', 'failing']),
-    store: parseChoice('store', ['free', 'pro', 'failing', 'slow']),
+    store: parseChoice('store', ['free', 'pro', 'pro-undated', 'failing', 'slow']),
     purchase: parseChoice('purchase', ['purchased', 'pending', 'cancelled', 'refused']),
     allowance: parseChoice('allowance', ['available', 'last', 'used']),
+    consent: parseChoice('consent', ['granted', 'not-required', 'failing']),
     network: parseChoice('network', ['online', 'offline']),
     download: parseChoice('download', ['intact', 'slow', 'damaged']),
     locale: parameters.get('locale'),

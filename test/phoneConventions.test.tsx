@@ -140,12 +140,12 @@ if (Platform.OS === 'android') {
 
     test('closes an entry before the tool that opened it', async () => {
       await openVectorEditor();
-      openCadTool('Size');
-      pressButton('Type the width');
+      openCadTool('Flip and rotate');
+      pressButton('Any angle');
 
       await pressAndroidBack();
 
-      expect(screen.getByRole('button', { name: 'Type the width' })).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Any angle' })).toBeOnTheScreen();
     });
 
     test('closes the editor when nothing is open in it', async () => {

@@ -1,10 +1,8 @@
 import packageManifest from '../../package.json';
 import type { Platform } from '../../src/platform/Platform';
 import { applyDatabaseScenario } from '../applyDatabaseScenario';
-import { FakeAdService } from '../FakeAdService';
 import { FakeNetwork } from '../FakeNetwork';
 import type { Scenario } from '../scenario';
-import { browserAdDialogs } from './browserAdDialogs';
 import { convertPhotoOnCanvas, browserPhotoLibrary } from './browserPhotos';
 import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createDownloadSharing } from './createDownloadSharing';
@@ -12,6 +10,7 @@ import { createEngineAssetFetcher } from './createEngineAssetFetcher';
 import { createIframeEngineHost } from './createIframeEngineHost';
 import { createProxyDownloader } from './createProxyDownloader';
 import { createSampleCamera } from './createSampleCamera';
+import { createScenarioAds } from './createScenarioAds';
 import { createScenarioStore } from './createScenarioStore';
 import { createSimulatedTiltSensor } from './createSimulatedTiltSensor';
 import { exposeStorageFaults } from './exposeFaultControls';
@@ -63,7 +62,7 @@ export async function createBrowserPlatform(scenario: Scenario): Promise<Platfor
     tiltSensor: createSimulatedTiltSensor(scenario.tilt),
     sharing: createDownloadSharing(scenario.sharing, files),
     subscriptions: createScenarioStore(scenario),
-    ads: new FakeAdService(browserAdDialogs),
+    ads: createScenarioAds(scenario.consent),
     network: new FakeNetwork(scenario.network === 'online'),
     system: {
       openUrl: async (url) => void window.open(url, '_blank', 'noopener'),

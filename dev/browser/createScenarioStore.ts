@@ -11,6 +11,9 @@ export function createScenarioStore({
 }: Scenario): FakeSubscriptionService {
   const service =
     store === 'pro' ? new FakeSubscriptionService() : FakeSubscriptionService.createFreeAccount();
+  if (store === 'pro-undated') {
+    service.entitlement = { isPro: true, plan: null, expiresAt: null };
+  }
   service.isFailing = store === 'failing' || network === 'offline';
   service.delayMs = store === 'slow' ? SLOW_DELAY_MS : 0;
   service.purchaseOutcome = purchase;

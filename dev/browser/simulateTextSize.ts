@@ -17,6 +17,8 @@ const LIMITED_CONTAINER_SELECTOR = [
   '[data-testid="top-bar"]',
   '[data-testid="canvas-toolbar"]',
   '[data-testid="print-estimates"]',
+  '[data-testid="capture-hint"]',
+  '[data-testid="badge"]',
   // A sheet's artwork.
   '[role="dialog"] [aria-hidden="true"]',
   // The canvases and sliders, which are the views that never mirror.

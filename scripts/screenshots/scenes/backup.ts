@@ -39,6 +39,11 @@ async function openBackupScreen(page: Page): Promise<void> {
   await pressButton(page, 'Back up and restore');
 }
 
+async function waitForToastToEnd(page: Page): Promise<void> {
+  await page.getByTestId('toast').waitFor();
+  await page.getByTestId('toast').waitFor({ state: 'detached' });
+}
+
 /** Returns the path of the downloaded file. */
 async function downloadBackup(page: Page): Promise<string> {
   const [download] = await Promise.all([
@@ -68,7 +73,7 @@ async function showSaving({ page, saveScreenshot }: SceneContext): Promise<void>
   await pressButton(page, 'Increase Width');
   await pressButton(page, 'Back');
   await chooseMenuItem(page, 'L-bracket', 'Duplicate');
-  await waitForText(page, /^Created /);
+  await waitForToastToEnd(page);
   await openBackupScreen(page);
   await setEngineFault(page, 'encodeArchiveDirectory', 'stalled');
   await pressButton(page, 'Save backup');
@@ -80,6 +85,7 @@ async function showSaving({ page, saveScreenshot }: SceneContext): Promise<void>
   await runSql(page, "UPDATE projects SET type = 'unknown' WHERE name LIKE '% copy'");
   await downloadBackup(page);
   await saveScreenshot('damaged-project');
+  await waitForToastToEnd(page);
   await setDiskFull(page, true);
   await pressButton(page, 'Save backup');
   await waitForText(page, 'Not enough storage');

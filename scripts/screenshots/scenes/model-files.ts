@@ -31,6 +31,7 @@ async function showDownload({ page, saveScreenshot }: SceneContext): Promise<voi
   await waitForText(page, 'Downloading, 1.2');
   await saveScreenshot('downloading');
   await pressButton(page, 'Pause');
+  await waitForText(page, 'Paused at');
   await saveScreenshot('paused');
   await pressButton(page, 'Resume');
   await waitForText(page, 'Ready');

@@ -74,6 +74,35 @@ export const scenes: Scene[] = [
   { name: 'restore', scenario: { store: 'slow' }, run: runRestore },
   { name: 'consent', run: runConsent },
   {
+    name: 'consent-not-required',
+    scenario: { consent: 'not-required' },
+    async run({ page, saveScreenshot }) {
+      await pressButton(page, 'Settings');
+      await waitForText(page, 'Not required');
+      await saveScreenshot('settings');
+    },
+  },
+  {
+    name: 'consent-failing',
+    scenario: { consent: 'failing' },
+    async run({ page, saveScreenshot }) {
+      await pressButton(page, 'Settings');
+      await pressButton(page, 'Ad consent');
+      await waitForText(page, 'Couldn’t load the consent form');
+      await saveScreenshot('settings');
+    },
+  },
+  {
+    name: 'pro-undated',
+    scenario: { store: 'pro-undated' },
+    async run({ page, saveScreenshot }) {
+      await pressButton(page, 'Settings');
+      await pressButton(page, 'Restore purchases');
+      await waitForText(page, 'Your Pro subscription is restored');
+      await saveScreenshot('restored');
+    },
+  },
+  {
     name: 'loading',
     scenario: { store: 'slow' },
     async run({ page, saveScreenshot }) {

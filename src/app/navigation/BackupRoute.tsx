@@ -8,7 +8,7 @@ export function BackupRoute({ navigation }: RouteProps<'Backup'>): ReactElement 
   const { data: projects = [] } = useProjectList(true);
   return (
     <BackupScreen
-      projectIds={projects.map(({ id }) => id)}
+      projects={projects}
       onShowProjects={() => navigation.popTo('Home')}
       onBack={() => navigation.goBack()}
     />

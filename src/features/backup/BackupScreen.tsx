@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatLocalDate } from '../../storage/ExportLogRepository';
+import type { DamagedProject, Project } from '../../storage/ProjectRepository';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { Screen } from '../../ui/components/Screen';
 import { ScrollColumn } from '../../ui/components/ScrollColumn';
@@ -14,19 +15,20 @@ import { BackupPanel } from './BackupPanel';
 import { RestorePanel } from './RestorePanel';
 
 interface BackupScreenProps {
-  readonly projectIds: readonly string[];
+  readonly projects: readonly (Project | DamagedProject)[];
   readonly onShowProjects: () => void;
   readonly onBack: () => void;
 }
 
 /** Backs up all projects, and restores any backup. */
-export function BackupScreen({ projectIds, onShowProjects, onBack }: BackupScreenProps): ReactNode {
+export function BackupScreen({ projects, onShowProjects, onBack }: BackupScreenProps): ReactNode {
   const { t } = useLingui();
-  const projectCount = projectIds.length;
+  const projectIds = projects.map(({ id }) => id);
+  const projectCount = projects.length;
   const date = formatLocalDate(new Date());
   const contentText = t`${plural(projectCount, {
     one: 'Saves your # project as a ZIP file. It doesn’t count as an export.',
-    other: 'Saves all # projects as one ZIP file. It doesn’t count as an export.',
+    other: 'Saves your # projects as one ZIP file. It doesn’t count as an export.',
   })}`;
 
   return (
@@ -39,7 +41,7 @@ export function BackupScreen({ projectIds, onShowProjects, onBack }: BackupScree
         >
           <BackupPanel
             request={{ projectIds, title: t`Photo CAD backup ${date}` }}
-            hasPhotos={projectCount > 0}
+            hasPhotos={projects.some(({ type }) => type !== 'parametric')}
           />
         </TaskCard>
         <TaskCard

@@ -4,9 +4,11 @@ import { pressEnabledButton } from '../../../test/support/controlActions';
 import { createPickedFile } from '../../../test/support/createPickedFile';
 import type { TestPlatform } from '../../../test/support/createTestPlatform';
 import { openProjectMenu } from '../../../test/support/openProjectMenu';
+import { storeParametricProject } from '../../../test/support/parametricEditorActions';
 import { renderApp } from '../../../test/support/renderApp';
 import { createTestServices } from '../../../test/support/renderWithProviders';
 import { storeVectorProject } from '../../../test/support/storedVectorProject';
+import { createModel } from '../../core/presets/parametricModel';
 
 /** Launches the app with two projects. `savedFiles` receives each backup. */
 async function launchWithProjects() {
@@ -44,6 +46,17 @@ async function restoreOnNewPhone(content: string | Buffer): Promise<TestPlatform
   return platform;
 }
 
+test('the screen mentions no photos when all projects are parametric', async () => {
+  const { platform, storage } = await createTestServices();
+  await storeParametricProject(storage, createModel('flange'));
+  await renderApp({ platform });
+
+  await openBackupScreen();
+  await screen.findByText(/^Saves your 1 project/);
+
+  expect(screen.queryByText('The backup contains your photos')).toBeNull();
+});
+
 test('the screen says that a backup contains the photos', async () => {
   await launchWithProjects();
 
@@ -62,7 +75,7 @@ test('a backup of all projects brings them to Home on another phone', async () =
   await restoreOnNewPhone(savedFiles[0].bytes);
 
   await screen.findByText('Restored 2 projects');
-  await screen.findByText(/^Saves all 2 projects/);
+  await screen.findByText(/^Saves your 2 projects/);
   await pressEnabledButton('Show');
   expect(await screen.findByRole('button', { name: 'Plate' })).toBeOnTheScreen();
 });

@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import Download from 'lucide-react-native/icons/download';
 import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Button } from '../../ui/components/Button';
 import { IconButton } from '../../ui/components/IconButton';
 import { ProgressBar } from '../../ui/components/ProgressBar';
 import { Text } from '../../ui/components/Text';
@@ -85,7 +84,7 @@ function ModelFileAction({ file: { manager, status } }: { readonly file: ModelFi
         <View style={styles.actions}>
           <IconButton
             variant="muted"
-            icon={Play}
+            icon={Download}
             accessibilityLabel={t`Resume`}
             onPress={startDownload}
           />
@@ -93,7 +92,14 @@ function ModelFileAction({ file: { manager, status } }: { readonly file: ModelFi
         </View>
       );
     case 'failed':
-      return <Button variant="secondary" isCompact label={t`Try again`} onPress={startDownload} />;
+      return (
+        <IconButton
+          variant="muted"
+          icon={RotateCw}
+          accessibilityLabel={t`Try again`}
+          onPress={startDownload}
+        />
+      );
     case 'ready':
       return deleteButton;
   }

@@ -8,7 +8,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { BYTES_PER_MEGABYTE } from '../../core/units';
 import { useFormat } from '../../i18n/useFormat';
-import { Icon, type IconComponent } from '../../ui/components/Icon';
+import type { IconComponent } from '../../ui/components/Icon';
+import { LeadingIcon } from '../../ui/components/LeadingIcon';
 import { Text } from '../../ui/components/Text';
 import { useAnnouncement } from '../../ui/components/useAnnouncement';
 import { spacing } from '../../ui/theme';
@@ -52,7 +53,7 @@ export function ModelFileStatusLine({ file }: { readonly file: ModelFile }): Rea
 
   return (
     <View style={styles.line}>
-      {icon && <Icon icon={icon} color={color} size={16} />}
+      {icon && <LeadingIcon textVariant="dimension" icon={icon} color={color} size={16} />}
       <Text variant="dimension" color={color} style={styles.text}>
         {text}
       </Text>
@@ -61,6 +62,6 @@ export function ModelFileStatusLine({ file }: { readonly file: ModelFile }): Rea
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
+  line: { flexDirection: 'row', gap: spacing.xs, paddingTop: spacing.xs },
   text: { flexShrink: 1 },
 });

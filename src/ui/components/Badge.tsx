@@ -18,6 +18,7 @@ export function Badge({ label, tone, icon, size = 'small' }: BadgeProps): ReactN
 
   return (
     <View
+      testID="badge"
       style={[styles.badge, isLarge && styles.large, { backgroundColor: colors[`${tone}Subtle`] }]}
     >
       {icon && <Icon icon={icon} color={tone} size={isLarge ? 16 : 14} strokeWidth={2} />}

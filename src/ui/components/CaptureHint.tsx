@@ -15,7 +15,11 @@ interface CaptureHintProps {
 export function CaptureHint({ icon, message, detail }: CaptureHintProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View accessible style={[styles.hint, { backgroundColor: colors.photoOverlay }]}>
+    <View
+      testID="capture-hint"
+      accessible
+      style={[styles.hint, { backgroundColor: colors.photoOverlay }]}
+    >
       <Icon icon={icon} size={18} />
       <View style={styles.texts}>
         <Text variant="dimension" maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}>

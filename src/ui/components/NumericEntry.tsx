@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -21,6 +21,7 @@ import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
+import { useEntryDraft } from './useEntryDraft';
 import { useNumericValidation, type NumericRules } from './useNumericValidation';
 
 const MAX_TEXT_LENGTH = 16;
@@ -62,11 +63,10 @@ export function NumericEntry({
   const format = useFormat();
   const { rangeText, validateText } = useNumericValidation(rules);
   const inputRef = useRef<TextInput>(null);
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [{ typedText, wasRejected }, setDraft] = useEntryDraft([label, value].join());
   const text =
     typedText ??
     (value === null ? '' : format.formatNumber(value, countInitialDigits(value, rules)));
-  const [wasRejected, setWasRejected] = useState(false);
   const rejection = wasRejected ? validateText(text) : null;
   const errorMessage = rejection?.isValid === false ? rejection.message : null;
   useAndroidBack(true, onCancel);
@@ -82,7 +82,7 @@ export function NumericEntry({
       onApply(isUnedited ? clampValue(value, rules.min, rules.max) : validation.value);
       return;
     }
-    setWasRejected(true);
+    setDraft({ typedText, wasRejected: true });
     haptics.playFeedback('error');
     inputRef.current?.focus();
   }
@@ -121,10 +121,7 @@ export function NumericEntry({
                   maxLength={MAX_TEXT_LENGTH}
                   submitBehavior="submit"
                   value={text}
-                  onChangeText={(nextText) => {
-                    setTypedText(nextText);
-                    setWasRejected(false);
-                  }}
+                  onChangeText={(nextText) => setDraft({ typedText: nextText, wasRejected: false })}
                   onSubmitEditing={applyText}
                   style={styles.input}
                 />

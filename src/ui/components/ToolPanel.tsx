@@ -8,6 +8,7 @@ import { BottomPanel } from './BottomPanel';
 import { PanelScrollView } from './PanelScrollView';
 import { TOOL_TAB_BAR_HEIGHT } from './ToolTabBar';
 import { useTopBarHeight } from './TopBar';
+import { EntryDraftProvider } from './useEntryDraft';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SIDE_PANEL_WIDTH = 360;
@@ -35,7 +36,12 @@ interface ToolPanelProps {
 
 /** The controls of a canvas screen: on the bottom edge, or on the trailing edge of a tablet. */
 export function ToolPanel(props: ToolPanelProps): ReactNode {
-  return useLayout().isTablet ? <SideToolPanel {...props} /> : <BottomToolPanel {...props} />;
+  const { isTablet } = useLayout();
+  return (
+    <EntryDraftProvider>
+      {isTablet ? <SideToolPanel {...props} /> : <BottomToolPanel {...props} />}
+    </EntryDraftProvider>
+  );
 }
 
 function BottomToolPanel({
