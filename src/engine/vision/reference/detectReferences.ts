@@ -10,10 +10,13 @@ import { classifyQuadrilateral, isEligibleProposal } from './classification/clas
 import { computeSnapRadiusPx, snapQuadrilateral } from './edges/snapQuadrilateral';
 import { isBlankImage } from './isBlankImage';
 import { areCornersClose, isSameObject } from './overlap';
-import { rankCandidates } from './classification/rankCandidates';
+import { MIN_CLEAR_CONFIDENCE, rankCandidates } from './classification/rankCandidates';
 
 /** The first search runs at this size, which finds a card down to a twelfth of the photo's length. */
 const COARSE_SIDE_CELLS = 700;
+/** The faintest step of an edge. The higher value discards noise; the lower one keeps a white card on paper. */
+const CLEAR_STEP_LEVELS = 3;
+const FAINT_STEP_LEVELS = 1.5;
 /** Proposals whose corners lie this close, in cells, snap to the same edges. */
 const DUPLICATE_DISTANCE_CELLS = 1.5;
 /** Bounds the time on clutter: each proposal costs about a millisecond at full resolution. */
@@ -44,12 +47,13 @@ function isSuperseded(
 function findCandidates(
   image: RgbaImage,
   reduced: ReducedImage,
+  minStepLevels: number,
   photoInfo: PhotoInfo,
 ): Candidate[] {
   const { cellSizePx } = reduced;
   const candidates: Candidate[] = [];
   const tried: Quadrilateral[] = [];
-  for (const proposal of proposeQuadrilaterals(reduced)) {
+  for (const proposal of proposeQuadrilaterals(reduced, minStepLevels)) {
     const { corners } = proposal;
     if (tried.length === MAX_SNAP_COUNT) {
       break;
@@ -79,11 +83,14 @@ export function detectReferences(
   reduced: ReducedImage,
   photoInfo: PhotoInfo,
 ): ReferenceDetection {
-  const coarse = reduceImage(reduced, COARSE_SIDE_CELLS);
-  const cellSizePx = coarse.cellSizePx * reduced.cellSizePx;
-  let found = findCandidates(image, { ...coarse, cellSizePx }, photoInfo);
-  if (found.length === 0 && cellSizePx > reduced.cellSizePx) {
-    found = findCandidates(image, reduced, photoInfo);
+  const coarseCopy = reduceImage(reduced, COARSE_SIDE_CELLS);
+  const coarse = { ...coarseCopy, cellSizePx: coarseCopy.cellSizePx * reduced.cellSizePx };
+  const found = findCandidates(image, coarse, CLEAR_STEP_LEVELS, photoInfo);
+  if (found.length === 0 && coarse.cellSizePx > reduced.cellSizePx) {
+    found.push(...findCandidates(image, reduced, CLEAR_STEP_LEVELS, photoInfo));
+  }
+  if (found.every(({ confidence }) => confidence < MIN_CLEAR_CONFIDENCE)) {
+    found.push(...findCandidates(image, coarse, FAINT_STEP_LEVELS, photoInfo));
   }
   const { candidates, isAmbiguous } = rankCandidates(found, photoInfo);
   return {

@@ -198,8 +198,8 @@ function computeStrength({ length, salience }: LineSegment): number {
 }
 
 /** Returns the most distinct straight edges, each grown from its strongest point. */
-export function detectSegments(image: RgbaImage): LineSegment[] {
-  const edges = createEdgeMap(image);
+export function detectSegments(image: RgbaImage, minStepLevels: number): LineSegment[] {
+  const edges = createEdgeMap(image, minStepLevels);
   const grower = new SegmentGrower(image, edges);
   const segments: LineSegment[] = [];
   const seeds = sortPointsByContrast(edges);

@@ -2,8 +2,6 @@ import type { RgbaImage } from '../../../photos/RgbaImage';
 
 /** The Sobel response to a step of one level. */
 const SOBEL_GAIN = 4;
-/** A lower step keeps pale cards on paper; a higher one discards more noise. */
-const MIN_STEP_LEVELS = 3;
 
 /** The edge points of an image: pixels at which the gradient peaks across the edge. */
 export interface EdgeMap {
@@ -64,8 +62,8 @@ function computeGradient({ width, height, data }: RgbaImage): Gradient {
   return { gradientX, gradientY, squaredMagnitude };
 }
 
-/** Finds edge points by non-maximum suppression, with Devernay's sub-pixel correction. */
-export function createEdgeMap(image: RgbaImage): EdgeMap {
+/** Finds steps of at least `minStepLevels` by non-maximum suppression, with Devernay's sub-pixel correction. */
+export function createEdgeMap(image: RgbaImage, minStepLevels: number): EdgeMap {
   const { width, height } = image;
   const { gradientX, gradientY, squaredMagnitude } = computeGradient(image);
   const pointIndices = new Int32Array(width * height).fill(-1);
@@ -76,7 +74,7 @@ export function createEdgeMap(image: RgbaImage): EdgeMap {
     for (let column = 2; column < width - 2; column++) {
       const pixel = row * width + column;
       const squared = squaredMagnitude[pixel];
-      if (squared < (MIN_STEP_LEVELS * SOBEL_GAIN) ** 2) {
+      if (squared < (minStepLevels * SOBEL_GAIN) ** 2) {
         continue;
       }
       const isVertical = Math.abs(gradientX[pixel]) > Math.abs(gradientY[pixel]);

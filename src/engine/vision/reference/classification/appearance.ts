@@ -19,6 +19,8 @@ export interface MarginAppearance {
   readonly surroundLuma: number;
   /** The fraction of the band that stands out from the surround as the rest of it does. */
   readonly uniformity: number;
+  /** The luma along the darkest side, relative to the lightest side. */
+  readonly sideLumaRatio: number;
   /** 0 for grey, 1 for a pure hue. */
   readonly saturation: number;
   /** The fraction of neighbouring samples that differ visibly. */
@@ -91,7 +93,12 @@ export function measureMargin(face: Face): MarginAppearance {
         : projection;
     agreeingCount += evidence > MIN_RELATIVE_MARGIN_STEP * typicalStep ? 1 : 0;
   }
+  const sideLength = MARGIN_SAMPLES_PER_SIDE * 3;
+  const sideLumas = [0, 1, 2, 3].map((side) =>
+    computeLuma(computeMedianColor(colors.subarray(side * sideLength, (side + 1) * sideLength))),
+  );
   return {
+    sideLumaRatio: Math.min(...sideLumas) / Math.max(1, ...sideLumas),
     luma: computeLuma(color),
     surroundLuma: computeLuma(surroundColor),
     uniformity: agreeingCount / (colors.length / 3),

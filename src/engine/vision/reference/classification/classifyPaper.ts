@@ -24,6 +24,8 @@ const MIN_LUMA = 70;
 const MAX_MARGIN_DETAIL = 0.12;
 /** A hard shadow or an overhanging part may cover the rest of the margin. */
 const MIN_MARGIN_UNIFORMITY = 0.7;
+/** A deep shadow dims one side to this ratio. A darker side is the edge of another object, such as a frame. */
+const MIN_SIDE_LUMA_RATIO = 0.5;
 /** On the scale of a sheet, a card's corners have a radius of 11 mm and a tablet's more. */
 const CORNER_RADIUS_RANGE_MM = [0, 4] as const;
 const MIN_CORNER_MATCH = 0.55;
@@ -41,11 +43,18 @@ export function hasPaperArea(corners: Quadrilateral, { widthPx, heightPx }: Phot
   return computeAreaPx2(corners) > MIN_AREA_FRACTION * widthPx * heightPx;
 }
 
-function isBlankPaper({ saturation, luma, uniformity, detail }: MarginAppearance): boolean {
+function isBlankPaper({
+  saturation,
+  luma,
+  uniformity,
+  sideLumaRatio,
+  detail,
+}: MarginAppearance): boolean {
   return (
     saturation < MAX_SATURATION &&
     luma > MIN_LUMA &&
     uniformity > MIN_MARGIN_UNIFORMITY &&
+    sideLumaRatio > MIN_SIDE_LUMA_RATIO &&
     detail < MAX_MARGIN_DETAIL
   );
 }

@@ -4,7 +4,7 @@ import type { Candidate } from './Candidate';
 import { isSameObject } from '../overlap';
 
 /** The user confirms a best candidate below this confidence. */
-const MIN_CLEAR_CONFIDENCE = 0.67;
+export const MIN_CLEAR_CONFIDENCE = 0.67;
 /** A rival with at least this fraction of the best confidence makes the result ambiguous. */
 const RIVAL_CONFIDENCE_RATIO = 0.7;
 /** A sheet that contradicts a card's scale is usually a plate or a window in the part, so it needs more. */
