@@ -11,7 +11,7 @@ import {
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
-const [FRONT, BACK, , RIGHT, TOP] = VIEW_LABELS.map(getViewPhoto);
+const [FRONT, BACK, LEFT, RIGHT, TOP] = VIEW_LABELS.map(getViewPhoto);
 
 async function showStatuses({ page, saveScreenshot }: SceneContext): Promise<void> {
   await setEngineFault(page, 'reconstructViews', 'stalled');
@@ -61,7 +61,7 @@ async function showFaults({ page, saveScreenshot }: SceneContext): Promise<void>
 }
 
 async function showMissingPhoto({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await createPhotoProject(page, [FRONT, BACK, RIGHT, RIGHT, TOP]);
+  await createPhotoProject(page, [FRONT, BACK, LEFT, RIGHT, TOP]);
   await waitForText(page, 'Manifold');
   await runSql(page, "UPDATE source_images SET path = 'lost/' || path WHERE view_label = 'top'");
   await reopenProject(page);
@@ -70,8 +70,17 @@ async function showMissingPhoto({ page, saveScreenshot }: SceneContext): Promise
   await saveScreenshot('notice');
 }
 
+async function showUncalibrated({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await createPhotoProject(page, [FRONT, BACK, LEFT, RIGHT, TOP], 'Skip');
+  await waitForText(page, 'Maximum of 5');
+  await saveScreenshot('all-used');
+  await selectTab(page, 'Size');
+  await saveScreenshot('size');
+}
+
 export const scenes: readonly Scene[] = [
   { name: 'statuses', run: showStatuses },
+  { name: 'uncalibrated', run: showUncalibrated },
   { name: 'faults', run: showFaults },
   { name: 'missing-photo', run: showMissingPhoto },
 ];

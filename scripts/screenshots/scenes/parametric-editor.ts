@@ -1,8 +1,6 @@
-import type { Page } from 'playwright-core';
-
-import { dragAndHold, pressButton, setDiskFull, typeValue, waitForText } from '../actions';
+import { pressButton, setDiskFull, typeValue, waitForText } from '../actions';
 import { setDatabaseUnreadable, setEngineFault } from '../faultActions';
-import { choosePreset, findSliderCenter, openNewPart, selectTab } from '../parametricActions';
+import { choosePreset, openNewPart, selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
 /** Makes the 3D view's shaders fail to link. Skia's contexts are left alone. */
@@ -14,24 +12,14 @@ const LINK_FAILURE_SCRIPT = `{
   };
 }`;
 
-async function dragSlider(page: Page, distancePt: number): Promise<void> {
-  const center = await findSliderCenter(page);
-  await dragAndHold(
-    page,
-    { x: center.x + distancePt / 2, y: center.y },
-    { x: center.x - distancePt / 2, y: center.y },
-  );
-  await page.mouse.up();
-}
-
 async function showEnclosure({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openNewPart(page);
   await choosePreset(page, 'Enclosure');
   await selectTab(page, 'Dimensions');
   await saveScreenshot('dimensions');
   await pressButton(page, 'Chamfer');
-  await dragSlider(page, 180);
-  await dragSlider(page, 90);
+  await typeValue(page, 'Chamfer', '2.4');
+  await pressButton(page, 'Increase Chamfer');
   await waitForText(page, 'Showing last valid model');
   await saveScreenshot('invalid');
   await pressButton(page, 'Wall');
@@ -72,7 +60,7 @@ async function showPrint({ page, saveScreenshot }: SceneContext): Promise<void> 
   await typeValue(page, 'Nozzle', '0.2');
   await pressButton(page, 'Layer');
   await typeValue(page, 'Layer', '0.3');
-  await waitForText(page, 'A layer can’t be thicker');
+  await waitForText(page, 'no thicker than the nozzle');
   await saveScreenshot('thick-layer');
 }
 

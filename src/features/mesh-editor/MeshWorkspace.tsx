@@ -11,13 +11,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findView } from '../../core/mesh/meshDesign';
-import { hasEngineErrorCode } from '../../engine/protocol/EngineError';
 import { TopBarBacking } from '../../ui/canvas/TopBarBacking';
 import { Badge } from '../../ui/components/Badge';
 import { Button } from '../../ui/components/Button';
 import { CanvasToolbar } from '../../ui/components/CanvasToolbar';
 import type { IconComponent } from '../../ui/components/Icon';
-import { InlineNotice } from '../../ui/components/InlineNotice';
 import { ManifoldBadge } from '../../ui/components/ManifoldBadge';
 import { Screen } from '../../ui/components/Screen';
 import type { PanelInsets } from '../../ui/components/ToolPanel';
@@ -27,7 +25,8 @@ import { spacing, useLayout } from '../../ui/theme';
 import { CameraPanel } from '../../ui/viewer/CameraPanel';
 import { useCameraController } from '../../ui/viewer/useCameraController';
 import { EditorPanel, SaveFailureNotice, UnsavedChangesGuard } from '../editing';
-import { PrintEstimateTable } from '../print-estimate';
+import { PrintEstimateTable, useEstimateSlots } from '../print-estimate';
+import { BuildFailureNotice } from './BuildFailureNotice';
 import { CheckPanel } from './check/CheckPanel';
 import { MeshPrintPanel } from './MeshPrintPanel';
 import { MeshViewer } from './MeshViewer';
@@ -101,25 +100,26 @@ export function MeshWorkspace({
   const needsCalibration = unit === 'px' && hasFront;
   const { canUndo, canRedo, undoEdit, redoEdit } = history;
 
-  const toolbar =
-    tab === 'print' && unit !== 'px' && hasFigures ? (
-      <PrintEstimateTable
-        geometry={preview.solid?.printGeometry ?? null}
-        settings={session.printHelper.settings}
-      />
-    ) : (
-      <CanvasToolbar
-        history={{ canUndo, canRedo, onUndo: undoEdit, onRedo: redoEdit }}
-        viewToggle={
-          preview.solid
-            ? { isOn: isCameraPanelOpen, onToggle: () => setIsCameraPanelOpen(!isCameraPanelOpen) }
-            : undefined
-        }
-        onZoomToFit={camera.zoomToFit}
-      >
-        {!isCameraPanelOpen && toolbarAction}
-      </CanvasToolbar>
-    );
+  const showsEstimates = tab === 'print' && unit !== 'px' && hasFigures;
+  const estimateSlots = useEstimateSlots(
+    <PrintEstimateTable
+      geometry={preview.solid?.printGeometry ?? null}
+      settings={session.printHelper.settings}
+    />,
+  );
+  const toolbar = (
+    <CanvasToolbar
+      history={{ canUndo, canRedo, onUndo: undoEdit, onRedo: redoEdit }}
+      viewToggle={
+        preview.solid
+          ? { isOn: isCameraPanelOpen, onToggle: () => setIsCameraPanelOpen(!isCameraPanelOpen) }
+          : undefined
+      }
+      onZoomToFit={camera.zoomToFit}
+    >
+      {!isCameraPanelOpen && toolbarAction}
+    </CanvasToolbar>
+  );
   const tabBar = (
     <ToolTabBar
       tabs={tabContents.map(({ tab: value }) => ({
@@ -185,7 +185,7 @@ export function MeshWorkspace({
       <EditorPanel
         entry={session.entry}
         onCloseEntry={() => session.setEntry(null)}
-        toolbar={toolbar}
+        {...(showsEstimates ? estimateSlots : { toolbar })}
         tabBar={!isCameraPanelOpen && tabBar}
         onInsetsChange={setPanelInsets}
       >
@@ -198,27 +198,6 @@ export function MeshWorkspace({
         )}
       </EditorPanel>
     </Screen>
-  );
-}
-
-function BuildFailureNotice({ session }: { readonly session: MeshSession }): ReactNode {
-  const { t } = useLingui();
-
-  function retryBuild(): void {
-    session.preview.retryBuild();
-    session.meshCheck.retryCheck();
-  }
-
-  if (hasEngineErrorCode(session.preview.error, 'fileUnreadable')) {
-    const message = t`This project’s STL file is missing. Replace it with your own copy.`;
-    return <InlineNotice tone="error" message={message} />;
-  }
-  return (
-    <InlineNotice
-      tone="error"
-      message={t`The model couldn’t be built. Try again, or undo your last change.`}
-      action={{ label: t`Try again`, onPress: retryBuild }}
-    />
   );
 }
 

@@ -14,7 +14,7 @@ import {
   type Autosave,
   type EntryRequest,
 } from '../editing';
-import { PrintPanel, type PrintHelper } from '../print-estimate';
+import { PrintPanel, useEstimateSlots, type PrintHelper } from '../print-estimate';
 import { DimensionsPanel } from './DimensionsPanel';
 import { DimensionsToolbar } from './DimensionsToolbar';
 import { EditorTabBar, type EditorTab } from './EditorTabBar';
@@ -25,6 +25,12 @@ import { PresetPanel } from './PresetPanel';
 import { PreviewFailureNotice } from './PreviewFailureNotice';
 import { useDisplayUnit } from './useDisplayUnit';
 import type { DesignActions } from './useParametricDesign';
+
+interface TabContent {
+  readonly toolbar?: ReactNode;
+  readonly footer?: ReactNode;
+  readonly rows: ReactNode;
+}
 
 /** None of these changes from one tick of a drag to the next. */
 interface EditorLayoutProps {
@@ -73,7 +79,8 @@ export const EditorLayout = memo(function EditorLayout({
   });
   const toggleCameraPanel = useStableCallback(() => setIsCameraPanelOpen(!isCameraPanelOpen));
 
-  const tabContents: Record<EditorTab, { toolbar?: ReactNode; rows: ReactNode }> = {
+  const estimateSlots = useEstimateSlots(<ModelEstimateTable settings={printHelper.settings} />);
+  const tabContents: Record<EditorTab, TabContent> = {
     preset: { rows: <PresetPanel value={preset} onChange={actions.selectPreset} /> },
     dimensions: {
       toolbar: (
@@ -93,7 +100,7 @@ export const EditorLayout = memo(function EditorLayout({
       rows: <DimensionsPanel unit={unit} openEntry={setEntry} />,
     },
     print: {
-      toolbar: <ModelEstimateTable settings={printHelper.settings} />,
+      ...estimateSlots,
       rows: <PrintPanel helper={printHelper} openEntry={setEntry} />,
     },
   };
@@ -113,6 +120,7 @@ export const EditorLayout = memo(function EditorLayout({
         entry={entry}
         onCloseEntry={() => setEntry(null)}
         toolbar={tabContents[tab].toolbar}
+        footer={tabContents[tab].footer}
         tabBar={!isCameraPanelOpen && <EditorTabBar value={tab} onChange={selectTab} />}
         onInsetsChange={setPanelInsets}
       >

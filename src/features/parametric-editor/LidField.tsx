@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fieldStyles, getFieldColors } from '../../ui/components/fieldStyles';
+import { FIELD_LABEL_COLORS, fieldStyles, getFieldColors } from '../../ui/components/fieldStyles';
 import { Switch } from '../../ui/components/Switch';
 import { Text } from '../../ui/components/Text';
 import { spacing, useTheme } from '../../ui/theme';
@@ -19,22 +19,18 @@ export const LidField = memo(function LidField({ hasLid, onChange }: LidFieldPro
 
   return (
     <View style={[fieldStyles.box, styles.field, getFieldColors('default', colors)]}>
-      <Text aria-hidden variant="bodyStrong" style={styles.label}>
+      <Text aria-hidden variant="label" color={FIELD_LABEL_COLORS.default}>
         {t`Lid`}
       </Text>
-      <Switch accessibilityLabel={t`Lid`} isOn={hasLid} onChange={onChange} />
+      <View style={styles.switch}>
+        <Switch accessibilityLabel={t`Lid`} isOn={hasLid} onChange={onChange} />
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  field: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: spacing.xs,
-  },
-  label: { flexGrow: 1 },
+  field: { flexGrow: 1, alignItems: 'flex-start', paddingVertical: 0 },
+  // The switch's touch target is taller than its track, and overlaps the label.
+  switch: { marginTop: -spacing.xs, marginBottom: -spacing.xxs },
 });

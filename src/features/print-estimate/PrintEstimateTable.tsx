@@ -23,7 +23,7 @@ interface PrintEstimateTableProps {
   readonly settings: PrintSettings;
 }
 
-/** The live estimates. On the Print tab it takes the place of the canvas toolbar. */
+/** The live estimates. `useEstimateSlots` gives their position. */
 export function PrintEstimateTable({ geometry, settings }: PrintEstimateTableProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
@@ -32,7 +32,7 @@ export function PrintEstimateTable({ geometry, settings }: PrintEstimateTablePro
   const estimate = geometry && estimatePrint(geometry, settings);
   const { material } = settings;
   const density = formatNumber(DENSITIES_GCM3[material], 2);
-  const backing = { backgroundColor: colors.canvas };
+  const backing = { backgroundColor: isLargeText ? colors.surface : colors.canvas };
 
   function formatAmount(value: number, coarseLimit: number, unit: string): Metric['parts'] {
     return [{ value: formatNumber(value, value < coarseLimit ? 1 : 0), unit }];

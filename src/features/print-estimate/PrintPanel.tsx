@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MATERIALS } from '../../core/print/printSettings';
 import { useFormat } from '../../i18n/useFormat';
-import { InlineNotice } from '../../ui/components/InlineNotice';
+import { FieldMessage } from '../../ui/components/FieldMessage';
 import { NumericField } from '../../ui/components/NumericField';
 import { NumericFieldRow } from '../../ui/components/NumericFieldRow';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
@@ -28,6 +28,7 @@ export function PrintPanel({ helper, openEntry }: PrintPanelProps): ReactNode {
   const format = useFormat();
   const { isSmallPhone, isLargeText } = useLayout();
   const { settings, selectedName, changeSettings, selectField } = helper;
+  const isLayerTooThick = settings.layerMm > settings.nozzleMm;
 
   function renderField(name: PrintFieldName): ReactNode {
     const { label, unit, fractionDigits, range } = PRINT_FIELDS[name];
@@ -38,6 +39,7 @@ export function PrintPanel({ helper, openEntry }: PrintPanelProps): ReactNode {
         key={name}
         {...field}
         isSelected={name === selectedName}
+        isInvalid={name === 'layerMm' && isLayerTooThick}
         onPress={() =>
           name === selectedName
             ? openEntry({ ...field, min: range.min, max: range.max, onApply })
@@ -64,11 +66,8 @@ export function PrintPanel({ helper, openEntry }: PrintPanelProps): ReactNode {
       ) : (
         <View style={styles.fields}>{fields}</View>
       )}
-      {settings.layerMm > settings.nozzleMm && (
-        <InlineNotice
-          tone="warning"
-          message={t`A layer can’t be thicker than the nozzle is wide. Lower it before you print.`}
-        />
+      {isLayerTooThick && (
+        <FieldMessage isError message={t`Use a layer no thicker than the nozzle.`} />
       )}
       <RulerSlider
         key={selectedName}

@@ -21,11 +21,12 @@ import { createOrbitGesture } from './createOrbitGesture';
 import { listFramedPoints, projectDimensions, type ModelDimension } from './projectDimensions';
 import { RenderLoop } from './RenderLoop';
 import type { SolidMarkings } from './SolidScene';
+import { ViewerStatus } from './ViewerStatus';
 
 /** The side margins hold the labels of the outermost dimensions. */
 const MARGINS = {
   regular: { top: 26, right: 34, bottom: 22, left: 40 },
-  smallPhone: { top: 10, right: 32, bottom: 8, left: 36 },
+  smallPhone: { top: 10, right: 32, bottom: 14, left: 36 },
 };
 const NO_DIMENSIONS: readonly ModelDimension[] = [];
 
@@ -110,30 +111,31 @@ export function SolidViewer({
     ),
     [loop, width, height, attemptIndex],
   );
-  const areaStyle = area && { top: area.y, start: area.x, width: area.width, height: area.height };
 
   return (
-    <View style={[StyleSheet.absoluteFill, { direction: 'ltr' }]}>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          accessibilityLabel={accessibilityLabel}
-          accessibilityActions={VIEWER_ACTIONS.map(({ name, label }) => ({
-            name,
-            label: t(label),
-          }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            VIEWER_ACTIONS.find(({ name }) => name === nativeEvent.actionName)?.runCommand(camera)
-          }
-          style={StyleSheet.absoluteFill}
-        >
-          {surface}
-        </View>
-      </GestureDetector>
-      {!hasFailed && <DimensionedCanvas dimensions={dimensions} geometries={geometries} />}
-      {areaStyle && (hasFailed || (isLoading && !mesh)) && (
-        <View style={[styles.status, areaStyle]}>
+    <>
+      <View style={[StyleSheet.absoluteFill, { direction: 'ltr' }]}>
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            role="img"
+            accessibilityLabel={accessibilityLabel}
+            accessibilityActions={VIEWER_ACTIONS.map(({ name, label }) => ({
+              name,
+              label: t(label),
+            }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              VIEWER_ACTIONS.find(({ name }) => name === nativeEvent.actionName)?.runCommand(camera)
+            }
+            style={StyleSheet.absoluteFill}
+          >
+            {surface}
+          </View>
+        </GestureDetector>
+        {!hasFailed && <DimensionedCanvas dimensions={dimensions} geometries={geometries} />}
+      </View>
+      {panelInsets && (hasFailed || (isLoading && !mesh)) && (
+        <ViewerStatus panelInsets={panelInsets}>
           {hasFailed ? (
             <InlineNotice
               tone="error"
@@ -144,13 +146,12 @@ export function SolidViewer({
           ) : (
             <LoadingState accessibilityLabel={t`Building the model`} />
           )}
-        </View>
+        </ViewerStatus>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   surface: { flex: 1 },
-  status: { position: 'absolute', justifyContent: 'center', pointerEvents: 'box-none' },
 });

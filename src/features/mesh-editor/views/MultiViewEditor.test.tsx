@@ -107,6 +107,14 @@ test('a scale that was typed on the front outline sizes the solid in millimetres
   expect(await findModelSize('2')).toMatch(/^22\.\d mm wide/);
 });
 
+test('without a scale, the Size tab offers Calibrate instead of asking for a measured size', async () => {
+  await openPhotoProject({ front, right }, { calibration: SKIPPED_CALIBRATION });
+
+  selectTab('Size');
+
+  expect(screen.getByRole('button', { name: 'Calibrate' })).toBeOnTheScreen();
+});
+
 describe('a photo that was lost after the solid was built', () => {
   async function reopenWithoutRightPhoto(): Promise<void> {
     const { storage, platform, projectId } = await openTwoViews();

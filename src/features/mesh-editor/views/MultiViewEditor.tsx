@@ -3,13 +3,13 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { MAX_VIEW_COUNT, VIEW_LABELS } from '../../../core/mesh/views';
-import { FieldMessage } from '../../../ui/components/FieldMessage';
 import { NumericField } from '../../../ui/components/NumericField';
 import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
 import { MeshWorkspace } from '../MeshWorkspace';
 import { PanelNote } from '../PanelNote';
 import type { MeshSession } from '../useMeshSession';
 import { ReconstructionStatus } from './ReconstructionStatus';
+import { SizeSourceNote } from './SizeSourceNote';
 import { useReconstruction } from './useReconstruction';
 import { useSizeFields } from './useSizeFields';
 import { useViewControls } from './useViewControls';
@@ -25,6 +25,7 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
   const [, depthField] = sizeFields;
   const viewCount = session.design.views.length;
   const usedCount = VIEW_LABELS.filter((label) => statuses?.[label].kind === 'used').length;
+  const isBuilding = task?.status === 'running';
   const isBuilt = outcome?.status === 'built';
 
   const status = (
@@ -54,14 +55,7 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
           <NumericField {...field} key={name} isSelected={isTyped} onPress={openEntry} />
         ))}
       </NumericFieldRow>
-      <FieldMessage
-        isError={false}
-        message={
-          sizeFields.some(({ isTyped }) => isTyped)
-            ? t`Highlighted sizes are yours. The rest come from the photos.`
-            : t`These sizes come from the photos. Tap one to type what you measured.`
-        }
-      />
+      {(isBuilt || isBuilding) && <SizeSourceNote session={session} sizeFields={sizeFields} />}
       {status}
     </>
   );
@@ -78,7 +72,7 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
         { tab: 'views', rows: viewRows },
         { tab: 'size', rows: sizeRows },
       ]}
-      isBuilding={task?.status === 'running'}
+      isBuilding={isBuilding}
       pendingStatus={isBuilt ? null : status}
       overlays={viewControls.sheet}
     />
