@@ -17,7 +17,10 @@ export function createProxyDownloader(files: FileStore, scenario: Scenario): Dow
         throw new Error(`Simulated lost connection while requesting "${url}"`);
       }
       if (scenario.download === 'slow') {
-        await new Promise((resolve) => setTimeout(resolve, SLOW_REQUEST_DELAY_MS));
+        await new Promise((resolve) => {
+          setTimeout(resolve, SLOW_REQUEST_DELAY_MS);
+          signal.addEventListener('abort', resolve);
+        });
       }
       const response = await fetch(`${PROXY_PATH}?url=${encodeURIComponent(url)}`, {
         headers,

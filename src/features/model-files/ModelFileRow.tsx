@@ -80,15 +80,16 @@ function ModelFileAction({ file: { manager, status } }: { readonly file: ModelFi
         />
       );
     case 'paused':
+      // Resume takes the position of Pause, so that a double tap deletes nothing.
       return (
         <View style={styles.actions}>
+          {deleteButton}
           <IconButton
             variant="muted"
             icon={Download}
             accessibilityLabel={t`Resume`}
             onPress={startDownload}
           />
-          {deleteButton}
         </View>
       );
     case 'failed':
