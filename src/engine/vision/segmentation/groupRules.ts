@@ -19,10 +19,6 @@ const MAX_BLIND_HOLE_AREA = 400;
 const MIN_HOLE_COMPACTNESS = 0.5;
 /** A hole in a thick part, seen at an angle, shows at least this share of background beside its wall. */
 const MIN_DEEP_FLOOR_SHARE = 0.15;
-/** A patch this round, from about 2 mm across, is a hole when its mean colour is nearly the background's. */
-const MIN_ROUND_COMPACTNESS = 0.75;
-const MIN_ROUND_HOLE_AREA = 25;
-const MAX_LIT_HOLE_CONTRAST = 0.15;
 /** The range of log lightness, relative to the lit background, that the inside of a hole can have. */
 const MAX_HOLE_LIGHTNESS = 0.15;
 const MIN_HOLE_LIGHTNESS = -1.3;
@@ -114,14 +110,7 @@ function isAssemblyHole(group: RegionGroup): boolean {
   const isLitOpening =
     litShare >
     (computeCompactness(group) > MIN_OPENING_COMPACTNESS ? MIN_LIT_SHARE : MIN_RAGGED_LIT_SHARE);
-  const isRoundOpening =
-    area > MIN_ROUND_HOLE_AREA &&
-    computeCompactness(group) > MIN_ROUND_COMPACTNESS &&
-    computeContrast(color) < MAX_LIT_HOLE_CONTRAST;
-  return (
-    group.brightArea < MAX_BRIGHT_SHARE * area &&
-    (isLitOpening || isShadedOpening || isRoundOpening)
-  );
+  return group.brightArea < MAX_BRIGHT_SHARE * area && (isLitOpening || isShadedOpening);
 }
 
 /** Returns whether a background group is open space or a hole, rather than a highlight or a label. */
