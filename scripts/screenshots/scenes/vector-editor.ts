@@ -7,7 +7,7 @@ import type { Scene, SceneContext } from '../Scene';
 import { chooseOption, openSampleEditor, pressButtons } from '../vectorActions';
 
 /** Where the Nodes tab of a 390 × 844 screen centres a selected node that was out of view. */
-const FRAME_CENTER = { x: 185, y: 356 };
+const FRAME_CENTER = { x: 185, y: 330 };
 const EMPTY_POINT = { x: 16, y: 140 };
 const CAMERA_DURATION_MS = 600;
 
@@ -95,7 +95,7 @@ async function showTraceTools({ page, saveScreenshot }: SceneContext): Promise<v
   await saveScreenshot('painted');
   await setEngineFault(page, 'traceOutlines', null);
   await page.getByLabel('Tracing again').waitFor({ state: 'hidden' });
-  await pressButton(page, 'Pick with buttons');
+  await pressButtons(page, 'Zoom to fit', 'Pick with buttons');
   await saveScreenshot('cursor');
   await pressButtons(page, 'Remove all fixes', 'Done', 'Show photo');
   await saveScreenshot('photo');

@@ -157,7 +157,10 @@ export function OutlineEditor({
 
   const photoActions = !isUnreadable && {
     photoToggle: { isOn: isPhotoOn, onToggle: () => setIsPhotoOn(!isPhotoOn) },
-    onOpenRegions: () => setRegionTool('keep'),
+    onOpenRegions: () => {
+      editor.setTab('trace');
+      setRegionTool('keep');
+    },
   };
   const toolbar = vectorDocument && (
     <EditorToolbar

@@ -7,6 +7,7 @@ import {
   selectTab,
   typeValue,
 } from '../../../test/support/controlActions';
+import { findControlViolations } from '../../../test/support/controlAudit';
 import { openPanel } from '../../../test/support/panelProject';
 import { findOutlineSize, openCadTool } from '../../../test/support/vectorEditorActions';
 
@@ -104,6 +105,12 @@ describe('the cursor', () => {
     pressButton('Pick');
 
     expect(screen.getByText('That is off the part.')).toBeOnTheScreen();
+  });
+
+  test.each(['Measure', 'Add hole'])('has labelled 44 pt controls in %s', async (toolName) => {
+    await openToolWithCursor(toolName);
+
+    expect(findControlViolations()).toEqual([]);
   });
 
   test('stays on for the next tool', async () => {

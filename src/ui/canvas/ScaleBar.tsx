@@ -64,7 +64,7 @@ export function ScaleBar({ viewport: { transform }, unit }: ScaleBarProps): Reac
   }));
 
   return (
-    <View aria-hidden style={[styles.container, { backgroundColor: `${colors.canvas}B3` }]}>
+    <View aria-hidden style={[styles.container, { backgroundColor: `${colors.canvas}E6` }]}>
       {ROUND_LENGTHS.map((length) => (
         <LengthLabel key={length} length={length} unit={unit} shownLength={shownLength} />
       ))}

@@ -29,7 +29,7 @@ const CAMERA_TIMING = { duration: duration.camera, easing: EASING };
 /** Zoom limits, as multiples of the fitted scale. */
 const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 60;
-/** A frame leaves margins for dimensions, so a point this far outside it is still visible. */
+/** A frame leaves margins for dimensions, so a point this far above or beside it is still visible. */
 const REVEAL_MARGIN_PT = 40;
 
 export interface ViewportOptions {
@@ -162,7 +162,7 @@ export function revealPoint(viewport: Viewport, point: Point, frame: ScreenRect)
     x: frame.x - REVEAL_MARGIN_PT,
     y: frame.y - REVEAL_MARGIN_PT,
     width: frame.width + 2 * REVEAL_MARGIN_PT,
-    height: frame.height + 2 * REVEAL_MARGIN_PT,
+    height: frame.height + REVEAL_MARGIN_PT,
   };
   if (!viewport.isFitted.get() && !isInsideRect(visibleRect, mapToScreen(transform, point))) {
     viewport.animateTransform(createAnchoredTransform(transform, point, getRectCenter(frame)));

@@ -7,6 +7,7 @@ import type { Point } from '../../../core/geometry/point';
 import { useCanvasFrame } from '../../../ui/canvas/useCanvasFrame';
 import { revealPoint, useViewport, type Viewport } from '../../../ui/canvas/useViewport';
 import type { PanelInsets } from '../../../ui/components/ToolPanel';
+import { useLayout } from '../../../ui/theme';
 import type { EditorTab } from '../tools';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 
@@ -53,7 +54,17 @@ export function useEditorViewport(
     [drawing, previewContours],
   );
   const bounds = previewBounds ?? drawing.bounds ?? photoBounds;
-  return useViewport({ bounds, frame, yAxis: 'up', imageToContent });
+  const viewport = useViewport({ bounds, frame, yAxis: 'up', imageToContent });
+
+  // A rotation of the phone would leave a moved view beside the part.
+  const { width } = useLayout();
+  useEffect(() => {
+    if (!viewport.isFitted.get()) {
+      viewport.zoomToFit();
+    }
+  }, [viewport, width]);
+
+  return viewport;
 }
 
 /** Keeps `point` in view when it moves, and when `panelInsets` change. */

@@ -5,12 +5,14 @@ import { useEffect, type ReactNode } from 'react';
 import { useFormat } from '../../../i18n/useFormat';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
+import { useLayout } from '../../../ui/theme';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 
 /** Names the contours that the kerf collapsed. Render it only when there is one. */
 export function CollapseNotice({ editor }: { readonly editor: OutlineEditorModel }): ReactNode {
   const { t } = useLingui();
   const { haptics } = usePlatform();
+  const { isSmallPhone } = useLayout();
   const { formatLength } = useFormat();
   const { paths, drawing, unit } = editor;
   const { collapsedPathIds } = editor.cut;
@@ -34,11 +36,10 @@ export function CollapseNotice({ editor }: { readonly editor: OutlineEditorModel
     return t`Contour ${number} is too small for this kerf. Lower the kerf to bring it back.`;
   }
 
+  const title = t`${plural(count, { one: '# contour switched off', other: '# contours switched off' })}`;
+  // On a small phone the title would hide the kerf's value, so a message that names its contour has none.
+  const needsTitle = !isSmallPhone || count > 1 || Boolean(editor.vectorDocument?.router);
   return (
-    <InlineNotice
-      tone="warning"
-      title={t`${plural(count, { one: '# contour switched off', other: '# contours switched off' })}`}
-      message={getMessage()}
-    />
+    <InlineNotice tone="warning" title={needsTitle ? title : undefined} message={getMessage()} />
   );
 }

@@ -9,7 +9,7 @@ import type { Viewport } from '../../../ui/canvas/useViewport';
 import { CanvasToolbar } from '../../../ui/components/CanvasToolbar';
 import { IconButton } from '../../../ui/components/IconButton';
 import { Spinner } from '../../../ui/components/Spinner';
-import { spacing, useLayout } from '../../../ui/theme';
+import { radius, spacing, useLayout, useTheme } from '../../../ui/theme';
 import type { EditorTab } from '../tools';
 import type { OutlineEditorModel } from '../useOutlineEditor';
 import { KerfLegend } from './KerfLegend';
@@ -44,6 +44,7 @@ export function EditorToolbar({
   cursorToggle,
 }: EditorToolbarProps): ReactNode {
   const { t } = useLingui();
+  const { colors } = useTheme();
   const { isSmallPhone } = useLayout();
   const { history, retrace, unit, cut } = editor;
   const hasRegionButton = tab === 'trace' && onOpenRegions !== undefined && !cursorToggle;
@@ -51,7 +52,12 @@ export function EditorToolbar({
   function renderCenter(): ReactNode {
     if (retrace.pending?.status === 'running' && !retrace.isAdjusting) {
       return (
-        <View accessible role="progressbar" accessibilityLabel={t`Tracing again`}>
+        <View
+          accessible
+          role="progressbar"
+          accessibilityLabel={t`Tracing again`}
+          style={[styles.spinner, { backgroundColor: colors.canvas }]}
+        >
           <Spinner color="textSecondary" />
         </View>
       );
@@ -107,5 +113,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     pointerEvents: 'box-none',
   },
+  spinner: { padding: spacing.sm, borderRadius: radius.full },
   center: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
 });

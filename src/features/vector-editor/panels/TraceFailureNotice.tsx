@@ -44,7 +44,7 @@ export function TraceFailureNotice({
     <InlineNotice
       tone="error"
       title={t`Tracing didn’t finish`}
-      message={t`Nothing was lost. Try again.`}
+      message={t`Nothing was lost.`}
       action={retryAction}
     />
   );
