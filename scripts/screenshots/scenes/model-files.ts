@@ -11,7 +11,10 @@ import { setEngineFault } from '../faultActions';
 import type { Scene, SceneContext } from '../Scene';
 
 /** A point on the sample gasket in the Trace tab of a 390 × 844 screen. */
-const GASKET_POINT = { x: 195, y: 400 };
+const GASKET_POINT = { x: 280, y: 400 };
+
+/** A point on the empty table, from the top left of the front view's photo. */
+const BACKGROUND_POINT = { x: 30, y: 30 };
 
 async function openModelFiles(page: Page): Promise<void> {
   await pressButton(page, 'Settings');
@@ -63,6 +66,7 @@ async function showCutOut({ page, saveScreenshot }: SceneContext): Promise<void>
   await waitForText(page, 'Finding the part');
   await saveScreenshot('running');
   await setEngineFault(page, 'findPartGuide', 'failing');
+  await page.mouse.click(GASKET_POINT.x, GASKET_POINT.y);
   await waitForText(page, 'Smart cut-out stopped');
   await saveScreenshot('failed');
   await setEngineFault(page, 'findPartGuide', null);
@@ -99,8 +103,13 @@ async function showViewCutOut({ page, saveScreenshot }: SceneContext): Promise<v
   await waitForText(page, 'Finding the part');
   await saveScreenshot('running');
   await setEngineFault(page, 'findPartGuide', null);
-  await waitForText(page, /This outline is rough|No part found there/);
+  await waitForText(page, 'This outline is rough');
   await saveScreenshot('result');
+  await page
+    .getByRole('button', { name: 'Photo', exact: true })
+    .click({ position: BACKGROUND_POINT });
+  await waitForText(page, 'No part found there');
+  await saveScreenshot('not-found');
 }
 
 /** Start the preview with MODEL_FILE_PATH, so that these scenes need no connection. */

@@ -83,7 +83,7 @@ function ModelFileAction({ file: { manager, status } }: { readonly file: ModelFi
       // Resume takes the position of Pause, so that a double tap deletes nothing.
       return (
         <View style={styles.actions}>
-          {deleteButton}
+          {status.receivedByteCount > 0 && deleteButton}
           <IconButton
             variant="muted"
             icon={Download}

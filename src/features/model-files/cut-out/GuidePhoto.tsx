@@ -14,6 +14,9 @@ import { radius, useLayout, useTheme } from '../../../ui/theme';
 /** Leaves the rest of the screen to the sheet's header, status and buttons. */
 const MAX_HEIGHT_SHARE = 0.42;
 
+/** A screen reader's double tap has no position, so it picks the centre of the photo. */
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
 interface GuidePhotoProps {
   readonly photo: Photo;
   readonly guide: PartGuide | undefined;
@@ -46,6 +49,8 @@ export function GuidePhoto({ photo, guide, onTap }: GuidePhotoProps): ReactNode 
           accessible
           role="button"
           accessibilityLabel={t`Photo`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => onTap({ xPx: widthPx / 2, yPx: heightPx / 2 })}
           collapsable={false}
           style={size}
         >
