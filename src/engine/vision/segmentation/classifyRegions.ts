@@ -92,12 +92,15 @@ function fillHighlights(
   );
 }
 
-/** Removes from `core` the small patches beside a hole that could be the background seen through it. */
+/**
+ * Removes from `core` the small patches beside a hole that could be the background seen through it.
+ * A patch on the outline is grouped with the exterior, so it is too large to be removed.
+ */
 function completeHoles(regions: Regions, core: Uint8Array): Uint8Array {
   const { groups, labels } = groupRegions(regions, core);
   const roles = core.map((role, region) => {
     if (role === Role.background) {
-      return groups[labels[region]].exteriorArea > 0 ? Role.part : Role.background;
+      return groups[labels[region]].exteriorArea > 0 ? Role.undecided : Role.background;
     }
     const explainedCount = regions.litCellCounts[region] + regions.shadowCellCounts[region];
     return 2 * explainedCount > regions.cellCounts[region] ? Role.undecided : Role.part;

@@ -45,6 +45,11 @@ function hasBackgroundColors({ litArea, shadowArea, area }: RegionGroup): boolea
   return litArea + shadowArea > MIN_BACKGROUND_SHARE * area;
 }
 
+/** A shadow fades towards its edge, so the step there never exceeds its depth. An object's can. */
+function hasDarkRim({ backgroundStepSum, sharpBackgroundContact, color }: RegionGroup): boolean {
+  return backgroundStepSum > sharpBackgroundContact * computeContrast(color);
+}
+
 function isFringe(group: RegionGroup, isPlain: boolean): boolean {
   const { contacts, perimeter, area } = group;
   const minContact = MIN_FRINGE_CONTACT_SHARE * perimeter;
@@ -59,7 +64,8 @@ function isFringe(group: RegionGroup, isPlain: boolean): boolean {
     ? width < MAX_PLAIN_FRINGE_WIDTH
     : width < MAX_ASSEMBLY_FRINGE_WIDTH &&
         contacts[Role.background] > minContact &&
-        group.shadowArea > MIN_FRINGE_SHADOW_SHARE * area;
+        group.shadowArea > MIN_FRINGE_SHADOW_SHARE * area &&
+        !hasDarkRim(group);
 }
 
 /** Returns whether an undecided group is a grey or steel piece of the part's outline. */

@@ -31,6 +31,8 @@ export interface RegionGroup {
   readonly contacts: [number, number, number];
   /** The part of the boundary with the background that is sharper than its grain. */
   sharpBackgroundContact: number;
+  /** The sum of the colour steps along that part. */
+  backgroundStepSum: number;
   largestAdjacentPartArea: number;
 }
 
@@ -55,6 +57,7 @@ function createEmptyGroup(): RegionGroup {
     visiblePerimeter: 0,
     contacts: [0, 0, 0],
     sharpBackgroundContact: 0,
+    backgroundStepSum: 0,
     largestAdjacentPartArea: 0,
   };
 }
@@ -87,6 +90,7 @@ function addBoundaries({ graph, scene, sharpStep }: Regions, { groups, labels }:
     group.visiblePerimeter += graph.getMeanStep(edge) > visibleStep ? length : 0;
     if (neighbor.role === Role.background && graph.getMeanStep(edge) > sharpStep) {
       group.sharpBackgroundContact += length;
+      group.backgroundStepSum += length * graph.getMeanStep(edge);
     } else if (neighbor.role === Role.part) {
       group.largestAdjacentPartArea = Math.max(group.largestAdjacentPartArea, neighbor.area);
     }
