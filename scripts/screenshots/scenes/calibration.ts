@@ -73,6 +73,7 @@ async function showPaperStates({ page, saveScreenshot }: SceneContext): Promise<
   await selectSegment(page, 'Other size');
   await pressButton(page, 'Width');
   await typeLength(page, 'Width', '200');
+  await typeLength(page, 'Height', '200');
   await saveScreenshot('typed-size');
 }
 
@@ -84,6 +85,9 @@ async function showManualStates({ page, saveScreenshot }: SceneContext): Promise
   await dragHandle(page, 'Corner 1', 190, 40);
   await waitForText(page, 'The corners are crossed');
   await saveScreenshot('crossed');
+
+  await selectSegment(page, 'Paper');
+  await saveScreenshot('paper-not-found');
 
   await selectSegment(page, 'Ruler');
   await saveScreenshot('ruler-unplaced');

@@ -103,6 +103,9 @@ async function showVectorFaults({ page, saveScreenshot }: SceneContext): Promise
   await setEngineFault(page, 'exportVector', null);
   await waitForText(page, 'Couldn’t share the file');
   await saveScreenshot('share-failed');
+  await pressButton(page, 'Save to files');
+  await waitForText(page, 'Couldn’t save the file');
+  await saveScreenshot('save-failed');
 
   await pressButton(page, 'Close');
   await runSql(page, 'UPDATE vector_paths SET enabled = 0');

@@ -1,17 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/components/Button';
 import { ButtonRow } from '../../ui/components/ButtonRow';
 import { ProgressStatus } from '../../ui/components/ProgressStatus';
 import { ToolPanel, type PanelInsets } from '../../ui/components/ToolPanel';
 import type { LengthField } from './calibrationDraft';
-import { CalibrationHint, selectPlacementHint, selectTapHint } from './CalibrationHint';
+import { CalibrationHint } from './CalibrationHint';
 import { CalibrationNotice } from './CalibrationNotice';
 import { LengthEntry } from './LengthEntry';
 import { ReferenceControls } from './ReferenceControls';
 import { describeSaveFailure, selectNotice } from './selectNotice';
+import { TapPrompt } from './TapPrompt';
 import type { CalibrationModel } from './useCalibrationDraft';
 import type { CalibrationSave } from './useCalibrationSave';
 
@@ -45,11 +46,13 @@ export function CalibrationPanel(props: CalibrationPanelProps): ReactNode {
     return (
       <ToolPanel onInsetsChange={onInsetsChange}>
         <LengthEntry
+          key={editedField}
           field={editedField}
           lengthMm={model.draft.lengthsMm[editedField]}
           onApply={(lengthMm) => {
             model.dispatch({ type: 'setLength', field: editedField, lengthMm });
-            setEditedField(null);
+            const needsHeight = editedField === 'width' && model.draft.lengthsMm.height === null;
+            setEditedField(needsHeight ? 'height' : null);
           }}
           onCancel={() => setEditedField(null)}
         />
@@ -58,16 +61,27 @@ export function CalibrationPanel(props: CalibrationPanelProps): ReactNode {
   }
 
   const notice = save.error ? describeSaveFailure(save.error) : selectNotice(model);
-  const placementHint = selectPlacementHint(model.draft, notice);
-  const hint = selectTapHint(model.draft) ?? placementHint;
-  // A hint that only a tap brings up takes no room, so the photo stays still for the second tap.
-  const isHintTransient = hint !== null && placementHint === null;
+  const { kind, placements, selectedIndex } = model.draft;
+  const needsHint = notice === null && placements[kind].unplacedIndices.length > 0;
+  const footer = (
+    <View>
+      <View aria-hidden={selectedIndex !== null}>
+        <CalibrationButtons {...props} />
+      </View>
+      {selectedIndex !== null && (
+        <TapPrompt
+          kind={kind}
+          onCancel={() => model.dispatch({ type: 'selectHandle', index: null })}
+        />
+      )}
+    </View>
+  );
 
   return (
     <ToolPanel
-      onInsetsChange={isHintTransient ? undefined : onInsetsChange}
-      toolbar={hint && <CalibrationHint {...hint} />}
-      footer={<CalibrationButtons {...props} />}
+      onInsetsChange={onInsetsChange}
+      toolbar={needsHint && <CalibrationHint kind={kind} />}
+      footer={footer}
     >
       {notice && <CalibrationNotice notice={notice} model={model} />}
       <ReferenceControls model={model} onEditField={setEditedField} />

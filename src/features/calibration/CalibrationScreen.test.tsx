@@ -10,7 +10,12 @@ import {
   TWO_CARDS,
 } from '../../../test/support/calibrationActions';
 import { dragThroughScreenPoints, tapScreenPoint } from '../../../test/support/canvasGestures';
-import { pressButton, selectRadio, typeValue } from '../../../test/support/controlActions';
+import {
+  applyEntry,
+  pressButton,
+  selectRadio,
+  typeValue,
+} from '../../../test/support/controlActions';
 import { PLATE_DOCUMENT } from '../../../test/support/storedVectorProject';
 import type { Calibration } from '../../core/calibration/calibration';
 
@@ -174,7 +179,7 @@ describe('typed lengths', () => {
 
     selectRadio('Other size');
     typeValue('Width', '105');
-    typeValue('Height', '148,5');
+    applyEntry('Height', '148,5');
 
     expect((await saveWith('Continue')).calibration?.reference).toMatchObject({
       method: 'rectangle',

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { convertFromUnit, convertToUnit, type LengthUnit } from '../../core/units';
 import { getLengthFractionDigits } from '../../i18n/measurementUnits';
@@ -31,7 +31,7 @@ interface LengthEntryProps {
 export function LengthEntry({ field, lengthMm, onApply, onCancel }: LengthEntryProps): ReactNode {
   const { t } = useLingui();
   const { units } = usePreferences();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, isLargeText } = useLayout();
   const { minMm, maxMm } = LENGTH_FIELDS[field];
   const isThickness = field === 'thickness';
 
@@ -39,7 +39,7 @@ export function LengthEntry({ field, lengthMm, onApply, onCancel }: LengthEntryP
     <>
       {isThickness && <ThicknessChoices unit={units} onChoose={onApply} />}
       <NumericEntry
-        label={t(getFieldLabel(field, isSmallPhone))}
+        label={t(getFieldLabel(field, isSmallPhone || isLargeText))}
         value={lengthMm === null ? null : convertToUnit(lengthMm, units)}
         unit={units}
         fractionDigits={getLengthFractionDigits(units, 'fine')}
@@ -66,7 +66,7 @@ interface ThicknessChoicesProps {
 function ThicknessChoices({ unit, onChoose }: ThicknessChoicesProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { panelPadding } = useLayout();
+  const { panelPadding, isTablet, isShort } = useLayout();
   const choices = [
     { label: t`Paper-thin`, thicknessMm: PAPER_THICKNESS_MM },
     ...THICKNESS_CHOICES[unit].map((thickness) => ({
@@ -75,7 +75,19 @@ function ThicknessChoices({ unit, onChoose }: ThicknessChoicesProps): ReactNode 
     })),
     { label: t`Not sure`, thicknessMm: null },
   ];
+  const buttons = choices.map(({ label, thicknessMm }) => (
+    <Button
+      key={label}
+      variant="secondary"
+      isCompact
+      label={label}
+      onPress={() => onChoose(thicknessMm)}
+    />
+  ));
 
+  if (isTablet && !isShort) {
+    return <View style={[styles.choices, styles.wrappedChoices]}>{buttons}</View>;
+  }
   return (
     <ScrollView
       horizontal
@@ -84,19 +96,12 @@ function ThicknessChoices({ unit, onChoose }: ThicknessChoicesProps): ReactNode 
       style={{ marginHorizontal: -panelPadding }}
       contentContainerStyle={[styles.choices, { paddingHorizontal: panelPadding }]}
     >
-      {choices.map(({ label, thicknessMm }) => (
-        <Button
-          key={label}
-          variant="secondary"
-          isCompact
-          label={label}
-          onPress={() => onChoose(thicknessMm)}
-        />
-      ))}
+      {buttons}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   choices: { gap: spacing.xs },
+  wrappedChoices: { flexDirection: 'row', flexWrap: 'wrap' },
 });

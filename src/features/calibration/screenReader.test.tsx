@@ -5,7 +5,7 @@ import {
   renderCalibration,
   runHandleActions,
 } from '../../../test/support/calibrationActions';
-import { selectRadio, typeValue } from '../../../test/support/controlActions';
+import { applyEntry, selectRadio, typeValue } from '../../../test/support/controlActions';
 
 // The photo has nothing to detect, so each test places the reference without a gesture.
 
@@ -31,7 +31,7 @@ test('a rectangle of typed size can be placed', async () => {
   selectRadio('Paper');
   selectRadio('Other size');
   typeValue('Width', '100');
-  typeValue('Height', '140');
+  applyEntry('Height', '140');
 
   runHandleActions('Corner 2', ['moveLeft']);
 

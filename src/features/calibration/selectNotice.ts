@@ -39,12 +39,12 @@ const NOT_FOUND_NOTICES = {
   card: {
     tone: 'warning',
     title: msg`Card not found`,
-    message: msg`Drag the four corners onto the card, or retake the photo without glare.`,
+    message: msg`Drag each corner onto the card, or tap it and then its place. Or retake without glare.`,
   },
   paper: {
     tone: 'warning',
     title: msg`Paper not found`,
-    message: msg`Drag the four corners onto the sheet, or retake the photo with all of it in view.`,
+    message: msg`Drag each corner onto the sheet, or tap it and then its place. Or retake with all of it in view.`,
   },
 } as const;
 

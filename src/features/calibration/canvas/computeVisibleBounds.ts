@@ -10,6 +10,8 @@ const MIN_KEPT_FRACTION = 0.75;
 const MIN_PHOTO_WIDTH = 320;
 /** Screen space around each handle, so that its ring stays clear of the bars. */
 const HANDLE_MARGIN = 18;
+/** Height of the photo that lies behind the panel's corners and the hint above them, if it has that much. */
+const PREFERRED_OVERLAP = 88;
 
 type Interval = readonly [start: number, end: number];
 
@@ -33,7 +35,8 @@ export function computeVisibleBounds(
   const coverScale = Math.max(frame.width / widthPx, (frame.height + radius.panel) / heightPx);
   const isCropped = isPanelBelow && containScale / coverScale >= MIN_KEPT_FRACTION;
   const scale = isCropped ? coverScale : Math.max(containScale, MIN_PHOTO_WIDTH / widthPx);
-  const overlapPx = isCropped ? radius.panel / scale : 0;
+  const excessHeight = heightPx * scale - frame.height;
+  const overlapPx = isCropped ? Math.min(excessHeight, PREFERRED_OVERLAP) / scale : 0;
 
   const { minX, minY, maxX, maxY } = computePointBounds(handles);
   const marginPx = HANDLE_MARGIN / scale;
