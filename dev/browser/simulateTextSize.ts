@@ -19,6 +19,9 @@ const LIMITED_CONTAINER_SELECTOR = [
   '[data-testid="print-estimates"]',
   '[data-testid="capture-hint"]',
   '[data-testid="badge"]',
+  '[data-testid="camera-controls"]',
+  '[data-testid="view-slots"]',
+  '[data-testid="tap-prompt"]',
   // A sheet's artwork.
   '[role="dialog"] [aria-hidden="true"]',
   // The canvases and sliders, which are the views that never mirror.

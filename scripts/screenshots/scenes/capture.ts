@@ -5,6 +5,8 @@ import { setDatabaseUnreadable, setEngineFault } from '../faultActions';
 import { addView, BROKEN_TORUS, getViewPhoto, openMeshCapture, pickStl } from '../meshActions';
 import type { Scene, SceneContext } from '../Scene';
 
+const LANDSCAPE_SIZE = { width: 844, height: 390 };
+
 const TRUNCATED_PHOTO = {
   name: 'truncated.jpg',
   mimeType: 'image/jpeg',
@@ -87,6 +89,14 @@ async function showStlImport({ page, saveScreenshot }: SceneContext): Promise<vo
   await saveScreenshot('reading');
 }
 
+async function showLandscape({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openCapture(page);
+  await saveScreenshot('vector');
+  await pressButton(page, 'Close');
+  await openMeshCapture(page);
+  await saveScreenshot('mesh');
+}
+
 export const scenes: Scene[] = [
   { name: 'camera', run: showCameraStates },
   { name: 'tilted', scenario: { tilt: 'tilted' }, run: showTiltedStates },
@@ -94,5 +104,6 @@ export const scenes: Scene[] = [
   { name: 'failing', scenario: { camera: 'failing' }, run: showObstacle },
   { name: 'denied', scenario: { camera: 'denied' }, run: showDeniedStates },
   { name: 'views', run: showViews },
+  { name: 'landscape', size: LANDSCAPE_SIZE, scenario: { tilt: 'tilted' }, run: showLandscape },
   { name: 'stl', run: showStlImport },
 ];

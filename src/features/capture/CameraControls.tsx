@@ -31,7 +31,7 @@ export function CameraControls({
 }: CameraControlsProps): ReactNode {
   const { t } = useLingui();
   return (
-    <View style={styles.row}>
+    <View testID="camera-controls" style={styles.row}>
       <LabelledIconButton
         icon={Images}
         accessibilityLabel={t`Gallery`}

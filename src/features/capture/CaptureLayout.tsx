@@ -9,6 +9,7 @@ import { TopBar, useTopBarHeight } from '../../ui/components/TopBar';
 import { radius, spacing, useLayout } from '../../ui/theme';
 import { CAMERA_OBSTACLES } from './cameraObstacles';
 import { CapturePanel, MIN_PANEL_CONTENT_HEIGHT, type CapturePanelSlots } from './CapturePanel';
+import { useSidePanelWidth } from './CaptureSurface';
 import { LevelIndicator } from './LevelIndicator';
 import { useCamera, type CameraObstacle } from './useCamera';
 import { useLevel } from './useLevel';
@@ -20,8 +21,9 @@ interface CaptureLayoutProps extends CapturePanelSlots {
   /** False while another screen covers this one, which stops the camera. */
   readonly isFocused: boolean;
   readonly photoImport: PhotoImport;
-  readonly renderBarAction: (isLevel: boolean) => ReactNode;
-  /** Both hints are shown only over a camera image. */
+  /** `isLevel` is null while the level guide is off. */
+  readonly renderBarAction: (isLevel: boolean | null) => ReactNode;
+  /** Both hints are shown only over a camera image, while a photo can be taken. */
   readonly topHint?: ReactNode;
   readonly bottomHint: ReactNode;
   /** The height that `panelHeader` adds to the panel at rest. */
@@ -44,26 +46,35 @@ export function CaptureLayout({
   ...panelSlots
 }: CaptureLayoutProps): ReactNode {
   const { Preview } = usePlatform().camera;
-  const { panelPadding, bottomPadding } = useLayout();
+  const { panelPadding, bottomPadding, sideInset } = useLayout();
   const topBarHeight = useTopBarHeight();
   // The preview keeps this size when a notice makes the panel taller.
   const minPanelHeight =
     panelPadding + panelHeaderHeight + MIN_PANEL_CONTENT_HEIGHT + bottomPadding;
   const [panelHeight, setPanelHeight] = useState(minPanelHeight);
+  const sidePanelWidth = useSidePanelWidth();
+  // The preview reaches behind the panel's rounded corners.
+  const previewInsets =
+    sidePanelWidth > 0
+      ? { end: sidePanelWidth - radius.panel }
+      : { bottom: minPanelHeight - radius.panel };
+  const overlayMargins =
+    sidePanelWidth > 0
+      ? { marginStart: sideInset, marginEnd: sidePanelWidth, marginBottom: bottomPadding }
+      : { marginBottom: panelHeight };
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   const camera = useCamera(isFocused);
   const { obstacle, isRunning, isReady, previewRef, reportReady, reportError } = camera;
-  const canCapture = photoImport.state.status !== 'importing' && !panelSlots.isCaptureDisabled;
+  const isBusy = photoImport.state.status === 'importing' || Boolean(panelSlots.busyStatus);
+  const canCapture = !isBusy && !panelSlots.isCaptureDisabled;
   const level = useLevel(isReady && canCapture);
   const hintStyle = [styles.hint, { paddingHorizontal: panelPadding }];
 
   return (
     <Screen overlays={overlays}>
       {isRunning && (
-        <View
-          style={[styles.preview, { top: topBarHeight, bottom: minPanelHeight - radius.panel }]}
-        >
+        <View style={[styles.preview, { top: topBarHeight }, previewInsets]}>
           <Preview
             ref={previewRef}
             isTorchOn={isTorchOn}
@@ -76,14 +87,14 @@ export function CaptureLayout({
         title={title}
         backIcon="close"
         onBack={onClose}
-        action={renderBarAction(level.isLevel === true)}
+        action={renderBarAction(level.isLevel)}
       />
-      <View style={[styles.overlay, { marginBottom: panelHeight }]}>
+      <View style={[styles.overlay, overlayMargins]}>
         <Viewfinder isDimmed={!isReady}>
           {obstacle !== null && <ObstacleExplanation obstacle={obstacle} />}
           {level.isLevel !== null && <LevelIndicator level={level} />}
         </Viewfinder>
-        {obstacle === null && (
+        {obstacle === null && canCapture && (
           <>
             <View style={[hintStyle, styles.topHint]}>{topHint}</View>
             <View style={hintStyle}>{bottomHint}</View>
@@ -113,7 +124,7 @@ function ObstacleExplanation({ obstacle }: { readonly obstacle: CameraObstacle }
 }
 
 const styles = StyleSheet.create({
-  preview: { position: 'absolute', start: 0, end: 0 },
+  preview: { position: 'absolute', start: 0, end: 0, bottom: 0 },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   hint: { paddingBottom: spacing.md, pointerEvents: 'none' },
   topHint: { position: 'absolute', top: spacing.lg, start: 0, end: 0 },

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../platform/PlatformContext';
-import { BottomPanel } from '../../ui/components/BottomPanel';
 import { Button } from '../../ui/components/Button';
 import { InlineNotice } from '../../ui/components/InlineNotice';
 import { ProgressStatus } from '../../ui/components/ProgressStatus';
 import { MAX_CONTENT_WIDTH, spacing, useLayout } from '../../ui/theme';
 import { CameraControls } from './CameraControls';
 import { CAMERA_OBSTACLES } from './cameraObstacles';
+import { CaptureSurface } from './CaptureSurface';
 import { SHUTTER_SIZE } from './ShutterButton';
 import type { CameraControl } from './useCamera';
 import type { PhotoImport } from './usePhotoImport';
@@ -45,7 +45,7 @@ export function CapturePanel({
   const { state, cancelImport } = actionProps.photoImport;
 
   return (
-    <BottomPanel onCoveredHeightChange={onHeightChange} style={{ paddingTop: panelPadding }}>
+    <CaptureSurface onHeightChange={onHeightChange}>
       <View style={[styles.content, { paddingHorizontal: panelPadding }]}>
         {state.status === 'failed' && (
           <InlineNotice
@@ -67,7 +67,7 @@ export function CapturePanel({
           busyStatus || <CaptureActions {...actionProps} />
         )}
       </View>
-    </BottomPanel>
+    </CaptureSurface>
   );
 }
 

@@ -120,6 +120,14 @@ describe('level guide', () => {
     expect(screen.getByText('Level')).toBeOnTheScreen();
   });
 
+  test('asks for a flat phone while it is tilted', async () => {
+    const { platform } = await renderCapture();
+
+    act(() => platform.emitTilt({ rollDeg: 3, pitchDeg: 0 }));
+
+    expect(screen.getByText('Hold flat')).toBeOnTheScreen();
+  });
+
   test('plays one haptic while the phone stays level', async () => {
     const { platform } = await renderCapture();
 

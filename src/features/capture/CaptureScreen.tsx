@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 
 import { Badge } from '../../ui/components/Badge';
@@ -34,14 +35,23 @@ export function CaptureScreen({
     onImported,
   });
 
+  function renderLevelBadge(isLevel: boolean | null): ReactNode {
+    if (isLevel === null) {
+      return null;
+    }
+    return isLevel ? (
+      <Badge tone="accent" size="large" icon={Check} label={t`Level`} />
+    ) : (
+      <Badge tone="warning" size="large" icon={Smartphone} label={t`Hold flat`} />
+    );
+  }
+
   return (
     <CaptureLayout
       title={projectId === undefined ? t`New vector` : t`Retake photo`}
       isFocused={isFocused}
       photoImport={photoImport}
-      renderBarAction={(isLevel) =>
-        isLevel && <Badge tone="accent" size="large" icon={Check} label={t`Level`} />
-      }
+      renderBarAction={renderLevelBadge}
       bottomHint={
         <CaptureHint
           icon={CreditCard}

@@ -6,11 +6,10 @@ import { spacing, useLayout, useTheme } from '../../ui/theme';
 
 const BRACKET_SIZE = 28;
 const BRACKET_PATH = 'M2 26V10a8 8 0 0 1 8-8h16';
-const CORNERS = [
-  { top: 0, start: 0, transform: [{ rotate: '0deg' }] },
-  { top: 0, end: 0, transform: [{ rotate: '90deg' }] },
-  { bottom: 0, end: 0, transform: [{ rotate: '180deg' }] },
-  { bottom: 0, start: 0, transform: [{ rotate: '270deg' }] },
+/** The rotation of each bracket, in rows from the top left. */
+const BRACKET_ROTATIONS = [
+  ['0deg', '90deg'],
+  ['270deg', '180deg'],
 ];
 
 interface ViewfinderProps {
@@ -27,17 +26,21 @@ export function Viewfinder({ isDimmed, children }: ViewfinderProps): ReactNode {
   return (
     <View style={[styles.viewfinder, { marginHorizontal: panelPadding + spacing.xs }]}>
       <View aria-hidden style={[styles.brackets, { direction: 'ltr' }]}>
-        {CORNERS.map((corner, index) => (
-          <View key={index} style={[styles.bracket, corner]}>
-            <Svg width={BRACKET_SIZE} height={BRACKET_SIZE} fill="none" strokeLinecap="round">
-              <Path d={BRACKET_PATH} stroke="black" strokeOpacity={0.25} strokeWidth={3.5} />
-              <Path
-                d={BRACKET_PATH}
-                stroke={colors.text}
-                strokeOpacity={isDimmed ? 0.25 : 1}
-                strokeWidth={1.5}
-              />
-            </Svg>
+        {BRACKET_ROTATIONS.map((rotations, rowIndex) => (
+          <View key={rowIndex} style={styles.bracketRow}>
+            {rotations.map((rotate) => (
+              <View key={rotate} style={{ transform: [{ rotate }] }}>
+                <Svg width={BRACKET_SIZE} height={BRACKET_SIZE} fill="none" strokeLinecap="round">
+                  <Path d={BRACKET_PATH} stroke="black" strokeOpacity={0.25} strokeWidth={3.5} />
+                  <Path
+                    d={BRACKET_PATH}
+                    stroke={colors.text}
+                    strokeOpacity={isDimmed ? 0.25 : 1}
+                    strokeWidth={1.5}
+                  />
+                </Svg>
+              </View>
+            ))}
           </View>
         ))}
       </View>
@@ -48,6 +51,11 @@ export function Viewfinder({ isDimmed, children }: ViewfinderProps): ReactNode {
 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, justifyContent: 'center', marginVertical: 14, pointerEvents: 'box-none' },
-  brackets: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  bracket: { position: 'absolute' },
+  brackets: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
+  bracketRow: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -43,7 +43,8 @@ export function MeshCaptureScreen({
 }: MeshCaptureScreenProps): ReactNode {
   const { t } = useLingui();
   const { haptics } = usePlatform();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, isLargeText } = useLayout();
+  const isCompact = isSmallPhone || isLargeText;
   const slotHeight = useViewSlotHeight();
   const { projectId, setProjectId, isNewProject, views, isLoading, retryLoad, removeView } =
     useCapturedViews(initialProjectId);
@@ -117,6 +118,10 @@ export function MeshCaptureScreen({
       const message = t`Maximum of ${MAX_VIEW_COUNT} views reached. Tap a view to retake or remove it.`;
       return <InlineNotice tone="info" message={message} />;
     }
+    if (front && viewCount === 1 && !isCompact) {
+      const message = t`One view is enough for a flat part. Add more for a 3D shape.`;
+      return <InlineNotice tone="info" message={message} />;
+    }
     const message = t`Add the front view to continue. It sets the scale.`;
     return viewCount > 0 && !front && <InlineNotice tone="warning" message={message} />;
   }
@@ -137,7 +142,7 @@ export function MeshCaptureScreen({
   }
 
   function getTitle(): string {
-    if (!isNewProject || (isSmallPhone && viewCount > 0)) {
+    if (!isNewProject || (isCompact && viewCount > 0)) {
       return t`Views · ${viewCount} of ${MAX_VIEW_COUNT}`;
     }
     return viewCount === 0 ? t`New mesh` : t`New mesh · ${viewCount} of ${MAX_VIEW_COUNT}`;

@@ -18,7 +18,8 @@ import { radius, spacing, useLayout, useTheme } from '../../../ui/theme';
 import { ViewPhoto } from './ViewPhoto';
 import { VIEW_TEXTS } from './viewTexts';
 
-const PHOTO_HEIGHT = { regular: 240, smallPhone: 96 };
+/** `crowded` leaves a short screen room for all four actions. */
+const PHOTO_HEIGHT = { regular: 240, short: 168, crowded: 96 };
 
 interface ViewSheetProps {
   /** The sheet is open while there is one. */
@@ -45,7 +46,7 @@ export function ViewSheet({
 }: ViewSheetProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { isSmallPhone } = useLayout();
+  const { isShort } = useLayout();
   // The last view outlasts `openView`, so that the exit animation has content.
   const [view, setView] = useState(openView);
   if (openView && openView !== view) {
@@ -55,7 +56,8 @@ export function ViewSheet({
     return null;
   }
   const { label } = view;
-  const height = PHOTO_HEIGHT[isSmallPhone ? 'smallPhone' : 'regular'];
+  const shortHeight = onRotate ? PHOTO_HEIGHT.crowded : PHOTO_HEIGHT.short;
+  const height = isShort ? shortHeight : PHOTO_HEIGHT.regular;
   const closeAndRun = (action: (label: ViewLabel) => void): void => {
     onClose();
     action(label);

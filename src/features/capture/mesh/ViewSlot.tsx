@@ -56,7 +56,11 @@ export function useViewSlotHeight(): number {
 }
 
 export function ViewSlotRow({ children }: { readonly children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View testID="view-slots" style={styles.row}>
+      {children}
+    </View>
+  );
 }
 
 export function ViewSlot({
