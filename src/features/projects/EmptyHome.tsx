@@ -20,7 +20,8 @@ interface EmptyHomeProps {
 
 export function EmptyHome({ createOptions, sample }: EmptyHomeProps): ReactNode {
   const { t } = useLingui();
-  const { isSmallPhone, panelPadding, bottomPadding } = useLayout();
+  const { isSmallPhone, isShort, isLargeText, panelPadding, bottomPadding } = useLayout();
+  const hasRoomForArtwork = !isSmallPhone && !isShort && !isLargeText;
 
   return (
     <ScrollView
@@ -31,7 +32,7 @@ export function EmptyHome({ createOptions, sample }: EmptyHomeProps): ReactNode 
       ]}
     >
       <View style={styles.introduction}>
-        {!isSmallPhone && <GasketArtwork style={styles.artwork} />}
+        {hasRoomForArtwork && <GasketArtwork style={styles.artwork} />}
         <EmptyState
           title={t`No projects yet`}
           message={t`Photograph a part and get a file to cut or print. Everything stays on this phone.`}

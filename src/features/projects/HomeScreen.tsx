@@ -12,7 +12,7 @@ import { Screen } from '../../ui/components/Screen';
 import { ScreenMessage } from '../../ui/components/ScreenMessage';
 import { Text } from '../../ui/components/Text';
 import { useTopPadding } from '../../ui/components/TopBar';
-import { spacing, TOUCH_TARGET_SIZE, useLayout } from '../../ui/theme';
+import { LARGE_TEXT_FONT_SCALE, spacing, TOUCH_TARGET_SIZE, useLayout } from '../../ui/theme';
 import { computeGridMetrics } from './computeGridMetrics';
 import { EmptyHome, type SampleAction } from './EmptyHome';
 import { ProjectDialogs } from './ProjectDialogs';
@@ -107,8 +107,13 @@ export function HomeScreen({
   return (
     <Screen overlays={overlays}>
       <View style={[styles.content, { paddingTop, marginHorizontal: sideInset }]}>
-        <View style={[styles.header, { marginHorizontal: layout.panelPadding }]}>
-          <Text role="heading" variant="display" style={styles.title}>{t`Projects`}</Text>
+        <View testID="top-bar" style={[styles.header, { marginHorizontal: layout.panelPadding }]}>
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+            style={styles.title}
+          >{t`Projects`}</Text>
           {headerAction}
         </View>
         {renderContent()}
