@@ -8,10 +8,11 @@ import {
   typeValue,
   waitForText,
 } from '../actions';
-import { damageFiles, runSql, setDatabaseUnreadable, setEngineFault } from '../faultActions';
+import { damageFiles, runSql, setEngineFault } from '../faultActions';
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 import { openPhotoEditor, openSampleEditor, pressButtons } from '../vectorActions';
+import { waitForTransitions } from '../waitForTransitions';
 
 /** The empty table in the Trace tab of a 390 × 844 screen. */
 const BACKGROUND_POINT = { x: 14, y: 140 };
@@ -20,6 +21,7 @@ async function reopenSample(page: Page, applyFault: () => Promise<void>): Promis
   await pressButton(page, 'Back');
   const card = page.getByRole('button', { name: /^Sample/ }).first();
   await card.waitFor();
+  await waitForTransitions(page);
   await applyFault();
   await card.click();
 }
@@ -56,10 +58,10 @@ async function showStorageFaults({ page, saveScreenshot }: SceneContext): Promis
   await reopenSample(page, () => damageFiles(page, 'photo'));
   await waitForText(page, 'The photo is missing');
   await saveScreenshot('missing-photo');
-  await reopenSample(page, () => setDatabaseUnreadable(page, true));
+  await reopenSample(page, () => runSql(page, 'ALTER TABLE vector_settings RENAME TO hidden'));
   await waitForText(page, 'This project can’t be opened');
   await saveScreenshot('load-error');
-  await setDatabaseUnreadable(page, false);
+  await runSql(page, 'ALTER TABLE hidden RENAME TO vector_settings');
   await reopenSample(page, () => runSql(page, "UPDATE vector_settings SET details_json = ''"));
   await waitForText(page, 'Its saved data is damaged');
   await saveScreenshot('damaged');
@@ -79,7 +81,7 @@ async function showCutOffPart({ page, saveScreenshot }: SceneContext): Promise<v
   await openCapture(page);
   await pickGalleryPhoto(page, 'test/fixtures/photos/cut-off-plate.jpg');
   await pressButton(page, 'Skip');
-  await waitForText(page, 'The part touches the edge');
+  await waitForText(page, 'The part may be cut off');
   await saveScreenshot('notice');
 }
 

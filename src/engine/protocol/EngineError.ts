@@ -16,7 +16,6 @@ export type EngineErrorCode =
   | 'imageTruncated'
   | 'imageCorrupt'
   | 'imageTooLarge'
-  | 'referenceInvalid'
   | 'solidInvalid'
   | 'solidEmpty'
   | 'meshEmpty'

@@ -226,7 +226,7 @@ export function OutlineEditor({
         {vectorDocument ? (
           renderTabPanel(vectorDocument)
         ) : (
-          <InitialTracePanel initialTrace={editor.initialTrace} onCalibrate={onCalibrate} />
+          <InitialTracePanel initialTrace={editor.initialTrace} />
         )}
       </EditorPanel>
     </>

@@ -77,7 +77,7 @@ export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): React
       return <UnreadablePhotoNotice label="front" onRetake={navigation.onCapture} />;
     }
     if (!outline) {
-      return <InitialTracePanel initialTrace={initialTrace} onCalibrate={navigation.onCalibrate} />;
+      return <InitialTracePanel initialTrace={initialTrace} />;
     }
     return source ? null : (
       <InlineNotice

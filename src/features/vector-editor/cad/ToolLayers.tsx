@@ -34,8 +34,8 @@ export function ReplacedLayer({ viewport, colors, contours }: ReplacedLayerProps
     <ContourLayer
       viewport={viewport}
       contours={contours}
-      color={colors.textSecondary}
-      widthPt={1}
+      color={colors.borderStrong}
+      widthPt={1.25}
       dashPt={REPLACED_DASH_PT}
     />
   );

@@ -25,7 +25,7 @@ const SELECTED_NODE_SIZE = 12;
 const NODE_RADIUS = 2;
 const BEND_HANDLE_RADIUS = 5;
 /** Marks the handle of the segment that the Bend field changes. */
-const BEND_DOT_RADIUS = 3;
+const BEND_DOT_RADIUS = 6;
 /** Denser nodes would hide the outline, so they appear as the user zooms in. */
 const MIN_NODE_SPACING_PT = 9;
 /** Bounds the work of one frame. */
@@ -115,6 +115,7 @@ export function NodeLayer({ viewport, colors, tool, canvasRect }: NodeLayerProps
       <Path path={nodes} style="stroke" strokeWidth={1.5} color={colors.accent} />
       <Path path={bendCircles} color={colors.surface} />
       <Path path={bendCircles} style="stroke" strokeWidth={1.5} color={colors.text} />
+      <Path path={typedBendDot} style="stroke" strokeWidth={3} color={colors.surface} />
       <Path path={typedBendDot} color={colors.accent} />
       <Path path={selectedNode} style="stroke" strokeWidth={3} color={colors.surface} />
       <Path path={selectedNode} color={colors.accent} />

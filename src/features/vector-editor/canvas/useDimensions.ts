@@ -23,8 +23,8 @@ import type { OutlineEditorModel } from '../useOutlineEditor';
 /** Each label is a native view that moves every frame. Further holes are labelled when selected. */
 const MAX_HOLE_LABEL_COUNT = 12;
 const MAX_COLLAPSE_MARKER_COUNT = 3;
-/** On a shorter canvas, the height's label with its ± would reach the toolbar and the other label. */
-const MIN_UNCERTAINTY_HEIGHT_PT = 180;
+/** On a shorter canvas, a ± would reach the toolbar, and a hole's leader would cover the part. */
+const MIN_DETAILED_HEIGHT_PT = 180;
 
 /** Returns the drawing that the dimensions of `tab` measure. */
 export function getMeasuredDrawing({ drawing, cut }: OutlineEditorModel, tab: EditorTab): Drawing {
@@ -51,8 +51,8 @@ export function useDimensions(
   const { unit, selection, paths, cut, vectorDocument } = editor;
   const { tool, measurement, openHole } = cadTools;
   const { extremes, bounds, roundHoles } = getMeasuredDrawing(editor, tab);
-  const hasRoomForUncertainty =
-    visibleHeight >= MIN_UNCERTAINTY_HEIGHT_PT * Math.min(fontScale, LARGE_TEXT_FONT_SCALE);
+  const hasRoomForDetail =
+    visibleHeight >= MIN_DETAILED_HEIGHT_PT * Math.min(fontScale, LARGE_TEXT_FONT_SCALE);
   const uncertaintyMm = vectorDocument?.traceSummary.uncertaintyMm ?? null;
   // The Kerf tab measures the cut path, which a caliper cannot.
   const entries = tab === 'kerf' ? null : lengthEntries;
@@ -60,7 +60,7 @@ export function useDimensions(
   const hasFaultMarks = hasCollapseMarkers || (tab === 'kerf' && cut.unreachableEdges.length > 0);
 
   function formatOverallLength(lengthMm: number): string {
-    if (uncertaintyMm === null || !hasRoomForUncertainty) {
+    if (uncertaintyMm === null || !hasRoomForDetail) {
       return format.formatLength(lengthMm, unit);
     }
     // Rounded up, so that the displayed bound still holds.
@@ -126,7 +126,9 @@ export function useDimensions(
   function createHoleDimensions(): DrawingDimension[] {
     const selectedPathId = selection?.nodeIndex === null ? selection.pathId : null;
     const hasLeader = (pathId: string, index: number): boolean =>
-      selectedPathId === null ? index === 0 && !hasFaultMarks : pathId === selectedPathId;
+      selectedPathId === null
+        ? index === 0 && !hasFaultMarks && hasRoomForDetail
+        : pathId === selectedPathId;
     const labelCount = tab === 'trace' || tab === 'kerf' ? MAX_HOLE_LABEL_COUNT : 0;
     const holes = roundHoles.filter(
       ({ pathId }, index) => index < labelCount || pathId === selectedPathId,

@@ -45,6 +45,10 @@ export function useRegionTool(
     }
   }, [pending, isPainting, strokePoints]);
 
+  // Closing Smart cut-out cancels its search.
+  const { cancelSearch } = editor.cutOut;
+  useEffect(() => (tool === 'cutOut' ? cancelSearch : undefined), [tool, cancelSearch]);
+
   function createCorrection(
     kind: RegionCorrection['kind'],
     points: readonly Point[],

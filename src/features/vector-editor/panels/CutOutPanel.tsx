@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
@@ -13,11 +13,8 @@ interface CutOutPanelProps {
   readonly onClose: () => void;
 }
 
-/** Smart cut-out. Leaving the panel cancels a running search. */
 export function CutOutPanel({ editor: { cutOut, retrace }, onClose }: CutOutPanelProps): ReactNode {
   const { t } = useLingui();
-  const { cancelSearch } = cutOut;
-  useEffect(() => cancelSearch, [cancelSearch]);
 
   if (cutOut.state.kind === 'running') {
     return <CutOutStatus cutOut={cutOut} />;

@@ -9,13 +9,11 @@ import { TraceFailureNotice } from './TraceFailureNotice';
 
 interface InitialTracePanelProps {
   readonly initialTrace: InitialTrace;
-  readonly onCalibrate: () => void;
 }
 
 /** The panel until there is an outline: progress, or the reason why there is none. */
 export function InitialTracePanel({
   initialTrace: { state, cancelTrace, restartTrace },
-  onCalibrate,
 }: InitialTracePanelProps): ReactNode {
   const { t } = useLingui();
 
@@ -40,9 +38,7 @@ export function InitialTracePanel({
         </>
       );
     case 'failed':
-      return (
-        <TraceFailureNotice error={state.error} onRetry={restartTrace} onCalibrate={onCalibrate} />
-      );
+      return <TraceFailureNotice error={state.error} onRetry={restartTrace} />;
     default:
       return null;
   }

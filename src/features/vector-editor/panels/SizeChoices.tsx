@@ -8,6 +8,8 @@ import { radius, spacing, TOUCH_TARGET_SIZE, useLayout, useTheme } from '../../.
 
 /** Covers the rounding of a size that was typed in the other unit. */
 const SIZE_TOLERANCE_MM = 0.005;
+/** Leaves a choice cut off at the edge of common phones, which shows that the row scrolls. */
+const MIN_CHOICE_WIDTH = 62;
 
 interface SizeChoicesProps {
   readonly accessibilityLabel: string;
@@ -62,5 +64,10 @@ export function SizeChoices({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, gap: spacing.xs },
-  choice: { flexGrow: 1, minWidth: 56, minHeight: TOUCH_TARGET_SIZE, borderRadius: radius.full },
+  choice: {
+    flexGrow: 1,
+    minWidth: MIN_CHOICE_WIDTH,
+    minHeight: TOUCH_TARGET_SIZE,
+    borderRadius: radius.full,
+  },
 });

@@ -2,20 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 
-import { hasEngineErrorCode, isPhotoError } from '../../../engine/protocol/EngineError';
+import { isPhotoError } from '../../../engine/protocol/EngineError';
 import { InlineNotice } from '../../../ui/components/InlineNotice';
 
 interface TraceFailureNoticeProps {
   readonly error: unknown;
   readonly onRetry: () => void;
-  readonly onCalibrate: () => void;
 }
 
-export function TraceFailureNotice({
-  error,
-  onRetry,
-  onCalibrate,
-}: TraceFailureNoticeProps): ReactNode {
+export function TraceFailureNotice({ error, onRetry }: TraceFailureNoticeProps): ReactNode {
   const { t } = useLingui();
   const retryAction = { label: t`Try again`, onPress: onRetry };
 
@@ -27,16 +22,6 @@ export function TraceFailureNotice({
         title={t`The photo can’t be opened`}
         message={t`It is missing or damaged. To trace this part, start a new project.`}
         action={retryAction}
-      />
-    );
-  }
-  if (hasEngineErrorCode(error, 'referenceInvalid')) {
-    return (
-      <InlineNotice
-        tone="error"
-        title={t`The scale doesn’t fit this photo`}
-        message={t`Check the corners of the card or sheet.`}
-        action={{ label: t`Calibrate`, onPress: onCalibrate }}
       />
     );
   }

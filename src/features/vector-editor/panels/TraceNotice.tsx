@@ -37,13 +37,7 @@ export function TraceNotice({
   const advice = traceSummary.advice.at(0);
 
   if (retrace.pending?.status === 'failed') {
-    return (
-      <TraceFailureNotice
-        error={retrace.pending.error}
-        onRetry={retrace.runPendingTrace}
-        onCalibrate={onCalibrate}
-      />
-    );
+    return <TraceFailureNotice error={retrace.pending.error} onRetry={retrace.runPendingTrace} />;
   }
   if (isPhotoUnreadable) {
     const message = t`The photo is missing. You can still edit and export the outline.`;
@@ -63,8 +57,8 @@ export function TraceNotice({
     return (
       <InlineNotice
         tone="warning"
-        title={t`The part touches the edge of the photo or sheet`}
-        message={t`Some of it may be cut off. Retake the photo with space around the part.`}
+        title={t`The part may be cut off`}
+        message={t`It touches the edge of the photo or sheet. Retake it with space around it.`}
       />
     );
   }
