@@ -4,6 +4,7 @@ import { traceBoundary } from '../image/traceBoundary';
 import { bridgeDetours } from './bridgeDetours';
 import { repairDents } from './dents/repairDents';
 import { createEdgePath } from './EdgePath';
+import { isBlurredHole } from './isBlurredHole';
 import { removeWalls } from './removeWalls';
 import { removeSmallRegions } from './selectRegions';
 import { snapToEdges } from './snapToEdges';
@@ -62,7 +63,16 @@ export function traceTopFace(
     createEdgePath(traceBoundary(view.mask, region), spacingPx),
   );
   const topView = { ...view, mask: removeWalls(view, paths) };
-  return removeSmallRegions(topView.mask, minAreaPx2)
-    .filter((region) => !isDebris(region, regions))
-    .map((region) => refineBoundary(topView, region));
+  const topRegions = removeSmallRegions(topView.mask, minAreaPx2).filter(
+    (region) => !isDebris(region, regions),
+  );
+  const boundaries = new Map(topRegions.map((region) => [region, refineBoundary(topView, region)]));
+  const parents = new Set(topRegions.map(({ parent }) => parent));
+  return [...boundaries]
+    .filter(([region, boundary]) => {
+      const isEmptyHole = region.value === 0 && !parents.has(region);
+      const outline = isEmptyHole && region.parent && boundaries.get(region.parent);
+      return !(outline && isBlurredHole(topView, boundary, outline));
+    })
+    .map(([, boundary]) => boundary);
 }

@@ -52,13 +52,19 @@ function measureStrengths(
     const start = Math.max(0, index - NEIGHBOR_COUNT);
     const end = Math.min(points.length, index + NEIGHBOR_COUNT + 1);
     colors.fill(0);
-    for (let offset = start * stride; offset < end * stride; offset++) {
-      colors[offset % stride] += profiles[offset] / (end - start);
+    const weight = 1 / (end - start);
+    for (let neighbor = start; neighbor < end; neighbor++) {
+      for (let offset = 0; offset < stride; offset++) {
+        colors[offset] += weight * profiles[neighbor * stride + offset];
+      }
     }
-    const contrasts = findSteps(colors, -PROFILE_REACH_PX)
-      .filter(({ positionPx }) => Math.abs(positionPx) <= MAX_EDGE_DISTANCE_PX)
-      .map(({ contrast }) => contrast);
-    return computeStrength(Math.max(0, ...contrasts));
+    let maxContrast = 0;
+    for (const { positionPx, contrast } of findSteps(colors, -PROFILE_REACH_PX)) {
+      if (Math.abs(positionPx) <= MAX_EDGE_DISTANCE_PX) {
+        maxContrast = Math.max(maxContrast, contrast);
+      }
+    }
+    return computeStrength(maxContrast);
   });
 }
 

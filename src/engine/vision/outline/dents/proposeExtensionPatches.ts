@@ -21,7 +21,7 @@ const MIN_ANCHOR_LENGTH_PX = 10;
 const MAX_EXTENSION_RATIO = 1.5;
 /** These bound the time, and the size of a real feature that could be mistaken for a dent. */
 const MAX_DENT_LENGTH_PX = 150;
-const MAX_DENT_PIECE_COUNT = 10;
+const MAX_DENT_PIECE_COUNT = 7;
 /** Two extensions meet when they pass within this distance. */
 const MAX_MEETING_GAP_PX = 1.5;
 /** A dent may hide a fillet. Fillets that take these shares of the shorter extension are tried too. */

@@ -1,10 +1,5 @@
 import { transformPoint } from '../../../../core/geometry/matrix3';
-import {
-  computeDistance,
-  computeDotProduct,
-  subtractVectors,
-  type Point,
-} from '../../../../core/geometry/point';
+import { computeDotProduct, subtractVectors, type Point } from '../../../../core/geometry/point';
 import { computeMean } from '../../../../core/statistics';
 import { wrapAngle } from '../../../contours/fit/curve';
 import { isPainted, type PartView } from '../wallGeometry';
@@ -17,6 +12,8 @@ const MAX_EXTRA_DEPTH_PX = 8;
 /** The photo tells two edges apart from this distance on. Closer candidates use this share of their gap. */
 const DISTINCT_GAP_PX = 2.5;
 const DISTINCT_GAP_SHARE = 0.7;
+/** Points on each side of a distinct stretch that give its direction and cancel its grain. */
+const CONTEXT_POINT_COUNT = 3;
 /**
  * A patch needs this edge support, plus a share of the dent's, less a bonus for the turning that it
  * saves. The largest bonus is below the base, so some support is always needed.
@@ -42,9 +39,13 @@ export interface Alternatives {
 
 /** Returns the distance of each of `points` from the nearest of `others`. */
 function measureGaps(points: readonly Point[], others: readonly Point[]): number[] {
-  return points.map((point) =>
-    others.reduce((min, other) => Math.min(min, computeDistance(point, other)), Infinity),
-  );
+  return points.map(({ x, y }) => {
+    let minSquaredGap = Infinity;
+    for (const other of others) {
+      minSquaredGap = Math.min(minSquaredGap, (x - other.x) ** 2 + (y - other.y) ** 2);
+    }
+    return Math.sqrt(minSquaredGap);
+  });
 }
 
 /** Returns the sum of the absolute changes of direction along `points`. */
@@ -62,52 +63,63 @@ function measureDistinctSupport(
   gapsPx: readonly number[],
 ): number {
   const minGapPx = Math.min(DISTINCT_GAP_PX, DISTINCT_GAP_SHARE * Math.max(...gapsPx));
-  return computeMean(
-    measureEdgeSupport(view, points).filter((_, index) => gapsPx[index] >= minGapPx),
-  );
+  const indices = [...gapsPx.keys()].filter((index) => gapsPx[index] >= minGapPx);
+  const start = Math.max(0, indices[0] - CONTEXT_POINT_COUNT);
+  const end = indices[indices.length - 1] + CONTEXT_POINT_COUNT + 1;
+  const supports = measureEdgeSupport(view, points.slice(start, end));
+  return computeMean(indices.map((index) => supports[index - start]));
 }
 
-function computeWallVector({ topToBottom }: PartView, point: Point): Point {
-  return subtractVectors(transformPoint(topToBottom, point), point);
+/** The deepest point of a dent, and the wall below the nearest point of its patch. */
+interface Apex {
+  /** Along the patch's normal. Positive for a bump of material, and negative for a notch. */
+  readonly heightPx: number;
+  readonly wallLengthPx: number;
+  /** Negative where the part hides its wall. */
+  readonly wallWidthPx: number;
 }
 
-/**
- * Returns whether `apex` lies on the wall below `patch`, where that wall tapers out of view. Its two
- * edges blur into one there, so the photo cannot confirm the patch.
- */
-function isOnWallTip(view: PartView, patch: readonly Point[], apex: Point): boolean {
+function measureApex({ topToBottom }: PartView, patch: readonly Point[], apex: Point): Apex {
   const gapsPx = measureGaps(patch, [apex]);
   const index = gapsPx.indexOf(Math.min(...gapsPx));
   const normal = computeNormals(patch)[index];
-  const wall = computeWallVector(view, patch[index]);
-  const depthPx = computeDotProduct(subtractVectors(apex, patch[index]), normal);
-  const maxDepthPx = Math.min(
-    MAX_TIP_DEPTH_PX,
-    Math.hypot(wall.x, wall.y),
-    computeDotProduct(wall, normal) + MAX_TIP_OVERHANG_PX,
-  );
-  return depthPx > 0 && depthPx < maxDepthPx;
+  const wall = subtractVectors(transformPoint(topToBottom, patch[index]), patch[index]);
+  return {
+    heightPx: computeDotProduct(subtractVectors(apex, patch[index]), normal),
+    wallLengthPx: Math.hypot(wall.x, wall.y),
+    wallWidthPx: computeDotProduct(wall, normal),
+  };
+}
+
+/**
+ * Returns whether a dent lies on a wall, where that tapers out of view. The wall's two edges blur
+ * into one there, so the photo cannot confirm the patch.
+ */
+function isOnWallTip({ heightPx, wallLengthPx, wallWidthPx }: Apex): boolean {
+  const maxHeightPx = Math.min(MAX_TIP_DEPTH_PX, wallLengthPx, wallWidthPx + MAX_TIP_OVERHANG_PX);
+  return heightPx > 0 && heightPx < maxHeightPx;
 }
 
 /** Returns how much more probable `patch` is than `dent`. It is positive when it should replace it. */
 export function ratePatch(view: PartView, { dent, patch }: Alternatives): number {
-  const savedTurnRad = measureTurning(dent) - measureTurning(patch);
-  if (savedTurnRad < -MAX_ADDED_TURN_RAD || dent.some(({ x, y }) => isPainted(view, x, y))) {
-    return 0;
-  }
   const patchGapsPx = measureGaps(patch, dent);
   const dentGapsPx = measureGaps(dent, patch);
   const depthPx = Math.max(...patchGapsPx, ...dentGapsPx);
-  const wall = computeWallVector(view, dent[0]);
-  if (depthPx < MIN_DEPTH_PX || depthPx > Math.hypot(wall.x, wall.y) + MAX_EXTRA_DEPTH_PX) {
+  if (depthPx < MIN_DEPTH_PX || dent.some(({ x, y }) => isPainted(view, x, y))) {
     return 0;
   }
-  const minSupport =
-    BASE_SUPPORT +
-    DENT_SUPPORT_WEIGHT * measureDistinctSupport(view, dent, dentGapsPx) -
-    SUPPORT_PER_SAVED_RAD * Math.min(MAX_SAVED_TURN_RAD, savedTurnRad);
-  const rating = measureDistinctSupport(view, patch, patchGapsPx) - minSupport;
-  const apex = dent[dentGapsPx.indexOf(Math.max(...dentGapsPx))];
-  const isWallTip = savedTurnRad > MIN_TIP_TURN_RAD && isOnWallTip(view, patch, apex);
+  const apex = measureApex(view, patch, dent[dentGapsPx.indexOf(Math.max(...dentGapsPx))]);
+  const maxDepthPx = MAX_EXTRA_DEPTH_PX + apex.wallLengthPx;
+  const savedTurnRad = measureTurning(dent) - measureTurning(patch);
+  if (depthPx > maxDepthPx || savedTurnRad < -MAX_ADDED_TURN_RAD) {
+    return 0;
+  }
+  const bonus = SUPPORT_PER_SAVED_RAD * Math.min(MAX_SAVED_TURN_RAD, savedTurnRad);
+  const surplus = measureDistinctSupport(view, patch, patchGapsPx) + bonus - BASE_SUPPORT;
+  const rating =
+    surplus > 0
+      ? surplus - DENT_SUPPORT_WEIGHT * measureDistinctSupport(view, dent, dentGapsPx)
+      : 0;
+  const isWallTip = savedTurnRad > MIN_TIP_TURN_RAD && isOnWallTip(apex);
   return dent.length * (isWallTip ? Math.max(TIP_RATING, rating) : rating);
 }
