@@ -13,12 +13,12 @@ import { runWithHandles, type TrackHandle } from './handleScope';
 import { intersectConvexPrisms } from './intersectConvexPrisms';
 import { loadManifold } from './manifoldModule';
 import { convertToVectors, readPolygons } from './polygon';
+import {
+  INITIAL_SIMPLIFICATION,
+  SIMPLIFICATION_GROWTH,
+  simplifyPolygons,
+} from './simplifyPolygons';
 import { countCircleSegments, tessellateContour, type Tessellation } from './tessellation';
-
-/** The first simplification tolerance, relative to the profile's size: invisible on a phone. */
-const INITIAL_SIMPLIFICATION = 1e-4;
-/** A larger factor needs fewer attempts and can remove more points than necessary. */
-const SIMPLIFICATION_GROWTH = 1.6;
 
 /** Manifold's triangulation is quadratic in the number of holes, and as fast as `buildPrism` below this. */
 const MIN_PRISM_CONTOUR_COUNT = 16;
@@ -112,10 +112,9 @@ function createDrillTool(node: CsgNode, evaluation: Evaluation): DrillTool | nul
 function buildPrismMesh(node: CsgExtrusion, evaluation: Evaluation): TriangleMesh | null {
   const { tessellation } = evaluation;
   const polygons = node.contours.map((contour) => tessellateContour(contour, tessellation));
-  const pointCount = polygons.reduce((sum, { length }) => sum + length, 0);
-  const needsSimplification = pointCount > tessellation.maxProfilePointCount;
   return buildPrism(
-    needsSimplification ? readPolygons(buildProfile(node.contours, evaluation)) : polygons,
+    simplifyPolygons(polygons, tessellation.maxProfilePointCount) ??
+      readPolygons(buildProfile(node.contours, evaluation)),
     node.height,
   );
 }

@@ -1,14 +1,19 @@
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { createNodeContext } from '../../../scripts/engine/createNodeContext';
 import { createBodies } from '../../../test/support/solidFixtures';
 import { createCircle } from '../../core/geometry/contour';
 import { extrudeContours } from '../../core/geometry/csg';
 import { createModel, type ParametricModel } from '../../core/presets/parametricModel';
+import { createRectangle } from '../../core/presets/profiles';
 import { decodeDisplayMesh } from '../../core/rendering/displayMesh';
+import type { ConnectedMesh } from '../meshes/topology';
+import { countTriangles, countVertices } from '../meshes/TriangleMesh';
 import type { PreviewQuality, SolidPreview } from '../protocol/solidApi';
-import { buildFullPreview } from './previewSolid';
+import { evaluateSolid } from './evaluateCsg';
+import { buildFullPreview, limitTriangleCount } from './previewSolid';
 import { createSolidHandlers } from './solidHandlers';
+import { EXPORT_TESSELLATION } from './tessellation';
 
 async function previewModel(
   model: ParametricModel,
@@ -64,6 +69,29 @@ test('a full preview of a denser solid shows at most 50,000 triangles', async ()
 
   expect(metrics.triangleCount).toBeGreaterThan(50_000);
   expect(decodeDisplayMesh(mesh).indices.length / 3).toBeLessThanOrEqual(50_000);
+});
+
+// A tenth of the viewer's limit, and of the 3,000 contours of the densest trace.
+describe.each([240, 260, 299])('a plate of %i holes in 5,000 triangles', (holeCount) => {
+  let mesh: ConnectedMesh;
+
+  beforeAll(async () => {
+    const holes = Array.from({ length: holeCount }, (_, index) =>
+      createCircle({ x: 5 * (index % 20) - 50, y: 5 * Math.floor(index / 20) - 40 }, 1.5),
+    );
+    const bodies = createBodies(extrudeContours([createRectangle(110, 90), ...holes], 3));
+    mesh = await limitTriangleCount(bodies, await evaluateSolid(bodies, EXPORT_TESSELLATION), 5000);
+  });
+
+  test('is within that limit', () => {
+    expect(countTriangles(mesh)).toBeLessThanOrEqual(5000);
+  });
+
+  test('keeps every hole', () => {
+    const eulerCharacteristic = countVertices(mesh) - countTriangles(mesh) / 2;
+
+    expect(1 - eulerCharacteristic / 2).toBe(holeCount);
+  });
 });
 
 test('an invalid model rejects with solidInvalid', async () => {

@@ -15,8 +15,8 @@ const MAX_DRAFT_JSON_LENGTH = 99_000;
 
 /** An extruded point costs up to 104 characters, so this many fill a draft with a bore to spare. */
 const DRAFT_PROFILE_POINT_COUNT = 850;
-/** An extruded point makes four triangles, and each hole adds a few. */
-const TRIANGLES_PER_PROFILE_POINT = 4.2;
+/** An extruded point makes two triangles in the wall, and one each in the top and the bottom. */
+const TRIANGLES_PER_PROFILE_POINT = 4;
 /** Below this a profile loses its shape, so the size limit gives way instead. */
 const MIN_PROFILE_POINT_COUNT = 32;
 

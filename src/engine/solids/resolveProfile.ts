@@ -4,7 +4,7 @@ import { computeSignedArea } from '../../core/geometry/area';
 import { createPolygon, type Contour } from '../../core/geometry/contour';
 import { computeNesting } from '../../core/geometry/nesting';
 import { runWithHandles, type TrackHandle } from './handleScope';
-import { convertToVectors, readPolygons, type Polygon } from './polygon';
+import { convertToVectors, MIN_AREA_MM2, readPolygons, type Polygon } from './polygon';
 import { findContactGroups, type ContactDistances } from './polygonContact';
 import { EXPORT_TESSELLATION, tessellateContour } from './tessellation';
 
@@ -17,7 +17,6 @@ const CONTACT_DISTANCES_MM: ContactDistances = {
   withinPolygon: MERGE_DISTANCE_MM,
   betweenPolygons: 5 * INSET_MM,
 };
-const MIN_AREA_MM2 = 1e-6;
 
 /** From the largest down, a shape that lies mostly on the region is subtracted, and any other is added. */
 function combineShapes(shapes: readonly CrossSection[], trackHandle: TrackHandle): CrossSection {
