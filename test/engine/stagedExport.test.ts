@@ -5,6 +5,7 @@ import { createModel } from '../../src/core/presets/parametricModel';
 import { createExportHandlers } from '../../src/engine/formats/exportHandlers';
 import { exportSolid } from '../../src/engine/formats/solid/exportSolid';
 import { CHUNK_BYTE_COUNT, MAX_FRAME_LENGTH } from '../../src/engine/protocol/channel';
+import { EngineError } from '../../src/engine/protocol/EngineError';
 import { SolidResolver } from '../../src/engine/solids/SolidResolver';
 import { stageExport } from '../../src/features/export/stagedExport';
 import { StorageFullError } from '../../src/platform/files/StorageFullError';
@@ -25,7 +26,7 @@ async function createPhone() {
   const handlers = createExportHandlers(new SolidResolver());
   const call = vi.fn(async (_, request) => handlers.readExportChunk(request, context));
   const services = { engine: { call }, files, writer: storage.writer };
-  const exportFile = () => handlers.exportSolid(REQUEST, context);
+  const exportFile = (callContext = context) => handlers.exportSolid(REQUEST, callContext);
   const stageFile = (file) => stageExport(services, file, {});
   return { files, reopenStorage, call, exportFile, stageFile };
 }
@@ -85,6 +86,18 @@ test('the chunks of a replaced export are refused', async () => {
   await phone.exportFile();
 
   await expect(phone.stageFile(replacedFile)).rejects.toThrow('no content for exportId 1');
+});
+
+test('an export that is cancelled during its last format does not replace a later one', async () => {
+  const laterFile = await phone.exportFile();
+  const reportProgress = vi
+    .fn()
+    .mockResolvedValueOnce(undefined)
+    .mockRejectedValue(new EngineError('cancelled', 'Call 1 was cancelled'));
+
+  await Promise.allSettled([phone.exportFile({ ...context, reportProgress })]);
+
+  await expect(phone.stageFile(laterFile)).resolves.toMatchObject({ fileName: 'Gear.stl' });
 });
 
 test('the engine releases an export after its last chunk', async () => {

@@ -1,5 +1,5 @@
 import { encodeBase64 } from '../base64';
-import type { Handlers } from '../CallContext';
+import type { CallContext, Handlers } from '../CallContext';
 import { CHUNK_BYTE_COUNT } from '../protocol/channel';
 import type { ExportApi, ExportedFile } from '../protocol/exportApi';
 import type { SolidResolver } from '../solids/SolidResolver';
@@ -12,16 +12,22 @@ export function createExportHandlers(resolver: SolidResolver): Handlers<ExportAp
   let lastExportId = 0;
   let content: Uint8Array | null = null;
 
-  function holdFile({ fileName, mimeType, bytes }: PackagedFile): ExportedFile {
+  async function holdFile(
+    { fileName, mimeType, bytes }: PackagedFile,
+    context: CallContext,
+  ): Promise<ExportedFile> {
+    // This rejects for a cancelled export, which must not replace the content of a later one.
+    await context.reportProgress(1);
     content = bytes;
     return { exportId: ++lastExportId, fileName, mimeType, byteCount: bytes.length };
   }
 
   return {
-    exportVector: async (request, context) => holdFile(await exportVector(request, context)),
+    exportVector: async (request, context) =>
+      holdFile(await exportVector(request, context), context),
 
     exportSolid: async (request, context) =>
-      holdFile(await exportSolid(request, context, resolver)),
+      holdFile(await exportSolid(request, context, resolver), context),
 
     readExportChunk({ exportId, offset }) {
       if (content === null || exportId !== lastExportId) {
