@@ -70,9 +70,9 @@ describe('every control has a role, a label, its state and a 44 pt target', () =
   });
 
   test('in Calibration', async () => {
-    await openVectorEditor();
-    pressButton(/^Plate, /);
-    await screen.findByRole('button', { name: 'Continue' });
+    await renderApp();
+    await pressEnabledButton(/Try a sample/);
+    await screen.findByText('Card found');
 
     expect(findControlViolations()).toEqual([]);
   });

@@ -8,7 +8,7 @@ import { findControlViolations, listExposedControlLabels } from './support/contr
 import { createTestPlatform } from './support/createTestPlatform';
 import { listNativeScreens } from './support/listNativeScreens';
 import { importView, openMeshCapture } from './support/meshEditorActions';
-import { openProjectMenu } from './support/openProjectMenu';
+import { chooseMenuItem, openProjectMenu } from './support/openProjectMenu';
 import { pressAndroidBack } from './support/pressAndroidBack';
 import { renderApp } from './support/renderApp';
 import { createTestServices } from './support/renderWithProviders';
@@ -27,9 +27,9 @@ async function openMenu(): Promise<void> {
   await openProjectMenu('Plate');
 }
 
-async function chooseMenuItem(name: string): Promise<void> {
-  await openMenu();
-  pressControl('menuitem', name);
+async function chooseOnHome(itemName: string): Promise<void> {
+  await openHome();
+  await chooseMenuItem('Plate', itemName);
 }
 
 async function pressButtons(...names: readonly string[]): Promise<void> {
@@ -51,9 +51,9 @@ async function pressInEditor(...names: readonly string[]): Promise<void> {
 /** The steps that open each sheet or menu from a launch, by its accessibility label. */
 const OPENERS: Readonly<Record<string, () => Promise<void>>> = {
   Plate: openMenu,
-  'Rename project': () => chooseMenuItem('Rename'),
-  'Back up': () => chooseMenuItem('Back up'),
-  'Delete this project?': () => chooseMenuItem('Delete'),
+  'Rename project': () => chooseOnHome('Rename'),
+  'Back up': () => chooseOnHome('Back up'),
+  'Delete this project?': () => chooseOnHome('Delete'),
   'New project': async () => {
     await openHome();
     await pressEnabledButton('New');

@@ -97,9 +97,9 @@ if (Platform.OS === 'ios') {
       [
         'Calibration',
         async () => {
-          await openVectorEditor();
-          await pressEnabledButton(/^Plate, /);
-          await screen.findByRole('button', { name: 'Continue' });
+          await renderApp();
+          await pressEnabledButton(/Try a sample/);
+          await screen.findByText('Card found');
         },
       ],
     ])('is off in %s', async (_, openScreen) => {

@@ -18,10 +18,14 @@ export function selectRadio(name: ControlName): void {
   pressControl('radio', name);
 }
 
-/** Waits until the button `name` is shown and enabled, presses it, and flushes the updates. */
-export async function pressEnabledButton(name: ControlName): Promise<void> {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+/** Waits until the control `name` is shown and enabled, presses it, and flushes the updates. */
+export async function pressEnabledControl(role: string, name: ControlName): Promise<void> {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressEnabledButton(name: ControlName): Promise<void> {
+  return pressEnabledControl('button', name);
 }
 
 /** Applies `text` in the open entry `label`. */

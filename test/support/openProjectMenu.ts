@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
+import { pressControl } from './controlActions';
+
 /** Long-presses the card of a project on Home. */
 export async function openProjectMenu(projectName: string) {
   const card = await screen.findByRole('button', { name: projectName });
@@ -11,4 +13,9 @@ export async function openProjectMenu(projectName: string) {
       callback(0, 0, 173, 190, 16, 120),
     );
   fireEvent(card, 'longPress');
+}
+
+export async function chooseMenuItem(projectName: string, itemName: string): Promise<void> {
+  await openProjectMenu(projectName);
+  pressControl('menuitem', itemName);
 }

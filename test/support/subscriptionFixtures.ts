@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Storage } from '../../src/storage/Storage';
 import { pressButton } from './controlActions';
@@ -46,9 +46,4 @@ export async function openPlateExport(services: TestServices): Promise<void> {
   await findOutlineSize();
   pressButton('Export');
   await screen.findByRole('button', { name: 'Save to files' });
-}
-
-export async function pressWhenShown(name: string | RegExp, role = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }

@@ -1,12 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressEnabledButton } from '../../../test/support/controlActions';
 import { renderApp } from '../../../test/support/renderApp';
 import { createTestServices, type TestServices } from '../../../test/support/renderWithProviders';
-import {
-  createPlateServices,
-  openPlateExport,
-  pressWhenShown,
-} from '../../../test/support/subscriptionFixtures';
+import { createPlateServices, openPlateExport } from '../../../test/support/subscriptionFixtures';
 import { findOutlineSize } from '../../../test/support/vectorEditorActions';
 
 const BANNER_TEXT = 'Ad';
@@ -17,7 +14,7 @@ async function launchToProjects(services: TestServices) {
 }
 
 async function saveExport() {
-  await pressWhenShown('Save to files');
+  await pressEnabledButton('Save to files');
   await screen.findByText(/^Saved /);
 }
 
@@ -26,7 +23,7 @@ describe('the banner', () => {
     await launchToProjects(await createPlateServices());
     await screen.findByText(BANNER_TEXT);
 
-    await pressWhenShown(/^Plate/);
+    await pressEnabledButton(/^Plate/);
     await findOutlineSize();
 
     expect(screen.queryByText(BANNER_TEXT, { includeHiddenElements: true })).toBeNull();
@@ -80,7 +77,7 @@ describe('the SDK', () => {
     platform.subscriptions.delayMs = 200;
     await renderApp({ platform });
 
-    await pressWhenShown('Settings');
+    await pressEnabledButton('Settings');
     await screen.findByText('Pro, yearly');
 
     expect(gatherConsent).not.toHaveBeenCalled();
@@ -92,7 +89,7 @@ describe('the SDK', () => {
     platform.ads.consentStatus = { canRequestAds: false, answer: 'denied', canChange: true };
     await renderApp({ platform });
 
-    await pressWhenShown('Settings');
+    await pressEnabledButton('Settings');
     await screen.findByText('Declined');
 
     expect(platform.ads.isInitialized).toBe(false);
@@ -140,10 +137,10 @@ describe('the interstitial', () => {
 test('a changed consent answer is copied to the preferences', async () => {
   const { platform } = await renderApp();
   platform.adDialogs.askForConsent.mockResolvedValue(false);
-  await pressWhenShown('Settings');
+  await pressEnabledButton('Settings');
   await screen.findByText('Allowed');
 
-  await pressWhenShown('Ad consent');
+  await pressEnabledButton('Ad consent');
   await screen.findByText('Declined');
 
   const rows = await platform.database.queryRows({ sql: 'SELECT * FROM preferences' });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { openProjectMenu } from '../../../test/support/openProjectMenu';
+import { chooseMenuItem } from '../../../test/support/openProjectMenu';
 import {
   createTestServices,
   renderWithProviders,
@@ -35,11 +35,6 @@ function renderHome(createOptions: CreateOption[] = [vectorOption]) {
 
 function findButton(name: string) {
   return screen.findByRole('button', { name });
-}
-
-async function chooseMenuItem(projectName: string, itemName: string) {
-  await openProjectMenu(projectName);
-  fireEvent.press(screen.getByRole('menuitem', { name: itemName }));
 }
 
 async function renameProject(projectName: string, newName: string) {

@@ -1,24 +1,25 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import licenceCatalog from '../../../assets/licences.json';
+import { pressEnabledButton, pressEnabledControl } from '../../../test/support/controlActions';
 import { renderApp } from '../../../test/support/renderApp';
 import { createTestServices, type TestServices } from '../../../test/support/renderWithProviders';
 import { storeVectorProject } from '../../../test/support/storedVectorProject';
-import { pressWhenShown, recordExports } from '../../../test/support/subscriptionFixtures';
+import { recordExports } from '../../../test/support/subscriptionFixtures';
 import { openStorage } from '../../storage/Storage';
 
 let services: TestServices;
 
 async function openSettings() {
   await renderApp(services);
-  await pressWhenShown('Settings');
+  await pressEnabledButton('Settings');
   await screen.findByText('Defaults');
 }
 
 async function applyKerf(text: string) {
-  await pressWhenShown('Default kerf');
+  await pressEnabledButton('Default kerf');
   fireEvent.changeText(screen.getByLabelText('Kerf width'), text);
-  await pressWhenShown('Apply');
+  await pressEnabledButton('Apply');
 }
 
 /** Waits until a new launch would read `expected`. */
@@ -36,7 +37,7 @@ beforeEach(async () => {
 test('a chosen language is stored', async () => {
   await openSettings();
 
-  await pressWhenShown('Language');
+  await pressEnabledButton('Language');
   // A query by role would also match the first choice, whose detail names the phone's language.
   await act(async () => fireEvent.press(screen.getByLabelText('English')));
 
@@ -46,8 +47,8 @@ test('a chosen language is stored', async () => {
 test('a chosen appearance reaches the native views at once', async () => {
   await openSettings();
 
-  await pressWhenShown('Appearance');
-  await pressWhenShown('Dark', 'radio');
+  await pressEnabledButton('Appearance');
+  await pressEnabledControl('radio', 'Dark');
 
   await waitFor(() =>
     expect(services.platform.system.setColorScheme).toHaveBeenLastCalledWith('dark'),
@@ -66,9 +67,9 @@ test('after inches are chosen, a project opens in inches', async () => {
   await storeVectorProject(services.storage);
   await openSettings();
 
-  await pressWhenShown('in', 'radio');
-  await pressWhenShown('Back');
-  await pressWhenShown(/^Plate/);
+  await pressEnabledControl('radio', 'in');
+  await pressEnabledButton('Back');
+  await pressEnabledButton(/^Plate/);
 
   expect(await screen.findByLabelText(/^Outline, 1\.969 in/)).toBeOnTheScreen();
 });
@@ -106,7 +107,7 @@ test('on a full disk the units show the failure and stay unchanged', async () =>
   await screen.findByText('Allowed');
   services.platform.setDiskFull(true);
 
-  await pressWhenShown('in', 'radio');
+  await pressEnabledControl('radio', 'in');
 
   expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'mm' })).toBeChecked();
@@ -124,7 +125,7 @@ test('Manage opens the store’s subscription page', async () => {
   subscriptions.setIsPro(true);
   await openSettings();
 
-  await pressWhenShown('Manage');
+  await pressEnabledButton('Manage');
 
   expect(system.openUrl).toHaveBeenCalledWith(subscriptions.managementUrl);
 });
@@ -132,7 +133,7 @@ test('Manage opens the store’s subscription page', async () => {
 test('the licences name Open CASCADE and the LGPL', async () => {
   await openSettings();
 
-  await pressWhenShown('Open-source licences');
+  await pressEnabledButton('Open-source licences');
 
   expect(await screen.findByText(/Open CASCADE Technology.*LGPL/)).toBeOnTheScreen();
 });
@@ -148,9 +149,9 @@ test('Open CASCADE is listed with its exception and the text of the LGPL', () =>
 
 test('a package opens its licence text', async () => {
   await openSettings();
-  await pressWhenShown('Open-source licences');
+  await pressEnabledButton('Open-source licences');
 
-  await pressWhenShown('@expo-google-fonts/ibm-plex-sans');
+  await pressEnabledButton('@expo-google-fonts/ibm-plex-sans');
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE Version 1\.1/)).toBeOnTheScreen();
 });

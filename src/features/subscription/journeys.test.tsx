@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressEnabledButton, pressEnabledControl } from '../../../test/support/controlActions';
 import { changeAppState } from '../../../test/support/changeAppState';
 import { renderApp } from '../../../test/support/renderApp';
 import { createTestServices } from '../../../test/support/renderWithProviders';
@@ -7,7 +8,6 @@ import {
   createPlateServices,
   enableAirplaneMode,
   openPlateExport,
-  pressWhenShown,
   storeProCheck,
 } from '../../../test/support/subscriptionFixtures';
 import { FREE_ENTITLEMENT } from '../../platform/subscription/SubscriptionService';
@@ -15,12 +15,12 @@ import { FREE_ENTITLEMENT } from '../../platform/subscription/SubscriptionServic
 test('after a purchase the user is back at the export, with its format still chosen', async () => {
   const services = await createPlateServices({ exportCount: 5 });
   await openPlateExport(services);
-  await pressWhenShown('SVG', 'radio');
-  await pressWhenShown('Save to files');
+  await pressEnabledControl('radio', 'SVG');
+  await pressEnabledButton('Save to files');
 
-  await pressWhenShown(/^Subscribe for/);
-  await pressWhenShown('Continue');
-  await pressWhenShown('Save to files');
+  await pressEnabledButton(/^Subscribe for/);
+  await pressEnabledButton('Continue');
+  await pressEnabledButton('Save to files');
 
   expect(await screen.findByText(/^Saved .*\.svg/)).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ test('a store that never answers delays neither the launch nor an export', async
   services.platform.subscriptions.delayMs = Infinity;
   await openPlateExport(services);
 
-  await pressWhenShown('Save to files');
+  await pressEnabledButton('Save to files');
 
   expect(await screen.findByText(/^Saved /)).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ test('a Pro user who has been offline for 8 days is treated as free', async () =
   enableAirplaneMode(services);
   await renderApp(services);
 
-  await pressWhenShown('Settings');
+  await pressEnabledButton('Settings');
 
   expect(await screen.findByText('Free plan')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ describe('while a subscriber has Settings open', () => {
     const { platform } = await createTestServices();
     platform.subscriptions.setIsPro(true);
     await renderApp({ platform });
-    await pressWhenShown('Settings');
+    await pressEnabledButton('Settings');
     await screen.findByText('Pro, yearly');
     return platform.subscriptions;
   }

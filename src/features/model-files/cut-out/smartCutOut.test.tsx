@@ -1,9 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { fireGesture } from '../../../../test/support/canvasGestures';
 import { changeAppState } from '../../../../test/support/changeAppState';
-import { pressButton, typeValue } from '../../../../test/support/controlActions';
+import {
+  pressButton,
+  pressEnabledButton,
+  typeValue,
+} from '../../../../test/support/controlActions';
 import { installModelFile, stubPartGuide } from '../../../../test/support/installModelFile';
 import { getViewPhotoPath, openPhotoProject } from '../../../../test/support/meshEditorActions';
 import { readPhoto } from '../../../../test/support/readPhoto';
@@ -122,7 +126,7 @@ test('a cut-out on a view of a mesh is saved with that view', async () => {
   stubPartGuide(SQUARE_GUIDE);
   await renderApp(services);
   for (const name of [/^Block/, 'Top view', 'Smart cut-out']) {
-    fireEvent.press(await screen.findByRole('button', { name }));
+    await pressEnabledButton(name);
   }
 
   await fireGesture(

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import ownerConfig from '../../../../owner.config.json';
+import { pressEnabledButton, pressEnabledControl } from '../../../../test/support/controlActions';
 import {
   createTestServices,
   renderWithProviders,
   type TestServices,
 } from '../../../../test/support/renderWithProviders';
-import { pressWhenShown, recordExports } from '../../../../test/support/subscriptionFixtures';
+import { recordExports } from '../../../../test/support/subscriptionFixtures';
 import { PaywallScreen } from './PaywallScreen';
 
 const SUBSCRIBE_LABEL = /^Subscribe for/;
@@ -44,7 +45,7 @@ test('the yearly plan states its price for a month', async () => {
 test('the renewal terms follow the chosen plan', async () => {
   await renderPaywall();
 
-  await pressWhenShown(/^Weekly/, 'radio');
+  await pressEnabledControl('radio', /^Weekly/);
 
   expect(screen.getByText(/^Renews automatically at \$2\.49 a week/)).toBeOnTheScreen();
 });
@@ -59,8 +60,8 @@ test('a used allowance is given as the reason', async () => {
 test('a purchase caches the chosen plan', async () => {
   await renderPaywall();
 
-  await pressWhenShown(/^Monthly/, 'radio');
-  await pressWhenShown(SUBSCRIBE_LABEL);
+  await pressEnabledControl('radio', /^Monthly/);
+  await pressEnabledButton(SUBSCRIBE_LABEL);
 
   await screen.findByText('Pro is active');
   expect(services.storage.entitlement.getEntitlement()).toMatchObject({
@@ -87,7 +88,7 @@ test('the plan cannot change during a purchase', async () => {
   await screen.findAllByRole('radio');
   store.delayMs = Infinity;
 
-  await pressWhenShown(SUBSCRIBE_LABEL);
+  await pressEnabledButton(SUBSCRIBE_LABEL);
 
   expect(screen.getByRole('radio', { name: /^Weekly/ })).toBeDisabled();
 });
@@ -100,7 +101,7 @@ test.each([
   store.purchaseOutcome = outcome;
   await renderPaywall();
 
-  await pressWhenShown(SUBSCRIBE_LABEL);
+  await pressEnabledButton(SUBSCRIBE_LABEL);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(services.storage.entitlement.getEntitlement()).toBeNull();
@@ -112,7 +113,7 @@ test('"Try again" loads the plans after a failure', async () => {
   await screen.findByText('Plans unavailable, try again');
   store.isFailing = false;
 
-  await pressWhenShown('Try again');
+  await pressEnabledButton('Try again');
 
   expect(await screen.findAllByRole('radio')).toHaveLength(3);
 });
@@ -121,7 +122,7 @@ test('after Restore finds a subscription, no plan is offered', async () => {
   await renderPaywall();
   store.setIsPro(true);
 
-  await pressWhenShown('Restore purchases');
+  await pressEnabledButton('Restore purchases');
 
   await screen.findByText('Pro is active');
   expect(screen.queryByRole('radio')).toBeNull();
@@ -134,7 +135,7 @@ test.each([
   store.isFailing = isFailing;
   await renderPaywall();
 
-  await pressWhenShown('Restore purchases');
+  await pressEnabledButton('Restore purchases');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -143,7 +144,7 @@ test('Restore shows no message when the user dismisses the sign-in prompt', asyn
   const restore = jest.spyOn(store, 'restore').mockResolvedValue(null);
   await renderPaywall();
 
-  await pressWhenShown('Restore purchases');
+  await pressEnabledButton('Restore purchases');
 
   await waitFor(() => expect(restore).toHaveBeenCalled());
   await act(() => restore.mock.results[0].value);
@@ -156,7 +157,7 @@ test.each([
 ])('%s opens %s', async (label, url) => {
   await renderPaywall();
 
-  await pressWhenShown(label, 'link');
+  await pressEnabledControl('link', label);
 
   expect(services.platform.system.openUrl).toHaveBeenCalledWith(url);
 });
