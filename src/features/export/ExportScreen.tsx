@@ -53,7 +53,7 @@ export function ExportScreen<Format extends string>({
 }: ExportScreenProps<Format>): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { height, isShort, panelPadding } = useLayout();
+  const { height, isShort, isTablet, panelPadding, sideInset } = useLayout();
   const flow = useExportFlow(project, createFile);
   const [panelHeight, setPanelHeight] = useState(0);
   const isBusy = flow.state.step === 'creating' || flow.state.step === 'delivering';
@@ -61,6 +61,11 @@ export function ExportScreen<Format extends string>({
     ? SHORT_PREVIEW_HEIGHT
     : clamp(previewHeight + height - DESIGN_HEIGHT, MIN_PREVIEW_HEIGHT, MAX_PREVIEW_HEIGHT);
   const columnStyle = [styles.column, { paddingHorizontal: panelPadding }];
+
+  // On a phone in landscape, a preview above the options would leave none of them in view.
+  const isPreviewBeside = isShort && isTablet;
+  const previewStyle = [styles.preview, { backgroundColor: colors.canvas }];
+  const sidePreviewMargins = { marginStart: panelPadding, marginBottom: panelHeight + spacing.md };
 
   const reminder = (
     <ConfirmationSheet
@@ -87,25 +92,31 @@ export function ExportScreen<Format extends string>({
       }
       onClose={onClose}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={{ paddingBottom: panelHeight + spacing.md }}
-      >
-        <View style={[columnStyle, styles.content, isBusy && styles.inert]}>
-          <View style={[styles.preview, { minHeight: cardHeight, backgroundColor: colors.canvas }]}>
-            {preview}
+      <View style={[styles.body, { paddingHorizontal: sideInset }]}>
+        {isPreviewBeside && (
+          <View style={[previewStyle, styles.sidePreview, sidePreviewMargins]}>{preview}</View>
+        )}
+        <ScrollView
+          style={styles.options}
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ paddingBottom: panelHeight + spacing.md }}
+        >
+          <View style={[columnStyle, styles.content, isBusy && styles.inert]}>
+            {!isPreviewBeside && (
+              <View style={[previewStyle, { minHeight: cardHeight }]}>{preview}</View>
+            )}
+            {!formProps.isCalibrated && (
+              <InlineNotice
+                tone="warning"
+                message={t`No scale: exports use 1\u00a0px = 1 unit.`}
+                action={onCalibrate && { label: t`Calibrate`, onPress: onCalibrate }}
+              />
+            )}
+            {notices}
+            <ExportOptionsForm {...formProps} />
           </View>
-          {!formProps.isCalibrated && (
-            <InlineNotice
-              tone="warning"
-              message={t`No scale: exports use 1\u00a0px = 1 unit.`}
-              action={onCalibrate && { label: t`Calibrate`, onPress: onCalibrate }}
-            />
-          )}
-          {notices}
-          <ExportOptionsForm {...formProps} />
-        </View>
-      </ScrollView>
+        </ScrollView>
+      </View>
       <BottomPanel onCoveredHeightChange={setPanelHeight}>
         <View style={[columnStyle, { paddingTop: panelPadding }]}>
           <ExportActions
@@ -120,6 +131,9 @@ export function ExportScreen<Format extends string>({
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  options: { flex: 1 },
+  sidePreview: { width: '42%', marginTop: spacing.xxs },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { gap: spacing.md, paddingTop: spacing.xxs },
   inert: { pointerEvents: 'none' },

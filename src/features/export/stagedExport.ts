@@ -9,7 +9,7 @@ import type { ProjectWriter } from '../../storage/ProjectWriter';
 const STAGING_PROJECT_ID = 'staged-export';
 const STAGING_OWNER = {};
 
-export interface StagingServices {
+interface StagingServices {
   readonly engine: Pick<EngineClient, 'call'>;
   readonly files: FileStore;
   readonly writer: ProjectWriter;

@@ -12,11 +12,11 @@ import { useExportInterstitial } from '../ads';
 import { readRemainingExportCount, usePaywallOpener } from '../subscription';
 import { deleteStagedExport } from './stagedExport';
 
-export type ExportDestination = 'save' | 'share';
+type ExportDestination = 'save' | 'share';
 
 export type ExportFailure = 'storageFull' | 'create' | ExportDestination;
 
-export type ExportState =
+type ExportState =
   | { readonly step: 'idle'; readonly failure?: ExportFailure }
   | { readonly step: 'reminder' | 'delivering'; readonly destination: ExportDestination }
   | {

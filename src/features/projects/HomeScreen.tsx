@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Project } from '../../storage/ProjectRepository';
 import { BottomSheet } from '../../ui/components/BottomSheet';
@@ -43,14 +42,13 @@ export function HomeScreen({
 }: HomeScreenProps): ReactNode {
   const { t } = useLingui();
   const layout = useLayout();
-  const insets = useSafeAreaInsets();
   const paddingTop = useTopPadding();
   // The sample's project is stored before its screen opens, and must not replace the empty state.
   const projectList = useProjectList(isFocused && !sample.isLoading);
   const actions = useProjectActions(onOpenProject);
   const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
-  const sideInset = Math.max(insets.left, insets.right);
-  const metrics = computeGridMetrics(layout.width - 2 * (sideInset + layout.panelPadding), layout);
+  const sideMargin = layout.sideInset + layout.panelPadding;
+  const metrics = computeGridMetrics(layout.width - 2 * sideMargin, layout);
 
   function startProject(option: CreateOption): void {
     setIsNewSheetOpen(false);
@@ -106,8 +104,8 @@ export function HomeScreen({
 
   return (
     <Screen overlays={overlays}>
-      <View style={[styles.content, { paddingTop, marginHorizontal: sideInset }]}>
-        <View testID="top-bar" style={[styles.header, { marginHorizontal: layout.panelPadding }]}>
+      <View style={[styles.content, { paddingTop }]}>
+        <View testID="top-bar" style={[styles.header, { marginHorizontal: sideMargin }]}>
           <Text
             role="heading"
             variant="display"

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { useFormat } from '../../i18n/useFormat';
+import { useLayoutDirection } from '../../i18n/useLayoutDirection';
 import { Badge } from '../../ui/components/Badge';
 import { Text } from '../../ui/components/Text';
 import { Touchable } from '../../ui/components/Touchable';
@@ -33,11 +34,20 @@ export function ProjectCard({ project, metrics, actions }: ProjectCardProps): Re
   const cardRef = useRef<View>(null);
   const availableActions = listAvailableActions(project);
 
-  function openMenu(): void {
+  function measureCard(onMeasured: (frame: LayoutRectangle) => void): void {
     cardRef.current?.measure((_localX, _localY, width, height, x, y) =>
-      actions.openMenu(project, { x, y, width, height }),
+      onMeasured({ x, y, width, height }),
     );
   }
+
+  // A rotation or a change of the phone's settings moves the card under its open menu.
+  const direction = useLayoutDirection();
+  const moveOpenMenu = useEffectEvent(() => {
+    if (actions.isDialogOpen && actions.dialog?.project.id === project.id) {
+      measureCard(actions.moveMenu);
+    }
+  });
+  useEffect(() => moveOpenMenu(), [direction, metrics.cardWidth]);
 
   return (
     <View ref={cardRef} collapsable={false} style={{ width: metrics.cardWidth }}>
@@ -57,7 +67,7 @@ export function ProjectCard({ project, metrics, actions }: ProjectCardProps): Re
         feedback="fade"
         delayLongPress={LONG_PRESS_DELAY_MS}
         onPress={() => actions.openProject(project)}
-        onLongPress={openMenu}
+        onLongPress={() => measureCard((frame) => actions.openMenu(project, frame))}
         style={styles.card}
       >
         <ProjectCardContent project={project} metrics={metrics} />

@@ -16,6 +16,8 @@ import type { ProjectEntry } from './useProjectList';
 
 /** Screens of rows kept mounted. More would hold more thumbnails; fewer shows gaps in a fast scroll. */
 const WINDOW_SCREEN_COUNT = 7;
+/** From this width, a short screen puts the banner beside the search field instead of above it. */
+const MIN_ONE_ROW_WIDTH = 660;
 
 interface ProjectGridProps {
   readonly projects: readonly ProjectEntry[];
@@ -34,7 +36,8 @@ export function ProjectGrid({
   onNewPress,
 }: ProjectGridProps): ReactNode {
   const { t } = useLingui();
-  const { isLargeText, panelPadding } = useLayout();
+  const { isLargeText, isShort, width, panelPadding, sideInset } = useLayout();
+  const isPanelOneRow = isShort && width >= MIN_ONE_ROW_WIDTH;
   const listRef = useRef<FlatList<ProjectEntry>>(null);
   const [query, setQuery] = useState('');
   const [coveredHeight, setCoveredHeight] = useState(0);
@@ -64,7 +67,10 @@ export function ProjectGrid({
         columnWrapperStyle={metrics.columnCount > 1 ? styles.row : undefined}
         contentContainerStyle={[
           styles.content,
-          { paddingHorizontal: panelPadding, paddingBottom: coveredHeight + spacing.lg },
+          {
+            paddingHorizontal: panelPadding + sideInset,
+            paddingBottom: coveredHeight + spacing.lg,
+          },
         ]}
         ListEmptyComponent={
           <View style={styles.noResults}>
@@ -84,18 +90,21 @@ export function ProjectGrid({
         }
       />
       <BottomPanel onCoveredHeightChange={setCoveredHeight}>
-        {banner}
-        <View
-          style={[
-            styles.controls,
-            !isLargeText && styles.controlRow,
-            { paddingTop: panelPadding, paddingHorizontal: panelPadding },
-          ]}
-        >
-          <View style={[styles.controlRow, !isLargeText && styles.search]}>
-            <SearchField label={t`Search projects`} value={query} onChangeText={setQuery} />
+        <View style={isPanelOneRow && [styles.widePanel, { paddingStart: panelPadding }]}>
+          {banner}
+          <View
+            style={[
+              styles.controls,
+              isPanelOneRow && styles.flexible,
+              !isLargeText && styles.controlRow,
+              { paddingTop: panelPadding, paddingHorizontal: panelPadding },
+            ]}
+          >
+            <View style={[styles.controlRow, !isLargeText && styles.flexible]}>
+              <SearchField label={t`Search projects`} value={query} onChangeText={setQuery} />
+            </View>
+            <Button icon={Plus} label={t`New`} onPress={onNewPress} style={styles.newButton} />
           </View>
-          <Button icon={Plus} label={t`New`} onPress={onNewPress} style={styles.newButton} />
         </View>
       </BottomPanel>
     </>
@@ -106,6 +115,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: GRID_GAP, paddingTop: spacing.sm },
   row: { gap: GRID_GAP },
   noResults: { flex: 1, justifyContent: 'center' },
+  widePanel: { flexDirection: 'row', justifyContent: 'center' },
   controls: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -113,6 +123,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   controlRow: { flexDirection: 'row' },
-  search: { flex: 1 },
+  flexible: { flex: 1 },
   newButton: { minWidth: 100 },
 });

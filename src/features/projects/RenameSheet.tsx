@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -35,9 +37,9 @@ function RenameForm({ project, onClose }: RenameFormProps): ReactNode {
   const { projects } = useStorage();
   const { haptics } = usePlatform();
   const [name, setName] = useState(project.name);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<MessageDescriptor | null>(null);
 
-  function showError(message: string): void {
+  function showError(message: MessageDescriptor): void {
     haptics.playFeedback('error');
     setErrorMessage(message);
   }
@@ -48,14 +50,14 @@ function RenameForm({ project, onClose }: RenameFormProps): ReactNode {
     onError: (error) =>
       showError(
         error instanceof StorageFullError
-          ? t`Not enough storage. Free up space and try again.`
-          : t`Couldn’t save the name. Try again.`,
+          ? msg`Not enough storage. Free up space and try again.`
+          : msg`Couldn’t save the name. Try again.`,
       ),
   });
 
   function submitName(): void {
     if (name.trim() === '') {
-      showError(t`Enter a name.`);
+      showError(msg`Enter a name.`);
     } else if (name.trim() === project.name) {
       onClose();
     } else {
@@ -69,7 +71,7 @@ function RenameForm({ project, onClose }: RenameFormProps): ReactNode {
         label={t`Project name`}
         value={name}
         maxLength={MAX_PROJECT_NAME_LENGTH}
-        errorMessage={errorMessage}
+        errorMessage={errorMessage && t(errorMessage)}
         autoFocus
         onChangeText={(text) => {
           setName(text);

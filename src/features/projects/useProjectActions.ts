@@ -27,6 +27,8 @@ export interface ProjectActions {
   closeDialog(): void;
   openProject(project: ProjectEntry): void;
   openMenu(project: ProjectEntry, anchor: LayoutRectangle): void;
+  /** Moves the open menu to `anchor`. */
+  moveMenu(anchor: LayoutRectangle): void;
   runAction(project: ProjectEntry, action: ProjectAction): void;
 }
 
@@ -101,6 +103,8 @@ export function useProjectActions(
       haptics.playFeedback('mediumImpact');
       openDialog({ kind: 'menu', project, anchor });
     },
+    moveMenu: (anchor) =>
+      setDialog((current) => (current?.kind === 'menu' ? { ...current, anchor } : current)),
     runAction: (project, action) => {
       if (action === 'duplicate') {
         void duplicateProject(project);
