@@ -3,8 +3,8 @@ import { createModel } from '../../../src/core/presets/parametricModel';
 import { createVectorPaths } from '../../../src/core/vector/createVectorPaths';
 import { DEFAULT_TRACE_SETTINGS } from '../../../src/core/vector/traceSettings';
 import { decodeBase64 } from '../../../src/engine/base64';
+import { concatenateBytes } from '../../../src/engine/bytes';
 import type { EngineClient } from '../../../src/engine/client/EngineClient';
-import { joinChunks } from '../../../src/engine/joinChunks';
 import { CHUNK_BYTE_COUNT } from '../../../src/engine/protocol/channel';
 import type { ExportedFile } from '../../../src/engine/protocol/exportApi';
 import { unzipSync } from 'fflate';
@@ -69,5 +69,5 @@ async function listPackedFileNames(
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
     chunks.push(decodeBase64(await engine.call('readExportChunk', { exportId, offset })));
   }
-  return Object.keys(unzipSync(joinChunks(chunks)));
+  return Object.keys(unzipSync(concatenateBytes(chunks)));
 }

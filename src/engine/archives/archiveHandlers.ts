@@ -1,9 +1,9 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { encodeBase64 } from '../base64';
+import { concatenateBytes } from '../bytes';
 import type { CallContext, Handlers } from '../CallContext';
 import { createFileName } from '../formats/fileName';
-import { joinChunks } from '../joinChunks';
 import type { ArchiveApi } from '../protocol/archiveApi';
 import { CHUNK_BYTE_COUNT } from '../protocol/channel';
 import { EngineError } from '../protocol/EngineError';
@@ -54,7 +54,7 @@ export function createArchiveHandlers(): Handlers<ArchiveApi> {
         packedByteCount: byteCount,
         headerOffset,
       };
-      return { entry, data: encodeBase64(joinChunks([encodeLocalHeader(entry), textBytes])) };
+      return { entry, data: encodeBase64(concatenateBytes([encodeLocalHeader(entry), textBytes])) };
     },
 
     encodeArchiveDirectory: ({ entries, offset, title }) => ({

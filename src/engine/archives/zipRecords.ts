@@ -1,7 +1,7 @@
 /** The records of a ZIP archive without ZIP64, as in section 4.3 of PKWARE's APPNOTE. */
 import { strFromU8, strToU8 } from 'fflate';
 
-import { joinChunks } from '../joinChunks';
+import { concatenateBytes, createDataView } from '../bytes';
 import type { ArchiveEntry } from '../protocol/archiveApi';
 import { EngineError } from '../protocol/EngineError';
 
@@ -24,14 +24,10 @@ const ENTRY_DATE = 0x21;
 
 type Field = readonly [byteCount: 2 | 4, value: number];
 
-export interface DirectoryLocation {
+interface DirectoryLocation {
   readonly offset: number;
   readonly byteCount: number;
   readonly entryCount: number;
-}
-
-function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
 function encodeFields(fields: readonly Field[]): Uint8Array {
@@ -62,12 +58,12 @@ function listEntryFields(entry: ArchiveEntry): Field[] {
 
 export function encodeLocalHeader(entry: ArchiveEntry): Uint8Array {
   const header = encodeFields([[4, LOCAL_HEADER_SIGNATURE], ...listEntryFields(entry)]);
-  return joinChunks([header, strToU8(entry.name)]);
+  return concatenateBytes([header, strToU8(entry.name)]);
 }
 
 /** Returns the central directory that starts at `offset`, and the end record. */
 export function encodeDirectory(entries: readonly ArchiveEntry[], offset: number): Uint8Array {
-  const headers = joinChunks(
+  const headers = concatenateBytes(
     entries.flatMap((entry) => [
       encodeFields([
         [4, DIRECTORY_HEADER_SIGNATURE],
@@ -91,13 +87,13 @@ export function encodeDirectory(entries: readonly ArchiveEntry[], offset: number
     [4, offset],
     [2, commentByteCount],
   ]);
-  return joinChunks([headers, endRecord]);
+  return concatenateBytes([headers, endRecord]);
 }
 
 export function startsWithLocalHeader(bytes: Uint8Array): boolean {
   return (
     bytes.length >= LOCAL_HEADER_BYTE_COUNT &&
-    createView(bytes).getUint32(0, true) === LOCAL_HEADER_SIGNATURE
+    createDataView(bytes).getUint32(0, true) === LOCAL_HEADER_SIGNATURE
   );
 }
 
@@ -106,13 +102,13 @@ export function measureLocalHeader(bytes: Uint8Array): number {
   if (!startsWithLocalHeader(bytes)) {
     throw new EngineError('archiveCorrupt', 'headerOffset does not point to a local header');
   }
-  const view = createView(bytes);
+  const view = createDataView(bytes);
   return LOCAL_HEADER_BYTE_COUNT + view.getUint16(26, true) + view.getUint16(28, true);
 }
 
 /** Reads the last end record in `tail`, the last bytes of an archive. */
 export function locateDirectory(tail: Uint8Array): DirectoryLocation {
-  const view = createView(tail);
+  const view = createDataView(tail);
   for (let offset = tail.length - END_RECORD_BYTE_COUNT; offset >= 0; offset--) {
     if (view.getUint32(offset, true) === END_RECORD_SIGNATURE) {
       return {
@@ -126,7 +122,7 @@ export function locateDirectory(tail: Uint8Array): DirectoryLocation {
 }
 
 export function parseDirectory(bytes: Uint8Array, entryCount: number): ArchiveEntry[] {
-  const view = createView(bytes);
+  const view = createDataView(bytes);
   const entries: ArchiveEntry[] = [];
   for (let offset = 0; entries.length < entryCount;) {
     const nameOffset = offset + DIRECTORY_HEADER_BYTE_COUNT;

@@ -1,3 +1,6 @@
+/** This many significant digits identify a float32, so no two vertices of a written mesh merge. */
+export const FLOAT32_DIGIT_COUNT = 9;
+
 /**
  * Formats `value` for a file: ASCII digits, a point, no exponent, no trailing zeros and no `-0`.
  * Throws a RangeError unless `value` is finite and below 1e21 in magnitude.

@@ -3,10 +3,10 @@ import encodeJpegPixels, { init as initJpegEncoder } from '@jsquash/jpeg/encode.
 import encodePngPixels from '@jsquash/png/encode.js';
 
 import { MM_PER_INCH } from '../../core/units';
-import { concatenateBytes, createDataView } from '../photos/bytes';
+import { concatenateBytes, createDataView } from '../bytes';
+import { memoizeInitializer } from '../memoizeInitializer';
 import { loadPngCodec } from '../photos/codecs';
 import { compositeOnMatte } from '../photos/compositeOnMatte';
-import { memoizeInitializer } from '../photos/memoizeInitializer';
 import { createPngChunk, PNG_HEADER_LENGTH } from '../photos/pngContainer';
 import type { RgbaImage } from '../photos/RgbaImage';
 

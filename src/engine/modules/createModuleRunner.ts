@@ -7,7 +7,7 @@ import {
 } from './engineModules';
 import type { StartWorker, WorkerHandle } from './startWorker';
 
-export interface ModuleHost {
+interface ModuleHost {
   readonly loadAsset: (name: string, signal: AbortSignal) => Promise<Uint8Array<ArrayBuffer>>;
   readonly startWorker: StartWorker;
 }
@@ -17,7 +17,7 @@ export function createModuleRunner(
   { loadAsset, startWorker }: ModuleHost,
   signal: AbortSignal,
 ): RunModule {
-  return async (name, input, onProgress) => {
+  return async (name, input, reportProgress) => {
     type Output = EngineModules[typeof name]['output'];
     const script = new TextDecoder().decode(await loadAsset(getModuleScriptName(name), signal));
     const binary = await loadAsset(getModuleBinaryName(name), signal);
@@ -31,7 +31,7 @@ export function createModuleRunner(
         onError: reject,
         onMessage: (response) => {
           if (response.type === 'progress') {
-            onProgress?.(response.fraction);
+            reportProgress(response.fraction).catch(reject);
           } else if (response.type === 'result') {
             resolve(response.output);
           } else {

@@ -25,11 +25,11 @@ export interface EngineModules {
 
 export type ModuleName = keyof EngineModules;
 
-/** Runs the module `name` once. Its Worker ends on completion, failure or cancellation. */
+/** Runs the module `name` once. Its Worker ends on completion, failure or a rejected `reportProgress`. */
 export type RunModule = <Name extends ModuleName>(
   name: Name,
   input: EngineModules[Name]['input'],
-  onProgress?: (fraction: number) => void,
+  reportProgress: (fraction: number) => Promise<void>,
 ) => Promise<EngineModules[Name]['output']>;
 
 export interface ModuleRequest<Input> {

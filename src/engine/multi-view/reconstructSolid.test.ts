@@ -9,7 +9,7 @@ import {
 import { createRotation } from '../../core/geometry/matrix3';
 import { transformContour } from '../../core/geometry/transformContour';
 import { UNMEASURED_SIZE, type MeasuredSize, type ViewLabel } from '../../core/mesh/views';
-import { memoizeInitializer } from '../photos/memoizeInitializer';
+import { memoizeInitializer } from '../memoizeInitializer';
 import { evaluateSolid } from '../solids/evaluateCsg';
 import { loadManifold } from '../solids/manifoldModule';
 import { EXPORT_TESSELLATION } from '../solids/tessellation';

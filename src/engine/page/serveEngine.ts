@@ -2,8 +2,8 @@ import { createBirpc } from 'birpc';
 
 import type { Base64 } from '../../core/base64';
 import { decodeBase64 } from '../base64';
+import { concatenateBytes } from '../bytes';
 import type { CallContext, Handlers } from '../CallContext';
-import { joinChunks } from '../joinChunks';
 import { createModuleRunner } from '../modules/createModuleRunner';
 import type { StartWorker } from '../modules/startWorker';
 import {
@@ -64,7 +64,7 @@ export function serveEngine(
       const offset = chunks.length * CHUNK_BYTE_COUNT;
       chunks.push(decodeBase64(await app.readAsset(name, offset, CHUNK_BYTE_COUNT)));
     } while (chunks[chunks.length - 1].length === CHUNK_BYTE_COUNT);
-    return joinChunks(chunks);
+    return concatenateBytes(chunks);
   }
 
   function createContext(callId: number, signal: AbortSignal): CallContext {

@@ -8,10 +8,10 @@ import { decode as decodePngPixels, init as initPngCodec } from '@jsquash/png/de
 import webpDecoderWasm from '@jsquash/webp/codec/dec/webp_dec.wasm';
 import decodeWebpPixels, { init as initWebpDecoder } from '@jsquash/webp/decode.js';
 
+import { copyToArrayBuffer } from '../bytes';
+import { memoizeInitializer } from '../memoizeInitializer';
 import { EngineError } from '../protocol/EngineError';
-import { copyToArrayBuffer } from './bytes';
 import type { DecodableFormat } from './imageFormat';
-import { memoizeInitializer } from './memoizeInitializer';
 import type { RgbaImage } from './RgbaImage';
 
 /** libjpeg's warnings after which it fills the missing part of the image with grey. */

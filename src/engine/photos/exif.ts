@@ -1,13 +1,13 @@
 import exifr from 'exifr';
 
-import { readAscii } from './bytes';
+import { readAscii } from '../bytes';
 import { identifyImageFormat } from './imageFormat';
 import { findWebpPayload } from './webpContainer';
 
 const EXIF_PREFIX = 'Exif\0\0';
 const TIFF_SIGNATURES = ['II*\0', 'MM\0*'];
 
-export interface ExifTags {
+interface ExifTags {
   /** 1–8, where 1 is upright. */
   readonly orientation: number;
   readonly focalLength35Mm: number | null;

@@ -1,5 +1,5 @@
+import { createDataView, readAscii } from '../bytes';
 import { EngineError } from '../protocol/EngineError';
-import { createDataView, readAscii } from './bytes';
 import type { ImageSize } from './RgbaImage';
 
 const BOX_HEADER_LENGTH = 8;

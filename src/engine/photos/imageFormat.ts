@@ -1,5 +1,5 @@
+import { readAscii } from '../bytes';
 import { EngineError } from '../protocol/EngineError';
-import { readAscii } from './bytes';
 
 export type DecodableFormat = 'jpeg' | 'png' | 'webp';
 export type ImageFormat = DecodableFormat | 'heic';

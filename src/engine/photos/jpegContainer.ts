@@ -1,5 +1,5 @@
+import { concatenateBytes, createDataView, readAscii } from '../bytes';
 import { EngineError } from '../protocol/EngineError';
-import { concatenateBytes, createDataView, readAscii } from './bytes';
 
 const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;
@@ -31,7 +31,7 @@ interface JpegSegment {
   readonly bytes: Uint8Array;
 }
 
-export interface JpegFrame {
+interface JpegFrame {
   readonly width: number;
   readonly height: number;
   readonly componentCount: number;

@@ -1,5 +1,6 @@
+import { Checksum } from '../archives/Checksum';
+import { concatenateBytes, createDataView, readAscii } from '../bytes';
 import { EngineError } from '../protocol/EngineError';
-import { concatenateBytes, createDataView, readAscii } from './bytes';
 import type { ImageSize } from './RgbaImage';
 
 const PNG_SIGNATURE_LENGTH = 8;
@@ -52,23 +53,13 @@ export function stripPngMetadata(bytes: Uint8Array): Uint8Array {
   ]);
 }
 
-function computeCrc32(bytes: Uint8Array): number {
-  let crc = ~0;
-  for (const byte of bytes) {
-    crc ^= byte;
-    for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
-      crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
-    }
-  }
-  return ~crc >>> 0;
-}
-
 export function createPngChunk(type: string, payload: Uint8Array): Uint8Array {
   const chunk = new Uint8Array(payload.length + CHUNK_OVERHEAD_LENGTH);
   const view = createDataView(chunk);
   view.setUint32(0, payload.length);
   chunk.set(new TextEncoder().encode(type), 4);
   chunk.set(payload, 8);
-  view.setUint32(chunk.length - 4, computeCrc32(chunk.subarray(4, -4)));
+  const { crc32 } = new Checksum().addChunk(chunk.subarray(4, -4)).computeResult();
+  view.setUint32(chunk.length - 4, crc32);
   return chunk;
 }

@@ -1,5 +1,5 @@
+import { concatenateBytes, createDataView, readAscii } from '../bytes';
 import { EngineError } from '../protocol/EngineError';
-import { concatenateBytes, createDataView, readAscii } from './bytes';
 import type { ImageSize } from './RgbaImage';
 
 const RIFF_HEADER_LENGTH = 12;

@@ -20,13 +20,10 @@ export function createCutOutHandlers(photoCache: PhotoCache): Handlers<CutOutApi
       const model = await context.readFile(modelPath);
       await context.reportProgress(LOADED_PROGRESS);
       const input = { model, photo: { image, searchMask }, point };
-      return new Promise((resolve, reject) => {
-        const reportProgress = (fraction: number): unknown =>
-          context.reportProgress(LOADED_PROGRESS + (1 - LOADED_PROGRESS) * fraction).catch(reject);
-        context
-          .runModule('onnx', input, reportProgress)
-          .then((guide) => resolve({ guide }), reject);
-      });
+      const guide = await context.runModule('onnx', input, (fraction) =>
+        context.reportProgress(LOADED_PROGRESS + (1 - LOADED_PROGRESS) * fraction),
+      );
+      return { guide };
     },
   };
 }

@@ -14,8 +14,8 @@ import {
   TILE_OVERLAP_MM,
   type TemplateLayout,
 } from '../../../core/vector/templateLayout';
+import { APPLICATION_NAME } from '../applicationName';
 import { toSingleLine } from '../projectTitle';
-import { APPLICATION_NAME } from '../solid/applicationName';
 import { ANNOTATION_WIDTH_MM, CONTOUR_WIDTH_MM, embedPart } from './drawPart';
 import { embedFont } from './embedFont';
 import { embedTitle } from './embedTitle';

@@ -1,10 +1,9 @@
 import { MAX_STEP_TRIANGLE_COUNT } from '../../../core/mesh/meshLimits';
 import { convertToUnit } from '../../../core/units';
 import type { CallContext } from '../../CallContext';
+import { memoizeInitializer } from '../../memoizeInitializer';
 import { connectMesh } from '../../meshes/topology';
 import { countTriangles, mergeMeshes, scaleMesh, type NamedMesh } from '../../meshes/TriangleMesh';
-import type { EngineModules } from '../../modules/engineModules';
-import { memoizeInitializer } from '../../photos/memoizeInitializer';
 import type { RgbaImage } from '../../photos/RgbaImage';
 import { EngineError } from '../../protocol/EngineError';
 import type { SolidExportRequest, SolidFormat } from '../../protocol/solidApi';
@@ -13,10 +12,10 @@ import { evaluateBodies } from '../../solids/evaluateCsg';
 import { SolidResolver, type ResolvedSource } from '../../solids/SolidResolver';
 import { buildSourceBodies } from '../../solids/solidSource';
 import { EXPORT_TESSELLATION } from '../../solids/tessellation';
+import { APPLICATION_NAME } from '../applicationName';
 import { encodeJpeg, encodePng } from '../imageEncoders';
 import { packageFiles, type EncodedFile, type PackagedFile } from '../packageFiles';
 import { toSingleLine } from '../projectTitle';
-import { APPLICATION_NAME } from './applicationName';
 import { encodeGlb } from './glb';
 import { formatObj } from './obj';
 import { formatScad } from './scad/formatScad';
@@ -51,19 +50,6 @@ function getProgressWeight(format: SolidFormat): number {
   return format === 'step' ? STEP_PROGRESS_WEIGHT : 1;
 }
 
-function encodeStep(
-  input: EngineModules['step']['input'],
-  { runModule }: CallContext,
-  reportProgress: CallContext['reportProgress'],
-): Promise<Uint8Array> {
-  return new Promise((resolve, reject) => {
-    runModule('step', input, (fraction) => reportProgress(fraction).catch(reject)).then(
-      resolve,
-      reject,
-    );
-  });
-}
-
 async function encodeFormat(
   format: SolidFormat,
   { request, context, source, meshes, getPicture }: SolidExport,
@@ -88,7 +74,7 @@ async function encodeFormat(
     case 'step':
       return source.kind === 'imported'
         ? new TextEncoder().encode(formatFacetedStep(source.mesh, { title, unit }))
-        : encodeStep({ bodies: buildSourceBodies(source), unit }, context, reportProgress);
+        : context.runModule('step', { bodies: buildSourceBodies(source), unit }, reportProgress);
     case 'png':
       return encodePng(await getPicture());
     case 'jpg':

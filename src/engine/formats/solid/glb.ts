@@ -4,7 +4,7 @@ import { gatherVectors } from '../../../core/rendering/displayMesh';
 import { connectMesh } from '../../meshes/topology';
 import type { NamedMesh } from '../../meshes/TriangleMesh';
 import { computeShadedVertices } from '../../meshes/vertexNormals';
-import { APPLICATION_NAME } from './applicationName';
+import { APPLICATION_NAME } from '../applicationName';
 
 const METRES_PER_MM = 0.001;
 /** The app's middle face colour, in linear RGBA. */

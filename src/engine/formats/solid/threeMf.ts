@@ -3,12 +3,11 @@ import { strToU8, zipSync } from 'fflate';
 
 import type { DrawingUnit } from '../../../core/units';
 import type { NamedMesh } from '../../meshes/TriangleMesh';
+import { APPLICATION_NAME } from '../applicationName';
+import { FLOAT32_DIGIT_COUNT } from '../formatDecimal';
 import { escapeXml } from '../projectTitle';
-import { APPLICATION_NAME } from './applicationName';
 
 const MODEL_PATH = '3D/3dmodel.model';
-/** Nine significant digits identify a float32 exactly. */
-const SIGNIFICANT_DIGIT_COUNT = 9;
 
 /** Writes a 3MF package with one object and one build item for each of `meshes`, given in `unit`. */
 export function encode3mf(
@@ -28,7 +27,7 @@ export function encode3mf(
       title: escapeXml(title),
       application: APPLICATION_NAME,
     },
-    SIGNIFICANT_DIGIT_COUNT,
+    FLOAT32_DIGIT_COUNT,
   );
   const relationships = new FileForRelThumbnail();
   relationships.add3dModel(`/${MODEL_PATH}`);

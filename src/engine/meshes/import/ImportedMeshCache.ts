@@ -1,6 +1,6 @@
 import { convertFromUnit } from '../../../core/units';
 import type { CallContext } from '../../CallContext';
-import { memoizeInitializer } from '../../photos/memoizeInitializer';
+import { memoizeInitializer } from '../../memoizeInitializer';
 import type { MeshCheck } from '../../protocol/meshApi';
 import { MAX_DISPLAY_TRIANGLE_COUNT, type ImportedSource } from '../../protocol/solidApi';
 import { checkMesh } from '../checkMesh';

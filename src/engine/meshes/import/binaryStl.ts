@@ -1,4 +1,5 @@
 import { MAX_MESH_TRIANGLE_COUNT } from '../../../core/mesh/meshLimits';
+import { createDataView } from '../../bytes';
 import { COUNT_LENGTH, FACET_LENGTH, HEADER_LENGTH } from '../../formats/solid/stl';
 import { EngineError } from '../../protocol/EngineError';
 import { assertTriangleCount, isValidCoordinate } from './stlLimits';
@@ -8,16 +9,12 @@ const NORMAL_LENGTH = 12;
 /** The format has no signature. Other binary data fails the coordinate test within this many facets. */
 const SAMPLE_FACET_COUNT = 16;
 
-function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
-
 function countStoredFacets(bytes: Uint8Array): number {
   return Math.floor((bytes.length - FACETS_OFFSET) / FACET_LENGTH);
 }
 
 function readCoordinates(bytes: Uint8Array, facetCount: number): Float32Array {
-  const view = createView(bytes);
+  const view = createDataView(bytes);
   const coordinates = new Float32Array(9 * facetCount);
   for (let facet = 0; facet < facetCount; facet++) {
     const offset = FACETS_OFFSET + FACET_LENGTH * facet + NORMAL_LENGTH;
@@ -29,7 +26,7 @@ function readCoordinates(bytes: Uint8Array, facetCount: number): Float32Array {
 }
 
 function readDeclaredCount(bytes: Uint8Array): number {
-  return createView(bytes).getUint32(HEADER_LENGTH, true);
+  return createDataView(bytes).getUint32(HEADER_LENGTH, true);
 }
 
 /** Tells whether the length of `bytes` is the one that their facet count implies. */

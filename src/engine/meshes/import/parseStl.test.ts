@@ -7,8 +7,8 @@ import {
   formatAsciiStl,
   listTriangles,
 } from '../../../../test/support/meshFixtures';
+import { concatenateBytes } from '../../bytes';
 import { encodeStl } from '../../formats/solid/stl';
-import { joinChunks } from '../../joinChunks';
 import { EngineError } from '../../protocol/EngineError';
 import { parseStl } from './parseStl';
 
@@ -42,7 +42,10 @@ function getOutcome(bytes: Uint8Array): string {
 test.each([
   ['a plain file', BINARY],
   ['a header that starts with "solid"', encodeStl(connectTriangles(CUBE), 'solid cube\nfacet')],
-  ['trailing bytes', joinChunks([encodeStl(connectTriangles(CUBE), 'solid'), encodeText('\r\n')])],
+  [
+    'trailing bytes',
+    concatenateBytes([encodeStl(connectTriangles(CUBE), 'solid'), encodeText('\r\n')]),
+  ],
   ['a facet count of 0', editBinary((view) => view.setUint32(80, 0, true))],
   ['a normal that is not a number', editBinary((view) => view.setFloat32(84, NaN, true))],
   ['a colour attribute', editBinary((view) => view.setUint16(132, 0xffff, true))],

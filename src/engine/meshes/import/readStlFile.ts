@@ -1,6 +1,6 @@
 import { MAX_MESH_BYTE_COUNT } from '../../../core/mesh/meshLimits';
+import { concatenateBytes } from '../../bytes';
 import type { CallContext } from '../../CallContext';
-import { joinChunks } from '../../joinChunks';
 import { CHUNK_BYTE_COUNT } from '../../protocol/channel';
 import { EngineError } from '../../protocol/EngineError';
 import { assertBinaryHeader } from './binaryStl';
@@ -28,5 +28,5 @@ export async function readStlFile(path: string, context: CallContext): Promise<U
     chunks.push(await context.readFileRange(path, offset, CHUNK_BYTE_COUNT));
   }
   await context.reportProgress(READ_FRACTION);
-  return joinChunks(chunks);
+  return concatenateBytes(chunks);
 }

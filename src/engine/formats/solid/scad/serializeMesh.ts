@@ -1,8 +1,6 @@
 import { getVector3 } from '../../../../core/geometry/vector3';
 import { countTriangles, countVertices, type TriangleMesh } from '../../../meshes/TriangleMesh';
-
-/** Nine significant digits identify a float32, so no two vertices merge. */
-const SIGNIFICANT_DIGIT_COUNT = 9;
+import { FLOAT32_DIGIT_COUNT } from '../../formatDecimal';
 
 function formatRows(rowCount: number, getRow: (index: number) => readonly number[]): string {
   return Array.from({ length: rowCount }, (_, index) => `      [${getRow(index).join(', ')}]`).join(
@@ -14,7 +12,7 @@ function formatRows(rowCount: number, getRow: (index: number) => readonly number
 export function serializeMesh(mesh: TriangleMesh): string {
   const points = formatRows(countVertices(mesh), (vertex) =>
     getVector3(mesh.positions, vertex).map((value) =>
-      Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)),
+      Number(value.toPrecision(FLOAT32_DIGIT_COUNT)),
     ),
   );
   const faces = formatRows(countTriangles(mesh), (triangle) =>

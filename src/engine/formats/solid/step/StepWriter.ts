@@ -1,5 +1,5 @@
 import { MM_PER_INCH, type DrawingUnit } from '../../../../core/units';
-import { APPLICATION_NAME } from '../applicationName';
+import { APPLICATION_NAME } from '../../applicationName';
 
 /** The name of an entity instance, such as `#12`. */
 export type EntityName = `#${number}`;

@@ -7,7 +7,7 @@ export function readAscii(bytes: Uint8Array, offset: number, length: number): st
   return String.fromCharCode(...bytes.subarray(offset, offset + length));
 }
 
-export function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
+export function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const result = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
   let offset = 0;
   for (const part of parts) {
