@@ -2,14 +2,12 @@ import { Asset } from 'expo-asset';
 
 import samplePhoto from '../../assets/samples/gasket.jpg';
 import type { Base64 } from '../../src/core/base64';
-import { exceedsPhotoLimits } from '../../src/core/photoLimits';
+import { exceedsPhotoLimits, PHOTO_JPEG_QUALITY } from '../../src/core/photoLimits';
 import type { PhotoLibrary } from '../../src/platform/photos/PhotoLibrary';
 import { PhotoSizeError } from '../../src/platform/photos/PhotoSizeError';
 import type { SourcePhoto } from '../../src/platform/photos/SourcePhoto';
 import { decodeBlob, encodeBlob } from './blobs';
 import { chooseFile } from './chooseFile';
-
-const JPEG_QUALITY = 0.95;
 
 export async function fetchPhotoAsset(assetModule: number): Promise<SourcePhoto> {
   const response = await fetch(Asset.fromModule(assetModule).uri);
@@ -48,5 +46,7 @@ export async function convertPhotoOnCanvas(data: Base64, maxSidePx: number): Pro
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
-  return encodeBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }));
+  return encodeBlob(
+    await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY }),
+  );
 }

@@ -3,6 +3,8 @@ export const MAX_PHOTO_PIXEL_COUNT = 210_000_000;
 export const MAX_PHOTO_BYTE_COUNT = 100_000_000;
 /** A photo with a longer side is reduced. A larger value costs memory and tracing time. */
 export const MAX_STORED_SIDE_PX = 4096;
+/** Of a captured or converted photo. Higher adds megabytes without sharper edges; lower adds ringing. */
+export const PHOTO_JPEG_QUALITY = 0.95;
 
 /** What is known of a photo before its pixels are read. A side of unknown length is 0. */
 export interface PhotoFileSize {

@@ -1,4 +1,5 @@
 import { computeCrossProduct, type ImagePoint, type Point } from '../geometry/point';
+import { computeCrossProduct3, computeDotProduct3, type Vector3 } from '../geometry/vector3';
 import type { Quadrilateral } from './calibration';
 import type { Lens } from './camera';
 
@@ -10,7 +11,7 @@ const MIN_CORNER_SINE = 0.05;
 export type QuadrilateralValidity = 'valid' | 'crossed' | 'concave' | 'degenerate';
 
 /** The parallelogram in space that a lens images as a given quadrilateral. */
-export interface RectifiedShape {
+interface RectifiedShape {
   /** Length of the side from corner 0 to corner 1, divided by that of the next side. */
   readonly aspectRatio: number;
   /** Cosine of the corner angle: 0 for a rectangle. */
@@ -18,8 +19,6 @@ export interface RectifiedShape {
   /** The direction of the plane's normal, as `Camera.nadir`. */
   readonly nadir: Point;
 }
-
-type Vector3 = readonly [number, number, number];
 
 /** Returns the quadrilateral of `createCorner` at the indices 0–3. */
 export function createQuadrilateral(createCorner: (index: number) => ImagePoint): Quadrilateral {
@@ -73,14 +72,6 @@ export function validateQuadrilateral(corners: Quadrilateral): QuadrilateralVali
   return clockwiseTurnCount % 2 === 1 ? 'concave' : 'valid';
 }
 
-function crossVectors([a, b, c]: Vector3, [d, e, f]: Vector3): Vector3 {
-  return [b * f - c * e, c * d - a * f, a * e - b * d];
-}
-
-function dotVectors([a, b, c]: Vector3, [d, e, f]: Vector3): number {
-  return a * d + b * e + c * f;
-}
-
 /** Recovers the shape from the depths at which the four corner rays form a parallelogram. */
 export function rectifyQuadrilateral(corners: Quadrilateral, lens: Lens): RectifiedShape {
   const [origin, first, opposite, last] = corners.map(({ xPx, yPx }): Vector3 => [
@@ -89,18 +80,18 @@ export function rectifyQuadrilateral(corners: Quadrilateral, lens: Lens): Rectif
     1,
   ]);
   const computeSide = (ray: Vector3, otherRay: Vector3): Vector3 => {
-    const normal = crossVectors(opposite, otherRay);
-    const depth = dotVectors(origin, normal) / dotVectors(ray, normal);
+    const normal = computeCrossProduct3(opposite, otherRay);
+    const depth = computeDotProduct3(origin, normal) / computeDotProduct3(ray, normal);
     return [depth * ray[0] - origin[0], depth * ray[1] - origin[1], depth - 1];
   };
   const firstSide = computeSide(first, last);
   const lastSide = computeSide(last, first);
   const firstLength = Math.hypot(...firstSide);
   const lastLength = Math.hypot(...lastSide);
-  const [normalX, normalY, normalZ] = crossVectors(firstSide, lastSide);
+  const [normalX, normalY, normalZ] = computeCrossProduct3(firstSide, lastSide);
   return {
     aspectRatio: firstLength / lastLength,
-    cornerCosine: dotVectors(firstSide, lastSide) / (firstLength * lastLength),
+    cornerCosine: computeDotProduct3(firstSide, lastSide) / (firstLength * lastLength),
     nadir: { x: normalX / normalZ, y: normalY / normalZ },
   };
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '../../core/clampValue';
 import type { Point } from '../../core/geometry/point';
 
 /** Densely measured points along one boundary or centreline, in drawing space unless stated. */
@@ -108,7 +109,7 @@ function findFarthestIndex(
   for (let index = start + 1; index < end; index++) {
     const x = coordinates[2 * index] - startX;
     const y = coordinates[2 * index + 1] - startY;
-    const fraction = Math.min(1, Math.max(0, (x * chordX + y * chordY) * inverseSquaredLength));
+    const fraction = clampValue((x * chordX + y * chordY) * inverseSquaredLength, 0, 1);
     const squaredDistance = (x - fraction * chordX) ** 2 + (y - fraction * chordY) ** 2;
     if (squaredDistance > maxSquaredDistance) {
       maxSquaredDistance = squaredDistance;

@@ -4,6 +4,8 @@ import { createFileName } from './fileName';
 
 /** Formats that are compressed already, and are stored in an archive as they are. */
 const COMPRESSED_EXTENSIONS = ['png', 'jpg', 'pdf', '3mf'];
+/** zlib's default. A higher level takes much longer and saves little. */
+const DEFLATE_LEVEL = 6;
 
 export interface EncodedFile {
   /** Without the dot. */
@@ -20,7 +22,7 @@ export interface PackagedFile extends Omit<EncodedFile, 'extension'> {
 function createZipPack(projectName: string, files: readonly EncodedFile[]): EncodedFile {
   const entries: Zippable = {};
   for (const { extension, bytes } of files) {
-    const level = COMPRESSED_EXTENSIONS.includes(extension) ? 0 : 6;
+    const level = COMPRESSED_EXTENSIONS.includes(extension) ? 0 : DEFLATE_LEVEL;
     entries[createFileName(projectName, extension)] = [bytes, { level }];
   }
   return { extension: 'zip', mimeType: 'application/zip', bytes: zipSync(entries) };

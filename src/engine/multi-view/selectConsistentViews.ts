@@ -6,7 +6,7 @@ import { solveViewLayout } from './solveViewLayout';
 import { normalizeSilhouette } from './Silhouette';
 import { mapPlanes, VIEW_FRAMES } from './viewFrames';
 
-/** Honest views differ from the reconciled size by a few percent at most. */
+/** Consistent views differ from the reconciled size by a few percent at most. */
 const MAX_EXTENT_ERROR = 0.06;
 /** The share of an outline that the other views may cut away. */
 const MAX_UNCOVERED_FRACTION = 0.1;

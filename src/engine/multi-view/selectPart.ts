@@ -1,4 +1,4 @@
-import type { ManifoldToplevel, Vec2 } from 'manifold-3d';
+import type { ManifoldToplevel } from 'manifold-3d';
 
 import { computeSignedArea, orientCounterClockwise } from '../../core/geometry/area';
 import { computeBounds, getBoundsCenter } from '../../core/geometry/bounds';
@@ -6,8 +6,9 @@ import { createPolygon, getSegments, type Contour } from '../../core/geometry/co
 import { flattenContour } from '../../core/geometry/flatten';
 import { computeNesting, containsPoint } from '../../core/geometry/nesting';
 import { computeDistance, type Point } from '../../core/geometry/point';
-import { computeSegmentLength } from '../../core/geometry/segment';
+import { computeTotalLength } from '../../core/geometry/sampleSegments';
 import { runWithHandles } from '../solids/handleScope';
+import { convertToVectors, readPolygons } from '../solids/polygon';
 import { RELATIVE_FLATTENING_TOLERANCE } from './Silhouette';
 
 /** A region with a smaller share of the largest one's area is not considered as the part. */
@@ -22,11 +23,7 @@ function computeArea(contour: Contour): number {
 }
 
 function computeMeanWidth(contour: Contour): number {
-  const perimeter = getSegments(contour).reduce(
-    (sum, segment) => sum + computeSegmentLength(segment),
-    0,
-  );
-  return (2 * computeArea(contour)) / perimeter;
+  return (2 * computeArea(contour)) / computeTotalLength(getSegments(contour));
 }
 
 /** Returns `main` joined to those of `others` that morphological closing reaches, or itself when none is. */
@@ -38,7 +35,7 @@ function bridgeGaps(
 ): Contour {
   const tolerance = RELATIVE_FLATTENING_TOLERANCE * size;
   const polygons = [main, ...others].map((contour) =>
-    flattenContour(orientCounterClockwise(contour), { tolerance }).map(({ x, y }): Vec2 => [x, y]),
+    convertToVectors(flattenContour(orientCounterClockwise(contour), { tolerance })),
   );
   const radius = (MAX_GAP_FRACTION * size) / 2;
   const closedPolygons = runWithHandles((trackHandle) => {
@@ -46,10 +43,10 @@ function bridgeGaps(
       trackHandle(CrossSection.nonZero(polygons)).offset(radius, 'Miter'),
     );
     // The remainder keeps each input vertex strictly inside the result.
-    return trackHandle(dilated.offset(tolerance - radius, 'Miter')).toPolygons();
+    return readPolygons(trackHandle(dilated.offset(tolerance - radius, 'Miter')));
   });
   const joined = closedPolygons
-    .map((points) => createPolygon(points.map(([x, y]) => ({ x, y }))))
+    .map(createPolygon)
     .find(
       (polygon) =>
         containsPoint(polygon, main.vertices[0]) &&

@@ -1,3 +1,4 @@
+import { clampValue } from '../../core/clampValue';
 import { getSegments, type Contour } from '../../core/geometry/contour';
 import { flattenContour } from '../../core/geometry/flatten';
 import { computeDistance, interpolatePoints, type Point } from '../../core/geometry/point';
@@ -34,7 +35,7 @@ function findCrossings(contours: readonly Contour[], { width, height }: ImageSiz
       index++
     ) {
       const x = start.x + ((index + 0.5) / SCANLINES_PER_ROW - start.y) * slope;
-      crossings[index].push(Math.max(0, Math.min(width, x)));
+      crossings[index].push(clampValue(x, 0, width));
     }
   }
   return crossings;
@@ -83,7 +84,7 @@ function drawCapsule(
     for (let column = left; column < right; column++) {
       const x = column + 0.5 - start.x;
       const y = row + 0.5 - start.y;
-      const fraction = Math.max(0, Math.min(1, (x * deltaX + y * deltaY) / squaredLength));
+      const fraction = clampValue((x * deltaX + y * deltaY) / squaredLength, 0, 1);
       const distancePx = Math.sqrt((x - fraction * deltaX) ** 2 + (y - fraction * deltaY) ** 2);
       const index = row * width + column;
       coverage[index] = Math.max(coverage[index], (radiusPx + 0.5 - distancePx) * 255);

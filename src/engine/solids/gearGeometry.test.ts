@@ -1,10 +1,10 @@
-import type { Vec2 } from 'manifold-3d';
 import { expect, test } from 'vitest';
 
 import { interpolatePoints, type Point } from '../../core/geometry/point';
 import { createGearContour, type GearTeeth } from '../../core/presets/gearProfile';
 import { runWithHandles } from './handleScope';
 import { loadManifold } from './manifoldModule';
+import { convertToVectors } from './polygon';
 import { EXPORT_TESSELLATION, tessellateContour } from './tessellation';
 
 const PRESSURE_ANGLE_RAD = (20 * Math.PI) / 180;
@@ -30,15 +30,17 @@ async function measureLargestOverlapMm2(pinion: GearTeeth, wheel: GearTeeth, dis
   const { CrossSection } = await loadManifold();
   // A prime count, so that the wheel's teeth are met in many different phases.
   const stepCount = 97;
-  return runWithHandles((track) => {
+  return runWithHandles((trackHandle) => {
     const [pinionProfile, wheelProfile] = [pinion, wheel].map((gear) =>
-      track(CrossSection.evenOdd(tessellateGear(gear).map(({ x, y }): Vec2 => [x, y]))),
+      trackHandle(CrossSection.evenOdd(convertToVectors(tessellateGear(gear)))),
     );
     const overlapsMm2 = Array.from({ length: stepCount }, (_, step) => {
       const wheelDeg = (360 * step) / stepCount;
       const pinionDeg = 180 + 180 / pinion.teeth - (wheelDeg * wheel.teeth) / pinion.teeth;
-      const placedPinion = track(track(pinionProfile.rotate(pinionDeg)).translate(distanceMm, 0));
-      return track(track(wheelProfile.rotate(wheelDeg)).intersect(placedPinion)).area();
+      const placedPinion = trackHandle(
+        trackHandle(pinionProfile.rotate(pinionDeg)).translate(distanceMm, 0),
+      );
+      return trackHandle(trackHandle(wheelProfile.rotate(wheelDeg)).intersect(placedPinion)).area();
     });
     return Math.max(...overlapsMm2);
   });

@@ -9,13 +9,13 @@ import { EXPORT_TESSELLATION } from './tessellation';
 
 test('a tracked handle is deleted when the action throws', () => {
   const handle = { delete: vi.fn() };
-  const action = (): void =>
+  const runFailingAction = (): void =>
     runWithHandles((trackHandle) => {
       trackHandle(handle);
       throw new Error('evaluation failed');
     });
 
-  expect(action).toThrow('evaluation failed');
+  expect(runFailingAction).toThrow('evaluation failed');
   expect(handle.delete).toHaveBeenCalledOnce();
 });
 

@@ -2,13 +2,12 @@ import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
+import { PHOTO_JPEG_QUALITY } from '../../core/photoLimits';
 import { consumeTemporaryFile } from '../files/fileOperations';
 import type { CameraPreviewProps } from './Camera';
 import { readExifFocalLength } from './readExifFocalLength';
 
 const SENSOR_ASPECT_RATIO = 4 / 3;
-/** Higher adds megabytes without sharper edges; lower adds ringing to them. */
-const JPEG_QUALITY = 0.95;
 
 /**
  * Returns the smallest size of the sensor's shape that covers `parent`. iOS crops each photo to the
@@ -32,7 +31,7 @@ export function ExpoCameraPreview({
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
       const picture = await cameraRef.current?.takePictureAsync({
-        quality: JPEG_QUALITY,
+        quality: PHOTO_JPEG_QUALITY,
         exif: true,
       });
       if (!picture) {

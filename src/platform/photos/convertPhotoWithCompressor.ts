@@ -3,13 +3,11 @@ import { File } from 'expo-file-system';
 import { getImageMetaData, Image } from 'react-native-compressor';
 
 import type { Base64 } from '../../core/base64';
+import { PHOTO_JPEG_QUALITY } from '../../core/photoLimits';
 import { readExifFocalLength } from '../camera/readExifFocalLength';
 import { deleteIfPresent, writeBase64File } from '../files/fileOperations';
 import { getTemporaryDirectory } from '../files/temporaryFiles';
 import type { SourcePhoto } from './SourcePhoto';
-
-/** Higher adds megabytes without sharper edges; lower adds ringing to them. */
-const JPEG_QUALITY = 0.95;
 
 /** Returns the image at `uri` as a JPEG of at most `maxSidePx` a side. It is read natively. */
 export async function convertPhotoFile(uri: string, maxSidePx: number): Promise<SourcePhoto> {
@@ -21,7 +19,7 @@ export async function convertPhotoFile(uri: string, maxSidePx: number): Promise<
     compressionMethod: 'auto',
     maxWidth: maxSidePx,
     maxHeight: maxSidePx,
-    quality: JPEG_QUALITY,
+    quality: PHOTO_JPEG_QUALITY,
     output: 'jpg',
     returnableOutputType: 'base64',
   });

@@ -1,6 +1,7 @@
-import type { ManifoldToplevel, Vec2 } from 'manifold-3d';
+import type { ManifoldToplevel } from 'manifold-3d';
 
 import { computeBoundingRadius, getVector3 } from '../../../core/geometry/vector3';
+import { convertToVectors } from '../../solids/polygon';
 import { listBoundaryHalfEdges, type LinkedMesh } from '../edgeRings';
 import { computeMeshBounds } from '../measureMesh';
 import { countVertices, getNextHalfEdge } from '../TriangleMesh';
@@ -58,9 +59,7 @@ function triangulateHole(
     );
     return corners && corners.map((corner) => vertices[corner]);
   }
-  const polygons = loops.map((loop) =>
-    projectLoop(positions, loop, normal).map(({ x, y }): Vec2 => [x, y]),
-  );
+  const polygons = loops.map((loop) => convertToVectors(projectLoop(positions, loop, normal)));
   // Ear clipping keeps every vertex, also a collinear one. The convex shortcut makes slivers.
   const patch = manifold
     .triangulate(polygons, -1, false)

@@ -1,10 +1,11 @@
+import { clampValue } from '../../../core/clampValue';
 import type { ImageSize } from '../../photos/RgbaImage';
 import type { Coverage } from '../coverage';
 
 /** Returns the position of each target pixel's centre among the source pixels of one axis. */
 function listSourcePositions(sourceLength: number, targetLength: number): Float32Array {
   return Float32Array.from({ length: targetLength }, (_, index) =>
-    Math.max(0, Math.min(sourceLength - 1, ((index + 0.5) * sourceLength) / targetLength - 0.5)),
+    clampValue(((index + 0.5) * sourceLength) / targetLength - 0.5, 0, sourceLength - 1),
   );
 }
 
