@@ -16,7 +16,7 @@ import type { SourceImageRepository } from './SourceImageRepository';
 import { createSelect, createUpdate, createUpsert } from './statements';
 import type { VectorDocumentRepository } from './VectorDocumentRepository';
 
-export interface MeshStatistics {
+interface MeshStatistics {
   readonly volumeMm3: number;
   readonly bounds: Bounds3;
   readonly vertexCount: number;

@@ -7,7 +7,7 @@ const stateSchema = type("'absent' | 'downloading' | 'paused' | 'ready' | 'faile
 
 export type ModelFileState = typeof stateSchema.infer;
 
-export interface ModelFileIdentity {
+interface ModelFileIdentity {
   readonly id: string;
   readonly name: string;
   readonly version: string;

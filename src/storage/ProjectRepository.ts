@@ -28,7 +28,7 @@ export interface DamagedProject {
   readonly type: 'damaged';
 }
 
-export type NewProject = Pick<Project, 'id' | 'name' | 'type'>;
+type NewProject = Pick<Project, 'id' | 'name' | 'type'>;
 
 const projectRowSchema = type({
   id: 'string',

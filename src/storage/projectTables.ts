@@ -1,6 +1,6 @@
 export const PROJECTS_DIRECTORY = 'projects';
 
-export interface ProjectTable {
+interface ProjectTable {
   readonly name: string;
   readonly projectIdColumn: string;
   /** Columns that hold the path of a file in the project's directory. */

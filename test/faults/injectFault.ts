@@ -15,7 +15,7 @@ export interface Disk {
   readonly files: FileStore;
 }
 
-export interface FaultyDisk extends Disk {
+interface FaultyDisk extends Disk {
   readonly hasFaultOccurred: () => boolean;
   /** Resolves at the kill. From then on, no write settles. */
   readonly whenKilled: Promise<void>;

@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 500;
 
-export interface PreviewServer {
+interface PreviewServer {
   readonly url: string;
   readonly stopServer: () => void;
 }

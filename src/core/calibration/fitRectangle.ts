@@ -39,7 +39,7 @@ export interface EdgeMeasurement {
   readonly bowSigmaPx: number;
 }
 
-export interface RectangleFit {
+interface RectangleFit {
   readonly solution: LeastSquaresSolution;
   /** The edge error that was added to the stated one to explain the misfit. */
   readonly excessSigmaMm: number;

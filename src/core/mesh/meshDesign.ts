@@ -31,7 +31,7 @@ export interface ImportedFile {
   readonly isRepaired: boolean;
 }
 
-export interface TypedLengths {
+interface TypedLengths {
   /** Null stands for the part's thickness. */
   readonly extrusionDepth: number | null;
   readonly measuredSize: MeasuredSize;
@@ -45,7 +45,7 @@ export interface ReconstructionOutcome {
   readonly viewStatuses: ViewStatuses;
 }
 
-export interface ReconstructedSolid {
+interface ReconstructedSolid {
   readonly bodies: readonly CsgBody[];
   readonly unit: ModelUnit;
 }
@@ -64,7 +64,7 @@ export interface MeshDesign {
   readonly reconstructedSolid: ReconstructedSolid | null;
 }
 
-export type MeshMode = 'imported' | 'extrusion' | 'multiView';
+type MeshMode = 'imported' | 'extrusion' | 'multiView';
 
 const NO_TYPED_LENGTHS: TypedLengths = { extrusionDepth: null, measuredSize: UNMEASURED_SIZE };
 

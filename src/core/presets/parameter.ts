@@ -23,7 +23,7 @@ export interface NumberRange {
 }
 
 /** The limits that hold whatever the other parameters are. */
-export interface ParameterSpec extends NumberRange {
+interface ParameterSpec extends NumberRange {
   /** A `length` is in millimetres; a `count` is an integer. */
   readonly kind: 'length' | 'count';
   /** The finest increment, which the step buttons apply. Typed values need not be multiples. */

@@ -6,7 +6,7 @@ import type { NumericParameterName } from './parameter';
 import type { DerivedValue, DimensionAnchor, Preset } from './Preset';
 import { computeGearDiameters, SPUR_GEAR, type SpurGearParams } from './spurGear';
 
-export interface ParamsByPreset {
+interface ParamsByPreset {
   l_bracket: LBracketParams;
   spur_gear: SpurGearParams;
   flange: FlangeParams;

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 export const MATERIALS = ['PLA', 'PETG', 'ABS', 'TPU'] as const;
-export type Material = (typeof MATERIALS)[number];
+type Material = (typeof MATERIALS)[number];
 
 export const DENSITIES_GCM3: Readonly<Record<Material, number>> = {
   PLA: 1.24,

@@ -16,7 +16,7 @@ const CLASSIC_PRINTER = {
   minMmPerS: 15,
 } as const;
 
-export interface ExtrudedVolumes {
+interface ExtrudedVolumes {
   readonly shellMm3: number;
   readonly infillMm3: number;
 }

@@ -41,7 +41,7 @@ export interface OrbitCamera extends CameraAngles {
 }
 
 /** The eye position and the view-space axes; `backward` points from the target to the eye. */
-export interface CameraFrame {
+interface CameraFrame {
   readonly eye: Vector3;
   readonly right: Vector3;
   readonly up: Vector3;

@@ -47,7 +47,7 @@ export const LAYER_BANDS = { layerCount: 10, shadeDrop: 0.14 } as const;
 export const BACK_FACE_COLOR = '#6B1212';
 export const REPAIRED_FACE_COLORS = ['#1C7A48', '#4FBF83', '#B7F0CF'] as const;
 
-export interface SolidPalette {
+interface SolidPalette {
   /** Face colours at shade 0, 0.5 and 1, mixed in sRGB. */
   readonly faces: readonly [string, string, string];
   readonly edge: string;

@@ -20,10 +20,10 @@ export interface CallOptions {
   readonly onProgress?: (fraction: number) => void;
 }
 
-export type EngineFiles = Pick<AppFunctions, 'readFile' | 'readFileRange' | 'readAsset'>;
+type EngineFiles = Pick<AppFunctions, 'readFile' | 'readFileRange' | 'readAsset'>;
 
 /** `stopped` lasts until the next call, so that a page that always fails cannot restart in a loop. */
-export interface HostState {
+interface HostState {
   readonly status: 'running' | 'stopped' | 'unsupported';
   /** Changes whenever a new host must be mounted. */
   readonly hostId: number;

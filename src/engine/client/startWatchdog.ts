@@ -1,7 +1,7 @@
 /** A suspension of any length counts as at most one interval. A shorter one wakes the app more often. */
 const TICK_INTERVAL_MS = 5_000;
 
-export interface Watchdog {
+interface Watchdog {
   readonly resetTimer: () => void;
   readonly stopTimer: () => void;
 }

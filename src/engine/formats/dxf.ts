@@ -23,7 +23,7 @@ const UNIT_CODES: Record<DrawingUnit, { insertionUnits: number; measurement: num
   px: { insertionUnits: 0, measurement: 1 },
 };
 
-export interface DxfOptions {
+interface DxfOptions {
   readonly unit: DrawingUnit;
   /** Replaces arcs and circles with polylines of straight segments. */
   readonly isLinesOnly?: boolean;

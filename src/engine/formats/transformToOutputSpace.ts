@@ -2,7 +2,7 @@ import { computeBounds } from '../../core/geometry/bounds';
 import type { Contour } from '../../core/geometry/contour';
 import type { Point } from '../../core/geometry/point';
 
-export interface OutputTransform {
+interface OutputTransform {
   /** Output units per drawing unit. */
   readonly scale: number;
   /** True for images and SVG. The drawing then still looks the same way up, never mirrored. */

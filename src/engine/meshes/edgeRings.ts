@@ -3,7 +3,7 @@ import { countVertices, type TriangleMesh } from './TriangleMesh';
 export const NO_HALF_EDGE = -1;
 
 /** For each half-edge, the next one in a cycle through all half-edges of its undirected edge. */
-export type EdgeRings = Int32Array;
+type EdgeRings = Int32Array;
 
 /** A mesh with its adjacency, whatever its defects. */
 export interface LinkedMesh extends TriangleMesh {

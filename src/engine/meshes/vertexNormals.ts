@@ -5,7 +5,7 @@ import { getNextHalfEdge, getTriangleIndex } from './TriangleMesh';
 const UNASSIGNED = 0xffffffff;
 
 /** A mesh whose vertices are split along creases, so that each has one normal. */
-export interface ShadedVertices {
+interface ShadedVertices {
   /** For each vertex, the index of its position in the source mesh. */
   readonly pointIndices: Uint32Array;
   /** Packed unit normals. */

@@ -1,4 +1,4 @@
-export interface WorkerCallbacks<Message> {
+interface WorkerCallbacks<Message> {
   readonly onMessage: (message: Message) => void;
   readonly onError: (error: Error) => void;
 }

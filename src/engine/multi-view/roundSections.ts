@@ -17,7 +17,7 @@ interface Section {
   readonly isRound: boolean;
 }
 
-export interface RoundSections {
+interface RoundSections {
   readonly axis: Axis;
   /** The solid's cross-section at each cell along `axis`. */
   readonly sections: readonly Section[];

@@ -28,7 +28,7 @@ export interface Placement {
   readonly heightFraction: number;
 }
 
-export interface Layout {
+interface Layout {
   readonly placements: readonly Placement[];
   /** Width, depth and height in the front view's unit. */
   readonly size: readonly number[];

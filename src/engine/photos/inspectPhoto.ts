@@ -44,7 +44,7 @@ function assertSupportedCoding(bytes: Uint8Array, format: ImageFormat): void {
   }
 }
 
-export type PhotoInspection =
+type PhotoInspection =
   { readonly format: DecodableFormat } | { readonly conversionReason: ConversionReason };
 
 /**

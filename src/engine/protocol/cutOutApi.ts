@@ -2,7 +2,7 @@ import type { Photo, Reference } from '../../core/calibration/calibration';
 import type { ImagePoint } from '../../core/geometry/point';
 import type { PartGuide } from '../../core/vector/partGuide';
 
-export interface PartGuideRequest {
+interface PartGuideRequest {
   readonly photo: Photo;
   /** Hidden from the model, which would otherwise select the card or the sheet. */
   readonly reference: Reference;

@@ -10,7 +10,7 @@ export interface ReconstructionRequest {
   readonly measuredSize: MeasuredSize;
 }
 
-export type ReconstructionFailure =
+type ReconstructionFailure =
   /** The front view is missing or needs a retake. */
   | 'frontNeeded'
   /** No usable view shows the depth, and `measuredSize.depthMm` is null. */

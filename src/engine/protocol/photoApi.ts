@@ -1,7 +1,7 @@
 import type { Base64 } from '../../core/base64';
 import type { PhotoInfo } from '../../core/calibration/calibration';
 
-export interface PreparePhotoRequest {
+interface PreparePhotoRequest {
   readonly data: Base64;
   /** The path at which the app will store the result. The engine caches the pixels under it. */
   readonly path: string;

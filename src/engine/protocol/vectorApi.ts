@@ -39,7 +39,7 @@ export interface CutPreviewRequest {
   readonly includesPaths: boolean;
 }
 
-export interface CutPreviewPaths extends Pick<CutPlan, 'cutPaths' | 'unreachableEdges'> {
+interface CutPreviewPaths extends Pick<CutPlan, 'cutPaths' | 'unreachableEdges'> {
   /** Null when they are the drawn paths. */
   readonly finishedPaths: readonly CutPath[] | null;
 }

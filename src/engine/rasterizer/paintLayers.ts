@@ -2,7 +2,7 @@ import { parseColorChannels } from '../../core/rendering/colors';
 import type { ImageSize, RgbaImage } from '../photos/RgbaImage';
 import type { Coverage } from './coverage';
 
-export interface PaintLayer {
+interface PaintLayer {
   readonly coverage: Coverage;
   /** `#RRGGBB`. */
   readonly color: string;

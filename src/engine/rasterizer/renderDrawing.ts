@@ -16,7 +16,7 @@ const MARGIN_PX = 20;
 const STROKE_WIDTH_PX = 4;
 const INK_COLOR = '#000000';
 
-export interface RenderedDrawing {
+interface RenderedDrawing {
   readonly image: RgbaImage;
   /** Absent for an uncalibrated drawing. */
   readonly pixelsPerInch?: number;

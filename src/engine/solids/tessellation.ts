@@ -5,7 +5,7 @@ import { createPolarPoint, type Point } from '../../core/geometry/point';
 import { GEAR_ARC_TOLERANCE_MM } from '../../core/presets/gearProfile';
 
 /** Largest distance between an exported mesh and the exact curve. */
-export const MAX_CURVE_DEVIATION_MM = 0.01;
+const MAX_CURVE_DEVIATION_MM = 0.01;
 
 export interface Tessellation extends Required<FlattenOptions> {
   /** A profile with more points than this is simplified until it has no more. */

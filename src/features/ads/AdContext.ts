@@ -4,7 +4,7 @@ import type { ConsentStatus } from '../../platform/ads/AdService';
 
 export const CONSENT_QUERY_KEY = ['adConsent'];
 
-export interface AdState {
+interface AdState {
   /** True for a free user who is online, once consent is settled and the SDK has started. */
   readonly canShowAds: boolean;
   /** Undefined until the consent service has answered in this launch. */

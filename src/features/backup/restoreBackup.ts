@@ -14,7 +14,7 @@ import { getProjectDirectory } from '../../storage/projectTables';
 import { ArchiveReader, validateByteCount } from './ArchiveReader';
 import { runWithTemporaryArchive, type BackupServices, type TaskOptions } from './BackupServices';
 
-export interface RestoreOptions extends TaskOptions {
+interface RestoreOptions extends TaskOptions {
   /** Names a project that is restored beside a changed version of itself. */
   readonly formatName: NameFormatter;
 }

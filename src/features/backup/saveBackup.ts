@@ -16,7 +16,7 @@ export interface BackupRequest {
   readonly title: string;
 }
 
-export interface BackupResult {
+interface BackupResult {
   readonly outcome: SharingOutcome;
   /** Projects that were left out, because one invalid record would make Restore refuse the file. */
   readonly damagedCount: number;

@@ -10,7 +10,7 @@ import type { BackupServices, TaskOptions } from './BackupServices';
 
 export type TaskFailure = BackupProblem | 'storageFull' | 'unknown';
 
-export type TaskState<Result> =
+type TaskState<Result> =
   | { readonly kind: 'idle' }
   | { readonly kind: 'running'; readonly progress: number | null }
   | { readonly kind: 'done'; readonly result: Result }
@@ -19,7 +19,7 @@ export type TaskState<Result> =
 /** Resolves to null when the user dismissed a picker. */
 type Task<Result> = (services: BackupServices, options: TaskOptions) => Promise<Result | null>;
 
-export interface BackupTask<Result> {
+interface BackupTask<Result> {
   readonly state: TaskState<Result>;
   /** Does nothing while the task runs. */
   readonly startTask: () => void;

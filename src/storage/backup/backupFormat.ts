@@ -28,7 +28,7 @@ const recordsSchema = type({
   rows: { '[string]': type({ '[string]': 'string | number | null' }).array() },
 });
 
-export type BackupIndex = typeof indexSchema.infer;
+type BackupIndex = typeof indexSchema.infer;
 
 export interface ProjectRecords {
   /** The files in the backup. A record can also name a file that was already missing. */

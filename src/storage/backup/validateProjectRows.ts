@@ -15,7 +15,7 @@ interface Column {
   readonly isKey: boolean;
 }
 
-export type ColumnsByTable = Readonly<Record<string, readonly Column[]>>;
+type ColumnsByTable = Readonly<Record<string, readonly Column[]>>;
 
 export async function readColumns(database: SqlDatabase): Promise<ColumnsByTable> {
   const columnsByTable: Record<string, Column[]> = {};

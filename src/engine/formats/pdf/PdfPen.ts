@@ -29,7 +29,7 @@ import { createCrossStroke, createPolylineStroke } from './strokeOperators';
 export const POINTS_PER_MM = 72 / MM_PER_INCH;
 export const FONT_SIZE_MM = 3;
 
-export interface TextOptions {
+interface TextOptions {
   /** The share of the text's width that lies before its position: 0, 0.5 or 1. */
   readonly anchor?: number;
   readonly isVertical?: boolean;

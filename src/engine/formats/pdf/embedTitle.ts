@@ -12,7 +12,7 @@ const PIXELS_PER_MM = 24;
 const LINE = { ascent: 1.2, descent: 0.6 };
 
 /** Draws the title with the right end of its baseline at `position`. */
-export type TitleDrawer = (pen: PdfPen, position: Point) => void;
+type TitleDrawer = (pen: PdfPen, position: Point) => void;
 
 function splitGraphemes(text: string): string[] {
   return Array.from(new Intl.Segmenter().segment(text), ({ segment }) => segment);

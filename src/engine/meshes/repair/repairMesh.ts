@@ -18,7 +18,7 @@ import { weldCracks } from './weldCracks';
 /** Volume relative to area^1.5. A 100 mm plate of 0.01 mm has 3.5e-5. */
 const MAX_FLAT_RELATIVE_VOLUME = 1e-6;
 
-export interface Repair {
+interface Repair {
   readonly mesh: ConnectedMesh;
   readonly report: RepairReport;
 }

@@ -10,7 +10,7 @@ import { getModelFilePath } from '../../../storage/ModelFileRepository';
 import { useStableCallback } from '../../../ui/components/useStableCallback';
 import { useModelFile, type ModelFile } from '../ModelFilesProvider';
 
-export type CutOutState =
+type CutOutState =
   | { readonly kind: 'idle' | 'notFound' | 'failed' }
   | { readonly kind: 'running'; readonly progress: number | null };
 
