@@ -182,6 +182,10 @@ export class Regions implements Partition {
     return sumByRegion(this, (superpixel) => getValue(superpixel) * cellCounts[superpixel]);
   }
 
+  countCells(selection: Uint8Array): number {
+    return this.cellCounts.reduce((sum, count, region) => sum + count * selection[region], 0);
+  }
+
   /** Returns the mask of regions with the best total of `scores` (one for each superpixel) and outline cost. */
   selectRegions(scores: Float32Array): Uint8Array {
     const gains = this.integrate((superpixel) => scores[superpixel]);

@@ -73,6 +73,39 @@ test('a hole that shows the background is traced', async () => {
   expect(listSizes(result)).toEqual([PLATE_SIZE, [30, 30]]);
 });
 
+test('a deep hole that shows mostly its wall is traced', async () => {
+  const hole = createDisc(240, 170, 15);
+  const floor = createDisc(258, 170, 15);
+  const layers: Layer[] = [
+    { shape: PLATE, fill: [190, 155, 70] },
+    { shape: hole, fill: [125, 100, 40] },
+    { shape: (x, y) => Math.max(hole(x, y), floor(x, y)), fill: [90, 92, 95] },
+  ];
+
+  const result = await traceImage(drawShapes(layers, () => [140, 143, 147]));
+
+  expect(listSizes(result)).toEqual([PLATE_SIZE, [30, 30]]);
+});
+
+test('a shaded hole in a grey part is traced', async () => {
+  const layers: Layer[] = [
+    { shape: PLATE, fill: GREY },
+    { shape: createDisc(240, 170, 12), fill: [90, 90, 88] },
+  ];
+
+  expect(listSizes(await traceImage(drawShapes(layers)))).toEqual([PLATE_SIZE, [24, 24]]);
+});
+
+test("a part with the colour of a mat's grid lines is traced", async () => {
+  const lineColor: Color = [200, 215, 185];
+  const paintMat: Paint = (x, y) => (x % 18 < 2 || y % 18 < 2 ? lineColor : [35, 115, 85]);
+  const shape = createDisc(240, 170, 70);
+
+  const result = await traceImage(drawShapes([{ shape, fill: lineColor }], paintMat));
+
+  expect(listSizes(result)).toEqual([[140, 140]]);
+});
+
 test('a highlight as bright as the background is not a hole', async () => {
   const highlight: Layer = { shape: createDisc(240, 170, 20), fill: [225, 224, 220], blurPx: 36 };
 

@@ -24,6 +24,8 @@ const SUPPORT_PER_SAVED_RAD = 0.15;
 const MAX_SAVED_TURN_RAD = 3.5;
 /** A patch that turns more than its dent by this much adds a feature instead of removing one. */
 const MAX_ADDED_TURN_RAD = 0.3;
+/** A patch across a deep notch turns less than this. Otherwise it follows the background's pattern. */
+const MAX_DEEP_NOTCH_TURN_RAD = 2;
 /** Limits of a wall's tip: its depth, its depth beyond the wall's own width, and its least extra turning. */
 const MAX_TIP_DEPTH_PX = 6.5;
 const MAX_TIP_OVERHANG_PX = 3.5;
@@ -110,8 +112,10 @@ export function ratePatch(view: PartView, { dent, patch }: Alternatives): number
   }
   const apex = measureApex(view, patch, dent[dentGapsPx.indexOf(Math.max(...dentGapsPx))]);
   const maxDepthPx = MAX_EXTRA_DEPTH_PX + apex.wallLengthPx;
-  const savedTurnRad = measureTurning(dent) - measureTurning(patch);
-  if (depthPx > maxDepthPx || savedTurnRad < -MAX_ADDED_TURN_RAD) {
+  const patchTurnRad = measureTurning(patch);
+  const savedTurnRad = measureTurning(dent) - patchTurnRad;
+  const addsBump = apex.heightPx < -MAX_EXTRA_DEPTH_PX && patchTurnRad > MAX_DEEP_NOTCH_TURN_RAD;
+  if (depthPx > maxDepthPx || savedTurnRad < -MAX_ADDED_TURN_RAD || addsBump) {
     return 0;
   }
   const bonus = SUPPORT_PER_SAVED_RAD * Math.min(MAX_SAVED_TURN_RAD, savedTurnRad);
