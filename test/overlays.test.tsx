@@ -7,7 +7,12 @@ import { pressButton, pressControl, pressEnabledButton, typeValue } from './supp
 import { findControlViolations, listExposedControlLabels } from './support/controlAudit';
 import { createTestPlatform } from './support/createTestPlatform';
 import { listNativeScreens } from './support/listNativeScreens';
-import { importView, openMeshCapture } from './support/meshEditorActions';
+import {
+  getViewPhotoPath,
+  importView,
+  openMeshCapture,
+  openPhotoProject,
+} from './support/meshEditorActions';
 import { chooseMenuItem, openProjectMenu } from './support/openProjectMenu';
 import { pressAndroidBack } from './support/pressAndroidBack';
 import { renderApp } from './support/renderApp';
@@ -79,6 +84,11 @@ const OPENERS: Readonly<Record<string, () => Promise<void>>> = {
     await renderApp({
       platform: { ...(await createTestPlatform()), EngineHost: UnsupportedEngineHost },
     });
+  },
+  'Smart cut-out': async () => {
+    await openPhotoProject({ front: getViewPhotoPath('front'), top: getViewPhotoPath('top') });
+    await screen.findByLabelText(/^3D model, /);
+    await pressButtons('Top view', 'Smart cut-out');
   },
   'Front view': async () => {
     await importView(await openMeshCapture(), 1);

@@ -78,7 +78,7 @@ export const scenes: Scene[] = [
     scenario: { consent: 'not-required' },
     async run({ page, saveScreenshot }) {
       await pressButton(page, 'Settings');
-      await waitForText(page, 'Not required');
+      await page.getByText('Not required').evaluate((value) => value.scrollIntoView());
       await saveScreenshot('settings');
     },
   },

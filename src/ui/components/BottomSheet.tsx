@@ -71,7 +71,7 @@ function SheetSurface({
 }: SheetSurfaceProps): ReactNode {
   const { t } = useLingui();
   const { colors, elevation } = useTheme();
-  const { height, panelPadding, bottomPadding } = useLayout();
+  const { height, isLargeText, panelPadding, bottomPadding } = useLayout();
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = height - useTopPadding() - keyboardHeight;
   const isMotionReduced = useReducedMotion();
@@ -123,7 +123,11 @@ function SheetSurface({
             <View style={[styles.grabber, { backgroundColor: colors.border }]} />
             {header ?? (
               <View style={styles.header}>
-                <Text role="heading" variant="title" style={styles.title}>
+                <Text
+                  role="heading"
+                  variant={isLargeText ? 'headline' : 'title'}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <IconButton

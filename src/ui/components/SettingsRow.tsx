@@ -34,20 +34,20 @@ export function SettingsRow({
   isLoading = false,
 }: SettingsRowProps): ReactNode {
   const { isLargeText } = useLayout();
-  const valueText = value !== undefined && <Text color="textSecondary">{value}</Text>;
   const content = (
     <>
       {icon && <Icon icon={icon} color="textSecondary" />}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        )}
-        {isLargeText && valueText}
+      <View style={[styles.summary, !isLargeText && styles.wrappingSummary]}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{title}</Text>
+          {detail !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && <Text color="textSecondary">{value}</Text>}
       </View>
-      {!isLargeText && valueText}
       {control}
     </>
   );
@@ -83,5 +83,13 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.md,
     paddingVertical: spacing.xxs,
   },
-  texts: { flex: 1, paddingVertical: spacing.xxs },
+  summary: { flex: 1, paddingVertical: spacing.xxs },
+  // A value that does not fit beside the title moves below it.
+  wrappingSummary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 });
