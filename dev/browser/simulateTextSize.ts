@@ -17,6 +17,7 @@ const LIMITED_CONTAINER_SELECTOR = [
   '[data-testid="top-bar"]',
   '[data-testid="canvas-toolbar"]',
   '[data-testid="print-estimates"]',
+  '[data-testid="metric-table"]',
   '[data-testid="capture-hint"]',
   '[data-testid="badge"]',
   '[data-testid="camera-controls"]',

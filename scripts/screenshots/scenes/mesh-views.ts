@@ -12,6 +12,7 @@ import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
 const [FRONT, BACK, LEFT, RIGHT, TOP] = VIEW_LABELS.map(getViewPhoto);
+const OTHER_PART = 'dev/photos/bracket.jpg';
 
 async function showStatuses({ page, saveScreenshot }: SceneContext): Promise<void> {
   await setEngineFault(page, 'reconstructViews', 'stalled');
@@ -43,8 +44,7 @@ async function showStatuses({ page, saveScreenshot }: SceneContext): Promise<voi
 
 async function showFaults({ page, saveScreenshot }: SceneContext): Promise<void> {
   await setEngineFault(page, 'reconstructViews', 'stalled');
-  // The left slot gets the top view, which contradicts the front.
-  await createPhotoProject(page, [FRONT, BACK, TOP]);
+  await createPhotoProject(page, [FRONT, BACK, OTHER_PART]);
   await waitForText(page, 'Combining the views');
   await pressButton(page, 'Cancel');
   await saveScreenshot('cancelled');

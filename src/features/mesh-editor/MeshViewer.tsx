@@ -12,14 +12,15 @@ import { SIZE_FIELDS } from './lengthFields';
 import { createOverallAnchors } from './overallAnchors';
 import type { MeshSession, MeshTab } from './useMeshSession';
 
+const X_AXIS = 0;
 const Z_AXIS = 2;
 const DEPTH_LABEL = msg`Extrusion depth`;
 /** More labels would cover the model. Every gap is still outlined. */
 const MAX_GAP_LABEL_COUNT = 3;
 /** The top holds the manifold badge, and the left the label of the selected depth. */
 const MARGINS = {
-  regular: { top: 44, right: 26, bottom: 22, left: 52 },
-  smallPhone: { top: 22, right: 28, bottom: 8, left: 52 },
+  regular: { top: 44, right: 26, bottom: 22, left: 62 },
+  smallPhone: { top: 36, right: 28, bottom: 14, left: 62 },
 };
 
 interface MeshViewerProps extends Pick<
@@ -28,10 +29,17 @@ interface MeshViewerProps extends Pick<
 > {
   readonly session: MeshSession;
   readonly tab: MeshTab;
+  /** Layer bands replace the dimensions, and no room is left for the badge. */
+  readonly showsLayers: boolean;
 }
 
 /** The solid with its overall sizes and open edges. The Check tab labels its gaps instead. */
-export function MeshViewer({ session, tab, ...viewerProps }: MeshViewerProps): ReactNode {
+export function MeshViewer({
+  session,
+  tab,
+  showsLayers,
+  ...viewerProps
+}: MeshViewerProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { design, unit, source, preview, printHelper, selectTab } = session;
@@ -54,7 +62,11 @@ export function MeshViewer({ session, tab, ...viewerProps }: MeshViewerProps): R
     return createOverallAnchors(mesh).map((anchor, axis) => {
       const isDepth = isExtrusion && axis === Z_AXIS;
       const hasField = isDepth || !isExtrusion;
-      const label = format.formatLengthValue(size[axis], unit);
+      // Bare numbers would read as millimetres, and only the width has room for a unit.
+      const label =
+        unit === 'px' && axis === X_AXIS
+          ? format.formatLength(size[axis], unit)
+          : format.formatLengthValue(size[axis], unit);
       return {
         id: `size-${axis}`,
         anchor,
@@ -81,7 +93,6 @@ export function MeshViewer({ session, tab, ...viewerProps }: MeshViewerProps): R
   );
 
   const dimensions = tab === 'check' && gapDimensions.length > 0 ? gapDimensions : sizeDimensions;
-  const showsLayers = tab === 'print' && unit !== 'px';
   const [width, depth, height] = mesh
     ? getBoundsSize3(mesh.bounds).map((side) => format.formatLength(side, unit))
     : [];
@@ -92,7 +103,7 @@ export function MeshViewer({ session, tab, ...viewerProps }: MeshViewerProps): R
       mesh={mesh}
       dimensions={showsLayers ? undefined : dimensions}
       framedDimensions={showsLayers ? undefined : sizeDimensions}
-      margins={MARGINS}
+      margins={showsLayers ? undefined : MARGINS}
       layerMm={showsLayers ? printHelper.settings.layerMm : undefined}
       openEdges={openEdges ?? undefined}
       showsBackFaces={preview.solid?.metrics.isManifold === false}

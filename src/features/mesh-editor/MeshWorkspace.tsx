@@ -145,6 +145,7 @@ export function MeshWorkspace({
       <MeshViewer
         session={session}
         tab={tab}
+        showsLayers={showsEstimates}
         camera={camera}
         isLoading={isBuilding || hasSolid}
         panelInsets={panelInsets}
@@ -165,7 +166,7 @@ export function MeshWorkspace({
           />
         }
       />
-      {(hasSolid || preview.solid) && (
+      {(hasSolid || preview.solid) && !showsEstimates && (
         <View style={[styles.badgeRow, { paddingHorizontal: panelPadding }]}>
           {hasFigures ? (
             <ManifoldBadge

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../ui/components/Icon';
+import { LeadingIcon } from '../../ui/components/LeadingIcon';
 import { Text } from '../../ui/components/Text';
 import { useAnnouncement } from '../../ui/components/useAnnouncement';
 import { spacing } from '../../ui/theme';
@@ -25,9 +25,7 @@ export function PanelNote({ tone, message }: PanelNoteProps): ReactNode {
 
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon icon={icon} color={color} size={16} />
-      </View>
+      <LeadingIcon textVariant="caption" icon={icon} color={color} size={16} />
       <Text variant="caption" color={color} style={styles.message}>
         {message}
       </Text>
@@ -37,6 +35,5 @@ export function PanelNote({ tone, message }: PanelNoteProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xxs },
-  icon: { paddingTop: 1 },
   message: { flex: 1 },
 });

@@ -62,11 +62,19 @@ export function ManifoldBadge({ result, onPress }: ManifoldBadgeProps): ReactNod
   );
 
   return onPress ? (
-    <Touchable accessibilityLabel={label} hitSlop={spacing.sm} onPress={onPress} style={style}>
+    <Touchable
+      testID="badge"
+      accessibilityLabel={label}
+      hitSlop={spacing.sm}
+      onPress={onPress}
+      style={style}
+    >
       {content}
     </Touchable>
   ) : (
-    <View style={style}>{content}</View>
+    <View testID="badge" style={style}>
+      {content}
+    </View>
   );
 }
 

@@ -26,7 +26,7 @@ export function MetricTable({ metrics, isLarge = false, style }: MetricTableProp
   const variant = isLarge && !isSmallPhone && !isLargeText ? 'numericLarge' : 'numeric';
 
   return (
-    <View style={[styles.table, borderStyle, style]}>
+    <View testID="metric-table" style={[styles.table, borderStyle, style]}>
       {metrics.map(({ label, parts, color }, index) => (
         <View
           key={label}

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { GLView } from 'expo-gl';
+import Box from 'lucide-react-native/icons/box';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -11,10 +12,12 @@ import type { DisplayMesh } from '../../core/rendering/displayMesh';
 import { DimensionedCanvas } from '../canvas/DimensionedCanvas';
 import type { DimensionGeometries } from '../canvas/dimensions/dimension';
 import { useCanvasFrame } from '../canvas/useCanvasFrame';
+import { Icon } from '../components/Icon';
 import { InlineNotice } from '../components/InlineNotice';
 import { LoadingState } from '../components/LoadingState';
+import { Text } from '../components/Text';
 import type { PanelInsets } from '../components/ToolPanel';
-import { useLayout, useTheme } from '../theme';
+import { spacing, useLayout, useTheme } from '../theme';
 import { VIEWER_ACTIONS } from './cameraCommands';
 import type { CameraController } from './CameraController';
 import { createOrbitGesture } from './createOrbitGesture';
@@ -28,6 +31,7 @@ const MARGINS = {
   regular: { top: 26, right: 34, bottom: 22, left: 40 },
   smallPhone: { top: 10, right: 32, bottom: 14, left: 36 },
 };
+const PLACEHOLDER_ICON_SIZE = 40;
 const NO_DIMENSIONS: readonly ModelDimension[] = [];
 
 interface SolidViewerProps extends SolidMarkings {
@@ -112,6 +116,27 @@ export function SolidViewer({
     [loop, width, height, attemptIndex],
   );
 
+  function renderStatus(): ReactNode {
+    if (hasFailed) {
+      return (
+        <InlineNotice
+          tone="error"
+          title={t`The 3D view couldn’t be drawn`}
+          message={t`You can still edit and export the part.`}
+          action={{ label: t`Try again`, onPress: () => setAttemptIndex(attemptIndex + 1) }}
+        />
+      );
+    }
+    return isLoading ? (
+      <LoadingState accessibilityLabel={t`Building the model`} />
+    ) : (
+      <View style={styles.placeholder}>
+        <Icon icon={Box} color="borderStrong" size={PLACEHOLDER_ICON_SIZE} strokeWidth={1.25} />
+        <Text color="textSecondary">{t`No model to show`}</Text>
+      </View>
+    );
+  }
+
   return (
     <>
       <View style={[StyleSheet.absoluteFill, { direction: 'ltr' }]}>
@@ -134,19 +159,8 @@ export function SolidViewer({
         </GestureDetector>
         {!hasFailed && <DimensionedCanvas dimensions={dimensions} geometries={geometries} />}
       </View>
-      {panelInsets && (hasFailed || (isLoading && !mesh)) && (
-        <ViewerStatus panelInsets={panelInsets}>
-          {hasFailed ? (
-            <InlineNotice
-              tone="error"
-              title={t`The 3D view couldn’t be drawn`}
-              message={t`You can still edit and export the part.`}
-              action={{ label: t`Try again`, onPress: () => setAttemptIndex(attemptIndex + 1) }}
-            />
-          ) : (
-            <LoadingState accessibilityLabel={t`Building the model`} />
-          )}
-        </ViewerStatus>
+      {panelInsets && (hasFailed || !mesh) && (
+        <ViewerStatus panelInsets={panelInsets}>{renderStatus()}</ViewerStatus>
       )}
     </>
   );
@@ -154,4 +168,5 @@ export function SolidViewer({
 
 const styles = StyleSheet.create({
   surface: { flex: 1 },
+  placeholder: { alignItems: 'center', gap: spacing.sm },
 });

@@ -17,7 +17,7 @@ function projectWidth({ lengthMm = 20, azimuthRad = 0, variant = 'default' as Di
     direction: RIGHT,
     outward: FRONT,
   });
-  const dimension = { id: 'width', label: '', variant, anchor };
+  const dimension = { id: 'width', label: '', variant, anchor: { ...anchor, isOverall: true } };
   return projectDimensions([dimension], { camera, bounds, width: 390 }).width;
 }
 
@@ -40,4 +40,10 @@ test('the selected dimension is shown behind the model too', () => {
 
 test('a selected dimension without room for arrowheads gets a leader', () => {
   expect(projectWidth({ lengthMm: 0.5, variant: 'selected' })?.kind).toBe('leader');
+});
+
+test('the leader of an overall dimension rises, clear of the dimensions below the model', () => {
+  expect(projectWidth({ lengthMm: 0.5, variant: 'selected' })).toMatchObject({
+    direction: { y: -1 },
+  });
 });

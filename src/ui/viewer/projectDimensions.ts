@@ -113,7 +113,9 @@ function projectDimension(dimension: ModelDimension, view: View): DimensionGeome
     return undefined;
   }
   if (isTooShort) {
-    return createLeader(projectPoint(computeMidpoint(features)), view);
+    const leader = createLeader(projectPoint(computeMidpoint(features)), view);
+    // The other overall dimensions lie below the model.
+    return anchor.isOverall ? { ...leader, direction: { ...leader.direction, y: -1 } } : leader;
   }
   return { kind: 'linear', start, end, startFeature, endFeature, isLabelUpright: true };
 }

@@ -63,7 +63,9 @@ export function DepthPanel({ session, outline }: DepthPanelProps): ReactNode {
   function renderVolume(): ReactNode {
     if (unit === 'px') {
       const { onCalibrate } = session.navigation;
-      return <Button variant="text" label={t`Calibrate`} onPress={onCalibrate} />;
+      return (
+        <Button variant="text" label={t`Calibrate`} onPress={onCalibrate} style={{ flexGrow: 1 }} />
+      );
     }
     const volume = convertVolume(preview.solid?.metrics.volumeMm3 ?? 0, unit);
     return <NumericField {...volume} label={t`Volume`} value={preview.solid && volume.value} />;

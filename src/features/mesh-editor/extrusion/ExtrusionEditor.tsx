@@ -102,7 +102,9 @@ export function ExtrusionEditor({ session, front }: ExtrusionEditorProps): React
   const viewRows = (
     <>
       {viewControls.rows}
-      <PanelNote tone="info" message={t`Not a flat part? Add a side and the top view.`} />
+      {!viewControls.needsRetake && (
+        <PanelNote tone="info" message={t`Not a flat part? Add a side and the top view.`} />
+      )}
     </>
   );
 

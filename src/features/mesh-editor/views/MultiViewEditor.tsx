@@ -27,6 +27,7 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
   const usedCount = VIEW_LABELS.filter((label) => statuses?.[label].kind === 'used').length;
   const isBuilding = task?.status === 'running';
   const isBuilt = outcome?.status === 'built';
+  const showsRemarks = isBuilt && !viewControls.needsRetake;
 
   const status = (
     <ReconstructionStatus
@@ -40,10 +41,10 @@ export function MultiViewEditor({ session }: { readonly session: MeshSession }):
     <>
       {viewControls.rows}
       {status}
-      {isBuilt && usedCount === MAX_VIEW_COUNT && (
+      {showsRemarks && usedCount === MAX_VIEW_COUNT && (
         <PanelNote tone="info" message={t`Maximum of ${MAX_VIEW_COUNT} views reached.`} />
       )}
-      {isBuilt && (
+      {showsRemarks && (
         <PanelNote tone="info" message={t`Pockets that no outline shows can’t be recovered.`} />
       )}
     </>

@@ -24,6 +24,7 @@ const UNREADABLE: ViewStatus = { kind: 'retake', reason: 'photoUnreadable' };
 interface ViewControls {
   /** For the panel: the slots, and the reason for each retake. */
   readonly rows: ReactNode;
+  readonly needsRetake: boolean;
   /** For the screen's overlays. */
   readonly sheet: ReactNode;
 }
@@ -117,6 +118,7 @@ export function useViewControls(
         {VIEW_LABELS.map(renderRetakeNote)}
       </>
     ),
+    needsRetake: VIEW_LABELS.some((label) => getStatus(label)?.kind === 'retake'),
     sheet: (
       <>
         <ViewSheet
