@@ -4,7 +4,7 @@ import { gatherVectors } from '../../core/rendering/displayMesh';
 import { encodeBase64 } from '../base64';
 import type { Gap, MeshCheck } from '../protocol/meshApi';
 import type { SolidMetrics } from '../protocol/solidApi';
-import { UnionFind } from '../vision/image/UnionFind';
+import { UnionFind } from '../UnionFind';
 import { measureMesh } from './measureMesh';
 import { findInvertedShells, findShells, labelShells } from './shells';
 import type { ConnectedMesh } from './topology';

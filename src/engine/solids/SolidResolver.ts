@@ -5,7 +5,7 @@ import type { CallContext } from '../CallContext';
 import { ImportedMeshCache, type ImportedMesh } from '../meshes/import/ImportedMeshCache';
 import { EngineError } from '../protocol/EngineError';
 import type { ExtrusionSource, SolidSource } from '../protocol/solidApi';
-import { LastValueCache } from '../vision/LastValueCache';
+import { LastValueCache } from '../LastValueCache';
 import { loadManifold } from './manifoldModule';
 import { resolveProfile } from './resolveProfile';
 import type { ModelSource } from './solidSource';

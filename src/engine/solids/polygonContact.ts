@@ -2,7 +2,7 @@ import type { Segment } from '../../core/geometry/contour';
 import { visitOverlappingPairs, type Box } from '../../core/geometry/overlappingPairs';
 import { computeCrossProduct, subtractVectors, type Point } from '../../core/geometry/point';
 import { computeSegmentDistance } from '../../core/geometry/segment';
-import { UnionFind } from '../vision/image/UnionFind';
+import { UnionFind } from '../UnionFind';
 import type { Polygon } from './polygon';
 
 /** Edges that are nearer than these distances touch. */

@@ -6,7 +6,7 @@ import type { TraceApi } from '../protocol/traceApi';
 import { applyGuides } from '../smart-cut-out/applyGuides';
 import { analyzePhoto, type PhotoAnalysis } from './analyzePhoto';
 import { createDrawing } from './createDrawing';
-import { LastValueCache } from './LastValueCache';
+import { LastValueCache } from '../LastValueCache';
 import { computePartProjection } from './outline/wallGeometry';
 import { measureCamera } from './reference/measureCamera';
 import {

@@ -1,4 +1,4 @@
-import { UnionFind } from '../../vision/image/UnionFind';
+import { UnionFind } from '../../UnionFind';
 import { hasTwoFaces, linkMesh, listSingularEdges, type LinkedMesh } from '../edgeRings';
 import { computeMeshBounds } from '../measureMesh';
 import { countVertices, getNextHalfEdge } from '../TriangleMesh';

@@ -1,3 +1,5 @@
+import { clampValue } from '../../../core/clampValue';
+
 /** One byte for each cell, in row-major order. A mask holds 0 and 1. */
 export interface Raster {
   readonly width: number;
@@ -20,7 +22,7 @@ export function createPhotoRaster(
 
 /** Returns the index of the cell at a position in photo pixels, or of the nearest cell. */
 export function findCell(raster: Omit<PhotoRaster, 'values'>, xPx: number, yPx: number): number {
-  const x = Math.min(raster.width - 1, Math.max(0, Math.floor(xPx / raster.cellSizePx)));
-  const y = Math.min(raster.height - 1, Math.max(0, Math.floor(yPx / raster.cellSizePx)));
+  const x = clampValue(Math.floor(xPx / raster.cellSizePx), 0, raster.width - 1);
+  const y = clampValue(Math.floor(yPx / raster.cellSizePx), 0, raster.height - 1);
   return y * raster.width + x;
 }

@@ -1,5 +1,5 @@
 import type { Raster } from './Raster';
-import { UnionFind } from './UnionFind';
+import { UnionFind } from '../../UnionFind';
 
 /** A connected set of cells with one mask value. */
 export interface Component {

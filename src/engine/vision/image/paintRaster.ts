@@ -1,3 +1,4 @@
+import { clampValue } from '../../../core/clampValue';
 import type { ImagePoint } from '../../../core/geometry/point';
 import type { PhotoRaster } from './Raster';
 
@@ -15,7 +16,7 @@ export function paintPolygon(
       if (start.yPx <= rowPx !== end.yPx <= rowPx) {
         const xPx =
           start.xPx + ((end.xPx - start.xPx) * (rowPx - start.yPx)) / (end.yPx - start.yPx);
-        crossings.push(Math.min(width, Math.max(0, Math.round(xPx / cellSizePx))));
+        crossings.push(clampValue(Math.round(xPx / cellSizePx), 0, width));
       }
     });
     crossings.sort((first, second) => first - second);
@@ -47,7 +48,7 @@ export function paintStroke(
     for (let y = minY; y <= maxY; y++) {
       for (let x = minX; x <= maxX; x++) {
         const projection = ((x - startX) * deltaX + (y - startY) * deltaY) / squaredLength;
-        const fraction = Math.min(1, Math.max(0, projection));
+        const fraction = clampValue(projection, 0, 1);
         const offsetX = x - startX - fraction * deltaX;
         const offsetY = y - startY - fraction * deltaY;
         if (offsetX * offsetX + offsetY * offsetY <= radius * radius) {

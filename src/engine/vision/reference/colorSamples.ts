@@ -1,3 +1,4 @@
+import { clampValue } from '../../../core/clampValue';
 import type { RgbaImage } from '../../photos/RgbaImage';
 
 /** Adds the bilinear RGB sample at (`xPx`, `yPx`) to `sums`, from `index` on. Clamps at the border. */
@@ -8,8 +9,8 @@ export function accumulateColor(
   sums: Float32Array,
   index: number,
 ): void {
-  const x = Math.max(0, Math.min(width - 1.001, xPx - 0.5));
-  const y = Math.max(0, Math.min(height - 1.001, yPx - 0.5));
+  const x = clampValue(xPx - 0.5, 0, width - 1.001);
+  const y = clampValue(yPx - 0.5, 0, height - 1.001);
   const column = x | 0;
   const row = y | 0;
   const weightX = x - column;

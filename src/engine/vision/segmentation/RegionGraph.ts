@@ -1,4 +1,4 @@
-import { UnionFind } from '../image/UnionFind';
+import { UnionFind } from '../../UnionFind';
 import type { EdgeMaps } from './edgeMaps';
 import type { Superpixels } from './superpixels';
 

@@ -1,5 +1,5 @@
 import type { Raster } from '../image/Raster';
-import { UnionFind } from '../image/UnionFind';
+import { UnionFind } from '../../UnionFind';
 import type { LogColorImage } from './logColor';
 
 /** Cells with a smaller squared gradient are flat. It is under half the faintest usable edge. */

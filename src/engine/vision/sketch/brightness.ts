@@ -1,3 +1,4 @@
+import { clampValue } from '../../../core/clampValue';
 import type { RgbaImage } from '../../photos/RgbaImage';
 
 /** Returns the darkest channel of the pixel at `index`, in which ink of any colour shows most. */
@@ -8,11 +9,11 @@ export function getBrightness({ data }: RgbaImage, index: number): number {
 
 /** Interpolates the brightness bilinearly. Positions outside the image take the border's value. */
 export function sampleBrightness(image: RgbaImage, xPx: number, yPx: number): number {
-  const x = Math.max(0, Math.min(image.width - 1.001, xPx - 0.5));
-  const y = Math.max(0, Math.min(image.height - 1.001, yPx - 0.5));
-  const weightX = x - Math.floor(x);
-  const weightY = y - Math.floor(y);
-  const top = Math.floor(y) * image.width + Math.floor(x);
+  const x = clampValue(xPx - 0.5, 0, image.width - 1.001);
+  const y = clampValue(yPx - 0.5, 0, image.height - 1.001);
+  const weightX = x - Math.trunc(x);
+  const weightY = y - Math.trunc(y);
+  const top = Math.trunc(y) * image.width + Math.trunc(x);
   const bottom = top + image.width;
   const upper = getBrightness(image, top) * (1 - weightX) + getBrightness(image, top + 1) * weightX;
   const lower =
