@@ -25,6 +25,14 @@ export async function openPhotoEditor(page: Page, photoPath: string): Promise<vo
   await waitForText(page, 'Threshold');
 }
 
+/** From the empty Home, traces the photo at `photoPath` without a scale. */
+export async function openUncalibratedEditor(page: Page, photoPath: string): Promise<void> {
+  await openCapture(page);
+  await pickGalleryPhoto(page, photoPath);
+  await pressButton(page, 'Skip');
+  await waitForText(page, 'Threshold');
+}
+
 export async function openCadTool(page: Page, name: string): Promise<void> {
   await selectTab(page, 'Contours');
   await pressButton(page, 'Tools');

@@ -64,6 +64,9 @@ async function showHoles({ page, saveScreenshot }: SceneContext): Promise<void> 
   await pressButton(page, 'Done');
   await openCadTool(page, 'Add slot');
   await pressButton(page, 'Pick with buttons');
+  await typeValue(page, 'From bottom', '-5');
+  await pressButton(page, 'Pick');
+  await saveScreenshot('missed');
   await typeValue(page, 'From bottom', '15');
   await saveScreenshot('add');
   await pressButton(page, 'Pick');
@@ -100,6 +103,9 @@ async function showRouter({ page, saveScreenshot }: SceneContext): Promise<void>
   await saveScreenshot('unreachable');
   await page.getByRole('switch', { name: 'Dogbones' }).click();
   await saveScreenshot('dogbones');
+  await chooseOption(page, '1/4″');
+  await waitForText(page, 'contours switched off');
+  await saveScreenshot('collapsed');
 }
 
 export const scenes: Scene[] = [

@@ -4,7 +4,12 @@ import { dragAndHold, pressButton, setDiskFull, typeValue, waitForText } from '.
 import { setEngineFault } from '../faultActions';
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
-import { chooseOption, openSampleEditor, pressButtons } from '../vectorActions';
+import {
+  chooseOption,
+  openSampleEditor,
+  openUncalibratedEditor,
+  pressButtons,
+} from '../vectorActions';
 
 /** Where the Nodes tab of a 390 × 844 screen centres a selected node that was out of view. */
 const FRAME_CENTER = { x: 185, y: 330 };
@@ -142,10 +147,19 @@ async function showCollapse({ page, saveScreenshot }: SceneContext): Promise<voi
   await saveScreenshot('kerf');
 }
 
+async function showSketch({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openUncalibratedEditor(page, 'test/fixtures/photos/pen-stroke.jpg');
+  await pressButton(page, 'Fix the trace');
+  await chooseOption(page, 'Sketch');
+  await page.getByLabel('Tracing again').waitFor({ state: 'hidden' });
+  await saveScreenshot('centreline');
+}
+
 export const scenes: Scene[] = [
   { name: 'tabs', run: showTabs },
   { name: 'gestures', run: showNodeGestures },
   { name: 'tools', run: showTraceTools },
+  { name: 'sketch', run: showSketch },
   { name: 'warnings', run: showWarnings },
   { name: 'collapse', run: showCollapse },
 ];

@@ -1,17 +1,15 @@
 import type { Page } from 'playwright-core';
 
-import {
-  openCapture,
-  openSampleCalibration,
-  pickGalleryPhoto,
-  pressButton,
-  typeValue,
-  waitForText,
-} from '../actions';
+import { openSampleCalibration, pressButton, typeValue, waitForText } from '../actions';
 import { damageFiles, runSql, setEngineFault } from '../faultActions';
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
-import { openPhotoEditor, openSampleEditor, pressButtons } from '../vectorActions';
+import {
+  openPhotoEditor,
+  openSampleEditor,
+  openUncalibratedEditor,
+  pressButtons,
+} from '../vectorActions';
 import { waitForTransitions } from '../waitForTransitions';
 
 /** The empty table in the Trace tab of a 390 × 844 screen. */
@@ -78,9 +76,7 @@ async function showUnreadablePhoto({ page, saveScreenshot }: SceneContext): Prom
 }
 
 async function showCutOffPart({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await openCapture(page);
-  await pickGalleryPhoto(page, 'test/fixtures/photos/cut-off-plate.jpg');
-  await pressButton(page, 'Skip');
+  await openUncalibratedEditor(page, 'test/fixtures/photos/cut-off-plate.jpg');
   await waitForText(page, 'The part may be cut off');
   await saveScreenshot('notice');
 }

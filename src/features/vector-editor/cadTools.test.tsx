@@ -78,14 +78,14 @@ describe('a hole', () => {
     expect(screen.getByText('That is off the part.')).toBeOnTheScreen();
   });
 
-  test('stays editable when it crosses the edge of the part', async () => {
+  test('keeps its tool and its typed position when it crosses the edge of the part', async () => {
     await openPanel();
     await tapCanvas({ x: 100, y: 100 });
 
     typeValue('From bottom', '0.1');
 
     await screen.findByText(/^Lines cross/);
-    expect(getFieldValue('Hole diameter')).toBe('6.40 mm');
+    expect(getFieldValue('From bottom')).toBe('0.10 mm');
   });
 
   test('can be deleted', async () => {

@@ -29,7 +29,7 @@ function createRange(maxMm: number, unit: DrawingUnit): SliderRange {
 export function LaserControls({ editor, vectorDocument, openEntry }: PanelProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { isSmallPhone, isLargeText } = useLayout();
+  const { isShort, isTablet, isLargeText } = useLayout();
   const { unit, history, editDocument } = editor;
   const [selectedName, setSelectedName] = useState<ParameterName>('kerfMm');
   const labels = { kerfMm: t`Kerf width`, fitClearanceMm: t`Fit clearance` };
@@ -42,8 +42,8 @@ export function LaserControls({ editor, vectorDocument, openEntry }: PanelProps)
   const kerf = convertToUnit(vectorDocument.kerfMm, unit);
   const fractionDigits = getLengthFractionDigits(unit, 'fine');
   const isOddKerfStep = Math.round(kerf / range.step) % 2 === 1;
-  // Without room for it here, the hint is shown only while typing.
-  const showsHint = value === 0 && !isSmallPhone && !isLargeText;
+  // A tablet's card hangs from the top, so removing the hint there would move the slider in a drag.
+  const showsHint = (value === 0 || isTablet) && !isShort && !isLargeText;
 
   const setValue = (nextValue: number, groupId?: symbol): void =>
     editDocument(

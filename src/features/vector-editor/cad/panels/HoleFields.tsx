@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
+import { mergeBounds } from '../../../../core/geometry/bounds';
 import { isSlot } from '../../../../core/geometry/hole';
 import type { Point } from '../../../../core/geometry/point';
 import { NumericField } from '../../../../ui/components/NumericField';
@@ -16,7 +17,7 @@ interface HoleFieldsProps extends ToolPanelProps<HoleTool> {
 
 /** The size and the position of a round hole or a slot. */
 export function HoleFields({
-  editor: { unit, drawing, editGeometry },
+  editor: { unit, drawing, contourCache, editGeometry },
   lengthEntries: { typeLength, typeDiameter, applyHoleSize },
   openEntry,
   tool,
@@ -24,7 +25,13 @@ export function HoleFields({
 }: HoleFieldsProps): ReactNode {
   const { t } = useLingui();
   const { pathId, hole } = holePath;
-  const origin = { x: drawing.bounds?.minX ?? 0, y: drawing.bounds?.minY ?? 0 };
+  // A hole that crosses the edge must not move the origin that it is measured from.
+  const partBounds = mergeBounds(
+    drawing.cutPaths
+      .filter((cutPath) => cutPath.pathId !== pathId)
+      .map(({ contour }) => contourCache.getBounds(contour)),
+  );
+  const origin = { x: partBounds.minX, y: partBounds.minY };
   const positionLabels = { x: t`From left`, y: t`From bottom` };
   const angleField = {
     label: t`Angle`,
