@@ -21,8 +21,6 @@ const ASSUMED_WALL_HEIGHT_MM = 1;
 /** Systematic errors of a measured wall: blur, sharpening and contact shadow, and the view's angle. */
 const WALL_SIGMA_PX = 0.7;
 const WALL_SIGMA_SHARE = 0.06;
-/** A less certain measurement is hardly better than the assumption, and more often wrong. */
-const MAX_MEASURED_SIGMA_MM = 1.2;
 /** The widest walls decide a measurement, so this quantile of the widths stands for all. */
 const WIDTH_QUANTILE = 0.8;
 /** These bound the time. Smaller regions and closer profiles add little evidence. */
@@ -70,8 +68,8 @@ function assumeThickness(widthPxPerMm: number): Thickness {
 }
 
 /**
- * Measures the thickness of the parts in `analysis` from their visible walls, or assumes one. It uses
- * the automatic threshold, so that no slider or correction changes the scale.
+ * Measures the thickness of the parts in `analysis` from their visible walls, or assumes one when
+ * that is more certain. It uses the automatic threshold, so that no slider changes the scale.
  */
 export function estimateThickness(analysis: PhotoAnalysis, camera: Camera): Thickness {
   const profiles = collectProfiles(analysis, camera);
@@ -79,9 +77,10 @@ export function estimateThickness(analysis: PhotoAnalysis, camera: Camera): Thic
     profiles.map((profile) => profile.widthPxPerMm),
     WIDTH_QUANTILE,
   );
+  const assumption = assumeThickness(widthPxPerMm);
   const wall = measureWallHeight(profiles);
   if (!wall) {
-    return assumeThickness(widthPxPerMm);
+    return assumption;
   }
   const { heightMm, ambiguityMm } = wall;
   const sigmaMm = Math.hypot(
@@ -89,7 +88,5 @@ export function estimateThickness(analysis: PhotoAnalysis, camera: Camera): Thic
     WALL_SIGMA_SHARE * heightMm,
     ambiguityMm,
   );
-  return sigmaMm <= MAX_MEASURED_SIGMA_MM
-    ? { heightMm, sigmaMm, wallHeightMm: heightMm }
-    : assumeThickness(widthPxPerMm);
+  return sigmaMm < assumption.sigmaMm ? { heightMm, sigmaMm, wallHeightMm: heightMm } : assumption;
 }
