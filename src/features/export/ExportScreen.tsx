@@ -53,7 +53,7 @@ export function ExportScreen<Format extends string>({
 }: ExportScreenProps<Format>): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { height, isShort, isTablet, panelPadding, sideInset } = useLayout();
+  const { height, isShort, isTablet, isLargeText, panelPadding, sideInset } = useLayout();
   const flow = useExportFlow(project, createFile);
   const [panelHeight, setPanelHeight] = useState(0);
   const isBusy = flow.state.step === 'creating' || flow.state.step === 'delivering';
@@ -63,7 +63,7 @@ export function ExportScreen<Format extends string>({
   const columnStyle = [styles.column, { paddingHorizontal: panelPadding }];
 
   // On a phone in landscape, a preview above the options would leave none of them in view.
-  const isPreviewBeside = isShort && isTablet;
+  const isPreviewBeside = isShort && isTablet && !isLargeText;
   const previewStyle = [styles.preview, { backgroundColor: colors.canvas }];
   const sidePreviewMargins = { marginStart: panelPadding, marginBottom: panelHeight + spacing.md };
 
@@ -133,7 +133,7 @@ export function ExportScreen<Format extends string>({
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row' },
   options: { flex: 1 },
-  sidePreview: { width: '42%', marginTop: spacing.xxs },
+  sidePreview: { width: '42%', minHeight: SHORT_PREVIEW_HEIGHT, marginTop: spacing.xxs },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { gap: spacing.md, paddingTop: spacing.xxs },
   inert: { pointerEvents: 'none' },
