@@ -99,7 +99,7 @@ async function showDamagedPhoto({ page, saveScreenshot }: SceneContext): Promise
   await setEngineFault(page, 'traceOutlines', 'failing');
   await createPhotoProject(page, [FRONT_PHOTO]);
   await waitForText(page, 'Tracing didn’t finish');
-  await damageFiles(page, 'jpg');
+  await damageFiles(page, 'photo');
   await reopenProject(page);
   await waitForText(page, 'Its photo is missing or damaged');
   await saveScreenshot('notice');

@@ -22,6 +22,12 @@ const MARGINS = {
   regular: { top: 44, right: 26, bottom: 22, left: 62 },
   smallPhone: { top: 36, right: 28, bottom: 14, left: 62 },
 };
+/** A leader rises above the model, and its label must stay below the badge. */
+const LEADER_HEIGHT = 38;
+const LEADER_MARGINS = {
+  regular: { ...MARGINS.regular, top: MARGINS.regular.top + LEADER_HEIGHT },
+  smallPhone: { ...MARGINS.smallPhone, top: MARGINS.smallPhone.top + LEADER_HEIGHT },
+};
 
 interface MeshViewerProps extends Pick<
   ComponentProps<typeof SolidViewer>,
@@ -93,6 +99,8 @@ export function MeshViewer({
   );
 
   const dimensions = tab === 'check' && gapDimensions.length > 0 ? gapDimensions : sizeDimensions;
+  const hasLeader = dimensions.some(({ anchor }) => anchor.kind === 'leader');
+  const margins = hasLeader ? LEADER_MARGINS : MARGINS;
   const [width, depth, height] = mesh
     ? getBoundsSize3(mesh.bounds).map((side) => format.formatLength(side, unit))
     : [];
@@ -103,7 +111,7 @@ export function MeshViewer({
       mesh={mesh}
       dimensions={showsLayers ? undefined : dimensions}
       framedDimensions={showsLayers ? undefined : sizeDimensions}
-      margins={showsLayers ? undefined : MARGINS}
+      margins={showsLayers ? undefined : margins}
       layerMm={showsLayers ? printHelper.settings.layerMm : undefined}
       openEdges={openEdges ?? undefined}
       showsBackFaces={preview.solid?.metrics.isManifold === false}

@@ -32,5 +32,5 @@ export const LidField = memo(function LidField({ hasLid, onChange }: LidFieldPro
 const styles = StyleSheet.create({
   field: { flexGrow: 1, alignItems: 'flex-start', paddingVertical: 0 },
   // The switch's touch target is taller than its track, and overlaps the label.
-  switch: { marginTop: -spacing.xs, marginBottom: -spacing.xxs },
+  switch: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });

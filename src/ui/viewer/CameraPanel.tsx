@@ -37,6 +37,10 @@ export function CameraPanel({ camera, onClose }: CameraPanelProps): ReactNode {
   const { isLargeText } = useLayout();
   const [arrowMode, setArrowMode] = useState<keyof typeof DRAG_COMMANDS>('orbit');
   useAndroidBack(true, onClose);
+  // Opposite sides share a row of two columns, or a column of two rows.
+  const sides = isLargeText
+    ? SIDE_COMMANDS.flat()
+    : [0, 1].flatMap((rowIndex) => SIDE_COMMANDS.map((pair) => pair[rowIndex]));
 
   function renderIconButton(
     { name, label, runCommand }: CameraCommand,
@@ -80,7 +84,7 @@ export function CameraPanel({ camera, onClose }: CameraPanelProps): ReactNode {
         </View>
       </View>
       <Grid columnCount={isLargeText ? 2 : 3}>
-        {SIDE_COMMANDS.map(({ name, label, runCommand }) => (
+        {sides.map(({ name, label, runCommand }) => (
           <Button
             key={name}
             isCompact

@@ -28,8 +28,8 @@ import { ViewerStatus } from './ViewerStatus';
 
 /** The side margins hold the labels of the outermost dimensions. */
 const MARGINS = {
-  regular: { top: 26, right: 34, bottom: 22, left: 40 },
-  smallPhone: { top: 10, right: 32, bottom: 14, left: 36 },
+  regular: { top: 26, right: 34, bottom: 22, left: 48 },
+  smallPhone: { top: 10, right: 32, bottom: 14, left: 44 },
 };
 const PLACEHOLDER_ICON_SIZE = 40;
 const NO_DIMENSIONS: readonly ModelDimension[] = [];

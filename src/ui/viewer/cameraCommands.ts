@@ -62,14 +62,20 @@ function createZoomCommand(name: string, label: MessageDescriptor, factor: numbe
   return { name, label, runCommand: (camera) => camera.animateStep(() => camera.zoomBy(factor)) };
 }
 
-/** Opposite sides share a column of a grid with three columns. */
-export const SIDE_COMMANDS: readonly CameraCommand[] = [
-  createSideCommand('front', msg({ message: 'Front', context: 'side of a part' }), [0, 0]),
-  createSideCommand('left', msg({ message: 'Left', context: 'side of a part' }), [-1, 0]),
-  createSideCommand('top', msg({ message: 'Top', context: 'side of a part' }), [0, 1]),
-  createSideCommand('back', msg({ message: 'Back', context: 'side of a part' }), [2, 0]),
-  createSideCommand('right', msg({ message: 'Right', context: 'side of a part' }), [1, 0]),
-  createSideCommand('bottom', msg({ message: 'Bottom', context: 'side of a part' }), [0, -1]),
+/** Pairs of opposite sides. */
+export const SIDE_COMMANDS: readonly (readonly [CameraCommand, CameraCommand])[] = [
+  [
+    createSideCommand('front', msg({ message: 'Front', context: 'side of a part' }), [0, 0]),
+    createSideCommand('back', msg({ message: 'Back', context: 'side of a part' }), [2, 0]),
+  ],
+  [
+    createSideCommand('left', msg({ message: 'Left', context: 'side of a part' }), [-1, 0]),
+    createSideCommand('right', msg({ message: 'Right', context: 'side of a part' }), [1, 0]),
+  ],
+  [
+    createSideCommand('top', msg({ message: 'Top', context: 'side of a part' }), [0, 1]),
+    createSideCommand('bottom', msg({ message: 'Bottom', context: 'side of a part' }), [0, -1]),
+  ],
 ];
 
 export const DRAG_COMMANDS: Readonly<Record<'orbit' | 'pan', Record<Direction, CameraCommand>>> = {

@@ -67,8 +67,10 @@ export function DepthPanel({ session, outline }: DepthPanelProps): ReactNode {
         <Button variant="text" label={t`Calibrate`} onPress={onCalibrate} style={{ flexGrow: 1 }} />
       );
     }
-    const volume = convertVolume(preview.solid?.metrics.volumeMm3 ?? 0, unit);
-    return <NumericField {...volume} label={t`Volume`} value={preview.solid && volume.value} />;
+    // After a failed rebuild, the solid has an earlier depth.
+    const solid = preview.error === null ? preview.solid : null;
+    const volume = convertVolume(solid?.metrics.volumeMm3 ?? 0, unit);
+    return <NumericField {...volume} label={t`Volume`} value={solid && volume.value} />;
   }
 
   return (
