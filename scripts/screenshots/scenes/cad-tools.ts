@@ -64,11 +64,11 @@ async function showHoles({ page, saveScreenshot }: SceneContext): Promise<void> 
   await pressButton(page, 'Done');
   await openCadTool(page, 'Add slot');
   await pressButton(page, 'Pick with buttons');
+  await saveScreenshot('add');
   await typeValue(page, 'From bottom', '-5');
   await pressButton(page, 'Pick');
   await saveScreenshot('missed');
   await typeValue(page, 'From bottom', '15');
-  await saveScreenshot('add');
   await pressButton(page, 'Pick');
   await saveScreenshot('slot');
   await typeValue(page, 'From bottom', '1');

@@ -2,6 +2,7 @@ import { Group, Path } from '@shopify/react-native-skia';
 import { useMemo, type ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import { computeContourBounds, getBoundsCenter } from '../../../core/geometry/bounds';
 import type { Contour } from '../../../core/geometry/contour';
 import type { Colors } from '../../../core/rendering/colors';
 import type { KerfMode, VectorDocument } from '../../../core/vector/vectorDocument';
@@ -91,6 +92,13 @@ export function KerfLayers(props: KerfLayersProps): ReactNode {
   const unreachablePoints = cut.unreachableEdges.map(
     ({ vertices }) => vertices[Math.floor(vertices.length / 2)],
   );
+  const collapsedPoints = useMemo(
+    () =>
+      drawing.cutPaths
+        .filter(({ pathId }) => cut.collapsedPathIds.has(pathId))
+        .map(({ contour }) => getBoundsCenter(computeContourBounds(contour))),
+    [drawing, cut.collapsedPathIds],
+  );
   const { transform } = viewport;
   const offsetMm = cut.kerfMm / 2;
   const canExaggerate = cut.drawing !== null && offsetMm > 0 && !isOverPhoto;
@@ -132,6 +140,7 @@ export function KerfLayers(props: KerfLayersProps): ReactNode {
         widthPt={UNREACHABLE_WIDTH_PT}
         haloColor={colors.warningSubtle}
       />
+      <RingLayer viewport={viewport} points={collapsedPoints} color={colors.warning} />
       <RingLayer viewport={viewport} points={unreachablePoints} color={colors.warning} />
     </>
   );

@@ -22,7 +22,6 @@ import type { OutlineEditorModel } from '../useOutlineEditor';
 
 /** Each label is a native view that moves every frame. Further holes are labelled when selected. */
 const MAX_HOLE_LABEL_COUNT = 12;
-const MAX_COLLAPSE_MARKER_COUNT = 3;
 /** On a shorter canvas, a ± would reach the toolbar, and a hole's leader would cover the part. */
 const MIN_DETAILED_HEIGHT_PT = 180;
 
@@ -149,20 +148,23 @@ export function useDimensions(
     }));
   }
 
+  /** Labels the first collapsed contour. More labels would overlap, so the others only get a ring. */
   function createCollapseMarkers(): DrawingDimension[] {
-    return paths
-      .map((path, index) => ({ path, number: index + 1 }))
-      .filter(({ path }) => cut.collapsedPathIds.has(path.id))
-      .slice(0, MAX_COLLAPSE_MARKER_COUNT)
-      .map(({ path: { contour }, number }, index) => {
-        const circle = recognizeCircle(contour);
-        return {
-          id: `collapse-${index}`,
-          label: circle ? formatDiameter(circle.radius) : t`Contour ${number}`,
-          variant: 'warning',
-          anchor: { kind: 'marker', point: getBoundsCenter(computeBounds([contour])) },
-        };
-      });
+    const index = paths.findIndex(({ id }) => cut.collapsedPathIds.has(id));
+    if (index < 0) {
+      return [];
+    }
+    const { contour } = paths[index];
+    const circle = recognizeCircle(contour);
+    const number = index + 1;
+    return [
+      {
+        id: 'collapse',
+        label: circle ? formatDiameter(circle.radius) : t`Contour ${number}`,
+        variant: 'warning',
+        anchor: { kind: 'marker', point: getBoundsCenter(computeBounds([contour])) },
+      },
+    ];
   }
 
   return [

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
+import { FieldMessage } from '../../../../ui/components/FieldMessage';
 import type { CadTool } from '../cadTool';
 import { BridgePanel } from './BridgePanel';
 import { HolePanel } from './HolePanel';
@@ -31,12 +32,15 @@ export function CadPanel({ tool, ...props }: ToolPanelProps<CadTool>): ReactNode
       return holePath && <HolePanel {...props} tool={tool} holePath={holePath} />;
     case 'addHole':
       return (
-        <ToolHeading
-          cadTools={props.cadTools}
-          title={tool.shape === 'slot' ? t`Add slot` : t`Add hole`}
-          detail={tool.hasMissed ? t`That is off the part.` : t`Tap the part where it goes.`}
-          closeLabel={t`Cancel`}
-        />
+        <>
+          <ToolHeading
+            cadTools={props.cadTools}
+            title={tool.shape === 'slot' ? t`Add slot` : t`Add hole`}
+            detail={t`Tap the part where it goes.`}
+            closeLabel={t`Cancel`}
+          />
+          {tool.hasMissed && <FieldMessage message={t`That is off the part.`} isError />}
+        </>
       );
   }
 }
