@@ -95,12 +95,18 @@ export function SolidViewer({
     () => ({ mesh, scheme, width, height, layerMm, openEdges, showsBackFaces, repairedTriangles }),
     [mesh, scheme, width, height, layerMm, openEdges, showsBackFaces, repairedTriangles],
   );
+  const bottom = area ? area.y + area.height : height;
   useLayoutEffect(() => {
     loop.setScene(scene, (frameCamera) => {
-      const view = scene.mesh && { ...scene, camera: frameCamera, bounds: scene.mesh.bounds };
+      const view = scene.mesh && {
+        ...scene,
+        camera: frameCamera,
+        bounds: scene.mesh.bounds,
+        bottom,
+      };
       geometries.set(view ? projectDimensions(dimensions, view) : {});
     });
-  }, [loop, scene, dimensions, geometries]);
+  }, [loop, scene, dimensions, geometries, bottom]);
 
   const surface = useMemo(
     () => (

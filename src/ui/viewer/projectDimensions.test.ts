@@ -18,7 +18,7 @@ function projectWidth({ lengthMm = 20, azimuthRad = 0, variant = 'default' as Di
     outward: FRONT,
   });
   const dimension = { id: 'width', label: '', variant, anchor: { ...anchor, isOverall: true } };
-  return projectDimensions([dimension], { camera, bounds, width: 390 }).width;
+  return projectDimensions([dimension], { camera, bounds, width: 390, bottom: 844 }).width;
 }
 
 test('a dimension line keeps about 26 points from the part', () => {

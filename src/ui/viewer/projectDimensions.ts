@@ -27,6 +27,8 @@ const MIN_LINE_LENGTH = 20;
 const MIN_DIAMETER_LENGTH = 100;
 /** The width of a leader with its label. */
 const LEADER_WIDTH = 130;
+/** From a leader's tip to the middle of its label. */
+const LEADER_DROP = 28;
 
 export type LineAnchor = Omit<DimensionAnchor, 'name' | 'valueMm'>;
 
@@ -45,6 +47,8 @@ interface View {
   readonly bounds: Bounds3;
   /** In points. */
   readonly width: number;
+  /** The y below which a label would meet the toolbar. */
+  readonly bottom: number;
 }
 
 function computeLineEnds(anchor: LineAnchor, gapMm: number): Vector3[] {
@@ -77,11 +81,12 @@ function isBehindModel(point: Vector3, { camera, bounds }: View): boolean {
   return entry > 0 && entry < exit;
 }
 
-/** The leader leads away from the middle of the model, unless the screen's edge is in its way. */
-function createLeader(center: ScreenPoint, { camera, width }: View): LeaderGeometry {
+/** The leader leads away from the middle of the model, unless an edge of the canvas is in its way. */
+function createLeader(center: ScreenPoint, { camera, width, bottom }: View): LeaderGeometry {
   const isOnRight = center.x > camera.screenX;
   const hasRoom = (isOnRight ? width - center.x : center.x) > LEADER_WIDTH;
-  const direction = { x: isOnRight === hasRoom ? 1 : -1, y: center.y > camera.screenY ? 1 : -1 };
+  const leadsDown = center.y > camera.screenY && center.y + LEADER_DROP < bottom;
+  const direction = { x: isOnRight === hasRoom ? 1 : -1, y: leadsDown ? 1 : -1 };
   return { kind: 'leader', center, radius: 0, direction };
 }
 

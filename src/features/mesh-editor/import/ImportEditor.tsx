@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { getBoundsSize3 } from '../../../core/geometry/vector3';
 import type { ImportedFile } from '../../../core/mesh/meshDesign';
 import type { LengthUnit } from '../../../core/units';
+import { Button } from '../../../ui/components/Button';
 import { NumericField } from '../../../ui/components/NumericField';
 import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
@@ -23,22 +24,27 @@ interface ImportEditorProps {
 /** The editor of a project that started from an STL file. */
 export function ImportEditor({ session, file }: ImportEditorProps): ReactNode {
   const { t } = useLingui();
-  const { project, design, editDesign } = session;
+  const { project, design, preview, editDesign } = session;
   const stlImport = useStlImport(project.id, (importedFile) => {
     session.retainFiles({ ...design, importedFile });
     editDesign((current) => ({ ...current, importedFile }));
   });
   const isImporting = stlImport.state.status === 'importing';
+  const isUnreadable = preview.error !== null && preview.solid === null;
 
   const rows = isImporting ? (
     <StlImportProgress stlImport={stlImport} />
   ) : (
     <>
       <StlFailureNotice stlImport={stlImport} />
-      <FileUnitPanel session={session} file={file} />
+      {isUnreadable ? (
+        <Button icon={FileBox} label={t`Replace file`} onPress={stlImport.startImport} />
+      ) : (
+        <FileUnitPanel session={session} file={file} />
+      )}
     </>
   );
-  const toolbarAction = !isImporting && (
+  const toolbarAction = !isImporting && !isUnreadable && (
     <ToolbarButton icon={FileBox} label={t`Replace file`} onPress={stlImport.startImport} />
   );
 
