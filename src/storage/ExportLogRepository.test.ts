@@ -75,3 +75,15 @@ test('deleting a project keeps its exports in the count', async () => {
 
   expect(await storage.exportLog.countExportsToday()).toBe(1);
 });
+
+test('the last format is the latest one among those requested', async () => {
+  await storage.exportLog.recordExport('project', 'dxf');
+  await storage.exportLog.recordExport('project', 'svg');
+  await storage.exportLog.recordExport('project', 'stl');
+
+  expect(await storage.exportLog.findLastFormat(['dxf', 'svg'])).toBe('svg');
+});
+
+test('there is no last format before the first export', async () => {
+  expect(await storage.exportLog.findLastFormat(['dxf', 'svg'])).toBeNull();
+});

@@ -36,6 +36,16 @@ export class ExportLogRepository {
     return this.queryCount({ sql: 'SELECT COUNT(*) AS export_count FROM export_log' });
   }
 
+  /** Returns the member of `formats` that was exported last, from any project, or null. */
+  async findLastFormat<Format extends string>(formats: readonly Format[]): Promise<Format | null> {
+    const rows = await this.database.queryRows({
+      sql: `SELECT format FROM export_log WHERE format IN (${formats.map(() => '?').join(', ')})
+        ORDER BY rowid DESC LIMIT 1`,
+      parameters: formats,
+    });
+    return formats.find((format) => format === rows.at(0)?.format) ?? null;
+  }
+
   /** Calls `listener` after each recorded export. Returns the function that removes it. */
   addListener(listener: () => void): () => void {
     this.listeners.add(listener);

@@ -71,7 +71,7 @@ export function ExportScreen<Format extends string>({
     <ConfirmationSheet
       isOpen={flow.state.step === 'reminder'}
       artwork={<RulerArtwork label={longestDimension} />}
-      title={t`Measure before you cut`}
+      title={project.type === 'vector' ? t`Measure before you cut` : t`Measure before you print`}
       message={t`Accuracy depends on the photo, the lighting and the camera angle. Check the dimensions against the real part before cutting or printing.`}
       confirmLabel={t`Continue export`}
       cancelLabel={t`Back to editor`}

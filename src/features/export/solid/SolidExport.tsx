@@ -57,7 +57,7 @@ export function SolidExport({ source, onCalibrate, onClose }: SolidExportProps):
   const { formatCount, formatLength } = useFormat();
   const exportFile = useExporter();
   // Not the display unit: slicers read a unitless file as millimetres.
-  const options = useExportOptions<SolidFormat>('stl', 'mm');
+  const options = useExportOptions(source.defaultFormat, 'mm');
   const { formats, isZipPack } = options;
   const unit = isCalibrated ? options.unit : 'px';
   const isImported = solid.kind === 'imported';

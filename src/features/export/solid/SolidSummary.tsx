@@ -59,7 +59,14 @@ export function SolidSummary({ source, unit }: SolidSummaryProps): ReactNode {
             {size}
           </Text>
         </View>
-        <ManifoldBadge result={source.metrics} />
+        <View style={styles.status}>
+          <ManifoldBadge result={source.metrics} />
+          {source.metrics.isManifold && (
+            <Text variant="label" weight={400} color="textSecondary">
+              {t`Ready to print`}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -71,6 +78,7 @@ const styles = StyleSheet.create({
   picture: { flex: 1, alignSelf: 'stretch' },
   stackedPicture: { height: 140 },
   details: { gap: spacing.sm },
+  status: { gap: spacing.xxs },
   narrowDetails: { maxWidth: '55%' },
   size: { writingDirection: 'ltr' },
 });

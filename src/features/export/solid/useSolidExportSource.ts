@@ -2,10 +2,13 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Thumbnails } from '../../../core/rendering/thumbnail';
 import { useEngine } from '../../../engine/client/EngineContext';
-import type { SolidMetrics, SolidSource } from '../../../engine/protocol/solidApi';
+import type { SolidFormat, SolidMetrics, SolidSource } from '../../../engine/protocol/solidApi';
 import type { Project } from '../../../storage/ProjectRepository';
 import type { Storage } from '../../../storage/Storage';
 import { useStorage } from '../../../storage/StorageContext';
+
+/** A picture is occasional, so it does not become the next export's default. */
+const REMEMBERED_FORMATS: readonly SolidFormat[] = ['stl', '3mf', 'step', 'scad', 'obj', 'glb'];
 
 export interface SavedSolid {
   readonly solid: SolidSource;
@@ -18,6 +21,7 @@ export type SolidLoader = (storage: Storage, projectId: string) => Promise<Saved
 
 export interface SolidExportSource extends SavedSolid {
   readonly project: Project;
+  readonly defaultFormat: SolidFormat;
   readonly metrics: SolidMetrics;
   readonly thumbnails: Thumbnails;
 }
@@ -34,12 +38,14 @@ export function useSolidExportSource(
     structuralSharing: false,
     queryFn: async ({ signal }) => {
       const { solid: source, isCalibrated } = await loadSolid(storage, projectId);
-      const [project, { metrics }, thumbnails] = await Promise.all([
+      const [project, lastFormat, { metrics }, thumbnails] = await Promise.all([
         storage.projects.getProject(projectId),
+        storage.exportLog.findLastFormat(REMEMBERED_FORMATS),
         engine.call('previewSolid', { source, quality: 'full' }, { signal }),
         engine.call('renderSolidThumbnails', { source }, { signal }),
       ]);
-      return { project, solid: source, isCalibrated, metrics, thumbnails };
+      const defaultFormat = lastFormat ?? 'stl';
+      return { project, defaultFormat, solid: source, isCalibrated, metrics, thumbnails };
     },
   });
 }

@@ -26,7 +26,7 @@ import { applyBitOffsetChoice, type VectorExportSource } from './useVectorExport
 
 const FORMAT_CHOICES: readonly FormatChoice<VectorFormat>[] = [
   { format: 'svg', detail: msg`Laser and vinyl cutters` },
-  { format: 'dxf', detail: msg`CNC routers and CAD` },
+  { format: 'dxf', detail: msg`Lasers, CNC and CAD` },
 ];
 
 const PICTURE_CHOICES: readonly FormatChoice<VectorFormat>[] = [
@@ -57,7 +57,7 @@ export function VectorExport({
   const { formatLength } = useFormat();
   const { units } = usePreferences();
   const exportFile = useExporter();
-  const options = useExportOptions<VectorFormat>('dxf', units);
+  const options = useExportOptions(source.defaultFormat, units);
   const [isDxfLinesOnly, setIsDxfLinesOnly] = useState(false);
   const [paperSize, setPaperSize] = useState(DEFAULT_PAPER_SIZES[units]);
   const [acceptsCrossings, setAcceptsCrossings] = useState(false);

@@ -50,6 +50,22 @@ test('the default export is a DXF that keeps a round hole as a circle', async ()
   expect(content.toString()).toContain('CIRCLE');
 });
 
+test('the cutting format of the last export is preselected', async () => {
+  await services.storage.exportLog.recordExport('other-project', 'svg');
+
+  await renderExport();
+
+  expect(screen.getByRole('radio', { name: 'SVG' })).toBeChecked();
+});
+
+test('the picture format of the last export is not preselected', async () => {
+  await services.storage.exportLog.recordExport('other-project', 'png');
+
+  await renderExport();
+
+  expect(screen.getByRole('radio', { name: 'DXF' })).toBeChecked();
+});
+
 test('a lines-only DXF has no circle', async () => {
   await renderExport();
 

@@ -3,12 +3,16 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { createCutRequest, type CutRequest } from '../../../core/vector/cutRequest';
 import { hasScale } from '../../../core/vector/vectorDocument';
 import { useEngine } from '../../../engine/client/EngineContext';
-import type { CutPlan } from '../../../engine/protocol/vectorApi';
+import type { CutPlan, VectorFormat } from '../../../engine/protocol/vectorApi';
 import type { Project } from '../../../storage/ProjectRepository';
 import { useStorage } from '../../../storage/StorageContext';
 
+/** A print or a picture is occasional, so it does not become the next export's default. */
+const REMEMBERED_FORMATS: readonly VectorFormat[] = ['dxf', 'svg'];
+
 export interface VectorExportSource {
   readonly project: Project;
+  readonly defaultFormat: VectorFormat;
   /** Whether the paths are in millimetres. The project's flag can be ahead of them. */
   readonly isCalibrated: boolean;
   /** The request of the saved drawing, with the bit's offset. */
@@ -28,7 +32,7 @@ export function useVectorExportSource(
   projectId: string,
   hasBitOffset: boolean,
 ): UseQueryResult<VectorExportSource> {
-  const { projects, vectorDocuments } = useStorage();
+  const { projects, vectorDocuments, exportLog } = useStorage();
   const engine = useEngine();
 
   return useQuery({
@@ -38,13 +42,14 @@ export function useVectorExportSource(
     queryFn: async ({ signal }) => {
       const vectorDocument = await vectorDocuments.getDocument(projectId);
       const project = await projects.getProject(projectId);
+      const defaultFormat = (await exportLog.findLastFormat(REMEMBERED_FORMATS)) ?? 'dxf';
       const isCalibrated = vectorDocument !== null && hasScale(vectorDocument);
       const savedRequest = vectorDocument
         ? createCutRequest(vectorDocument)
         : { paths: [], kerfMm: 0 };
       const cutRequest = applyBitOffsetChoice(savedRequest, hasBitOffset);
       const cutPlan = await engine.call('computeCutPlan', cutRequest, { signal });
-      return { project, isCalibrated, savedRequest, cutRequest, cutPlan };
+      return { project, defaultFormat, isCalibrated, savedRequest, cutRequest, cutPlan };
     },
   });
 }
