@@ -1,10 +1,11 @@
+import { clampValue } from '../clampValue';
 import type { Bounds } from './bounds';
 import type { Point } from './point';
 
 /** Returns which of `cellCount` equal cells of `extent` holds `offset`, or else the nearest one. */
 export function computeCellIndex(offset: number, extent: number, cellCount: number): number {
   const index = extent > 0 ? Math.floor((offset / extent) * cellCount) : 0;
-  return Math.max(0, Math.min(cellCount - 1, index));
+  return clampValue(index, 0, cellCount - 1);
 }
 
 /** A uniform spatial index over `bounds`. Anything outside them belongs to the nearest cell. */

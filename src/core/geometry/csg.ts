@@ -9,7 +9,7 @@ export interface CsgExtrusion {
 }
 
 /** A full turn about the z axis of a closed `contour` whose x is the radius (≥ 0) and y is z. */
-export interface CsgRevolution {
+interface CsgRevolution {
   readonly kind: 'revolve';
   readonly contour: Contour;
 }

@@ -21,7 +21,7 @@ const SAMPLE_FRACTIONS = [0.074, 0.274, 0.474, 0.674, 0.874];
 /** Fewer segments in a row make a containment test faster and its index larger. */
 const SEGMENTS_PER_ROW = 8;
 
-export interface Nesting {
+interface Nesting {
   /** Index of the smallest closed contour that surrounds this one. */
   readonly parentIndex: number | null;
   /** Number of surrounding contours: 0 is an outline, 1 a hole and 2 an island. */

@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import type { Segment } from './contour';
 import {
   computeCrossProduct,
@@ -86,7 +87,7 @@ export function findNearestFraction(segment: Segment, point: Point): number {
     const direction = subtractVectors(end, start);
     const squaredLength = computeDotProduct(direction, direction);
     const projection = computeDotProduct(subtractVectors(point, start), direction);
-    return squaredLength === 0 ? 0 : Math.min(1, Math.max(0, projection / squaredLength));
+    return squaredLength === 0 ? 0 : clampValue(projection / squaredLength, 0, 1);
   }
   const fraction = computeArcFraction(
     arc,

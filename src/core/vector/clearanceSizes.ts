@@ -1,6 +1,6 @@
 import { MM_PER_INCH } from '../units';
 
-export interface ClearanceSize {
+interface ClearanceSize {
   /** The designation of the screw, which is the same in every language. */
   readonly screwName: string;
   readonly diameterMm: number;

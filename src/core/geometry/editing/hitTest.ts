@@ -4,7 +4,7 @@ import { containsPoint } from '../nesting';
 import type { Point } from '../point';
 import { computeSegmentDistance } from '../segment';
 
-export interface NodeHit {
+interface NodeHit {
   readonly contourIndex: number;
   readonly nodeIndex: number;
   readonly distance: number;

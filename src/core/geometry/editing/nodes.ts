@@ -1,3 +1,4 @@
+import { clampValue } from '../../clampValue';
 import { computeSignedArea } from '../area';
 import { getSegment, type Contour } from '../contour';
 import { computeDistance, type Point } from '../point';
@@ -124,5 +125,5 @@ export function setSagitta(contour: Contour, segmentIndex: number, sagitta: numb
 }
 
 export function clampBulge(bulge: number): number {
-  return Math.max(-MAX_BULGE, Math.min(MAX_BULGE, bulge));
+  return clampValue(bulge, -MAX_BULGE, MAX_BULGE);
 }

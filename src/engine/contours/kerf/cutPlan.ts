@@ -29,7 +29,7 @@ interface PathPlan {
 }
 
 /** The parts of a `CutPlan`, each computed on demand. */
-export interface LazyCutPlan {
+interface LazyCutPlan {
   readonly listCutPaths: () => CutPath[];
   readonly listFinishedPaths: () => CutPath[];
   readonly findFaults: () => Pick<CutPlan, 'collapsedPathIds' | 'crossings'>;

@@ -1,8 +1,8 @@
-import type { CrossSection, Vec2 } from 'manifold-3d';
-
 import { createPolygon, type Contour } from '../../../core/geometry/contour';
 import { flattenContour } from '../../../core/geometry/flatten';
+import { runWithHandles } from '../../solids/handleScope';
 import { loadManifold } from '../../solids/manifoldModule';
+import { convertToVectors, readPolygons } from '../../solids/polygon';
 
 /** Chord error of the input and of the round joins. Smaller values give more vertices. */
 const CHORD_TOLERANCE_MM = 0.002;
@@ -21,25 +21,14 @@ function computeJoinSegmentCount(radiusMm: number): number {
  */
 export async function offsetAsPolygon(contour: Contour, distanceMm: number): Promise<Contour[]> {
   const manifold = await loadManifold();
-  const points = flattenContour(contour, { tolerance: CHORD_TOLERANCE_MM }).map(
-    ({ x, y }): Vec2 => [x, y],
-  );
-  const handles: CrossSection[] = [];
-  const trackHandle = (handle: CrossSection): CrossSection => {
-    handles.push(handle);
-    return handle;
-  };
-  try {
+  const points = convertToVectors(flattenContour(contour, { tolerance: CHORD_TOLERANCE_MM }));
+  return runWithHandles((trackHandle) => {
     // Manifold fills only counter-clockwise loops, and a figure of eight has one of each winding.
     const forward = trackHandle(new manifold.CrossSection([points]));
     const backward = trackHandle(new manifold.CrossSection([[...points].reverse()]));
     const region = trackHandle(forward.add(backward));
     const segmentCount = computeJoinSegmentCount(Math.abs(distanceMm));
     const offset = trackHandle(region.offset(distanceMm, 'Round', undefined, segmentCount));
-    return trackHandle(offset.simplify(SIMPLIFY_TOLERANCE_MM))
-      .toPolygons()
-      .map((polygon) => createPolygon(polygon.map(([x, y]) => ({ x, y }))));
-  } finally {
-    handles.forEach((handle) => handle.delete());
-  }
+    return readPolygons(trackHandle(offset.simplify(SIMPLIFY_TOLERANCE_MM))).map(createPolygon);
+  });
 }
