@@ -37,3 +37,24 @@ test.each([
     expect(getAnimatedStyle(row).transform).toEqual([{ translateY: expectedOffset }]);
   },
 );
+
+test.each([
+  { viewportHeight: 180, expectedOpacity: 1 },
+  { viewportHeight: 400, expectedOpacity: 0 },
+])(
+  'the scroll cue has opacity $expectedOpacity when $viewportHeight of 400 pt are in view',
+  async ({ viewportHeight, expectedOpacity }) => {
+    await renderWithProviders(
+      <PanelScrollView contentStyle={null}>
+        <View testID="row" />
+      </PanelScrollView>,
+    );
+
+    fireEvent(screen.getByTestId('panel-scroll-view'), 'layout', createLayoutEvent(viewportHeight));
+    fireEvent(screen.getByTestId('row'), 'layout', createLayoutEvent(400));
+    await waitForUiRuntime();
+
+    const cue = screen.getByTestId('scroll-cue', { includeHiddenElements: true });
+    expect(getAnimatedStyle(cue).opacity).toBe(expectedOpacity);
+  },
+);

@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -9,14 +10,17 @@ import {
 } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
+  useAnimatedReaction,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
   type DerivedValue,
+  type SharedValue,
 } from 'react-native-reanimated';
 
 import { spacing, useLayout, useTheme } from '../theme';
+import { ScrollCue } from './ScrollCue';
 import { useMeasuredHeight } from './useMeasuredHeight';
 
 /** A sticky row's fill reaches this far into the gaps above and below it. */
@@ -27,6 +31,8 @@ interface PanelScroll {
   readonly contentHeight: number | null;
   /** The y of the viewport's bottom edge in the content. */
   readonly viewportBottom: DerivedValue<number>;
+  /** True while a sticky row is on the bottom edge, where the scroll cue would cover it. */
+  readonly isRowStuck: SharedValue<boolean>;
 }
 
 const PanelScrollContext = createContext<PanelScroll | null>(null);
@@ -43,25 +49,32 @@ export function PanelScrollView({ contentStyle, children }: PanelScrollViewProps
   const scrollOffset = useSharedValue(0);
   const viewportHeight = useSharedValue(Infinity);
   const viewportBottom = useDerivedValue(() => scrollOffset.get() + viewportHeight.get());
+  const isRowStuck = useSharedValue(false);
+  const hiddenHeight = useDerivedValue(() =>
+    contentHeight === null || isRowStuck.get() ? 0 : contentHeight - viewportBottom.get(),
+  );
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const panelScroll = useMemo(
-    () => ({ contentRef, contentHeight, viewportBottom }),
-    [contentHeight, viewportBottom],
+    () => ({ contentRef, contentHeight, viewportBottom, isRowStuck }),
+    [contentHeight, viewportBottom, isRowStuck],
   );
 
   return (
-    <Animated.ScrollView
-      testID="panel-scroll-view"
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="always"
-      onLayout={(event) => viewportHeight.set(event.nativeEvent.layout.height)}
-      onScroll={trackScroll}
-      style={styles.scroller}
-    >
-      <View ref={contentRef} onLayout={measureContent} style={contentStyle}>
-        <PanelScrollContext value={panelScroll}>{children}</PanelScrollContext>
-      </View>
-    </Animated.ScrollView>
+    <View style={styles.scroller}>
+      <Animated.ScrollView
+        testID="panel-scroll-view"
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="always"
+        onLayout={(event) => viewportHeight.set(event.nativeEvent.layout.height)}
+        onScroll={trackScroll}
+        style={styles.scroller}
+      >
+        <View ref={contentRef} onLayout={measureContent} style={contentStyle}>
+          <PanelScrollContext value={panelScroll}>{children}</PanelScrollContext>
+        </View>
+      </Animated.ScrollView>
+      <ScrollCue hiddenHeight={hiddenHeight} />
+    </View>
   );
 }
 
@@ -78,6 +91,7 @@ function StickyRow({
   contentRef,
   contentHeight,
   viewportBottom,
+  isRowStuck,
   children,
 }: PanelScroll & { readonly children: ReactNode }): ReactNode {
   const { colors } = useTheme();
@@ -89,6 +103,12 @@ function StickyRow({
   const dividerStyle = useAnimatedStyle(() => ({
     opacity: offset.get() < -STICKY_ROW_OVERLAP ? 1 : 0,
   }));
+
+  useAnimatedReaction(
+    () => offset.get() < 0,
+    (isStuck) => isRowStuck.set(isStuck),
+  );
+  useEffect(() => () => isRowStuck.set(false), [isRowStuck]);
 
   // The row moves when a row above it changes, which also changes `contentHeight`.
   useLayoutEffect(() => {
