@@ -1,10 +1,10 @@
 import { computeMenuPlacement } from './computeMenuPlacement';
 
-function computePlacement({ x = 10, y = 100, safeHeight = 750 }) {
+function computePlacement({ x = 10, y = 100, safeWidth = 374, safeHeight = 750 }) {
   return computeMenuPlacement({
     previewFrame: { x, y, width: 180, height: 200 },
     menuSize: { width: 250, height: 150 },
-    safeFrame: { x: 8, y: 60, width: 374, height: safeHeight },
+    safeFrame: { x: 8, y: 60, width: safeWidth, height: safeHeight },
   });
 }
 
@@ -25,4 +25,15 @@ test('the preview moves up when neither side has room for the menu', () => {
 
 test('the menu aligns with the right edge of a preview in the right half', () => {
   expect(computePlacement({ x: 200 }).menuX).toBe(130);
+});
+
+test.each([
+  { x: 10, expectedMenuX: 200 },
+  { x: 600, expectedMenuX: 340 },
+])('in landscape the menu opens beside a preview at x = $x', ({ x, expectedMenuX }) => {
+  expect(computePlacement({ x, safeWidth: 800, safeHeight: 300 })).toEqual({
+    previewY: 100,
+    menuX: expectedMenuX,
+    menuY: 100,
+  });
 });

@@ -17,7 +17,8 @@ interface MenuPlacement {
 
 /**
  * Puts the menu below its preview, or above it when only that side has room. When neither has, the
- * preview moves up. The menu aligns with the preview's edge that is nearer to a side of the screen.
+ * preview moves up, or the menu goes beside it if the screen is too low for both.
+ * The menu aligns with the preview's edge that is nearer to a side of the screen.
  */
 export function computeMenuPlacement({
   previewFrame,
@@ -48,5 +49,14 @@ export function computeMenuPlacement({
   if (aboveY >= safeFrame.y) {
     return { previewY, menuX, menuY: aboveY };
   }
-  return { previewY: previewY - (belowY - lowestY), menuX, menuY: lowestY };
+  const raisedPreviewY = previewY - (belowY - lowestY);
+  const besideX = isInLeftHalf
+    ? previewFrame.x + previewFrame.width + MENU_GAP
+    : previewFrame.x - MENU_GAP - menuSize.width;
+  const fitsBeside =
+    besideX >= safeFrame.x && besideX + menuSize.width <= safeFrame.x + safeFrame.width;
+  if (raisedPreviewY < safeFrame.y && fitsBeside) {
+    return { previewY, menuX: besideX, menuY: Math.min(previewY, lowestY) };
+  }
+  return { previewY: raisedPreviewY, menuX, menuY: lowestY };
 }
