@@ -97,7 +97,7 @@ export function ProjectCardContent({ project, metrics }: ProjectCardContentProps
         )}
       </ThumbnailFrame>
       <View style={styles.caption}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={1} hasOwnDirection>
           {project.name}
         </Text>
         <Text variant="caption" color="textSecondary">

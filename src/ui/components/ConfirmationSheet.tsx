@@ -56,7 +56,7 @@ export function ConfirmationSheet({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text color="textSecondary" numberOfLines={1}>
+            <Text color="textSecondary" numberOfLines={1} hasOwnDirection>
               {subtitle}
             </Text>
           )}

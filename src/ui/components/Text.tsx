@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '../../core/rendering/colors';
 import {
@@ -18,6 +18,8 @@ interface TextProps extends NativeTextProps {
   readonly color?: ColorToken;
   readonly weight?: FontWeight;
   readonly align?: 'start' | 'center';
+  /** For text in any script, such as a project's name. It is truncated at its own end. */
+  readonly hasOwnDirection?: boolean;
 }
 
 export function Text({
@@ -25,6 +27,7 @@ export function Text({
   color = 'text',
   weight,
   align = 'start',
+  hasOwnDirection = false,
   style,
   ...nativeProps
 }: TextProps): ReactNode {
@@ -39,9 +42,15 @@ export function Text({
         textStyle,
         { color: colors[color] },
         align === 'center' && { textAlign: 'center' },
+        hasOwnDirection && styles.ownDirection,
         style,
       ]}
       {...nativeProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The box stays on the layout's leading edge, whichever way its text runs.
+  ownDirection: { writingDirection: 'auto', alignSelf: 'flex-start', maxWidth: '100%' },
+});

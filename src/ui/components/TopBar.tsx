@@ -68,6 +68,7 @@ export function TopBar({
       <Text
         role="heading"
         variant="headline"
+        hasOwnDirection
         numberOfLines={subtitle === undefined ? 2 : 1}
         maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
       >
@@ -80,6 +81,7 @@ export function TopBar({
             variant="caption"
             color={isWarning ? 'warning' : 'textSecondary'}
             numberOfLines={1}
+            hasOwnDirection
             maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
             style={styles.subtitle}
           >
