@@ -6,6 +6,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { Screen } from '../../ui/components/Screen';
 import { TopBar, useTopBarHeight } from '../../ui/components/TopBar';
+import { useMeasuredHeight } from '../../ui/components/useMeasuredHeight';
 import { radius, spacing, useLayout } from '../../ui/theme';
 import { CAMERA_OBSTACLES } from './cameraObstacles';
 import { CapturePanel, MIN_PANEL_CONTENT_HEIGHT, type CapturePanelSlots } from './CapturePanel';
@@ -62,6 +63,7 @@ export function CaptureLayout({
     sidePanelWidth > 0
       ? { marginStart: sideInset, marginEnd: sidePanelWidth, marginBottom: bottomPadding }
       : { marginBottom: panelHeight };
+  const [topHintHeight, measureTopHint] = useMeasuredHeight();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   const camera = useCamera(isFocused);
@@ -92,12 +94,21 @@ export function CaptureLayout({
       <View style={[styles.overlay, overlayMargins]}>
         <Viewfinder isDimmed={!isReady}>
           {obstacle !== null && <ObstacleExplanation obstacle={obstacle} />}
-          {level.isLevel !== null && <LevelIndicator level={level} />}
+          {level.isLevel !== null && (
+            <>
+              {/* Equal spacers centre the ring, until it would reach the top hint. */}
+              <View style={[styles.spacer, { minHeight: topHintHeight }]} />
+              <LevelIndicator level={level} />
+              <View style={styles.spacer} />
+            </>
+          )}
         </Viewfinder>
         {obstacle === null && canCapture && (
           <>
-            <View style={[hintStyle, styles.topHint]}>{topHint}</View>
-            <View style={hintStyle}>{bottomHint}</View>
+            <View onLayout={measureTopHint} style={[hintStyle, styles.topHint]}>
+              {topHint}
+            </View>
+            <View style={[hintStyle, styles.bottomHint]}>{bottomHint}</View>
           </>
         )}
       </View>
@@ -126,7 +137,9 @@ function ObstacleExplanation({ obstacle }: { readonly obstacle: CameraObstacle }
 const styles = StyleSheet.create({
   preview: { position: 'absolute', start: 0, end: 0, bottom: 0 },
   overlay: { flex: 1, pointerEvents: 'box-none' },
-  hint: { paddingBottom: spacing.md, pointerEvents: 'none' },
-  topHint: { position: 'absolute', top: spacing.lg, start: 0, end: 0 },
+  hint: { pointerEvents: 'none' },
+  topHint: { position: 'absolute', top: spacing.lg, start: 0, end: 0, paddingBottom: spacing.xxs },
+  bottomHint: { paddingBottom: spacing.md },
+  spacer: { flex: 1, pointerEvents: 'none' },
   explanation: { flexGrow: 1, justifyContent: 'center' },
 });
