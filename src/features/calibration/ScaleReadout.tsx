@@ -18,7 +18,8 @@ export function ScaleReadout({ mmPerPx, layout }: ScaleReadoutProps): ReactNode 
   const format = useFormat();
   const { isSmallPhone, isLargeText } = useLayout();
   const isCell = layout === 'cell';
-  const hasLargeValue = isCell && !isSmallPhone && !isLargeText;
+  const isCompact = isSmallPhone || isLargeText;
+  const hasLargeValue = isCell && !isCompact;
   const { units } = usePreferences();
   const scale = format.formatScale(mmPerPx ?? 0, units);
   const valueText = mmPerPx === null ? '–' : scale.valueText;
@@ -32,7 +33,7 @@ export function ScaleReadout({ mmPerPx, layout }: ScaleReadoutProps): ReactNode 
       style={isCell ? styles.cell : styles.row}
     >
       <Text variant={isCell ? 'label' : 'body'} color="textSecondary">
-        {t`Scale`}
+        {isCompact ? t`Scale` : t`Size of one pixel`}
       </Text>
       <View style={styles.value}>
         <Text variant={hasLargeValue ? 'numericLarge' : 'numeric'}>{valueText}</Text>

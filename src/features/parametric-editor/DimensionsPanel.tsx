@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useCallback, useMemo, type ReactNode } from 'react';
 
 import { PARAMETER_SPECS, type NumericParameterName } from '../../core/presets/parameter';
@@ -14,8 +15,10 @@ import { useStableCallback } from '../../ui/components/useStableCallback';
 import { useStableValue } from '../../ui/components/useStableValue';
 import { RulerSlider } from '../../ui/slider/RulerSlider';
 import { MAX_TICK_FRACTION_DIGITS } from '../../ui/slider/sliderScale';
+import { useLayout } from '../../ui/theme';
 import type { EntryRequest } from '../editing';
 import { useDesignEditor } from './EditorContext';
+import { PARAMETER_HINTS } from './labels';
 import { ParameterGrid } from './ParameterGrid';
 import { createParameterScale } from './parameterScale';
 import { useParameterValue } from './useParameterValue';
@@ -28,7 +31,9 @@ interface DimensionsPanelProps {
 
 /** The parameters of the preset as fields that share one slider. */
 export function DimensionsPanel({ unit, openEntry }: DimensionsPanelProps): ReactNode {
+  const { t } = useLingui();
   const format = useFormat();
+  const { isShort, isLargeText, isTablet } = useLayout();
   const { describeRange, describeProblem } = useProblemText(unit);
   const { shownModel: model, rejectedEdit, selectedName, actions } = useDesignEditor();
   const scale = createParameterScale(selectedName, unit);
@@ -72,9 +77,13 @@ export function DimensionsPanel({ unit, openEntry }: DimensionsPanelProps): Reac
   const limits = allowedRange && scale.convertLimits(allowedRange);
   // Ticks below the minimum of an optional parameter stand for 0, which is valid.
   const validMin = PARAMETER_SPECS[selectedName].isOptional ? 0 : limits?.min;
+  const hint = isShort || isLargeText ? undefined : PARAMETER_HINTS[selectedName];
+  const hintRow = hint && <FieldMessage isError={false} message={t(hint)} />;
 
+  // The hint is on the panel's free edge, so that a field stays under the finger for the second tap.
   return (
     <>
+      {!isTablet && hintRow}
       <ParameterGrid
         names={names}
         derivedNames={derivedNames}
@@ -103,6 +112,7 @@ export function DimensionsPanel({ unit, openEntry }: DimensionsPanelProps): Reac
         onChange={(value) => actions.slideTo(scale.convertToStored(value))}
         onChangeEnd={actions.endSlide}
       />
+      {isTablet && hintRow}
     </>
   );
 }

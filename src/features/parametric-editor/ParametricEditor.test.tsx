@@ -100,6 +100,14 @@ describe('editing', () => {
     expect(screen.getByDisplayValue('80.0')).toHaveProp('keyboardType', 'decimal-pad');
   });
 
+  test('selecting a field with a trade term explains the term', async () => {
+    await openParametricProject(createModel('spur_gear'));
+
+    pressButton('Backlash');
+
+    expect(screen.getByText(/^Backlash is the play/)).toBeOnTheScreen();
+  });
+
   test('a gear shows the diameters of its teeth and module', async () => {
     await openParametricProject(createModel('spur_gear'));
 

@@ -37,6 +37,16 @@ export function getValueLabel(preset: PresetId, name: ValueName): MessageDescrip
   return preset === 'flange' && name === 'widthMm' ? msg`Diameter` : VALUE_LABELS[name];
 }
 
+/** Explains the parameters whose labels are trade terms. */
+export const PARAMETER_HINTS: Readonly<Partial<Record<NumericParameterName, MessageDescriptor>>> = {
+  boreMm: msg`Bore is the diameter of the hole. Use 0 for none.`,
+  chamferMm: msg`A chamfer bevels the edges. Use 0 for sharp ones.`,
+  boltCircleDiameterMm: msg`The diameter of the circle that the bolt holes lie on.`,
+  clearanceMm: msg`Clearance is the gap that lets the lid fit.`,
+  moduleMm: msg`Module is the tooth size. Gears that mesh share it.`,
+  backlashMm: msg`Backlash is the play that keeps the teeth from jamming.`,
+};
+
 /** A value that is only out of range needs no reason beside the range. */
 export const PROBLEM_REASONS: Readonly<
   Record<Exclude<ProblemReason, 'outOfRange'>, MessageDescriptor>

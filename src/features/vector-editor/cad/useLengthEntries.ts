@@ -41,6 +41,8 @@ interface LengthRequest {
 
 export interface LengthEntries {
   readonly typeLength: (request: LengthRequest) => void;
+  /** Like `typeLength`, for a length of the paths. It drops a pending trace. */
+  readonly typePathLength: (request: LengthRequest) => void;
   /** Asks for the true value of a length, and rescales the part to it. */
   readonly typeScalingLength: (
     dimensionId: ScalingDimensionId,
@@ -80,9 +82,28 @@ export function useLengthEntries(
   const { t } = useLingui();
   const { formatLength } = useFormat();
   const { units, defaultKerfMm } = usePreferences();
-  const { unit, drawing, vectorDocument, editGeometry } = editor;
+  const { unit, drawing, vectorDocument, retrace, editGeometry } = editor;
 
   const typeLength = (request: LengthRequest): void => openEntry(createEntryRequest(request, unit));
+
+  function getScalingHint(dimensionId: ScalingDimensionId): string {
+    if (unit === 'px') {
+      return t`Measure it on the real part. This gives the drawing its scale.`;
+    }
+    const uncertaintyMm = vectorDocument?.traceSummary.uncertaintyMm ?? null;
+    return dimensionId === 'distance' || uncertaintyMm === null
+      ? t`Measure it on the real part. Everything scales with it, except typed holes.`
+      : t`± is how far a size from a photo can be off. Measure the real part, and everything scales with it, except typed holes.`;
+  }
+
+  function openPathEntry(request: EntryRequest, dimensionId?: string): void {
+    // The entry's `onApply` refers to the current paths, which a pending trace would replace.
+    retrace.discardPendingTrace();
+    openEntry(request, dimensionId);
+  }
+
+  const typePathLength = (request: LengthRequest): void =>
+    openPathEntry(createEntryRequest(request, unit));
 
   function typeScalingLength(
     dimensionId: ScalingDimensionId,
@@ -96,16 +117,13 @@ export function useLengthEntries(
       lengthMm: unit === 'px' ? null : length,
       minMm: Math.max(0, fixedLength) + LENGTH_RANGE_MM.min,
       maxMm: fixedLength + (LENGTH_RANGE_MM.max * scalableLength) / longestSide,
-      hint:
-        unit === 'px'
-          ? t`Measure it on the real part. This gives the drawing its scale.`
-          : t`Measure it on the real part. Everything scales with it, except typed holes.`,
+      hint: getScalingHint(dimensionId),
       onApply: (lengthMm) =>
         editGeometry((current) =>
           rescaleDocument(current, (lengthMm - fixedLength) / scalableLength, defaultKerfMm),
         ),
     };
-    openEntry(createEntryRequest(request, units), dimensionId);
+    openPathEntry(createEntryRequest(request, units), dimensionId);
   }
 
   function applyHoleSize({ pathId }: HolePath, tool: HoleTool, size: HoleSize): void {
@@ -117,7 +135,7 @@ export function useLengthEntries(
     const { pathId, hole } = holePath;
     const diameter = formatLength(hole.diameter, unit, 'fine');
     const isTraced = !vectorDocument?.typedPathIds.includes(pathId);
-    typeLength({
+    typePathLength({
       label: isSlot(hole) ? t`Slot width` : t`Hole diameter`,
       // Apply without typing gives a traced hole exactly the diameter that is shown.
       lengthMm: isTraced ? roundToFieldPrecision(hole.diameter, unit) : hole.diameter,
@@ -129,5 +147,5 @@ export function useLengthEntries(
     });
   }
 
-  return { typeLength, typeScalingLength, typeDiameter, applyHoleSize };
+  return { typeLength, typePathLength, typeScalingLength, typeDiameter, applyHoleSize };
 }

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 
 import type { MeasurementUnit } from '../../../i18n/measurementUnits';
 import { useFormat } from '../../../i18n/useFormat';
+import { FieldMessage } from '../../../ui/components/FieldMessage';
 import { NumericField } from '../../../ui/components/NumericField';
 import { NumericFieldRow } from '../../../ui/components/NumericFieldRow';
 import { RulerSlider } from '../../../ui/slider/RulerSlider';
 import type { SliderRange } from '../../../ui/slider/sliderScale';
+import { useLayout } from '../../../ui/theme';
 import type { PanelProps } from './panelProps';
 
 const PARAMETER_NAMES = ['threshold', 'smoothing', 'minAreaPx2'] as const;
@@ -52,6 +54,7 @@ export function TracePanel({
 }: TracePanelProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
+  const { isShort, isLargeText } = useLayout();
   const { threshold, smoothing, minAreaPx2 } = retrace.settings;
   const parameters: Record<TraceParameterName, TraceParameter> = {
     threshold: { label: t`Threshold`, value: Math.round(threshold ?? traceSummary.threshold) },
@@ -67,6 +70,8 @@ export function TracePanel({
     smoothing: t`Higher values give calmer edges and fewer nodes.`,
     minAreaPx2: t`Specks and holes smaller than this are ignored.`,
   };
+  // One line each, so that the panel keeps its height when another field is selected.
+  const captions = { ...hints, threshold: t`Threshold separates the part from its background.` };
   const { label, value, unit } = parameters[selectedName];
   const range = RANGES[selectedName];
   const showsHistogram = selectedName === 'threshold' && hasMidtones(traceSummary.histogram);
@@ -85,6 +90,9 @@ export function TracePanel({
 
   return (
     <>
+      {!isShort && !isLargeText && (
+        <FieldMessage isError={false} message={captions[selectedName]} />
+      )}
       <NumericFieldRow>
         {PARAMETER_NAMES.map((name) => (
           <NumericField
