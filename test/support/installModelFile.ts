@@ -1,7 +1,7 @@
 import type { PartGuide } from '../../src/core/vector/partGuide';
-import { EngineClient } from '../../src/engine/client/EngineClient';
 import { MODEL_MANIFEST } from '../../src/features/model-files/modelManifest';
 import { getModelFilePath } from '../../src/storage/ModelFileRepository';
+import { replaceEngineCalls } from './engineCalls';
 import type { TestServices } from './renderWithProviders';
 
 /** Stores a file of the model's size as ready. It cannot run: see `stubPartGuide`. */
@@ -14,15 +14,5 @@ export async function installModelFile({ platform, storage }: TestServices): Pro
 
 /** Answers `findPartGuide` with `guide`. The real engine answers every other call. */
 export function stubPartGuide(guide: PartGuide | null) {
-  const { call } = EngineClient.prototype;
-  return jest.spyOn(EngineClient.prototype, 'call').mockImplementation(function (
-    this: EngineClient,
-    method,
-    request,
-    options,
-  ) {
-    return method === 'findPartGuide'
-      ? Promise.resolve({ guide })
-      : call.call(this, method, request, options);
-  });
+  return replaceEngineCalls('findPartGuide', () => Promise.resolve({ guide }));
 }

@@ -1,31 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressEnabledButton, selectTab } from '../../../test/support/controlActions';
+import { holdEngineCalls } from '../../../test/support/engineCalls';
 import { getViewPhotoPath, openPhotoProject } from '../../../test/support/meshEditorActions';
 import { PLATE_DOCUMENT } from '../../../test/support/storedVectorProject';
-import { EngineClient } from '../../engine/client/EngineClient';
 
 const front = getViewPhotoPath('front');
 const right = getViewPhotoPath('right');
-
-/** Keeps every call of `heldMethod` pending. Returns the list that receives their abort signals. */
-function holdEngineCalls(heldMethod: 'traceOutlines' | 'reconstructViews') {
-  const signals: (AbortSignal | undefined)[] = [];
-  const callEngine = EngineClient.prototype.call;
-  jest.spyOn(EngineClient.prototype, 'call').mockImplementation(function (
-    this: EngineClient,
-    method,
-    request,
-    options,
-  ) {
-    if (method !== heldMethod) {
-      return callEngine.call(this, method, request, options);
-    }
-    signals.push(options?.signal);
-    return new Promise(() => undefined);
-  });
-  return signals;
-}
 
 afterEach(() => jest.restoreAllMocks());
 

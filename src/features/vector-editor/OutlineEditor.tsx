@@ -75,7 +75,7 @@ export function OutlineEditor({
   const [isAdviceDismissed, setIsAdviceDismissed] = useState(false);
   const [entry, setEntry] = useState<OpenEntry | null>(null);
   const [panelInsets, setPanelInsets] = useState<PanelInsets | null>(null);
-  const { image, isUnreadable } = usePhotoImage(editor.photo.path);
+  const { image, isUnreadable, reloadImage } = usePhotoImage(editor.photo.path);
   const topBarHeight = useTopBarHeight();
   const openEntry: EntryOpener = (request, dimensionId) => setEntry({ request, dimensionId });
   const lengthEntries = useLengthEntries(editor, openEntry);
@@ -148,7 +148,9 @@ export function OutlineEditor({
             {regionTool ? (
               <RegionPanel {...props} tool={regionTool} onToolChange={setRegionTool} />
             ) : (
-              <TracePanel {...props} selectedName={traceParameter} onSelect={setTraceParameter} />
+              !isUnreadable && (
+                <TracePanel {...props} selectedName={traceParameter} onSelect={setTraceParameter} />
+              )
             )}
           </>
         );
@@ -226,7 +228,7 @@ export function OutlineEditor({
         {vectorDocument ? (
           renderTabPanel(vectorDocument)
         ) : (
-          <InitialTracePanel initialTrace={editor.initialTrace} />
+          <InitialTracePanel initialTrace={editor.initialTrace} onRetry={reloadImage} />
         )}
       </EditorPanel>
     </>

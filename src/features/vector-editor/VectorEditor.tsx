@@ -59,7 +59,7 @@ export function VectorEditor({
     calibration: calibration ?? SKIPPED_CALIBRATION,
     history,
   });
-  const { unit, vectorDocument, drawing, cut, retrace } = editor;
+  const { unit, vectorDocument, drawing, cut, retrace, cutOut } = editor;
   const contourCount = Math.max(0, drawing.contours.length - cut.collapsedPathIds.size);
 
   function getSubtitle(): string {
@@ -76,9 +76,10 @@ export function VectorEditor({
       : scale;
   }
 
-  /** Drops a pending trace, so that the outline stays as the user last saw it. */
+  /** Drops a pending trace or cut-out, so that the outline stays as the user last saw it. */
   async function runAfterSave(action: () => void): Promise<void> {
     retrace.discardPendingTrace();
+    cutOut.cancelSearch();
     if (await autosave.flushSave()) {
       action();
     }

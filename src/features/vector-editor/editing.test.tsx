@@ -7,6 +7,7 @@ import {
   selectTab,
   typeValue,
 } from '../../../test/support/controlActions';
+import { replaceEngineCalls } from '../../../test/support/engineCalls';
 import { createTestServices } from '../../../test/support/renderWithProviders';
 import { PLATE_DOCUMENT, storeVectorProject } from '../../../test/support/storedVectorProject';
 import {
@@ -30,6 +31,8 @@ async function openPlate({ vectorDocument = PLATE_DOCUMENT, units = 'mm' as Leng
   return { ...services, readSavedDocument };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('the canvas', () => {
   test('shows the overall dimensions with their uncertainty', async () => {
     await openPlate();
@@ -48,6 +51,14 @@ describe('the canvas', () => {
 
     expect(await screen.findByText(/The photo is missing/)).toBeOnTheScreen();
   });
+});
+
+test('the Trace tab offers no settings when the photo is unreadable', async () => {
+  await openPlate();
+
+  await screen.findByText(/The photo is missing/);
+
+  expect(screen.queryByLabelText('Threshold')).not.toBeOnTheScreen();
 });
 
 describe('the Contours tab', () => {
@@ -137,6 +148,18 @@ describe('the Kerf tab', () => {
     typeValue('Kerf width', '٠٫٢');
 
     expect(await screen.findByText('Ø 9.8')).toBeOnTheScreen();
+  });
+
+  test('does not measure the previous cut path after a failed update', async () => {
+    await openPlate({ vectorDocument: { ...PLATE_DOCUMENT, kerfMm: 0.2 } });
+    selectTab('Kerf');
+    await screen.findByText('Ø 9.8');
+    replaceEngineCalls('updateCutPreview', () => Promise.reject(new Error('Offset failed')));
+
+    typeValue('Kerf width', '1');
+
+    await screen.findByText('The cut path couldn’t be updated.');
+    expect(screen.queryByText('Ø 9.8')).not.toBeOnTheScreen();
   });
 
   test('names a hole that the kerf collapses', async () => {

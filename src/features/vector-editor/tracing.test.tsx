@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  applyEntry,
   getFieldValue,
   pressButton,
   pressEnabledButton,
@@ -9,8 +10,8 @@ import {
   typeValue,
 } from '../../../test/support/controlActions';
 import { readPhoto } from '../../../test/support/readPhoto';
-import { createTestServices } from '../../../test/support/renderWithProviders';
 import { RULER_CALIBRATION } from '../../../test/support/storedVectorProject';
+import { SQUARE_PHOTO_DATA, storePhotoProject } from '../../../test/support/storePhotoProject';
 import {
   dragOnCanvas,
   findOutlineSize,
@@ -18,26 +19,11 @@ import {
   tapCanvas,
 } from '../../../test/support/vectorEditorActions';
 import type { Calibration } from '../../core/calibration/calibration';
+import { EngineClient } from '../../engine/client/EngineClient';
 
-const PHOTO_DATA = readPhoto('test/fixtures/photos/square-100mm.jpg').data;
 const CUT_OFF_PHOTO_DATA = readPhoto('test/fixtures/photos/cut-off-plate.jpg').data;
 const STROKE_PHOTO_DATA = readPhoto('test/fixtures/photos/pen-stroke.jpg').data;
 const SKIPPED: Calibration = { reference: { method: 'none' }, thicknessMm: null };
-
-/** Stores a calibrated photo that has not been traced. */
-async function storePhotoProject(calibration = RULER_CALIBRATION, photoData = PHOTO_DATA) {
-  const services = await createTestServices();
-  const { projects, sourceImages, writer } = services.storage;
-  const id = writer.createUuid();
-  const path = sourceImages.createPhotoPath(id);
-  const photo = { path, widthPx: 1200, heightPx: 900, focalLength35Mm: 26 };
-  await projects.createProject(
-    { id, name: 'Plate', type: 'vector' },
-    sourceImages.createPhotoChange(id, 'single', photo, photoData),
-    sourceImages.createCalibrationChange(id, 'single', calibration, 0.1),
-  );
-  return { ...services, photoPath: path };
-}
 
 async function openTracedProject(calibration?: Calibration) {
   await openPlateProject(await storePhotoProject(calibration));
@@ -57,6 +43,8 @@ function waitForTrace() {
   return waitFor(() => expect(screen.queryByLabelText('Tracing again')).not.toBeOnTheScreen());
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a cancelled first trace can be started again', async () => {
   await openPlateProject(await storePhotoProject());
   await pressEnabledButton('Cancel');
@@ -66,16 +54,28 @@ test('a cancelled first trace can be started again', async () => {
   expect((await findOutlineSize()).width).toBeGreaterThan(0);
 });
 
-test('Try again traces a photo that could not be read at first', async () => {
-  const services = await storePhotoProject();
-  await services.platform.files.deletePath(services.photoPath);
-  await openPlateProject(services);
-  await screen.findByText('The photo can’t be opened');
-  await services.platform.files.writeFile(services.photoPath, PHOTO_DATA);
+describe('Try again, for a photo that could not be read at first', () => {
+  async function retryUnreadablePhoto() {
+    const services = await storePhotoProject();
+    await services.platform.files.deletePath(services.photoPath);
+    await openPlateProject(services);
+    await screen.findByText('The photo can’t be opened');
+    await services.platform.files.writeFile(services.photoPath, SQUARE_PHOTO_DATA);
+    pressButton('Try again');
+    return findOutlineSize();
+  }
 
-  pressButton('Try again');
+  test('traces it', async () => {
+    const { width } = await retryUnreadablePhoto();
 
-  expect((await findOutlineSize()).width).toBeGreaterThan(0);
+    expect(width).toBeGreaterThan(0);
+  });
+
+  test('stops reporting it as missing', async () => {
+    await retryUnreadablePhoto();
+
+    expect(screen.queryByText(/The photo is missing/)).not.toBeOnTheScreen();
+  });
 });
 
 test('an uncalibrated project offers Calibrate instead of kerf', async () => {
@@ -101,6 +101,19 @@ test('the old outline stays until the new one is ready', async () => {
   typeValue('Threshold', '255');
 
   expect(screen.getByLabelText(/^Outline, /)).toBeOnTheScreen();
+});
+
+test('a width that is typed during a re-trace becomes the width of the outline', async () => {
+  await openTracedProject();
+  const engineCall = jest.spyOn(EngineClient.prototype, 'call');
+  pressButton('Minimum area');
+  typeValue('Minimum area', '100000');
+  pressButton('Type the width');
+  await act(() => Promise.allSettled(engineCall.mock.results.map(({ value }) => value)));
+
+  applyEntry('Overall width', '80');
+
+  expect((await findOutlineSize()).width).toBe(80);
 });
 
 test('dropping a region removes its contour', async () => {

@@ -3,17 +3,19 @@ import { useEffect, useState } from 'react';
 
 import { usePlatform } from '../../platform/PlatformContext';
 
-export interface PhotoImage {
+interface PhotoImage {
   /** Null while loading and after a failure. */
   readonly image: SkImage | null;
   /** True when the file is missing or cannot be decoded. */
   readonly isUnreadable: boolean;
+  readonly reloadImage: () => void;
 }
 
 /** Loads the stored photo at `path` for drawing with Skia. */
 export function usePhotoImage(path: string): PhotoImage {
   const { files } = usePlatform();
   const [loaded, setLoaded] = useState<{ path: string; image: SkImage | null } | null>(null);
+  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
@@ -29,8 +31,12 @@ export function usePhotoImage(path: string): PhotoImage {
     return () => {
       isCurrent = false;
     };
-  }, [files, path]);
+  }, [files, path, attemptCount]);
 
   const isLoaded = loaded?.path === path;
-  return { image: isLoaded ? loaded.image : null, isUnreadable: isLoaded && !loaded.image };
+  return {
+    image: isLoaded ? loaded.image : null,
+    isUnreadable: isLoaded && !loaded.image,
+    reloadImage: () => setAttemptCount((count) => count + 1),
+  };
 }

@@ -8,15 +8,12 @@ import {
   pressEnabledButton,
   typeValue,
 } from '../../../../test/support/controlActions';
+import { holdEngineCalls } from '../../../../test/support/engineCalls';
 import { installModelFile, stubPartGuide } from '../../../../test/support/installModelFile';
 import { getViewPhotoPath, openPhotoProject } from '../../../../test/support/meshEditorActions';
-import { readPhoto } from '../../../../test/support/readPhoto';
 import { renderApp } from '../../../../test/support/renderApp';
-import {
-  createTestServices,
-  type TestServices,
-} from '../../../../test/support/renderWithProviders';
-import { RULER_CALIBRATION } from '../../../../test/support/storedVectorProject';
+import type { TestServices } from '../../../../test/support/renderWithProviders';
+import { storePhotoProject } from '../../../../test/support/storePhotoProject';
 import {
   findOutlineSize,
   openPlateProject,
@@ -35,25 +32,6 @@ const SQUARE_GUIDE = {
 };
 
 afterEach(() => jest.restoreAllMocks());
-
-async function storePhotoProject(): Promise<TestServices & { id: string }> {
-  const services = await createTestServices();
-  const { projects, sourceImages, writer } = services.storage;
-  const id = writer.createUuid();
-  const photo = {
-    path: sourceImages.createPhotoPath(id),
-    widthPx: 1200,
-    heightPx: 900,
-    focalLength35Mm: 26,
-  };
-  const { data } = readPhoto('test/fixtures/photos/square-100mm.jpg');
-  await projects.createProject(
-    { id, name: 'Plate', type: 'vector' },
-    sourceImages.createPhotoChange(id, 'single', photo, data),
-    sourceImages.createCalibrationChange(id, 'single', RULER_CALIBRATION, 0.1),
-  );
-  return { ...services, id };
-}
 
 async function openCutOut(services: TestServices) {
   await openPlateProject(services);
@@ -88,6 +66,18 @@ test('a tap that finds nothing says where to tap', async () => {
   await tapCanvas({ x: 10, y: 10 });
 
   expect(await screen.findByText('No part found there')).toBeOnTheScreen();
+});
+
+test('Export cancels a search, whose result would change the outline behind it', async () => {
+  const services = await storePhotoProject();
+  await installModelFile(services);
+  const signals = holdEngineCalls('findPartGuide');
+  await openCutOut(services);
+  await tapCanvas({ x: 10, y: 10 });
+
+  await pressEnabledButton('Export');
+
+  expect(signals.map((signal) => signal?.aborted)).toEqual([true]);
 });
 
 test('one Undo takes a cut-out back', async () => {

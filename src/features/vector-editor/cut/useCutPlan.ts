@@ -18,7 +18,7 @@ const MAX_LIVE_NODE_COUNT = 800;
 /** A larger drawing waits this long after a change. A shorter delay would fire within a slow drag. */
 const DEBOUNCE_DELAY_MS = 250;
 
-/** The last result stays until the next one is ready. */
+/** The last result stays until the next one is ready or has failed. */
 export interface Cut {
   /** The cut paths, or null when they are the drawn ones or were not requested. */
   readonly drawing: Drawing | null;
@@ -77,7 +77,12 @@ export function useCutPlan(vectorDocument: VectorDocument | null, needsPaths: bo
             setLastPreview(preview && !isEmptyPreview(preview) ? preview : null);
             setHasFailed(false);
           },
-          (error: unknown) => setHasFailed(!hasEngineErrorCode(error, 'cancelled')),
+          (error: unknown) => {
+            if (!hasEngineErrorCode(error, 'cancelled')) {
+              setLastPreview(null);
+              setHasFailed(true);
+            }
+          },
         );
     if (request && isLargeRequest(request)) {
       const timer = setTimeout(updatePreview, DEBOUNCE_DELAY_MS);

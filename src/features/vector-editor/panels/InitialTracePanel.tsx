@@ -9,13 +9,21 @@ import { TraceFailureNotice } from './TraceFailureNotice';
 
 interface InitialTracePanelProps {
   readonly initialTrace: InitialTrace;
+  /** Called when a failed trace is started again. */
+  readonly onRetry?: () => void;
 }
 
 /** The panel until there is an outline: progress, or the reason why there is none. */
 export function InitialTracePanel({
   initialTrace: { state, cancelTrace, restartTrace },
+  onRetry,
 }: InitialTracePanelProps): ReactNode {
   const { t } = useLingui();
+
+  function retryTrace(): void {
+    onRetry?.();
+    restartTrace();
+  }
 
   switch (state?.status) {
     case 'running':
@@ -38,7 +46,7 @@ export function InitialTracePanel({
         </>
       );
     case 'failed':
-      return <TraceFailureNotice error={state.error} onRetry={restartTrace} />;
+      return <TraceFailureNotice error={state.error} onRetry={retryTrace} />;
     default:
       return null;
   }

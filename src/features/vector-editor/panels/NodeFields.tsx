@@ -14,7 +14,7 @@ import { LengthField } from './LengthField';
 import type { PanelProps } from './panelProps';
 
 /** The position of the selected node, and the bend of the segment after it. */
-export function NodeFields({ editor, lengthEntries: { typeLength } }: PanelProps): ReactNode {
+export function NodeFields({ editor, lengthEntries: { typePathLength } }: PanelProps): ReactNode {
   const { t } = useLingui();
   const { paths, selection, unit, editContour } = editor;
   const node = findSelectedNode(paths, selection);
@@ -26,7 +26,7 @@ export function NodeFields({ editor, lengthEntries: { typeLength } }: PanelProps
 
   function typeCoordinate({ path, nodeIndex }: SelectedNode, axis: 'x' | 'y'): void {
     const point = path.contour.vertices[nodeIndex];
-    typeLength({
+    typePathLength({
       label: labels[axis],
       lengthMm: point[axis],
       ...getCoordinateRange(unit),
@@ -41,7 +41,7 @@ export function NodeFields({ editor, lengthEntries: { typeLength } }: PanelProps
     const { path } = selectedNode;
     const segmentIndex = getEditedSegmentIndex(selectedNode);
     const maxMm = computeMaxSagitta(path.contour, segmentIndex);
-    typeLength({
+    typePathLength({
       ...bendField,
       minMm: -maxMm,
       maxMm,

@@ -19,7 +19,7 @@ export function NodeRepairs({ editor, cadTools, lengthEntries }: PanelProps): Re
   const node = findSelectedNode(editor.paths, editor.selection);
 
   function typeRadius({ path, nodeIndex }: SelectedNode): void {
-    lengthEntries.typeLength({
+    lengthEntries.typePathLength({
       label: t`Corner radius`,
       lengthMm: null,
       hint: t`The corner becomes an exact arc.`,

@@ -18,7 +18,7 @@ interface HoleFieldsProps extends ToolPanelProps<HoleTool> {
 /** The size and the position of a round hole or a slot. */
 export function HoleFields({
   editor: { unit, drawing, contourCache, editGeometry },
-  lengthEntries: { typeLength, typeDiameter, applyHoleSize },
+  lengthEntries: { typePathLength, typeDiameter, applyHoleSize },
   openEntry,
   tool,
   holePath,
@@ -45,7 +45,7 @@ export function HoleFields({
       ...hole.center,
       [axis]: origin[axis] + distance,
     });
-    typeLength({
+    typePathLength({
       label: positionLabels[axis],
       lengthMm: hole.center[axis] - origin[axis],
       minMm: 0,
@@ -58,7 +58,7 @@ export function HoleFields({
   }
 
   const typeSlotLength = (): void =>
-    typeLength({
+    typePathLength({
       label: t`Slot length`,
       lengthMm: hole.length,
       hint: t`From end to end.`,
