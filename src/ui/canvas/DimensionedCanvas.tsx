@@ -18,6 +18,8 @@ import {
 interface DimensionedCanvasProps {
   readonly dimensions: readonly Dimension[];
   readonly geometries: DerivedValue<DimensionGeometries>;
+  /** True when `children` show a photo, which the lines must stand out from. */
+  readonly isOverPhoto?: boolean;
   /** Skia layers below the dimensions. React context does not reach them. */
   readonly children?: ReactNode;
 }
@@ -25,11 +27,13 @@ interface DimensionedCanvasProps {
 interface LineCanvasProps extends Pick<DimensionedCanvasProps, 'children'> {
   readonly lineStyles: readonly LineStyle[];
   readonly layouts: DerivedValue<DimensionLayouts>;
+  readonly isOverPhoto: boolean;
 }
 
 const LineCanvas = memo(function LineCanvas({
   lineStyles,
   layouts,
+  isOverPhoto,
   children,
 }: LineCanvasProps): ReactNode {
   const { colors } = useTheme();
@@ -37,7 +41,13 @@ const LineCanvas = memo(function LineCanvas({
     <Canvas style={styles.canvas}>
       {children}
       {lineStyles.map((lineStyle) => (
-        <DimensionLine key={lineStyle.id} {...lineStyle} layouts={layouts} colors={colors} />
+        <DimensionLine
+          key={lineStyle.id}
+          {...lineStyle}
+          layouts={layouts}
+          colors={colors}
+          isOverPhoto={isOverPhoto}
+        />
       ))}
     </Canvas>
   );
@@ -47,6 +57,7 @@ const LineCanvas = memo(function LineCanvas({
 export function DimensionedCanvas({
   dimensions,
   geometries,
+  isOverPhoto = false,
   children,
 }: DimensionedCanvasProps): ReactNode {
   const [labelWidths, setLabelWidths] = useState<Readonly<Record<string, number | undefined>>>({});
@@ -77,7 +88,7 @@ export function DimensionedCanvas({
 
   return (
     <View style={[styles.container, { direction: 'ltr' }]}>
-      <LineCanvas lineStyles={lineStyles} layouts={layouts}>
+      <LineCanvas lineStyles={lineStyles} layouts={layouts} isOverPhoto={isOverPhoto}>
         {children}
       </LineCanvas>
       {dimensions.map(({ id, label, variant, accessibilityLabel, onPress }) => (

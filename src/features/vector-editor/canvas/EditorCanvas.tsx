@@ -168,7 +168,11 @@ export function EditorCanvas({
         {...viewportActions}
         style={StyleSheet.absoluteFill}
       >
-        <DimensionedCanvas dimensions={dimensions} geometries={geometries}>
+        <DimensionedCanvas
+          dimensions={dimensions}
+          geometries={geometries}
+          isOverPhoto={source !== null && (isPhotoOn || isWorking)}
+        >
           {tab === 'trace' || tab === 'nodes' ? (
             <TraceLayers
               viewport={viewport}
