@@ -12,7 +12,10 @@ function createAutosaver() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('a run of edits is saved once, with the last state', async () => {
   const { autosaver, saveState } = createAutosaver();
@@ -47,6 +50,7 @@ test.each([
   [new StorageFullError('disk is full'), 'storageFull'],
   [new Error('database is locked'), 'unknown'],
 ])('a save that throws "%s" is reported as %s', async (error, failure) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const { autosaver, saveState, onStatusChange } = createAutosaver();
   saveState.mockRejectedValueOnce(error);
   autosaver.scheduleSave('edited');

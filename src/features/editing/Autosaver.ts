@@ -50,6 +50,9 @@ export class Autosaver<State> {
       }
     } catch (error) {
       failure = error instanceof StorageFullError ? 'storageFull' : 'unknown';
+      if (failure === 'unknown') {
+        console.warn('Could not save the edited state', error);
+      }
     }
     this.onStatusChange({ savedState: this.savedState, failure });
     return failure === null;

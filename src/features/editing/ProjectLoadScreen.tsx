@@ -1,13 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DamagedProjectError } from '../../storage/DamagedProjectError';
 import { Button } from '../../ui/components/Button';
-import { EmptyState } from '../../ui/components/EmptyState';
 import { LoadingState } from '../../ui/components/LoadingState';
 import { Screen } from '../../ui/components/Screen';
+import { ScreenMessage } from '../../ui/components/ScreenMessage';
 import { TopBar } from '../../ui/components/TopBar';
 
 interface ProjectLoadScreenProps {
@@ -25,32 +24,27 @@ export function ProjectLoadScreen({ error, onRetry, onBack }: ProjectLoadScreenP
   return (
     <Screen background="canvas">
       <TopBar title="" onBack={onBack} />
-      <View style={styles.content}>
-        {error ? (
-          <EmptyState
-            icon={FileX}
-            title={t`This project can’t be opened`}
-            message={
-              isDamaged
-                ? t`Its saved data is damaged. Your other projects aren’t affected.`
-                : t`Nothing was changed. Try again.`
-            }
-            action={
-              isDamaged ? (
-                <Button label={t`Back to projects`} onPress={onBack} />
-              ) : (
-                <Button label={t`Try again`} onPress={onRetry} />
-              )
-            }
-          />
-        ) : (
-          <LoadingState accessibilityLabel={t`Opening the project`} />
-        )}
-      </View>
+
+      {error ? (
+        <ScreenMessage
+          icon={FileX}
+          title={t`This project can’t be opened`}
+          message={
+            isDamaged
+              ? t`Its saved data is damaged. Your other projects aren’t affected.`
+              : t`Nothing was changed. Try again.`
+          }
+          action={
+            isDamaged ? (
+              <Button label={t`Back to projects`} onPress={onBack} />
+            ) : (
+              <Button label={t`Try again`} onPress={onRetry} />
+            )
+          }
+        />
+      ) : (
+        <LoadingState accessibilityLabel={t`Opening the project`} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});
