@@ -4,7 +4,7 @@ import { useMemo, useRef, useState } from 'react';
 import { createHistory, recordEdit, redoEdit, undoEdit } from './undoHistory';
 
 /** Every function keeps its identity between renders. */
-export interface HistoryActions<State> {
+interface HistoryActions<State> {
   /** Applies an immer recipe. Consecutive edits with the same `groupId` are one undo entry. */
   readonly applyEdit: (recipe: Producer<State>, groupId?: symbol) => void;
   /** Replaces the state and forgets all entries, for a change that must not be undone. */

@@ -10,7 +10,7 @@ import type { SavedSolid } from '../export';
 const DEFAULT_DEPTHS = { mm: 5, px: 50 };
 
 /** The fields of a design that decide its solid. */
-export type SolidFields = Pick<
+type SolidFields = Pick<
   MeshDesign,
   'importedFile' | 'outline' | 'typedLengths' | 'reconstructedSolid'
 >;

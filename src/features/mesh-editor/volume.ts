@@ -5,7 +5,7 @@ import { MM3_PER_CM3, MM_PER_INCH, type LengthUnit } from '../../core/units';
 const SIGNIFICANT_DIGITS = 3;
 const MAX_FRACTION_DIGITS = 3;
 
-export interface DisplayVolume {
+interface DisplayVolume {
   readonly value: number;
   readonly unit: 'cm3' | 'in3';
   readonly fractionDigits: number;

@@ -17,7 +17,7 @@ const LONG_COUNT = 10;
 const STORED_FRACTION_DIGITS = 6;
 
 /** How one parameter is shown and edited in a display unit. */
-export interface ParameterScale {
+interface ParameterScale {
   /** Undefined for a count. */
   readonly unit: LengthUnit | undefined;
   readonly fractionDigits: number;

@@ -17,7 +17,7 @@ import { useUndoHistory } from '../editing';
 import { skipOptionalGap } from './parameterScale';
 
 /** A change that would break the part. The fields show it, and the design stays as it was. */
-export interface RejectedEdit {
+interface RejectedEdit {
   readonly model: ParametricModel;
   readonly problem: ParameterProblem;
 }

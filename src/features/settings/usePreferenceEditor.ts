@@ -5,7 +5,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import type { Preferences } from '../../storage/PreferenceStore';
 import { useStorage } from '../../storage/StorageContext';
 
-export type PreferenceSheet = 'language' | 'appearance' | 'kerf';
+type PreferenceSheet = 'language' | 'appearance' | 'kerf';
 
 export interface PreferenceEditor {
   readonly sheet: PreferenceSheet | null;

@@ -14,7 +14,7 @@ import { applyCalibration } from './document/applyTrace';
 /** The state is null until the first trace. */
 export type OutlineHistory = EditHistory<VectorDocument | null>;
 
-export type InitialTraceState =
+type InitialTraceState =
   | { readonly status: 'running'; readonly progress: number }
   | { readonly status: 'cancelled' }
   | { readonly status: 'failed'; readonly error: unknown };

@@ -19,7 +19,7 @@ import { useRetrace, type Retrace } from './useRetrace';
 
 const NO_PATHS: readonly VectorPath[] = [];
 
-export interface OutlineEditorOptions {
+interface OutlineEditorOptions {
   readonly photo: Photo;
   /** The photo's current calibration. A new identity restarts a trace that is running. */
   readonly calibration: Calibration;

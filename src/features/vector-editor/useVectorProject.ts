@@ -13,7 +13,7 @@ export interface VectorProject {
   readonly initialDocument: VectorDocument | null;
 }
 
-export interface VectorProjectQuery {
+interface VectorProjectQuery {
   /** Null while loading and after a failure. */
   readonly project: VectorProject | null;
   readonly error: Error | null;

@@ -32,7 +32,7 @@ const MAX_ZOOM = 60;
 /** A frame leaves margins for dimensions, so a point this far above or beside it is still visible. */
 const REVEAL_MARGIN_PT = 40;
 
-export interface ViewportOptions {
+interface ViewportOptions {
   /** The content that zoom to fit shows. Memoise it, and `frame`. */
   readonly bounds: Bounds;
   /** The part of the canvas that the content is fitted into; null until it is measured. */

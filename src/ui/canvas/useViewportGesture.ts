@@ -22,7 +22,7 @@ export interface DragHandler {
   readonly endDrag: (isCompleted: boolean) => void;
 }
 
-export interface ViewportGestureOptions {
+interface ViewportGestureOptions {
   readonly dragHandler?: DragHandler;
   /** Runs on the React Native thread. */
   readonly onTap?: (point: ScreenPoint) => void;

@@ -17,7 +17,7 @@ const ROW_HEIGHT = 52;
 const PREVIEW_PADDING = spacing.xs;
 const ENTRANCE_SCALE_REDUCTION = 0.04;
 
-export interface ContextMenuItem {
+interface ContextMenuItem {
   readonly label: string;
   readonly icon: IconComponent;
   readonly isDestructive?: boolean;

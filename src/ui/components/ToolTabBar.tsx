@@ -18,7 +18,7 @@ import { Touchable } from './Touchable';
 export const TOOL_TAB_BAR_HEIGHT = 56;
 const DIVIDER_WIDTH = 1;
 
-export interface ToolTab<Value extends string> {
+interface ToolTab<Value extends string> {
   readonly value: Value;
   readonly label: string;
   readonly icon: IconComponent;

@@ -5,7 +5,7 @@ import { radius, spacing } from '../theme';
 
 export const SELECTION_OUTLINE_WIDTH = 1.5;
 
-export type FieldState = 'default' | 'selected' | 'invalid';
+type FieldState = 'default' | 'selected' | 'invalid';
 
 export const FIELD_LABEL_COLORS: Readonly<Record<FieldState, ColorToken>> = {
   default: 'textSecondary',

@@ -27,7 +27,7 @@ export interface NumericRules {
   readonly validate?: (value: number) => string | null;
 }
 
-export type NumericValidation =
+type NumericValidation =
   | { readonly isValid: true; readonly value: number }
   | { readonly isValid: false; readonly message: string };
 

@@ -18,7 +18,7 @@ export const FONT_FAMILIES: Readonly<Record<FontWeight, keyof typeof FONT_ASSETS
   600: 'IBMPlexSans_600SemiBold',
 };
 
-export interface TypeToken {
+interface TypeToken {
   readonly fontSize: number;
   readonly lineHeight: number;
   readonly weight: FontWeight;

@@ -3,7 +3,7 @@ import { msg, plural } from '@lingui/core/macro';
 
 import type { MeshCheck, RepairReport } from '../../../engine/protocol/meshApi';
 
-export interface DefectText {
+interface DefectText {
   readonly title: MessageDescriptor;
   readonly detail: MessageDescriptor;
 }

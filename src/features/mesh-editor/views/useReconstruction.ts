@@ -6,7 +6,7 @@ import { hasEngineErrorCode } from '../../../engine/protocol/EngineError';
 import type { MeshSession } from '../useMeshSession';
 import { applyReconstruction, createInputKey, createReconstructionRequest } from './reconstruction';
 
-export type ReconstructionTask =
+type ReconstructionTask =
   | { readonly status: 'running'; readonly progress: number }
   | { readonly status: 'cancelled' | 'failed' };
 

@@ -24,7 +24,7 @@ export interface AddHoleTool {
   readonly hasMissed?: boolean;
 }
 
-export interface MeasureTool {
+interface MeasureTool {
   readonly kind: 'measure';
   /** In the trace's coordinates, so that they follow a rescale and its undo. */
   readonly taps: readonly CanvasTap[];

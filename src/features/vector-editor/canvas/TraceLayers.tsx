@@ -19,9 +19,9 @@ const SCAN_GLOW_HEIGHT = 44;
 const FADE_TIMING = { duration: duration.panel, easing: EASING };
 
 /** How strongly the photo shows outside the part. */
-export type PhotoStrength = keyof typeof COLOR_OPACITY;
+type PhotoStrength = keyof typeof COLOR_OPACITY;
 
-export interface PhotoSource {
+interface PhotoSource {
   readonly image: SkImage;
   readonly photo: Photo;
   readonly imageToContent: Matrix3;

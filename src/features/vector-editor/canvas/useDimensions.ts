@@ -30,7 +30,7 @@ export function getMeasuredDrawing({ drawing, cut }: OutlineEditorModel, tab: Ed
   return tab === 'kerf' ? (cut.drawing ?? drawing) : drawing;
 }
 
-export interface DimensionOptions {
+interface DimensionOptions {
   readonly tab: EditorTab;
   readonly cadTools: CadTools;
   /** Null makes the labels read-only. */

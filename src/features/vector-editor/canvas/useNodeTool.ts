@@ -29,7 +29,7 @@ import {
 const STRAIGHTEN_DISTANCE_PT = 4;
 
 /** A handle at its dragged position, and the segments that this position gives. */
-export interface DragPreview {
+interface DragPreview {
   readonly handle: Handle;
   readonly segments: readonly Segment[];
 }

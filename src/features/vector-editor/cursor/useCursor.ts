@@ -34,7 +34,7 @@ export interface PositionCursor {
 }
 
 /** The replacement for a tap on the canvas, for screen readers and for features too small to hit. */
-export interface CursorControls {
+interface CursorControls {
   /** Undefined when the open tool takes no tap. The choice lasts from one tool to the next. */
   readonly toggle: { readonly isOn: boolean; readonly onToggle: () => void } | undefined;
   readonly cursor: StopCursor | PositionCursor | null;

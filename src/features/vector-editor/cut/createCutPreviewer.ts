@@ -8,7 +8,7 @@ interface Snapshot {
   readonly pathsById: ReadonlyMap<string, VectorPath>;
 }
 
-export type CutPreviewer = (request: CutRequest, includesPaths: boolean) => Promise<CutPreview>;
+type CutPreviewer = (request: CutRequest, includesPaths: boolean) => Promise<CutPreview>;
 
 /**
  * Returns a function that sends the engine only the paths that changed since its last call.

@@ -57,7 +57,7 @@ export function applyRetrace(
   };
 }
 
-export interface CalibratedTrace {
+interface CalibratedTrace {
   readonly calibration: Calibration;
   readonly traceSettings: TraceSettings;
   readonly result: TraceResult;

@@ -6,7 +6,7 @@ import { findExtremes, type Extremes } from '../../../core/geometry/extremes';
 import type { VectorPath } from '../../../core/vector/vectorDocument';
 import type { CutPath } from '../../../engine/protocol/vectorApi';
 
-export interface RoundHole {
+interface RoundHole {
   readonly pathId: string;
   readonly circle: Circle;
 }

@@ -14,7 +14,7 @@ import {
 import type { Dimension, DimensionGeometries, DimensionGeometry } from './dimension';
 
 /** Distance between the part and its overall dimension lines. */
-export const DIMENSION_OFFSET_PT = 27;
+const DIMENSION_OFFSET_PT = 27;
 /** Room that a leader and its label need. With less on the left, the leader goes to the right. */
 const LEADER_CLEARANCE_PT = 110;
 /** How far a slanted leader and its label reach above or below their circle. */

@@ -7,7 +7,7 @@ import { Text } from '../../../../ui/components/Text';
 import { Touchable } from '../../../../ui/components/Touchable';
 import { radius, spacing, useLayout, useTheme } from '../../../../ui/theme';
 
-export interface ToolAction {
+interface ToolAction {
   readonly label: string;
   readonly icon: IconComponent;
   readonly onPress: () => void;
