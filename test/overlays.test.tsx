@@ -18,6 +18,7 @@ import { pressAndroidBack } from './support/pressAndroidBack';
 import { renderApp } from './support/renderApp';
 import { createTestServices } from './support/renderWithProviders';
 import { PLATE_DOCUMENT, storeVectorProject } from './support/storedVectorProject';
+import { SQUARE_PHOTO_DATA } from './support/storePhotoProject';
 import { openVectorEditor } from './support/vectorEditorActions';
 
 async function openHome(): Promise<void> {
@@ -70,7 +71,7 @@ const OPENERS: Readonly<Record<string, () => Promise<void>>> = {
   'Make it 3D': () => pressInEditor('Make 3D'),
   'Measure before you cut': () => pressInEditor('Export', 'Share'),
   'Trace again?': async () => {
-    await openVectorEditor({ ...PLATE_DOCUMENT, hasManualEdits: true });
+    await openVectorEditor({ ...PLATE_DOCUMENT, hasManualEdits: true }, SQUARE_PHOTO_DATA);
     pressButton('Increase Threshold');
   },
   'Leave without saving?': async () => {

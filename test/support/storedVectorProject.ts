@@ -48,7 +48,7 @@ export const PLATE_DOCUMENT: VectorDocument = {
 /** Stores a calibrated and traced project with placeholder file content. Returns its id. */
 export async function storeVectorProject(
   storage: Storage,
-  { name = 'Plate', vectorDocument = PLATE_DOCUMENT } = {},
+  { name = 'Plate', vectorDocument = PLATE_DOCUMENT, photoData = btoa('photo') } = {},
 ) {
   const { writer, projects, sourceImages, vectorDocuments } = storage;
   const id = writer.createUuid();
@@ -60,7 +60,7 @@ export async function storeVectorProject(
   };
   await projects.createProject(
     { id, name, type: 'vector' },
-    sourceImages.createPhotoChange(id, 'single', photo, btoa('photo')),
+    sourceImages.createPhotoChange(id, 'single', photo, photoData),
     sourceImages.createCalibrationChange(
       id,
       'single',

@@ -28,9 +28,12 @@ export async function openPlateProject({ platform }: TestServices): Promise<void
 }
 
 /** Stores a project named Plate, opens it and waits for its outline. */
-export async function openVectorEditor(vectorDocument?: VectorDocument): Promise<TestServices> {
+export async function openVectorEditor(
+  vectorDocument?: VectorDocument,
+  photoData?: string,
+): Promise<TestServices> {
   const services = await createTestServices();
-  await storeVectorProject(services.storage, { vectorDocument });
+  await storeVectorProject(services.storage, { vectorDocument, photoData });
   await openPlateProject(services);
   await findOutlineSize();
   return services;
