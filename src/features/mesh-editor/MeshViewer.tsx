@@ -23,10 +23,10 @@ const MARGINS = {
   smallPhone: { top: 36, right: 28, bottom: 14, left: 62 },
 };
 /** A leader rises above the model, and its label must stay below the badge. */
-const LEADER_HEIGHT = 38;
+const LEADER_HEIGHT_PT = 38;
 const LEADER_MARGINS = {
-  regular: { ...MARGINS.regular, top: MARGINS.regular.top + LEADER_HEIGHT },
-  smallPhone: { ...MARGINS.smallPhone, top: MARGINS.smallPhone.top + LEADER_HEIGHT },
+  regular: { ...MARGINS.regular, top: MARGINS.regular.top + LEADER_HEIGHT_PT },
+  smallPhone: { ...MARGINS.smallPhone, top: MARGINS.smallPhone.top + LEADER_HEIGHT_PT },
 };
 
 interface MeshViewerProps extends Pick<

@@ -11,7 +11,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { LARGE_TEXT_FONT_SCALE, useTextStyle, useTheme } from '../theme';
 import type { Viewport } from './useViewport';
 
-const MAX_BAR_WIDTH = 84;
+const MAX_BAR_WIDTH_PT = 84;
 /** From the longest to the shortest. Each costs a hidden label, and a zoom beyond the shortest has none. */
 const ROUND_LENGTHS = [1000, 100, 10, 1, 0.1, 0.01, 0.001].flatMap((magnitude) =>
   [5, 2, 1].map((factor) => factor * magnitude),
@@ -56,7 +56,7 @@ export function ScaleBar({ viewport: { transform }, unit }: ScaleBarProps): Reac
   const { colors } = useTheme();
   const unitLengthMm = convertFromUnit(1, unit);
   const shownLength = useDerivedValue(() => {
-    const maxLength = MAX_BAR_WIDTH / (transform.get().scale * unitLengthMm);
+    const maxLength = MAX_BAR_WIDTH_PT / (transform.get().scale * unitLengthMm);
     return ROUND_LENGTHS.find((length) => length <= maxLength) ?? 0;
   });
   const barStyle = useAnimatedStyle(() => ({

@@ -6,7 +6,7 @@ import { useLayout } from '../theme';
 import type { ScreenRect } from './viewTransform';
 
 /** With the keyboard open, a small phone has less room than this, and the panel overlaps the part. */
-const MIN_FRAME_HEIGHT = 48;
+const MIN_FRAME_HEIGHT_PT = 48;
 
 type Margins = Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
 
@@ -29,7 +29,7 @@ export function useCanvasFrame(
       x,
       y,
       width: width - panelInsets.right - margins.right - x,
-      height: Math.max(MIN_FRAME_HEIGHT, height - panelInsets.bottom - margins.bottom - y),
+      height: Math.max(MIN_FRAME_HEIGHT_PT, height - panelInsets.bottom - margins.bottom - y),
     };
   }, [panelInsets, margins, width, height, topBarHeight]);
 }

@@ -16,19 +16,19 @@ import type {
 import type { ScreenPoint } from '../canvas/viewTransform';
 
 /** Between the part and a dimension line, in points. */
-const LINE_GAP = 26;
+const LINE_GAP_PT = 26;
 /** The same gap in bounding radii, as it is in a fitted view. */
 const FITTED_LINE_GAP = 0.24;
 /** The gap is kept on screen until foreshortening shrinks its direction below this fraction. */
 const MIN_FORESHORTENING = 0.55;
 /** A shorter line has no room for its arrowheads. */
-const MIN_LINE_LENGTH = 20;
+const MIN_LINE_LENGTH_PT = 20;
 /** A shorter line across a hole has no room for its label. */
-const MIN_DIAMETER_LENGTH = 100;
+const MIN_DIAMETER_LENGTH_PT = 100;
 /** The width of a leader with its label. */
-const LEADER_WIDTH = 130;
+const LEADER_WIDTH_PT = 130;
 /** From a leader's tip to the middle of its label. */
-const LEADER_DROP = 28;
+const LEADER_DROP_PT = 28;
 
 export type LineAnchor = Omit<DimensionAnchor, 'name' | 'valueMm'>;
 
@@ -84,8 +84,8 @@ function isBehindModel(point: Vector3, { camera, bounds }: View): boolean {
 /** The leader leads away from the middle of the model, unless an edge of the canvas is in its way. */
 function createLeader(center: ScreenPoint, { camera, width, bottom }: View): LeaderGeometry {
   const isOnRight = center.x > camera.screenX;
-  const hasRoom = (isOnRight ? width - center.x : center.x) > LEADER_WIDTH;
-  const leadsDown = center.y > camera.screenY && center.y + LEADER_DROP < bottom;
+  const hasRoom = (isOnRight ? width - center.x : center.x) > LEADER_WIDTH_PT;
+  const leadsDown = center.y > camera.screenY && center.y + LEADER_DROP_PT < bottom;
   const direction = { x: isOnRight === hasRoom ? 1 : -1, y: leadsDown ? 1 : -1 };
   return { kind: 'leader', center, radius: 0, direction };
 }
@@ -96,7 +96,7 @@ function computeGapMm({ start, outward }: LineAnchor, camera: OrbitCamera): numb
   const pointsPerMm = camera.focalLength / feature.depth;
   const nearbyPoint = projectPoint(offsetPoint3(start, outward, 1 / pointsPerMm));
   const foreshortening = Math.max(computeDistance(feature, nearbyPoint), MIN_FORESHORTENING);
-  return LINE_GAP / (pointsPerMm * foreshortening);
+  return LINE_GAP_PT / (pointsPerMm * foreshortening);
 }
 
 function projectDimension(dimension: ModelDimension, view: View): DimensionGeometry | undefined {
@@ -113,7 +113,7 @@ function projectDimension(dimension: ModelDimension, view: View): DimensionGeome
   const [start, end] = lineEnds.map(projectPoint);
   const [startFeature, endFeature] = features.map(projectPoint);
   const isTooShort =
-    computeDistance(start, end) < (isAcrossHole ? MIN_DIAMETER_LENGTH : MIN_LINE_LENGTH);
+    computeDistance(start, end) < (isAcrossHole ? MIN_DIAMETER_LENGTH_PT : MIN_LINE_LENGTH_PT);
   if (variant === 'default' && (isTooShort || isBehindModel(computeMidpoint(lineEnds), view))) {
     return undefined;
   }

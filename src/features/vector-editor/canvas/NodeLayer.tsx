@@ -20,12 +20,12 @@ import {
 import { selectEditableContours, type SizedContour } from './nodeHandles';
 import type { NodeTool } from './useNodeTool';
 
-const NODE_SIZE = 8;
-const SELECTED_NODE_SIZE = 12;
-const NODE_RADIUS = 2;
-const BEND_HANDLE_RADIUS = 5;
+const NODE_SIZE_PT = 8;
+const SELECTED_NODE_SIZE_PT = 12;
+const NODE_RADIUS_PT = 2;
+const BEND_HANDLE_RADIUS_PT = 5;
 /** Marks the handle of the segment that the Bend field changes. */
-const BEND_DOT_RADIUS = 6;
+const BEND_DOT_RADIUS_PT = 6;
 /** Denser nodes would hide the outline, so they appear as the user zooms in. */
 const MIN_NODE_SPACING_PT = 9;
 /** Bounds the work of one frame. */
@@ -45,7 +45,7 @@ function formatVisibleNodes(
       const point = mapToScreen(transform, vertices[index]);
       const spacing = Math.hypot(point.x - previous.x, point.y - previous.y);
       if (spacing >= MIN_NODE_SPACING_PT && isInsideRect(canvasRect, point)) {
-        pathData += formatRoundedSquare(point, NODE_SIZE, NODE_RADIUS);
+        pathData += formatRoundedSquare(point, NODE_SIZE_PT, NODE_RADIUS_PT);
         previous = point;
         nodeCount++;
       }
@@ -85,7 +85,11 @@ export function NodeLayer({ viewport, colors, tool, canvasRect }: NodeLayerProps
     const handle = preview.get()?.handle;
     const point = handle?.kind === 'node' ? handle.point : selectedPoint;
     return point
-      ? formatRoundedSquare(mapToScreen(transform.get(), point), SELECTED_NODE_SIZE, NODE_RADIUS)
+      ? formatRoundedSquare(
+          mapToScreen(transform.get(), point),
+          SELECTED_NODE_SIZE_PT,
+          NODE_RADIUS_PT,
+        )
       : EMPTY_PATH_DATA;
   });
   const bendCircles = useDerivedValue(() => {
@@ -94,7 +98,7 @@ export function NodeLayer({ viewport, colors, tool, canvasRect }: NodeLayerProps
       .filter(({ kind }) => kind === 'bend')
       .reduce(
         (pathData, { point }) =>
-          pathData + formatCircle(mapToScreen(transform.get(), point), BEND_HANDLE_RADIUS),
+          pathData + formatCircle(mapToScreen(transform.get(), point), BEND_HANDLE_RADIUS_PT),
         EMPTY_PATH_DATA,
       );
   });
@@ -102,7 +106,7 @@ export function NodeLayer({ viewport, colors, tool, canvasRect }: NodeLayerProps
     bendHandles.length > 0 && !preview.get()
       ? formatCircle(
           mapToScreen(transform.get(), bendHandles[bendHandles.length - 1].point),
-          BEND_DOT_RADIUS,
+          BEND_DOT_RADIUS_PT,
         )
       : EMPTY_PATH_DATA,
   );

@@ -15,7 +15,7 @@ import type { Drawing } from '../document/drawing';
 /** At a higher opacity, white paper in the dark theme is as bright as a black part on it. */
 const GREYSCALE_OPACITIES = { light: 0.08, dark: 0.025 };
 const COLOR_OPACITY = { faded: 0, working: 0.6, full: 1 };
-const SCAN_GLOW_HEIGHT = 44;
+const SCAN_GLOW_HEIGHT_PT = 44;
 const FADE_TIMING = { duration: duration.panel, easing: EASING };
 
 /** How strongly the photo shows outside the part. */
@@ -113,9 +113,9 @@ export function TraceLayers({
         />
       </Group>
       <Group transform={scanTransform} opacity={scanOpacity}>
-        <Rect x={0} y={-SCAN_GLOW_HEIGHT} width={width} height={SCAN_GLOW_HEIGHT}>
+        <Rect x={0} y={-SCAN_GLOW_HEIGHT_PT} width={width} height={SCAN_GLOW_HEIGHT_PT}>
           <LinearGradient
-            start={{ x: 0, y: -SCAN_GLOW_HEIGHT }}
+            start={{ x: 0, y: -SCAN_GLOW_HEIGHT_PT }}
             end={{ x: 0, y: 0 }}
             colors={[`${colors.accent}00`, `${colors.accent}59`]}
           />

@@ -14,8 +14,8 @@ import { VARIANT_COLOR_TOKENS, type Dimension } from './dimension';
 import type { DimensionLayouts } from './layoutDimension';
 
 /** The label is centred in a box of this width, so that positioning it needs no measurement. */
-const BOX_WIDTH = 240;
-const HIDDEN_POSITION = { x: -BOX_WIDTH, y: -BOX_WIDTH };
+const BOX_WIDTH_PT = 240;
+const HIDDEN_POSITION = { x: -BOX_WIDTH_PT, y: -BOX_WIDTH_PT };
 
 interface DimensionLabelProps extends Omit<Dimension, 'onPress'> {
   readonly layouts: DerivedValue<DimensionLayouts>;
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   box: {
-    width: BOX_WIDTH,
+    width: BOX_WIDTH_PT,
     height: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

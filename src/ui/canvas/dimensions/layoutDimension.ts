@@ -10,15 +10,15 @@ import type {
 
 // Worklets capture the functions that they call when they are defined, so callees come first.
 
-const ARROW_LENGTH = 9;
-const ARROW_HALF_WIDTH = 2.4;
-const EXTENSION_GAP = 4;
-const EXTENSION_OVERSHOOT = 5;
+const ARROW_LENGTH_PT = 9;
+const ARROW_HALF_WIDTH_PT = 2.4;
+const EXTENSION_GAP_PT = 4;
+const EXTENSION_OVERSHOOT_PT = 5;
 /** Distance between a line and the centre of a label that does not fit on it. */
-const LABEL_SIDE_OFFSET = 16;
-const LABEL_HEIGHT = 26;
-const LEADER_LENGTH = 40;
-const LEADER_SHOULDER_LENGTH = 16;
+const LABEL_SIDE_OFFSET_PT = 16;
+const LABEL_HEIGHT_PT = 26;
+const LEADER_LENGTH_PT = 40;
+const LEADER_SHOULDER_LENGTH_PT = 16;
 
 /** Everything needed to draw one dimension, as SVG path data in screen space. */
 export interface DimensionLayout {
@@ -56,30 +56,30 @@ function computeAngle(start: ScreenPoint, end: ScreenPoint): number {
 
 function formatArrowhead(tip: ScreenPoint, angleRad: number): string {
   'worklet';
-  const base = offsetPoint(tip, angleRad, -ARROW_LENGTH);
+  const base = offsetPoint(tip, angleRad, -ARROW_LENGTH_PT);
   const normalRad = angleRad + Math.PI / 2;
   return `${formatPolyline([
     tip,
-    offsetPoint(base, normalRad, ARROW_HALF_WIDTH),
-    offsetPoint(base, normalRad, -ARROW_HALF_WIDTH),
+    offsetPoint(base, normalRad, ARROW_HALF_WIDTH_PT),
+    offsetPoint(base, normalRad, -ARROW_HALF_WIDTH_PT),
   ])}Z`;
 }
 
 function formatExtension(feature: ScreenPoint, lineEnd: ScreenPoint): string {
   'worklet';
-  if (Math.hypot(lineEnd.x - feature.x, lineEnd.y - feature.y) <= EXTENSION_GAP) {
+  if (Math.hypot(lineEnd.x - feature.x, lineEnd.y - feature.y) <= EXTENSION_GAP_PT) {
     return EMPTY_PATH_DATA;
   }
   const angleRad = computeAngle(feature, lineEnd);
   return formatPolyline([
-    offsetPoint(feature, angleRad, EXTENSION_GAP),
-    offsetPoint(lineEnd, angleRad, EXTENSION_OVERSHOOT),
+    offsetPoint(feature, angleRad, EXTENSION_GAP_PT),
+    offsetPoint(lineEnd, angleRad, EXTENSION_OVERSHOOT_PT),
   ]);
 }
 
 function fitsBetweenArrowheads(labelWidth: number, lineLength: number): boolean {
   'worklet';
-  return labelWidth + 2 * ARROW_LENGTH <= lineLength;
+  return labelWidth + 2 * ARROW_LENGTH_PT <= lineLength;
 }
 
 /** Returns the length that a horizontal label covers along the direction `angleRad`. */
@@ -87,7 +87,7 @@ function measureUprightLabel(labelWidth: number, angleRad: number): number {
   'worklet';
   return Math.min(
     labelWidth / Math.abs(Math.cos(angleRad)),
-    LABEL_HEIGHT / Math.abs(Math.sin(angleRad)),
+    LABEL_HEIGHT_PT / Math.abs(Math.sin(angleRad)),
   );
 }
 
@@ -105,8 +105,8 @@ function layoutLinear(geometry: LinearGeometry, labelWidth: number): DimensionLa
     ? measureUprightLabel(labelWidth, angleRad)
     : labelWidth;
   const sideOffset = geometry.isLabelUpright
-    ? measureUprightLabel(labelWidth, outwardRad) / 2 + EXTENSION_OVERSHOOT
-    : LABEL_SIDE_OFFSET;
+    ? measureUprightLabel(labelWidth, outwardRad) / 2 + EXTENSION_OVERSHOOT_PT
+    : LABEL_SIDE_OFFSET_PT;
   return {
     ...HIDDEN_LAYOUT,
     line: formatPolyline([start, end]),
@@ -124,8 +124,8 @@ function layoutLeader(geometry: LeaderGeometry, labelWidth: number): DimensionLa
   const { center, radius, direction, hasRing } = geometry;
   const angleRad = Math.atan2(direction.y, direction.x);
   const tip = offsetPoint(center, angleRad, radius);
-  const elbow = offsetPoint(tip, angleRad, LEADER_LENGTH);
-  const shoulderEnd = { x: elbow.x + direction.x * LEADER_SHOULDER_LENGTH, y: elbow.y };
+  const elbow = offsetPoint(tip, angleRad, LEADER_LENGTH_PT);
+  const shoulderEnd = { x: elbow.x + direction.x * LEADER_SHOULDER_LENGTH_PT, y: elbow.y };
   return {
     ...HIDDEN_LAYOUT,
     leader: formatPolyline([tip, elbow, shoulderEnd]),
