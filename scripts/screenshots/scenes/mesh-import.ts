@@ -1,4 +1,4 @@
-import { createCubeTriangles } from '../../../test/support/meshFixtures';
+import { createCubeTriangles, type Triangle } from '../../../test/support/meshFixtures';
 import { pressButton, waitForText } from '../actions';
 import { runSql, setEngineFault } from '../faultActions';
 import { BROKEN_TORUS, openMeshCapture, pickStl, reopenProject } from '../meshActions';
@@ -7,6 +7,7 @@ import type { Scene, SceneContext } from '../Scene';
 
 const PROJECT_NAME = /^Sealing ring/;
 const FLAT_SHEET = createCubeTriangles(40).slice(4, 6);
+const INVERTED_CUBE = createCubeTriangles(40).map(([a, b, c]): Triangle => [c, b, a]);
 
 async function showRepair({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openMeshCapture(page);
@@ -27,6 +28,16 @@ async function showRepair({ page, saveScreenshot }: SceneContext): Promise<void>
   await selectTab(page, 'Check');
   await waitForText(page, 'Restore the original');
   await saveScreenshot('restore');
+}
+
+async function showInvertedMesh({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openMeshCapture(page);
+  await pickStl(page, 'Open STL', INVERTED_CUBE);
+  await selectTab(page, 'Check');
+  await waitForText(page, 'The surface is inside out');
+  await saveScreenshot('check');
+  await pressButton(page, 'View controls');
+  await saveScreenshot('view-controls');
 }
 
 async function showFaults({ page, saveScreenshot }: SceneContext): Promise<void> {
@@ -57,5 +68,6 @@ async function showFaults({ page, saveScreenshot }: SceneContext): Promise<void>
 
 export const scenes: readonly Scene[] = [
   { name: 'repair', run: showRepair },
+  { name: 'inverted', run: showInvertedMesh },
   { name: 'faults', run: showFaults },
 ];

@@ -2,9 +2,11 @@ import { VIEW_LABELS } from '../../../src/core/mesh/views';
 import { pressButton, typeValue, waitForText } from '../actions';
 import { runSql, setEngineFault } from '../faultActions';
 import {
+  addView,
   BLANK_PHOTO,
   createPhotoProject,
   getViewPhoto,
+  openMeshCapture,
   removeView,
   reopenProject,
 } from '../meshActions';
@@ -70,6 +72,16 @@ async function showMissingPhoto({ page, saveScreenshot }: SceneContext): Promise
   await saveScreenshot('notice');
 }
 
+async function showUnusableFront({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openMeshCapture(page);
+  await addView(page, BLANK_PHOTO, 1);
+  await addView(page, BACK, 2);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Skip');
+  await waitForText(page, 'Retake the front view');
+  await saveScreenshot('notice');
+}
+
 async function showUncalibrated({ page, saveScreenshot }: SceneContext): Promise<void> {
   await createPhotoProject(page, [FRONT, BACK, LEFT, RIGHT, TOP], 'Skip');
   await waitForText(page, 'Maximum of 5');
@@ -83,4 +95,5 @@ export const scenes: readonly Scene[] = [
   { name: 'uncalibrated', run: showUncalibrated },
   { name: 'faults', run: showFaults },
   { name: 'missing-photo', run: showMissingPhoto },
+  { name: 'unusable-front', run: showUnusableFront },
 ];
