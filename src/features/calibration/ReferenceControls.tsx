@@ -11,6 +11,7 @@ import { NumericFieldRow } from '../../ui/components/NumericFieldRow';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { useLayout } from '../../ui/theme';
 import type { LengthField } from './calibrationDraft';
+import { hasThicknessProblem } from './evaluateDraft';
 import { countNeededDecimals, getFieldLabel } from './lengthFields';
 import { ScaleReadout } from './ScaleReadout';
 import type { CalibrationModel } from './useCalibrationDraft';
@@ -39,6 +40,7 @@ export function ReferenceControls({ model, onEditField }: ReferenceControlsProps
         fractionDigits={countNeededDecimals(length ?? 0, units)}
         // The accent leads to the length that the calibration still needs.
         isSelected={length === null && field !== 'thickness'}
+        isInvalid={field === 'thickness' && hasThicknessProblem(evaluation)}
         onPress={() => onEditField(field)}
       />
     );

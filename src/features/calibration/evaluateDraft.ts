@@ -30,6 +30,11 @@ export type DraftEvaluation =
       readonly isShapePlausible: boolean;
     };
 
+/** Tells whether the typed thickness, and not the handles, makes `evaluation` invalid. */
+export function hasThicknessProblem(evaluation: DraftEvaluation): boolean {
+  return evaluation.status === 'invalid' && evaluation.problem === 'partTooThick';
+}
+
 function findPlacementProblem({ kind, placements }: CalibrationDraft): DraftProblem | null {
   const { points } = placements[kind];
   if (kind === 'ruler') {

@@ -13,6 +13,7 @@ import { useViewportGesture } from '../../../ui/canvas/useViewportGesture';
 import { mapFromScreen, mapToScreen, type ScreenPoint } from '../../../ui/canvas/viewTransform';
 import type { PanelInsets } from '../../../ui/components/ToolPanel';
 import { useTheme } from '../../../ui/theme';
+import { hasThicknessProblem } from '../evaluateDraft';
 import { convertToPoint, findCandidateAt } from '../outlines';
 import { isUnplaced } from '../placement';
 import type { CalibrationModel } from '../useCalibrationDraft';
@@ -101,7 +102,8 @@ export function CalibrationCanvas({
   const reference = evaluation.status === 'valid' ? evaluation.calibration.reference : null;
   const { dimensions, geometries } = useReferenceDimensions(reference, photo, screenPoints);
 
-  const placedColor = evaluation.status === 'invalid' ? colors.danger : colors.accent;
+  const isMisplaced = evaluation.status === 'invalid' && !hasThicknessProblem(evaluation);
+  const placedColor = isMisplaced ? colors.danger : colors.accent;
   const color = isUnplaced(placement) ? colors.text : placedColor;
   const photoLayer = image && <PhotoLayer viewport={viewport} image={image} photo={photo} />;
 

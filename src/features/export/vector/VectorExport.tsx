@@ -77,14 +77,15 @@ export function VectorExport({
   const pageCount = hasPdf
     ? countPages(layoutTemplate(computeBounds(drawnContours), paperSize))
     : 0;
+  const hasTooManyPages = pageCount > MAX_TEMPLATE_PAGE_COUNT;
   const isBlockedByCrossings = cutPlan.crossings.length > 0 && !acceptsCrossings;
 
   function getObstacle(): string | undefined {
     if (hasPdf && !isCalibrated) {
       return t`A full-size print needs a scale. Calibrate first.`;
     }
-    if (pageCount > MAX_TEMPLATE_PAGE_COUNT) {
-      return t`This part is too large to print at full size.`;
+    if (hasTooManyPages) {
+      return t`This part is too large to print at full size. Choose another format.`;
     }
     return isBlockedByCrossings ? t`Fix the crossing, or choose “Allow” above.` : undefined;
   }
@@ -103,7 +104,7 @@ export function VectorExport({
       {!isPdfOnly && <CutNotices source={source} unit={unit} />}
     </>
   );
-  const printNotice = hasPdf && isCalibrated && (
+  const printNotice = hasPdf && isCalibrated && !hasTooManyPages && (
     <InlineNotice
       tone="info"
       message={t`Print at 100% and check the 100\u00a0mm bar. The PDF has no kerf, so the real part should cover it.`}

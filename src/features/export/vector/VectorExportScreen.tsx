@@ -52,7 +52,7 @@ export function VectorExportScreen({
           title={t`Nothing to export`}
           message={
             source.cutPlan.collapsedPathIds.length > 0
-              ? t`Every contour is too small for this kerf. Lower the kerf in the editor.`
+              ? t`Every contour is too small to cut. Lower the kerf or the fit clearance in the editor.`
               : t`No contour is switched on. Trace the part, or switch a contour on in the editor.`
           }
           action={<Button label={t`Back to editor`} onPress={onClose} />}
