@@ -9,6 +9,8 @@ export class SqlJsDatabase implements SqlDatabase {
   isDiskFull = false;
   /** While true, every query fails. */
   isUnreadable = false;
+  /** A query whose SQL contains this text never returns. */
+  stalledSqlText: string | null = null;
   /** Replaces the result of `PRAGMA user_version`, and leaves the stored version unchanged. */
   reportedVersion: number | null = null;
 
@@ -23,6 +25,9 @@ export class SqlJsDatabase implements SqlDatabase {
   async queryRows({ sql, parameters = [] }: SqlStatement): Promise<SqlRow[]> {
     if (this.isUnreadable) {
       throw new Error('disk I/O error');
+    }
+    if (this.stalledSqlText !== null && sql.includes(this.stalledSqlText)) {
+      return new Promise(() => undefined);
     }
     if (sql === 'PRAGMA user_version' && this.reportedVersion !== null) {
       return [{ user_version: this.reportedVersion }];

@@ -7,6 +7,8 @@ export type EngineFault = 'failing' | 'stalled';
 declare global {
   interface Window {
     setDatabaseUnreadable: (isUnreadable: boolean) => void;
+    /** From now on, a query whose SQL contains `sqlText` never returns. */
+    stallQueries: (sqlText: string) => void;
     /** Changes stored rows without notifying the app. */
     runSql: (sql: string) => Promise<void>;
     /** Empties every stored file whose name ends in `.${extension}`. */
@@ -21,6 +23,9 @@ type MessageSender = (message: string) => void;
 export function exposeStorageFaults(database: SqlJsDatabase, files: MemoryFileStore): void {
   window.setDatabaseUnreadable = (isUnreadable) => {
     database.isUnreadable = isUnreadable;
+  };
+  window.stallQueries = (sqlText) => {
+    database.stalledSqlText = sqlText;
   };
   window.runSql = (sql) => database.runTransaction([{ sql }]);
   window.damageFiles = async (extension) => {

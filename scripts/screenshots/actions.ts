@@ -24,6 +24,11 @@ export async function waitForText(page: Page, text: string | RegExp): Promise<vo
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
+/** Waits until the loading state with the accessibility label `name` shows its spinner. */
+export async function waitForSpinner(page: Page, name: string): Promise<void> {
+  await page.getByRole('progressbar', { name }).locator('svg').first().waitFor();
+}
+
 /** Presses the button that opens the gallery, and picks `file`: a path or a file's content. */
 export async function pickGalleryPhoto(
   page: Page,

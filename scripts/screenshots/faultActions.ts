@@ -7,6 +7,10 @@ export async function setDatabaseUnreadable(page: Page, isUnreadable: boolean): 
   await page.evaluate((value) => window.setDatabaseUnreadable(value), isUnreadable);
 }
 
+export async function stallQueries(page: Page, sqlText: string): Promise<void> {
+  await page.evaluate((value) => window.stallQueries(value), sqlText);
+}
+
 export async function runSql(page: Page, sql: string): Promise<void> {
   await page.evaluate((value) => window.runSql(value), sql);
 }

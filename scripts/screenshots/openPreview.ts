@@ -11,6 +11,7 @@ export interface ScreenSize {
 
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const SMALL_PHONE_SIZE = { width: 320, height: 568 };
+export const LANDSCAPE_SIZE = { width: 844, height: 390 };
 export const TABLET_SIZE = { width: 1024, height: 768 };
 
 /** Covers Metro's first build of the bundle. */

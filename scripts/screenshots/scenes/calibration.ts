@@ -7,20 +7,27 @@ import {
   pickGalleryPhoto,
   pressButton,
   setDiskFull,
+  waitForSpinner,
   waitForText,
 } from '../actions';
-import { damageFiles, setDatabaseUnreadable, setEngineFault } from '../faultActions';
+import { damageFiles, setDatabaseUnreadable, setEngineFault, stallQueries } from '../faultActions';
 import type { Scene, SceneContext } from '../Scene';
+import { openSampleEditor } from '../vectorActions';
+import { waitForTransitions } from '../waitForTransitions';
 
-/** Drags the handle with the accessibility label `name`. */
-async function dragHandle(page: Page, name: string, deltaX: number, deltaY: number): Promise<void> {
+async function findHandleCenter(page: Page, name: string): Promise<{ x: number; y: number }> {
   const handle = page.getByLabel(name, { exact: true });
   await handle.hover();
   const box = await handle.boundingBox();
   if (box === null) {
     throw new Error(`The handle "${name}" is not visible`);
   }
-  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Drags the handle with the accessibility label `name`. */
+async function dragHandle(page: Page, name: string, deltaX: number, deltaY: number): Promise<void> {
+  const start = await findHandleCenter(page, name);
   await dragAndHold(page, start, { x: start.x + deltaX, y: start.y + deltaY });
   await page.mouse.up();
 }
@@ -100,6 +107,30 @@ async function showManualStates({ page, saveScreenshot }: SceneContext): Promise
   await saveScreenshot('ruler');
 }
 
+async function showInvalidStates({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await takePhoto(page);
+  await waitForText(page, 'Card not found');
+  await dragHandle(page, 'Corner 1', 120, 75);
+  await waitForText(page, 'One corner points inward');
+  await saveScreenshot('concave');
+
+  await selectSegment(page, 'Ruler');
+  await waitForTransitions(page);
+  const start = await findHandleCenter(page, 'Line end 1');
+  const end = await findHandleCenter(page, 'Line end 2');
+  await dragHandle(page, 'Line end 2', start.x - end.x, 0);
+  await waitForText(page, 'The line is too short');
+  await saveScreenshot('too-short');
+
+  await dragHandle(page, 'Line end 2', 150, 0);
+  await pressButton(page, 'Line length');
+  await typeLength(page, 'Line length', '20');
+  await pressButton(page, /^Part thickness/);
+  await typeLength(page, 'Part thickness', '200');
+  await waitForText(page, 'The part can’t be this thick');
+  await saveScreenshot('too-thick');
+}
+
 async function showGalleryStates({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openCapture(page);
   await pickGalleryPhoto(page, 'test/fixtures/photos/blank.jpg');
@@ -110,6 +141,13 @@ async function showGalleryStates({ page, saveScreenshot }: SceneContext): Promis
   await pickGalleryPhoto(page, 'test/fixtures/photos/two-cards.jpg');
   await waitForText(page, 'Card found');
   await saveScreenshot('two-cards');
+}
+
+async function showPlainCard({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openCapture(page);
+  await pickGalleryPhoto(page, 'test/fixtures/photos/plain-card.jpg');
+  await waitForText(page, 'more than one size');
+  await saveScreenshot('several-sizes');
 }
 
 async function showDetectionStates({ page, saveScreenshot }: SceneContext): Promise<void> {
@@ -155,12 +193,32 @@ async function showUnreadablePhoto({ page, saveScreenshot }: SceneContext): Prom
   await saveScreenshot('photo');
 }
 
+async function showReopenedStates({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openSampleEditor(page);
+  await pressButton(page, 'Back');
+  await waitForTransitions(page);
+  await damageFiles(page, 'photo');
+  await pressButton(page, 'Sample gasket');
+  await pressButton(page, /^Sample gasket, /);
+  await waitForText(page, 'Your drawing keeps its current size');
+  await saveScreenshot('unreadable-photo');
+
+  await pressButton(page, 'Back to editor');
+  await stallQueries(page, 'FROM vector_settings');
+  await pressButton(page, /^Sample gasket, /);
+  await waitForSpinner(page, 'Opening the photo');
+  await saveScreenshot('loading');
+}
+
 export const scenes: Scene[] = [
   { name: 'card', run: showCardStates },
   { name: 'paper', scenario: { photo: 'paper' }, run: showPaperStates },
   { name: 'manual', scenario: { photo: 'no-reference' }, run: showManualStates },
+  { name: 'invalid', scenario: { photo: 'no-reference' }, run: showInvalidStates },
   { name: 'gallery', run: showGalleryStates },
+  { name: 'plain-card', run: showPlainCard },
   { name: 'detection', run: showDetectionStates },
   { name: 'editor', run: showEditorStates },
   { name: 'unreadable', run: showUnreadablePhoto },
+  { name: 'reopened', run: showReopenedStates },
 ];

@@ -1,11 +1,17 @@
 import { readFileSync } from 'node:fs';
 
-import { openCapture, pickGalleryPhoto, pressButton, setDiskFull, waitForText } from '../actions';
-import { setDatabaseUnreadable, setEngineFault } from '../faultActions';
+import {
+  openCapture,
+  openSampleCalibration,
+  pickGalleryPhoto,
+  pressButton,
+  setDiskFull,
+  waitForText,
+} from '../actions';
+import { damageFiles, setDatabaseUnreadable, setEngineFault } from '../faultActions';
 import { addView, BROKEN_TORUS, getViewPhoto, openMeshCapture, pickStl } from '../meshActions';
+import { LANDSCAPE_SIZE } from '../openPreview';
 import type { Scene, SceneContext } from '../Scene';
-
-const LANDSCAPE_SIZE = { width: 844, height: 390 };
 
 const TRUNCATED_PHOTO = {
   name: 'truncated.jpg',
@@ -36,6 +42,16 @@ async function showTiltedStates({ page, saveScreenshot }: SceneContext): Promise
   await pressButton(page, 'Take photo');
   await waitForText(page, 'Preparing the photo');
   await saveScreenshot('importing');
+}
+
+async function showRetake({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openSampleCalibration(page);
+  await pressButton(page, 'Back');
+  await damageFiles(page, 'photo');
+  await pressButton(page, 'Sample gasket');
+  await pressButton(page, 'Retake');
+  await waitForText(page, 'Retake photo');
+  await saveScreenshot('title');
 }
 
 async function showObstacle({ page, saveScreenshot }: SceneContext): Promise<void> {
@@ -100,6 +116,7 @@ async function showLandscape({ page, saveScreenshot }: SceneContext): Promise<vo
 export const scenes: Scene[] = [
   { name: 'camera', run: showCameraStates },
   { name: 'tilted', scenario: { tilt: 'tilted' }, run: showTiltedStates },
+  { name: 'retake', scenario: { tilt: 'tilted' }, run: showRetake },
   { name: 'prompt', scenario: { camera: 'prompt-dismissed' }, run: showObstacle },
   { name: 'failing', scenario: { camera: 'failing' }, run: showObstacle },
   { name: 'denied', scenario: { camera: 'denied' }, run: showDeniedStates },

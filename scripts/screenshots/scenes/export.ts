@@ -76,6 +76,38 @@ async function showVectorOptions({ page, saveScreenshot }: SceneContext): Promis
   await saveScreenshot('empty-zip');
 }
 
+/** Scales the drawing to `widthText` millimetres, from the Trace tab. */
+async function typeOverallWidth(page: Page, widthText: string): Promise<void> {
+  await page.getByLabel('Type the width').click();
+  await page.getByRole('textbox', { name: 'Overall width' }).fill(widthText);
+  await pressButton(page, 'Apply');
+}
+
+async function showSizeLimits({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openEditor(page, 'Continue');
+  await typeOverallWidth(page, '3000');
+  await selectTab(page, 'Kerf');
+  await pressButton(page, 'Fit clearance');
+  await typeValue(page, 'Fit clearance', '1');
+  await openExport(page);
+  await waitForText(page, 'for the fit');
+  await saveScreenshot('fit-clearance');
+  await pressControl(page, 'radio', 'PDF');
+  await waitForText(page, 'too large to print');
+  await saveScreenshot('pdf-too-large');
+
+  await pressButton(page, 'Close');
+  await selectTab(page, 'Trace');
+  await typeOverallWidth(page, '1');
+  await openExport(page);
+  await pressButton(page, 'Close');
+  // The editor disables Export once it knows the result, so the kerf changes in storage only.
+  await runSql(page, 'UPDATE vector_settings SET kerf_mm = 0.8');
+  await pressButton(page, 'Export');
+  await waitForText(page, 'Every contour is too small to cut');
+  await saveScreenshot('all-collapsed');
+}
+
 async function showUncalibrated({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openEditor(page, 'Skip');
   await openExport(page);
@@ -168,6 +200,7 @@ async function showUncalibratedMesh({ page, saveScreenshot }: SceneContext): Pro
 export const scenes: Scene[] = [
   { name: 'vector', run: showVectorStates },
   { name: 'options', run: showVectorOptions },
+  { name: 'limits', run: showSizeLimits },
   { name: 'uncalibrated', scenario: { allowance: 'used' }, run: showUncalibrated },
   { name: 'faults', scenario: { sharing: 'failing' }, run: showVectorFaults },
   { name: 'parametric', run: showParametricStates },

@@ -6,13 +6,17 @@ import {
   openSampleCalibration,
   pressButton,
   setDiskFull,
+  waitForSpinner,
   waitForText,
 } from '../actions';
-import { runSql, setDatabaseUnreadable, setEngineFault } from '../faultActions';
-import { choosePreset } from '../parametricActions';
+import { runSql, setDatabaseUnreadable, setEngineFault, stallQueries } from '../faultActions';
+import { LANDSCAPE_SIZE } from '../openPreview';
+import { choosePreset, openNewPart } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
+import { waitForTransitions } from '../waitForTransitions';
 
 const SAMPLE_NAME = 'Sample gasket';
+const PRESET_NAME = 'Spur gear';
 const LONG_NAME = 'Water pump gasket for the garden tractor, second attempt';
 
 async function finishCalibration(page: Page, buttonName: string): Promise<void> {
@@ -40,7 +44,7 @@ async function showGrid({ page, saveScreenshot }: SceneContext): Promise<void> {
   await pressButton(page, 'New');
   await pressButton(page, 'Parametric');
   await page.getByRole('img', { name: /^3D model, / }).waitFor();
-  await choosePreset(page, 'Spur gear');
+  await choosePreset(page, PRESET_NAME);
   await pressButton(page, 'Back');
   await chooseMenuItem(page, SAMPLE_NAME, 'Duplicate');
   await waitForText(page, /^Created/);
@@ -100,8 +104,39 @@ async function showFaults({ page, saveScreenshot }: SceneContext): Promise<void>
   await saveScreenshot('damaged-sheet');
 }
 
+async function showLoading({ page, saveScreenshot }: SceneContext): Promise<void> {
+  // The failed launch leaves time to stall Home's first query.
+  await waitForText(page, 'Couldn’t open your projects');
+  await setDatabaseUnreadable(page, false);
+  await stallQueries(page, 'FROM projects ORDER BY');
+  await pressButton(page, 'Try again');
+  await waitForSpinner(page, 'Loading projects');
+  await saveScreenshot('spinner');
+}
+
+async function showLongName({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openNewPart(page);
+  await choosePreset(page, PRESET_NAME);
+  await pressButton(page, 'Back');
+  await chooseMenuItem(page, PRESET_NAME, 'Rename');
+  await page.getByRole('textbox', { name: 'Project name' }).fill(LONG_NAME);
+  await pressButton(page, 'Save');
+
+  await setDiskFull(page, true);
+  await chooseMenuItem(page, LONG_NAME, 'Duplicate');
+  await waitForText(page, 'Not enough storage');
+  await saveScreenshot('failure-toast');
+
+  await page.setViewportSize(LANDSCAPE_SIZE);
+  await waitForTransitions(page);
+  await openMenu(page, LONG_NAME);
+  await saveScreenshot('landscape-menu');
+}
+
 export const scenes: Scene[] = [
   { name: 'grid', run: showGrid },
   { name: 'actions', scenario: { store: 'pro' }, run: showActions },
   { name: 'faults', run: showFaults },
+  { name: 'loading', scenario: { database: 'unreadable' }, run: showLoading },
+  { name: 'long-name', run: showLongName },
 ];
