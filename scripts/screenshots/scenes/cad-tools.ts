@@ -29,6 +29,9 @@ async function showMirror({ page, saveScreenshot }: SceneContext): Promise<void>
   await chooseOption(page, 'Two points');
   await pressButtons(page, 'Pick with buttons', 'Next point', 'Pick', 'Next contour');
   await saveScreenshot('two-points');
+  await chooseOption(page, 'From a pair');
+  await waitForText(page, 'Tap two holes or corners');
+  await saveScreenshot('pair');
 }
 
 async function showMissingAxis({ page, saveScreenshot }: SceneContext): Promise<void> {
@@ -108,6 +111,20 @@ async function showRouter({ page, saveScreenshot }: SceneContext): Promise<void>
   await saveScreenshot('collapsed');
 }
 
+/** Puts the beam of a screw hole in the wall beside it, which is thinner than the kerf. */
+async function showCloseEdges({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openRepairedBracket(page);
+  await pressButton(page, 'Contour 5');
+  await chooseOption(page, 'Outside');
+  await pressButton(page, 'Edit hole');
+  await typeValue(page, 'From bottom', '3.5');
+  await pressButton(page, 'Done');
+  await selectTab(page, 'Kerf');
+  await typeValue(page, 'Kerf width', '1.5');
+  await waitForText(page, 'closer together than the kerf');
+  await saveScreenshot('close-edges');
+}
+
 export const scenes: Scene[] = [
   { name: 'mirror', run: showMirror },
   { name: 'no-axis', run: showMissingAxis },
@@ -115,4 +132,5 @@ export const scenes: Scene[] = [
   { name: 'holes', run: showHoles },
   { name: 'nodes', run: showNodeRepairs },
   { name: 'router', run: showRouter },
+  { name: 'laser', run: showCloseEdges },
 ];

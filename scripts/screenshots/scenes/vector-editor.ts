@@ -10,6 +10,7 @@ import {
   openUncalibratedEditor,
   pressButtons,
 } from '../vectorActions';
+import { waitForTransitions } from '../waitForTransitions';
 
 /** Where the Nodes tab of a 390 × 844 screen centres a selected node that was out of view. */
 const FRAME_CENTER = { x: 185, y: 330 };
@@ -17,6 +18,7 @@ const EMPTY_POINT = { x: 16, y: 140 };
 const CAMERA_DURATION_MS = 600;
 
 async function holdSlider(page: Page, distance: number): Promise<void> {
+  await waitForTransitions(page);
   const box = await page.getByRole('slider').boundingBox();
   if (!box) {
     throw new Error('No slider is visible');

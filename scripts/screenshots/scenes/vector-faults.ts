@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { openSampleCalibration, pressButton, typeValue, waitForText } from '../actions';
-import { damageFiles, runSql, setEngineFault } from '../faultActions';
+import { damageFiles, runSql, setEngineFault, stallQueries } from '../faultActions';
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 import {
@@ -65,6 +65,22 @@ async function showStorageFaults({ page, saveScreenshot }: SceneContext): Promis
   await saveScreenshot('damaged');
 }
 
+async function showLoading({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openSampleEditor(page);
+  await reopenSample(page, () => stallQueries(page, 'FROM vector_paths'));
+  await page.getByLabel('Opening the project').waitFor();
+  await saveScreenshot('loading');
+}
+
+async function showSaveFailure({ page, saveScreenshot }: SceneContext): Promise<void> {
+  await openSampleEditor(page);
+  await selectTab(page, 'Kerf');
+  await runSql(page, 'ALTER TABLE vector_paths RENAME TO hidden');
+  await typeValue(page, 'Kerf width', '0.2');
+  await waitForText(page, 'Try again to save them');
+  await saveScreenshot('failed');
+}
+
 async function showUnreadablePhoto({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openSampleEditor(page, 'Skip');
   await reopenSample(page, async () => {
@@ -95,6 +111,8 @@ export const scenes: Scene[] = [
   { name: 'first-trace', run: showFirstTrace },
   { name: 'engine', run: showEngineFailures },
   { name: 'storage', run: showStorageFaults },
+  { name: 'project', run: showLoading },
+  { name: 'save', run: showSaveFailure },
   { name: 'photo', run: showUnreadablePhoto },
   { name: 'edge', run: showCutOffPart },
   { name: 'cut-out', run: showEmptyCutOut },
