@@ -15,6 +15,8 @@ import { openMeshCapture, openStlProject } from './support/meshEditorActions';
 import { createCubeTriangles, formatAsciiStl } from './support/meshFixtures';
 import { findModelSize, openParametricProject } from './support/parametricEditorActions';
 import { renderApp } from './support/renderApp';
+import { PLATE_DOCUMENT } from './support/storedVectorProject';
+import { SQUARE_PHOTO_DATA } from './support/storePhotoProject';
 import { openVectorEditor } from './support/vectorEditorActions';
 
 function findViolationsInEveryTab(): string[] {
@@ -56,7 +58,7 @@ describe('every control has a role, a label, its state and a 44 pt target', () =
   });
 
   test('on Home and in the Vector Editor', async () => {
-    await openVectorEditor();
+    await openVectorEditor(PLATE_DOCUMENT, SQUARE_PHOTO_DATA);
 
     expect(findViolationsInEveryTab()).toEqual([]);
   });

@@ -10,10 +10,12 @@ import {
 import { replaceEngineCalls } from '../../../test/support/engineCalls';
 import { createTestServices } from '../../../test/support/renderWithProviders';
 import { PLATE_DOCUMENT, storeVectorProject } from '../../../test/support/storedVectorProject';
+import { SQUARE_PHOTO_DATA } from '../../../test/support/storePhotoProject';
 import {
   dragOnCanvas,
   findOutlineSize,
   openPlateProject,
+  openVectorEditor,
   tapCanvas,
 } from '../../../test/support/vectorEditorActions';
 import { createCircle } from '../../core/geometry/contour';
@@ -59,6 +61,25 @@ test('the Trace tab offers no settings when the photo is unreadable', async () =
   await screen.findByText(/The photo is missing/);
 
   expect(screen.queryByLabelText('Threshold')).not.toBeOnTheScreen();
+});
+
+test('the Hole tool closes when an undone trace gives its path id to another hole', async () => {
+  const [square, hole] = PLATE_DOCUMENT.paths.map(({ contour }) => contour);
+  const contours = [square, createCircle({ x: 10, y: 10 }, 6), hole];
+  await openVectorEditor(PLATE_DOCUMENT, SQUARE_PHOTO_DATA);
+  replaceEngineCalls('traceOutlines', async () => ({
+    contours,
+    summary: PLATE_DOCUMENT.traceSummary,
+  }));
+  typeValue('Threshold', '100');
+  await screen.findByText(/· 3 contours$/);
+  selectTab('Contours');
+  pressButton('Contour 2');
+  pressButton('Edit hole');
+
+  pressButton('Undo');
+
+  expect(screen.queryByLabelText('Hole diameter')).not.toBeOnTheScreen();
 });
 
 describe('the Contours tab', () => {

@@ -1,6 +1,7 @@
 import type { Contour } from '../../../core/geometry/contour';
 import type { BridgeKind } from '../../../core/geometry/editing/bridge';
 import type { Point } from '../../../core/geometry/point';
+import type { TraceSettings } from '../../../core/vector/traceSettings';
 
 /** A tap on the canvas, and the distance within which it snaps to a feature. */
 export interface CanvasTap {
@@ -15,6 +16,8 @@ export interface HoleTool {
   /** The holes that had its size when the tool opened, its own id included. */
   readonly equalPathIds: readonly string[];
   readonly appliesToEqual: boolean;
+  /** Identifies the trace that the ids belong to. Another trace numbers its paths anew. */
+  readonly traceSettings: TraceSettings | undefined;
 }
 
 export interface AddHoleTool {

@@ -49,12 +49,15 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
     editor;
   const [chosenTool, setTool] = useState<CadTool | null>(null);
   const traceToDrawing = vectorDocument?.traceToDrawing ?? IDENTITY_MATRIX;
+  const traceSettings = vectorDocument?.traceSettings;
   const holePath = useMemo(
     () =>
-      chosenTool?.kind === 'hole' && chosenTool.pathId === selection?.pathId
+      chosenTool?.kind === 'hole' &&
+      chosenTool.pathId === selection?.pathId &&
+      chosenTool.traceSettings === traceSettings
         ? findHolePath({ paths, drawing }, chosenTool.pathId)
         : null,
-    [chosenTool, paths, drawing, selection],
+    [chosenTool, paths, drawing, selection, traceSettings],
   );
   // An undo or a new trace can remove what a tool works on.
   const hasTarget = chosenTool?.kind === 'hole' ? holePath !== null : drawing.bounds !== null;
@@ -77,7 +80,13 @@ export function useCadTools(editor: OutlineEditorModel): CadTools {
       return tool;
     }
     const equalPathIds = [...new Set([pathId, ...findEqualHoleIds(drawing, hole)])];
-    const holeTool: HoleTool = { kind: 'hole', pathId, equalPathIds, appliesToEqual: false };
+    const holeTool: HoleTool = {
+      kind: 'hole',
+      pathId,
+      equalPathIds,
+      appliesToEqual: false,
+      traceSettings,
+    };
     setSelection({ pathId, nodeIndex: null });
     setTool(holeTool);
     return holeTool;
