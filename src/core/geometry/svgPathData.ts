@@ -5,6 +5,8 @@ import { SvgPathScanner } from './SvgPathScanner';
 
 /** A radius within this relative distance of half the chord is a semicircle with rounding error. */
 const SEMICIRCLE_TOLERANCE = 4 * Number.EPSILON;
+/** Relative commands return to the first point only to rounding error. */
+const CLOSING_TOLERANCE_MM = 1e-9;
 
 type NumberFormatter = (value: number) => string;
 
@@ -83,8 +85,8 @@ function readSegment(scanner: SvgPathScanner, command: string, start: Point): Se
 
 function createContour(segments: readonly Segment[], end: Point, closed: boolean): Contour {
   const vertices: Vertex[] = segments.map(({ start, bulge }) => ({ ...start, bulge }));
-  // Relative commands return to the first point only to rounding error.
-  const repeatsStart = closed && vertices.length > 0 && computeDistance(vertices[0], end) < 1e-9;
+  const repeatsStart =
+    closed && vertices.length > 0 && computeDistance(vertices[0], end) < CLOSING_TOLERANCE_MM;
   return { vertices: repeatsStart ? vertices : [...vertices, { ...end, bulge: 0 }], closed };
 }
 

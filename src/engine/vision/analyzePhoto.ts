@@ -14,7 +14,7 @@ import { isLineDrawing } from './sketch/isLineDrawing';
 
 const HISTOGRAM_BIN_COUNT = 64;
 
-export interface PhotoPixels {
+interface PhotoPixels {
   readonly image: RgbaImage;
   readonly reducedImage: ReducedImage;
 }

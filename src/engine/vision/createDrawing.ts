@@ -12,7 +12,7 @@ import { computeUprightRotation } from '../contours/fit/computeUprightRotation';
 import { fitContours } from '../contours/fit/fitContours';
 import { computePolylineLength, type Polyline } from '../contours/Polyline';
 
-export interface DrawingOptions {
+interface DrawingOptions {
   /** Null keeps the drawing in pixels. */
   readonly camera: Camera | null;
   /** Height of the traced edges above the table. */

@@ -1,12 +1,12 @@
 import type { CameraModel } from '../../core/calibration/camera';
 import type { Handlers } from '../CallContext';
 import type { Polyline } from '../contours/Polyline';
+import { LastValueCache } from '../LastValueCache';
 import type { PhotoCache } from '../photos/PhotoCache';
 import type { TraceApi } from '../protocol/traceApi';
 import { applyGuides } from '../smart-cut-out/applyGuides';
 import { analyzePhoto, type PhotoAnalysis } from './analyzePhoto';
 import { createDrawing } from './createDrawing';
-import { LastValueCache } from '../LastValueCache';
 import { computePartProjection } from './outline/wallGeometry';
 import { measureCamera } from './reference/measureCamera';
 import {

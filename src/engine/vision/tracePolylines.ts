@@ -14,10 +14,10 @@ import { traceCenterlines } from './sketch/traceCenterlines';
 /** A disc four cells across: about 1.3 mm in a typical photo. Smaller regions have no shape. */
 const AUTOMATIC_MIN_CELL_COUNT = 12;
 /** Edge refinement moves a point that lies on the search area's border by up to this many cells. */
-const BORDER_TOLERANCE = 2;
+const BORDER_TOLERANCE_CELLS = 2;
 
 /** The settings that choose the regions, with their automatic values resolved. */
-export interface RegionSettings {
+interface RegionSettings {
   readonly threshold: number;
   readonly minAreaPx2: number;
   readonly corrections: readonly RegionCorrection[];
@@ -78,7 +78,7 @@ export function touchesBorder(
   { map, searchArea }: PhotoAnalysis,
   polylines: readonly Polyline[],
 ): boolean {
-  const marginPx = (BORDER_CELL_COUNT + BORDER_TOLERANCE) * map.cellSizePx;
+  const marginPx = (BORDER_CELL_COUNT + BORDER_TOLERANCE_CELLS) * map.cellSizePx;
   const maxXPx = map.width * map.cellSizePx - marginPx;
   const maxYPx = map.height * map.cellSizePx - marginPx;
   const sheetCorners = (searchArea.includedPolygon ?? []).map(({ xPx, yPx }) => ({
@@ -91,7 +91,7 @@ export function touchesBorder(
     point.x > maxXPx ||
     point.y > maxYPx ||
     sheetSides.some(
-      (side) => computeSegmentDistance(side, point) < BORDER_TOLERANCE * map.cellSizePx,
+      (side) => computeSegmentDistance(side, point) < BORDER_TOLERANCE_CELLS * map.cellSizePx,
     );
   return polylines.some((polyline) => getPoints(polyline).some(isOnBorder));
 }

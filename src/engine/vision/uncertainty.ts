@@ -35,7 +35,7 @@ export interface Measurement {
   readonly hasWalls: boolean;
 }
 
-export interface Uncertainty {
+interface Uncertainty {
   readonly uncertaintyMm: number;
   readonly advice: readonly AccuracyAdvice[];
 }

@@ -1,7 +1,7 @@
 import type { Point } from '../../../core/geometry/point';
 import { getPoint } from '../Polyline';
 import type { Boundary } from './Boundary';
-import { anchorNear, perturbCurve, type Curve } from './curve';
+import { moveAnchorNear, perturbCurve, type Curve } from './curve';
 import { computeFitStep, getMiddleIndex, type Covariance, type SampleRange } from './fitCurve';
 import { trimRange, type Piece } from './Piece';
 
@@ -54,7 +54,7 @@ export function createPrimitive(boundary: Boundary, piece: Piece): Primitive {
 /** Moves `primitive` one step towards the best fit of its samples, ignoring all constraints. */
 export function refitPrimitive(primitive: Primitive): void {
   const { boundary, range } = primitive;
-  const curve = anchorNear(primitive.curve, getPoint(boundary.samples, getMiddleIndex(range)));
+  const curve = moveAnchorNear(primitive.curve, getPoint(boundary.samples, getMiddleIndex(range)));
   const step = computeFitStep(
     boundary.samples,
     trimRange(boundary, range),

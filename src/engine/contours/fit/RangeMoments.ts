@@ -5,7 +5,7 @@ const MOMENT_COUNT = 8;
 const NEWTON_STEP_COUNT = 3;
 
 /** Sums of squared distances from the best line and the best circle, in px². */
-export interface RangeErrors {
+interface RangeErrors {
   readonly lineError: number;
   readonly arcError: number;
 }

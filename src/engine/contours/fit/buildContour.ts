@@ -8,7 +8,7 @@ import { computeDistance, type Point } from '../../../core/geometry/point';
 import { computeSegmentDistance, computeSegmentPoint } from '../../../core/geometry/segment';
 import { createPolyline, findSalientIndices, getPoint } from '../Polyline';
 import type { Boundary } from './Boundary';
-import { advanceAnchor, anchorNear, computeArcPosition, computeCenter } from './curve';
+import { advanceAnchor, computeArcPosition, computeCenter, moveAnchorNear } from './curve';
 import { findNearestIndex, getRangeLength } from './Piece';
 import { isCircleChain, type Chain, type Primitive } from './Primitive';
 
@@ -85,7 +85,7 @@ function findEndPoints({ boundary, primitives, joints }: Chain): Point[] {
     return [jointPoints[joints.length - 1], ...jointPoints];
   }
   const projectSample = ({ curve }: Primitive, index: number): Point =>
-    limitToSample(anchorNear(curve, getPoint(samples, index)), index);
+    limitToSample(moveAnchorNear(curve, getPoint(samples, index)), index);
   const last = primitives[primitives.length - 1];
   return [projectSample(primitives[0], 0), ...jointPoints, projectSample(last, last.range.end)];
 }

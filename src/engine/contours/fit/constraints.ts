@@ -23,11 +23,11 @@ interface Measurement {
   readonly gradient: CurveVector;
 }
 
-/** Requires that `measure` gives the same value for two primitives, modulo `period` if given. */
+/** Requires that `measureCurve` gives the same value for two primitives, modulo `period` if given. */
 export interface Constraint {
   readonly first: Primitive;
   readonly second: Primitive;
-  readonly measure: (curve: Curve) => Measurement;
+  readonly measureCurve: (curve: Curve) => Measurement;
   readonly period?: number;
 }
 
@@ -44,30 +44,33 @@ export function createMeetingConstraint(
   second: Primitive,
   point: Point,
 ): Constraint {
-  const measure = (curve: Curve): Measurement => ({
+  const measureCurve = (curve: Curve): Measurement => ({
     value: -computeOffset(curve, point),
     gradient: computeDisplacementGradient(curve, point),
   });
-  return { first, second, measure };
+  return { first, second, measureCurve };
 }
 
 /** Makes two lines parallel or perpendicular, whichever is nearer. */
 export function createAlignmentConstraint(first: Primitive, second: Primitive): Constraint {
-  const measure = (curve: Curve): Measurement => ({ value: curve.headingRad, gradient: [0, 1, 0] });
-  return { first, second, measure, period: Math.PI / 2 };
+  const measureCurve = (curve: Curve): Measurement => ({
+    value: curve.headingRad,
+    gradient: [0, 1, 0],
+  });
+  return { first, second, measureCurve, period: Math.PI / 2 };
 }
 
 export function createEqualRadiusConstraint(first: Primitive, second: Primitive): Constraint {
-  const measure = ({ curvature }: Curve): Measurement => ({
+  const measureCurve = ({ curvature }: Curve): Measurement => ({
     value: Math.abs(curvature),
     gradient: [0, 0, Math.sign(curvature)],
   });
-  return { first, second, measure };
+  return { first, second, measureCurve };
 }
 
 export function createConcentricConstraints(first: Primitive, second: Primitive): Constraint[] {
   return (['x', 'y'] as const).map((axis) => {
-    const measure = (curve: Curve): Measurement => {
+    const measureCurve = (curve: Curve): Measurement => {
       const tangent = { x: Math.cos(curve.headingRad), y: Math.sin(curve.headingRad) };
       const normal = { x: -tangent.y, y: tangent.x };
       const radius = 1 / curve.curvature;
@@ -76,13 +79,13 @@ export function createConcentricConstraints(first: Primitive, second: Primitive)
         gradient: [normal[axis], -tangent[axis] * radius, -normal[axis] * radius * radius],
       };
     };
-    return { first, second, measure };
+    return { first, second, measureCurve };
   });
 }
 
-function linearizeConstraint({ first, second, measure, period }: Constraint): Equation {
-  const firstMeasurement = measure(first.curve);
-  const { value, gradient } = measure(second.curve);
+function linearizeConstraint({ first, second, measureCurve, period }: Constraint): Equation {
+  const firstMeasurement = measureCurve(first.curve);
+  const { value, gradient } = measureCurve(second.curve);
   const difference = firstMeasurement.value - value;
   const gradients: Equation['gradients'] = [
     firstMeasurement.gradient,
@@ -110,7 +113,7 @@ export function computeConstraintCost(constraint: Constraint): number {
 
 /** Solves A x = `target` for a positive definite A with unit diagonal, by conjugate gradients. */
 function solveLinearSystem(
-  multiply: (vector: Float64Array, product: Float64Array) => void,
+  multiplyVector: (vector: Float64Array, product: Float64Array) => void,
   target: Float64Array,
 ): Float64Array {
   const solution = new Float64Array(target.length);
@@ -124,7 +127,7 @@ function solveLinearSystem(
     step < MAX_CONJUGATE_GRADIENT_STEPS && squaredNorm > finalSquaredNorm;
     step++
   ) {
-    multiply(direction, product);
+    multiplyVector(direction, product);
     let directionNorm = 0;
     for (let row = 0; row < target.length; row++) {
       directionNorm += direction[row] * product[row];
@@ -182,7 +185,7 @@ export function enforceConstraints(constraints: readonly Constraint[]): void {
       changes[columns[entry]] += responses[entry] * multipliers[(entry / 6) | 0];
     }
   };
-  const multiply = (multipliers: Float64Array, product: Float64Array): void => {
+  const multiplyVector = (multipliers: Float64Array, product: Float64Array): void => {
     computeChanges(multipliers);
     for (let row = 0; row < product.length; row++) {
       let sum = COMPLIANCE * multipliers[row];
@@ -192,7 +195,7 @@ export function enforceConstraints(constraints: readonly Constraint[]): void {
       product[row] = sum;
     }
   };
-  computeChanges(solveLinearSystem(multiply, target));
+  computeChanges(solveLinearSystem(multiplyVector, target));
   primitives.forEach((primitive, index) => {
     const change = [changes[3 * index], changes[3 * index + 1], changes[3 * index + 2]] as const;
     primitive.curve = perturbCurve(primitive.curve, change);

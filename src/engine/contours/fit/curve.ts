@@ -68,13 +68,15 @@ export function advanceAnchor({ x, y, headingRad, curvature }: Curve, arcLength:
 }
 
 /** Returns the same curve, anchored at its point nearest to `point`. */
-export function anchorNear(curve: Curve, point: Point): Curve {
+export function moveAnchorNear(curve: Curve, point: Point): Curve {
   return advanceAnchor(curve, computeArcPosition(curve, point));
 }
 
 /** Returns the change of heading from `first` to `second` where they pass `point`. */
 export function computeTurnAngle(first: Curve, second: Curve, point: Point): number {
-  return wrapAngle(anchorNear(second, point).headingRad - anchorNear(first, point).headingRad);
+  return wrapAngle(
+    moveAnchorNear(second, point).headingRad - moveAnchorNear(first, point).headingRad,
+  );
 }
 
 export function perturbCurve(curve: Curve, [offset, turnRad, curvature]: CurveVector): Curve {
@@ -101,13 +103,13 @@ export function createCurveThrough(start: Point, middle: Point, end: Point): Cur
 
 /** Finds the crossing of two curves near `guess` by Newton's method; null when there is none. */
 export function intersectCurves(first: Curve, second: Curve, guess: Point): Point | null {
-  let current = anchorNear(first, guess);
+  let current = moveAnchorNear(first, guess);
   for (let step = 0; step < MAX_INTERSECTION_STEPS; step++) {
     const offset = computeOffset(second, current);
     if (Math.abs(offset) < INTERSECTION_PRECISION_PX) {
       return { x: current.x, y: current.y };
     }
-    const turnRad = anchorNear(second, current).headingRad - current.headingRad;
+    const turnRad = moveAnchorNear(second, current).headingRad - current.headingRad;
     current = advanceAnchor(current, offset / Math.sin(turnRad));
   }
   return null;

@@ -1,8 +1,8 @@
 import { getPoint, type Polyline } from '../Polyline';
 import {
-  anchorNear,
   computeLocalOffset,
   createCurveThrough,
+  moveAnchorNear,
   perturbCurve,
   type Curve,
   type CurveVector,
@@ -23,7 +23,7 @@ export interface SampleRange {
 /** The inverse of a fit's normal matrix: its covariance for samples of unit variance. */
 export type Covariance = readonly [CurveVector, CurveVector, CurveVector];
 
-export interface FitStep {
+interface FitStep {
   /** The parameter change that minimises the linearised error. */
   readonly change: CurveVector;
   readonly covariance: Covariance;
@@ -119,7 +119,7 @@ export function fitCurve(
     const scalePx = step === 0 ? Infinity : outlierScalePx;
     curve = perturbCurve(curve, computeFitStep(samples, range, curve, scalePx).change);
   }
-  return anchorNear(curve, middle);
+  return moveAnchorNear(curve, middle);
 }
 
 /** Returns the distance of each sample of `range` from `curve`. */

@@ -1,7 +1,7 @@
 import { computeDistance, interpolatePoints, type Point } from '../../../core/geometry/point';
 import { getPoint } from '../Polyline';
 import { computeConstraintCost, createMeetingConstraint } from './constraints';
-import { advanceAnchor, anchorNear, computeTurnAngle, intersectCurves } from './curve';
+import { advanceAnchor, computeTurnAngle, intersectCurves, moveAnchorNear } from './curve';
 import { createRange, findNearestIndex, getRangeLength } from './Piece';
 import type { Joint, Primitive } from './Primitive';
 
@@ -25,8 +25,8 @@ function findTangentPoint(before: Primitive, after: Primitive, guess: Point): Po
     return null;
   }
   return interpolatePoints(
-    advanceAnchor(anchorNear(before.curve, guess), slidePx),
-    advanceAnchor(anchorNear(after.curve, guess), slidePx),
+    advanceAnchor(moveAnchorNear(before.curve, guess), slidePx),
+    advanceAnchor(moveAnchorNear(after.curve, guess), slidePx),
     0.5,
   );
 }
@@ -71,7 +71,7 @@ export function relocateJoint(joint: Joint): void {
         : null;
   joint.point =
     target ??
-    interpolatePoints(anchorNear(before.curve, point), anchorNear(after.curve, point), 0.5);
+    interpolatePoints(moveAnchorNear(before.curve, point), moveAnchorNear(after.curve, point), 0.5);
 }
 
 /** Gives the samples on each side of `joint` to the primitive on that side. */

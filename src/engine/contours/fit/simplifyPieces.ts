@@ -1,7 +1,7 @@
 import { computeDistance } from '../../../core/geometry/point';
 import { getPoint } from '../Polyline';
 import type { Boundary } from './Boundary';
-import { anchorNear, computeTurnAngle, intersectCurves } from './curve';
+import { computeTurnAngle, intersectCurves, moveAnchorNear } from './curve';
 import { computeDeviations, getMiddleIndex, type SampleRange } from './fitCurve';
 import { getMaxOutlierDepth, isOscillating, mergePieces, MIN_CORNER_TURN_RAD } from './mergePieces';
 import { computeSegmentPenalty, refineBreakpoint } from './partitionBoundary';
@@ -108,7 +108,7 @@ const removeSpeck: Rewrite = (boundary, pieces) => {
   }
   const breakpoint = findNearestIndex(samples, speck, joint);
   // Curves that pass each other at a distance form a real step.
-  const gapPx = computeDistance(anchorNear(before, joint), anchorNear(after, joint));
+  const gapPx = computeDistance(moveAnchorNear(before, joint), moveAnchorNear(after, joint));
   const isSpeck =
     gapPx <= 2 * boundary.tolerancePx &&
     computeDistance(getPoint(samples, breakpoint), joint) <= maxDepthPx &&

@@ -1,7 +1,7 @@
 import type { RgbaImage } from '../../photos/RgbaImage';
 
 /** Keeps a 2 mm hole five cells wide in a typical photo. Region finding is linear in the area. */
-const MAX_REDUCED_SIDE = 1100;
+const MAX_REDUCED_SIDE_CELLS = 1100;
 /** The sum of a larger cell would overflow 16 bits. */
 const MAX_CELL_SIZE_PX = 16;
 
@@ -11,7 +11,10 @@ export interface ReducedImage extends RgbaImage {
 }
 
 /** Reduces `image` by the smallest integer factor that fits `maxSide`, with a box filter. */
-export function reduceImage(image: RgbaImage, maxSide: number = MAX_REDUCED_SIDE): ReducedImage {
+export function reduceImage(
+  image: RgbaImage,
+  maxSide: number = MAX_REDUCED_SIDE_CELLS,
+): ReducedImage {
   const cellSizePx = Math.min(
     Math.ceil(Math.max(image.width, image.height) / maxSide),
     MAX_CELL_SIZE_PX,

@@ -7,7 +7,7 @@ import type { ReducedImage } from '../image/reduceImage';
 import { combineChannels } from './edgeProfile';
 
 /** A finger misses a thin stroke by up to this many cells. */
-const TAP_RADIUS = 10;
+const TAP_RADIUS_CELLS = 10;
 /** A tap on a weaker value of the map selects by colour instead. */
 const MIN_FAINT_VALUE = 24;
 /** A tap selects the neighbours with at least this share of its value. */
@@ -17,7 +17,7 @@ const COLOR_TOLERANCES = [24, 12, 6];
 /** A larger selection is the background. */
 const MAX_SELECTION_SHARE = 0.3;
 
-export interface CorrectionTarget {
+interface CorrectionTarget {
   /** Changed in place. */
   readonly mask: PhotoRaster;
   readonly map: PhotoRaster;
@@ -34,7 +34,7 @@ function fillFromSeed(
 ): boolean {
   const cells = [seed];
   values[seed] = 1;
-  const visit = (cell: number): void => {
+  const visitCell = (cell: number): void => {
     if (values[cell] === 0 && isSimilar(cell)) {
       values[cell] = 1;
       cells.push(cell);
@@ -45,10 +45,10 @@ function fillFromSeed(
       cells.forEach((filledCell) => (values[filledCell] = 0));
       return false;
     }
-    visit(cell - width);
-    visit(cell + width);
-    visit(cell % width > 0 ? cell - 1 : cell);
-    visit(cell % width < width - 1 ? cell + 1 : cell);
+    visitCell(cell - width);
+    visitCell(cell + width);
+    visitCell(cell % width > 0 ? cell - 1 : cell);
+    visitCell(cell % width < width - 1 ? cell + 1 : cell);
   }
   return true;
 }
@@ -60,9 +60,9 @@ function findTappedCell(
   isMatch: (cell: number) => boolean,
 ): number | null {
   let nearestCell: number | null = null;
-  let minDistance = TAP_RADIUS;
-  for (let y = -TAP_RADIUS; y <= TAP_RADIUS; y++) {
-    for (let x = -TAP_RADIUS; x <= TAP_RADIUS; x++) {
+  let minDistance = TAP_RADIUS_CELLS;
+  for (let y = -TAP_RADIUS_CELLS; y <= TAP_RADIUS_CELLS; y++) {
+    for (let x = -TAP_RADIUS_CELLS; x <= TAP_RADIUS_CELLS; x++) {
       const cell = findCell(mask, xPx + x * mask.cellSizePx, yPx + y * mask.cellSizePx);
       if (Math.hypot(x, y) < minDistance && isMatch(cell)) {
         nearestCell = cell;

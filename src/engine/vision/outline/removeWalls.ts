@@ -5,7 +5,7 @@ import { measureIncludedFractions } from './wallEvidence';
 import { computeWalls, getWallVector, isPainted, type PartView } from './wallGeometry';
 
 /** Radius of the stroke that erases a wall, in cells. Neighbouring strokes overlap. */
-const ERASER_RADIUS = 0.6;
+const ERASER_RADIUS_CELLS = 0.6;
 
 /**
  * Returns the mask of the top face. The camera sees the walls that face it, so there a silhouette
@@ -13,7 +13,7 @@ const ERASER_RADIUS = 0.6;
  */
 export function removeWalls(view: PartView, paths: readonly EdgePath[]): PhotoRaster {
   const topMask = { ...view.mask, values: view.mask.values.slice() };
-  const radiusPx = ERASER_RADIUS * topMask.cellSizePx;
+  const radiusPx = ERASER_RADIUS_CELLS * topMask.cellSizePx;
   for (const path of paths) {
     const { coordinates, normals } = path;
     const walls = computeWalls(view.topToBottom, path);

@@ -28,7 +28,7 @@ const CHANGE_COST = 0.25;
 const MIN_BOTTOM_PREFERENCE = 0.15;
 const PREFERENCE_PASS_COUNT = 4;
 
-export interface EdgeSearch {
+interface EdgeSearch {
   /** An integer. */
   readonly radiusPx: number;
   /** Prefers an edge with the top face's colour inside it. Too coarse for the last pixel or two. */

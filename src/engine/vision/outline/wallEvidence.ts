@@ -35,7 +35,7 @@ const HIDDEN_BOTTOM_PRIOR = -1;
 const MAX_SWITCH_COST = 8;
 const MIN_SWITCH_COST = 0.1;
 /** The top face is at least this many cells wide behind its edge. */
-const MIN_FACE_WIDTH = 1.5;
+const MIN_FACE_WIDTH_CELLS = 1.5;
 
 /** Samples along each wall, from one wall's length inside the path to one outside it. */
 interface WallSamples {
@@ -133,7 +133,7 @@ function scoreStates(samples: WallSamples, stateCount: number): Float32Array {
       const shift = getWallVector(walls, index, -fraction);
       if (
         fraction === 0 ||
-        isCovered(mask, path, index, shift, -MIN_FACE_WIDTH * mask.cellSizePx)
+        isCovered(mask, path, index, shift, -MIN_FACE_WIDTH_CELLS * mask.cellSizePx)
       ) {
         scores[index * stateCount + state] =
           edgeWeight * (edgeScores[top] + edgeScores[top + stepCount]) + prior * fraction;

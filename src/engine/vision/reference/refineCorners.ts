@@ -14,7 +14,7 @@ const SNAP_RADIUS_PER_PHOTO_SIDE = 0.008;
 /** Keeps the search short of a card's magnetic stripe, which starts at a tenth of the short side. */
 const MAX_SNAP_RADIUS_PER_SHORT_SIDE = 0.05;
 
-/** Snaps hand-placed `corners` to the edges near them and keeps their order. Returns null without such edges. */
+/** Snaps user-placed `corners` to the edges near them and keeps their order. Returns null without such edges. */
 export function refineCorners(
   image: RgbaImage,
   corners: Quadrilateral,

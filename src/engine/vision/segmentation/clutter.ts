@@ -13,7 +13,7 @@ const MAX_SUBJECT_ECCENTRICITY = 0.6;
 /** A complete object of this share of a cut-off object's area is more probably the subject. */
 const MIN_SUBJECT_AREA_RATIO = 0.05;
 /** A ruler line lies within this many cells of the ruler, which covers this share of that band. */
-const RULER_BAND_RADIUS = 4;
+const RULER_BAND_RADIUS_CELLS = 4;
 const MIN_RULER_BAND_SHARE = 0.15;
 /** Knots and chips of a textured background reach this many cells: about 7 mm across. */
 const MAX_CHIP_CELL_COUNT = 300;
@@ -83,7 +83,7 @@ export function removeBorderClutter(mask: PhotoRaster, area: PhotoRaster): void 
 /** Erases the object under the ruler line, unless it is the only one: then the line measures the part. */
 export function removeRuler(mask: PhotoRaster, endpoints: readonly ImagePoint[]): void {
   const band = createPhotoRaster(mask);
-  paintStroke(band, endpoints, RULER_BAND_RADIUS * mask.cellSizePx, 1);
+  paintStroke(band, endpoints, RULER_BAND_RADIUS_CELLS * mask.cellSizePx, 1);
   let maxOverlap = MIN_RULER_BAND_SHARE * band.values.reduce((sum, value) => sum + value, 0);
   let ruler: Component | null = null;
   const parts = findParts(mask);

@@ -5,7 +5,7 @@ const MIN_VARIANCES = [0.02 ** 2, 0.01 ** 2, 0.012 ** 2];
 const ITERATION_COUNT = 4;
 
 /** The symmetric 3 × 3 matrix with the entries 00, 11, 22, 01, 02, 12. */
-export type SymmetricMatrix = readonly [number, number, number, number, number, number];
+type SymmetricMatrix = readonly [number, number, number, number, number, number];
 
 /** One weighted normal distribution of log colours. */
 export interface ColorCluster {

@@ -9,7 +9,7 @@ import type { Regions } from './Regions';
 const SHADOW_SCORE = -0.1;
 const ENCLOSED_SHADOW_SCORE = 0.4;
 /** A smooth region is a part's face when it is this large, fills this share of its hull, and has edges. */
-const MIN_FACE_AREA = 500;
+const MIN_FACE_CELL_COUNT = 500;
 const MIN_FACE_SHARE = 0.4;
 const MIN_FACE_SHARP_SHARE = 0.7;
 const ITERATION_COUNT = 2;
@@ -23,7 +23,7 @@ const MAX_EXTERIOR_SHARE = 0.05;
 /** A larger share of the examined area is the surface that the pattern is drawn on. */
 const MAX_FACE_AREA_SHARE = 0.4;
 
-export interface Body {
+interface Body {
   /** The mask of the regions that have the part's colours. */
   readonly core: Uint8Array;
   readonly model: PartModel | null;
@@ -56,7 +56,7 @@ function addFaceScores(regions: Regions, hull: Uint8Array, scores: Float32Array)
   const isFace = (region: number): boolean =>
     hull[region] === 1 &&
     regions.cellCounts[region] >
-      Math.max(MIN_FACE_AREA, MIN_FACE_SHARE * groups[labels[region]].area) &&
+      Math.max(MIN_FACE_CELL_COUNT, MIN_FACE_SHARE * groups[labels[region]].area) &&
     regions.sharpPerimeters[region] > MIN_FACE_SHARP_SHARE * regions.perimeters[region];
   return scores.map((score, index) => (isFace(regions.labels[index]) ? 1 : score));
 }
@@ -120,7 +120,7 @@ function findGreyFace(regions: Regions, { core, body }: Body): number | null {
  */
 function findPatternColoredFace(regions: Regions, { body }: Body): number | null {
   const { cellCounts, litCellCounts, exteriorCellCounts, scene } = regions;
-  const minCount = Math.max(MIN_FACE_AREA, regions.countCells(body));
+  const minCount = Math.max(MIN_FACE_CELL_COUNT, regions.countCells(body));
   const maxCount = MAX_FACE_AREA_SHARE * cellCounts.reduce((sum, count) => sum + count, 0);
   const isDistinct = (region: number): boolean => {
     const [lightness, redness, yellowness] = [0, 1, 2].map(

@@ -12,10 +12,10 @@ const MIN_FRINGE_CONTACT_SHARE = 0.25;
 const MAX_FRINGE_AREA_RATIO = 1.5;
 const MIN_FRINGE_SHADOW_SHARE = 0.9;
 /** Mean width of a fringe in cells. An assembled object has grey strips of its own, so its limit is lower. */
-const MAX_PLAIN_FRINGE_WIDTH = 30;
-const MAX_ASSEMBLY_FRINGE_WIDTH = 12;
+const MAX_PLAIN_FRINGE_WIDTH_CELLS = 30;
+const MAX_ASSEMBLY_FRINGE_WIDTH_CELLS = 12;
 /** A hole up to this area in cells (about 7 mm across) may show nothing but its wall. */
-const MAX_BLIND_HOLE_AREA = 400;
+const MAX_BLIND_HOLE_CELL_COUNT = 400;
 const MIN_HOLE_COMPACTNESS = 0.5;
 /** A hole in a thick part, seen at an angle, shows at least this share of background beside its wall. */
 const MIN_DEEP_FLOOR_SHARE = 0.15;
@@ -24,7 +24,7 @@ const MAX_HOLE_LIGHTNESS = 0.15;
 const MIN_HOLE_LIGHTNESS = -1.3;
 /** Darker or smaller patches on an assembled object are more often its details than holes. */
 const MIN_ASSEMBLY_HOLE_LIGHTNESS = -0.5;
-const MIN_ASSEMBLY_HOLE_AREA = 60;
+const MIN_ASSEMBLY_HOLE_CELL_COUNT = 60;
 /** The rest of a hole is its wall. */
 const MIN_BACKGROUND_SHARE = 0.45;
 /** Chroma by which even a lit hole in a neutral part can differ from the background. */
@@ -36,7 +36,7 @@ const MIN_OPENING_COMPACTNESS = 0.35;
 /** A larger share of cells that outshine the background is glare. */
 const MAX_BRIGHT_SHARE = 0.02;
 /** About 3 mm across in a typical photo. Smaller objects are dust and chips of a pattern. */
-const MIN_PART_AREA = 60;
+const MIN_PART_CELL_COUNT = 60;
 /** A further part has this share of the main part's contrast, or of its area. A stain has neither. */
 const MIN_CONTRAST_RATIO = 0.5;
 const MIN_AREA_RATIO = 0.2;
@@ -61,8 +61,8 @@ function isFringe(group: RegionGroup, isPlain: boolean): boolean {
   }
   const width = area / contacts[Role.part];
   return isPlain
-    ? width < MAX_PLAIN_FRINGE_WIDTH
-    : width < MAX_ASSEMBLY_FRINGE_WIDTH &&
+    ? width < MAX_PLAIN_FRINGE_WIDTH_CELLS
+    : width < MAX_ASSEMBLY_FRINGE_WIDTH_CELLS &&
         contacts[Role.background] > minContact &&
         group.shadowArea > MIN_FRINGE_SHADOW_SHARE * area &&
         !hasDarkRim(group);
@@ -81,7 +81,7 @@ export function extendsPart(group: RegionGroup, model: PartModel | null): boolea
 export function isHoleFloor(group: RegionGroup): boolean {
   return (
     group.role === Role.undecided &&
-    group.area < MAX_BLIND_HOLE_AREA &&
+    group.area < MAX_BLIND_HOLE_CELL_COUNT &&
     group.contacts[Role.background] > MIN_FRINGE_CONTACT_SHARE * group.perimeter &&
     group.visiblePerimeter > MIN_SHARP_SHARE * group.perimeter
   );
@@ -98,7 +98,7 @@ function isPlainPartHole(group: RegionGroup, { mainColor }: PartModel): boolean 
     Math.hypot(redness, yellowness) < maxTint;
   const hasFloor = group.litArea + group.shadowArea > MIN_DEEP_FLOOR_SHARE * group.area;
   const isDeepHole =
-    (hasFloor || group.area < MAX_BLIND_HOLE_AREA) &&
+    (hasFloor || group.area < MAX_BLIND_HOLE_CELL_COUNT) &&
     computeCompactness(group) > MIN_HOLE_COMPACTNESS &&
     lightness < Math.max(0, mainColor[0]);
   return hasBackgroundColors(group) || isTintedBackground || isDeepHole;
@@ -108,7 +108,7 @@ function isPlainPartHole(group: RegionGroup, { mainColor }: PartModel): boolean 
 function isAssemblyHole(group: RegionGroup): boolean {
   const { area, color } = group;
   const isShadedOpening =
-    area > MIN_ASSEMBLY_HOLE_AREA &&
+    area > MIN_ASSEMBLY_HOLE_CELL_COUNT &&
     hasBackgroundColors(group) &&
     color[0] > MIN_ASSEMBLY_HOLE_LIGHTNESS &&
     computeCompactness(group) > MIN_HOLE_COMPACTNESS;
@@ -134,5 +134,5 @@ export function isObject(group: RegionGroup, mainPart: RegionGroup): boolean {
   const isDistinct =
     contrastRatio > MIN_CONTRAST_RATIO || group.area > MIN_AREA_RATIO * mainPart.area;
   const hasEdge = group.visiblePerimeter > MIN_SHARP_SHARE * group.perimeter;
-  return group.area > MIN_PART_AREA && (group === mainPart || (hasEdge && isDistinct));
+  return group.area > MIN_PART_CELL_COUNT && (group === mainPart || (hasEdge && isDistinct));
 }

@@ -1,6 +1,6 @@
 import { Matrix, solve } from 'ml-matrix';
 
-import { computeMedian } from '../../../core/statistics';
+import { computeMedian, SIGMA_PER_MEDIAN_DEVIATION } from '../../../core/statistics';
 import { createTileMask, getTileIndex, TILES_PER_SIDE, type Tile, type TileGrid } from './tiles';
 
 /** The first iterations fit the outer tiles only, and the rest extend the fit inwards. */
@@ -10,7 +10,8 @@ const ITERATION_COUNT = 5;
 const MAX_DEVIATION = 3;
 /** Misfit of a quadratic to a real, empty background, for each tile feature. */
 const MIN_SIGMAS = [0.02, 0.008, 0.01, 0.2];
-const SIGMA_PER_MEDIAN_DEVIATION = 1.4826;
+/** Ridge for each tile. A larger one steadies a fit to few tiles, and flattens real gradients. */
+const RIDGE_WEIGHT = 1e-4;
 /** Reach of the local correction to the quadratic, in tiles. */
 const LOCAL_RADIUS = 4;
 /** Weight of the quadratic against the tiles. It fades the correction out where tiles are few. */
@@ -60,7 +61,7 @@ function selectOuterTiles(tiles: readonly Tile[]): Tile[] {
 /** Fits one quadratic to each feature by least squares, with a weak ridge on the slopes. */
 function fitQuadratics(tiles: readonly Tile[]): Quadratic[] {
   const normalRows = Matrix.diag([0, 1, 1, 1, 1, 1])
-    .mul(1e-4 * tiles.length)
+    .mul(RIDGE_WEIGHT * tiles.length)
     .to2DArray();
   const targetRows = Matrix.zeros(TERM_COUNT, MIN_SIGMAS.length).to2DArray();
   for (const { column, row, features } of tiles) {

@@ -36,7 +36,7 @@ export interface RegionGroup {
   largestAdjacentPartArea: number;
 }
 
-export interface Grouping {
+interface Grouping {
   readonly groups: readonly RegionGroup[];
   /** The group of each region. */
   readonly labels: Int32Array;

@@ -59,10 +59,10 @@ export function rasterizeSearchArea(
   return mask;
 }
 
-/** Clears a sheet's curled edge and the error of hand-placed corners, in cells. */
-const INSIDE_MARGIN = 6;
+/** Clears a sheet's curled edge and the error of user-placed corners, in cells. */
+const INSIDE_MARGIN_CELLS = 6;
 /** Clears the side wall of a reference, in cells. A part may lie this close to it. */
-const OUTSIDE_MARGIN = 4;
+const OUTSIDE_MARGIN_CELLS = 4;
 /** A typed rectangle that covers more of the photo probably lies under the part, not beside it. */
 const MIN_FRAME_AREA_FRACTION = 0.2;
 
@@ -78,8 +78,8 @@ export function listSearchAreas(
     return [{ ...WHOLE_PHOTO, rulerLine: reference.endpoints }];
   }
   const { corners } = reference;
-  const includedPolygon = offsetQuadrilateral(corners, -INSIDE_MARGIN * cellSizePx);
-  const excludedPolygon = offsetQuadrilateral(corners, OUTSIDE_MARGIN * cellSizePx);
+  const includedPolygon = offsetQuadrilateral(corners, -INSIDE_MARGIN_CELLS * cellSizePx);
+  const excludedPolygon = offsetQuadrilateral(corners, OUTSIDE_MARGIN_CELLS * cellSizePx);
   const inside = { ...WHOLE_PHOTO, includedPolygon };
   const outside = { ...WHOLE_PHOTO, excludedPolygon };
   if (reference.method !== 'rectangle') {

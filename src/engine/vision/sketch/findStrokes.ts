@@ -9,13 +9,13 @@ import { buildStrokeGraph } from './StrokeGraph';
 /** A shorter side branch is an artefact of thinning, in stroke widths. */
 const MAX_SPUR_WIDTHS = 1.5;
 /**
- * Gaps and overshoots up to this size are slips of the pen: about 3 mm in a typical photo. The
+ * Gaps and overshoots up to this size are drawing errors: about 3 mm in a typical photo. The
  * limit relative to the photo's long side keeps the letters of a broad marker apart.
  */
-const MAX_SLIP_WIDTHS = 5;
-const MAX_SLIP_FRACTION = 0.01;
-/** A gap of up to this many slips is closed when ink above this fraction of the threshold spans it. */
-const MAX_FAINT_PASSAGE_SLIPS = 6;
+const MAX_GAP_WIDTHS = 5;
+const MAX_GAP_FRACTION = 0.01;
+/** A gap this many times as long is closed when ink above this fraction of the threshold spans it. */
+const FAINT_GAP_FACTOR = 6;
 const FAINT_THRESHOLD_FRACTION = 0.5;
 const MIN_FAINT_COVERAGE = 0.8;
 /** An open mark shorter than this many stroke widths is a dot. */
@@ -64,20 +64,20 @@ export function findStrokes(inkMap: PhotoRaster, threshold: number): Strokes {
   const skeleton = computeSkeleton(inkMap, threshold);
   const { strokeWidthPx } = skeleton;
   const longSidePx = Math.max(inkMap.width, inkMap.height) * inkMap.cellSizePx;
-  // The skeleton lies half a stroke width inside the ink at each end of a slip.
-  const maxSlipPx =
-    strokeWidthPx + Math.min(MAX_SLIP_WIDTHS * strokeWidthPx, MAX_SLIP_FRACTION * longSidePx);
+  // The skeleton lies half a stroke width inside the ink at each end of a gap.
+  const maxGapPx =
+    strokeWidthPx + Math.min(MAX_GAP_WIDTHS * strokeWidthPx, MAX_GAP_FRACTION * longSidePx);
 
   const graph = buildStrokeGraph(skeleton);
   pruneSpurs(graph, MAX_SPUR_WIDTHS * strokeWidthPx);
   mergeCrossings(graph, strokeWidthPx);
-  bridgeFreeEnds(graph, strokeWidthPx, maxSlipPx);
-  bridgeFreeEnds(graph, strokeWidthPx, MAX_FAINT_PASSAGE_SLIPS * maxSlipPx, (start, end) =>
+  bridgeFreeEnds(graph, strokeWidthPx, maxGapPx);
+  bridgeFreeEnds(graph, strokeWidthPx, FAINT_GAP_FACTOR * maxGapPx, (start, end) =>
     hasInkAlong(inkMap, start, end, FAINT_THRESHOLD_FRACTION * threshold),
   );
-  extendFreeEnds(graph, strokeWidthPx, maxSlipPx);
+  extendFreeEnds(graph, strokeWidthPx, maxGapPx);
   removeRetracedBranches(graph, strokeWidthPx);
-  pruneSpurs(graph, maxSlipPx);
+  pruneSpurs(graph, maxGapPx);
   const polylines = extractStrokes(graph, strokeWidthPx).filter(
     (polyline) => computePolylineLength(polyline) >= MIN_STROKE_WIDTHS * strokeWidthPx,
   );

@@ -9,6 +9,9 @@ import { closeRaster } from './morphology';
 const MAX_STROKE_RADIUS_FRACTION = 0.02;
 /** Ink is at least this much darker than the paper's own grain, on the map's scale. */
 const MIN_INK_CONTRAST = 14;
+/** Grain reaches this many times the distance from the paper's median to this quantile. */
+const GRAIN_FACTOR = 4;
+const GRAIN_QUANTILE = 0.8;
 /** Position of the threshold between paper and typical ink. Lower keeps faint passages connected. */
 const THRESHOLD_FRACTION = 1 / 3;
 /** The smallest drawing has this many ink cells for each cell of the long side. */
@@ -36,8 +39,11 @@ function findQuantileLevel(histogram: Uint32Array, minLevel: number, fraction: n
 function computeAutomaticThreshold(histogram: Uint32Array, minDrawingCellCount: number): number {
   // Strokes cover little of the paper, so the lower quantiles describe its grain.
   const paperLevel = findQuantileLevel(histogram, 0, 0.5);
-  const grainLevel = findQuantileLevel(histogram, 0, 0.8);
-  const minThreshold = Math.min(254, paperLevel + 4 * (grainLevel - paperLevel) + MIN_INK_CONTRAST);
+  const grainLevel = findQuantileLevel(histogram, 0, GRAIN_QUANTILE);
+  const minThreshold = Math.min(
+    254,
+    paperLevel + GRAIN_FACTOR * (grainLevel - paperLevel) + MIN_INK_CONTRAST,
+  );
   // The darkest marks define the ink, however many cells a fainter ruling or grid covers.
   const markCellCount = histogram.subarray(minThreshold).reduce((sum, count) => sum + count, 0);
   const inkFraction = Math.min(0.5, minDrawingCellCount / markCellCount);

@@ -4,7 +4,7 @@ import type { PhotoRaster } from '../image/Raster';
 import { findStrokes } from './findStrokes';
 import { refineCenterline } from './refineCenterline';
 
-export interface CenterlineOptions {
+interface CenterlineOptions {
   /** 0–255. Cells of the ink map above it are ink. */
   readonly threshold: number;
   /** Strokes with less ink area are dropped. */

@@ -20,7 +20,7 @@ const MIN_STRENGTH = 0.05;
 const BLUR_PX = 1.5;
 
 /** An edge that runs beside the strongest edge of the boundary. */
-export interface ParallelEdge {
+interface ParallelEdge {
   /** Distance along the normal. Negative towards the inside of the part. */
   readonly offsetPx: number;
   /** From 0 for noise or a ramp, to 1 for a clear step. */

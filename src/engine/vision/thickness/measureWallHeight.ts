@@ -21,7 +21,7 @@ const MIN_SUPPORT = 0.075;
 /** Another height with this share of the best one's support may be the true one. */
 const MIN_RIVAL_SHARE = 0.6;
 
-export interface WallHeight {
+interface WallHeight {
   readonly heightMm: number;
   /** The largest distance to another height that the photo supports nearly as well. */
   readonly ambiguityMm: number;

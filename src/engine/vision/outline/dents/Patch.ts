@@ -1,8 +1,8 @@
 import type { Point } from '../../../../core/geometry/point';
 import {
   advanceAnchor,
-  anchorNear,
   computeArcPosition,
+  moveAnchorNear,
   type Curve,
 } from '../../../contours/fit/curve';
 import type { SampleRange } from '../../../contours/fit/fitCurve';
@@ -17,7 +17,7 @@ export interface Patch extends SampleRange {
 
 /** Returns the length of `curve` from `start` to `end`. On a circle it is never negative. */
 export function measureArc(curve: Curve, start: Point, end: Point): number {
-  const lengthPx = computeArcPosition(anchorNear(curve, start), end);
+  const lengthPx = computeArcPosition(moveAnchorNear(curve, start), end);
   return lengthPx < 0 && curve.curvature !== 0
     ? lengthPx + (2 * Math.PI) / Math.abs(curve.curvature)
     : lengthPx;
@@ -25,7 +25,7 @@ export function measureArc(curve: Curve, start: Point, end: Point): number {
 
 /** Returns points along `lengthPx` of `curve`, from beside `start`. The end itself is left out. */
 export function sampleArc(curve: Curve, start: Point, lengthPx: number): Point[] {
-  const origin = anchorNear(curve, start);
+  const origin = moveAnchorNear(curve, start);
   const count = Math.ceil(lengthPx / PATCH_SPACING_PX);
   return Array.from({ length: count }, (_, index) =>
     advanceAnchor(origin, (index * lengthPx) / count),

@@ -2,9 +2,9 @@ import { computeDistance, type Point } from '../../../../core/geometry/point';
 import type { Boundary } from '../../../contours/fit/Boundary';
 import {
   advanceAnchor,
-  anchorNear,
   computeArcPosition,
   computeOffset,
+  moveAnchorNear,
   wrapAngle,
   type Curve,
 } from '../../../contours/fit/curve';
@@ -89,8 +89,8 @@ function extendOuterPieces(samples: Polyline, pieces: readonly Piece[]): Patch[]
     Math.min(MAX_EXTENSION_RATIO * getRangeLength(piece), 2 * (end - start)),
   );
   const meeting = findMeeting({
-    before: anchorNear(first.curve, getPoint(samples, start)),
-    after: anchorNear(last.curve, getPoint(samples, end)),
+    before: moveAnchorNear(first.curve, getPoint(samples, start)),
+    after: moveAnchorNear(last.curve, getPoint(samples, end)),
     forwardPx,
     backwardPx,
   });

@@ -12,7 +12,7 @@ const SHEET_RIVAL_CONFIDENCE_RATIO = 0.9;
 /** Two references on one table imply the same camera height, within this relative difference. */
 const MAX_HEIGHT_DISAGREEMENT = 0.08;
 
-export interface Ranking {
+interface Ranking {
   readonly candidates: readonly Candidate[];
   readonly isAmbiguous: boolean;
 }

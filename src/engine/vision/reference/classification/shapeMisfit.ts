@@ -16,7 +16,7 @@ const FOCAL_LENGTH_STEP_RATIO = 4;
 /** Spread of the tangent of the camera's tilt. A steep view makes a rectangle of any shape. */
 const TILT_TANGENT_SIGMA = 0.45;
 
-export interface ShapeTolerance {
+interface ShapeTolerance {
   /** Error of the object's own aspect ratio, and of its corner angle's cosine. */
   readonly relativeSigma: number;
   readonly cornerSigmaPx: number;

@@ -9,7 +9,7 @@ const MAX_POSITION = 0.86;
 const MIN_ATYPICAL_LEVELS = 12;
 const ATYPICAL_DEVIATION_RATIO = 3;
 
-export interface StripLayout {
+interface StripLayout {
   /** Number of profiles across the edge. */
   readonly profileCount: number;
   /** Number of scan lines that each profile averages. */

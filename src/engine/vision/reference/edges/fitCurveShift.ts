@@ -1,10 +1,8 @@
 import { invertMatrix, type Matrix3 } from '../../../../core/geometry/matrix3';
-import { computeMedian } from '../../../../core/statistics';
+import { computeMedian, SIGMA_PER_MEDIAN_DEVIATION } from '../../../../core/statistics';
 import { computeCurveBasis, type CurveShift } from './edgeCurve';
 
 const ITERATION_COUNT = 5;
-/** Converts the median absolute residual to a standard deviation. */
-const MEDIAN_TO_SIGMA = 1.4826;
 /** Tukey's biweight ignores residuals above this many standard deviations. */
 const TUKEY_CUTOFF = 4;
 const MIN_SIGMA_PX = 0.02;
@@ -16,7 +14,7 @@ export interface EdgePoint {
   readonly offsetPx: number;
 }
 
-export interface CurveShiftFit {
+interface CurveShiftFit {
   readonly shift: CurveShift;
   /** The standard deviation of each coefficient, if the points' errors are independent. */
   readonly sigmas: CurveShift;
@@ -42,7 +40,7 @@ export function fitCurveShift(points: readonly EdgePoint[]): CurveShiftFit {
     const { residualsPx } = fit;
     const sigmaPx = Math.max(
       MIN_SIGMA_PX,
-      MEDIAN_TO_SIGMA * computeMedian(residualsPx.map(Math.abs)),
+      SIGMA_PER_MEDIAN_DEVIATION * computeMedian(residualsPx.map(Math.abs)),
     );
     const normal: [...Matrix3] = [
       DIAGONAL_DAMPING,

@@ -6,6 +6,8 @@ import type { EdgeProfile } from './edgeStrip';
 const END_SAMPLE_COUNT = 6;
 /** JPEG stores chroma at half resolution. Luma is blurred this much, in px, to match it. */
 const CHROMA_BLUR_PX = 0.9;
+/** A Gaussian is negligible beyond this many standard deviations. */
+const BLUR_REACH_SIGMAS = 2.5;
 /** The card's hue is usable when this much of its light, relative to the brighter surface, is unlike the table's. */
 const MIN_HUE_CONTRAST = 0.12;
 /** A card's punched edge is rounded and shaded, so its colour ends about this far inside it. */
@@ -27,7 +29,7 @@ const MAX_WALL_SIGMA_PX = 0.8;
 /** Shading shifts a step of this height, in levels, by a pixel. */
 const SHADING_LEVELS = 8;
 
-export interface CardEdgeGeometry {
+interface CardEdgeGeometry {
   /** Spacing of the profile's samples. Its middle sample lies on the steepest step. */
   readonly stepPx: number;
   readonly pxPerMm: number;
@@ -84,7 +86,7 @@ function computeLinearColors(
   stepPx: number,
 ): number[][] {
   const light = Array.from(luma, convertToLight);
-  const reach = Math.ceil((2.5 * CHROMA_BLUR_PX) / stepPx);
+  const reach = Math.ceil((BLUR_REACH_SIGMAS * CHROMA_BLUR_PX) / stepPx);
   return light.map((_, index) => {
     let sum = 0;
     let weightSum = 0;
@@ -113,17 +115,21 @@ function findHueEdge(profile: EdgeProfile, stepPx: number): number | null {
   const [card, table] = [colors.slice(0, END_SAMPLE_COUNT), colors.slice(-END_SAMPLE_COUNT)].map(
     (samples) => [0, 1, 2].map((channel) => computeMean(samples.map((color) => color[channel]))),
   );
-  const multiply = (first: number[], second: number[]): number =>
+  const computeColorDotProduct = (first: number[], second: number[]): number =>
     first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
   const hue = card.map(
-    (value, channel) => value - (table[channel] * multiply(card, table)) / multiply(table, table),
+    (value, channel) =>
+      value -
+      (table[channel] * computeColorDotProduct(card, table)) / computeColorDotProduct(table, table),
   );
   if (
     !(Math.hypot(...hue) > MIN_HUE_CONTRAST * Math.max(Math.hypot(...card), Math.hypot(...table)))
   ) {
     return null;
   }
-  const coverage = colors.map((color) => multiply(color, hue) / multiply(hue, hue));
+  const coverage = colors.map(
+    (color) => computeColorDotProduct(color, hue) / computeColorDotProduct(hue, hue),
+  );
   // Walking inward finds the outermost end of the hue, past any print near the edge.
   return findCrossing(
     coverage.map((value) => 1 - value),

@@ -28,7 +28,7 @@ export interface SnappedQuadrilateral {
   readonly support: number;
 }
 
-/** Returns the search radius for `corners` that were detected in the photo, and not placed by hand. */
+/** Returns the search radius for `corners` that were detected in the photo, and not placed by the user. */
 export function computeSnapRadiusPx({ width, height }: RgbaImage, corners: Quadrilateral): number {
   const shortSidePx = Math.min(...computeSideLengthsPx(corners));
   return Math.min(

@@ -20,7 +20,7 @@ const MIN_STEP_LEVELS = 1;
 /** A step below this fraction of the side's median step is texture. */
 const MIN_RELATIVE_STEP = 0.1;
 
-export interface TrackOptions {
+interface TrackOptions {
   /** Sample spacing across the edge. The edge is found within three times this distance. */
   readonly stepPx: number;
   /** The most scan lines to read along the edge. More lines average out more noise. */
@@ -97,6 +97,7 @@ export function trackEdge(
     (residual) => Math.abs(residual) < MAX_INLIER_RESIDUAL * stepPx,
   );
   const lumaHeights = points.map(({ lumaHeight }) => lumaHeight);
+  // These quantiles lie one standard deviation from the median of a normal distribution.
   const lumaSpread = (computeQuantile(lumaHeights, 0.84) - computeQuantile(lumaHeights, 0.16)) / 2;
   return {
     curve: shiftCurve(curve, shift),
