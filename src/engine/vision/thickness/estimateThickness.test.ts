@@ -1,10 +1,12 @@
 import { describe, expect, test } from 'vitest';
 
+import { createBox, drawShapes } from '../../../../test/support/drawShapes';
 import {
   createPlateTracer,
   createRoundOpening,
   PLATE_WIDTH_MM,
 } from '../../../../test/support/platePhoto';
+import { traceImage } from '../../../../test/support/traceImage';
 import { computeBounds } from '../../../core/geometry/bounds';
 import type { TraceResult } from '../../protocol/traceApi';
 
@@ -43,4 +45,16 @@ test.each([
   const result = await createPlateTracer(BORE, differences)();
 
   expect(result.summary.uncertaintyMm).toBeGreaterThan(measureWidthErrorMm(result));
+});
+
+test.each([1, 2, 10])('a close-up with a ruler line of %d mm keeps its scale', async (lengthMm) => {
+  const image = drawShapes([{ shape: createBox(100, 60, 200, 100), fill: [30, 60, 140] }]);
+  const endpoints = [
+    { xPx: 100, yPx: 300 },
+    { xPx: 300, yPx: 300 },
+  ] as const;
+
+  const result = await traceImage(image, { reference: { method: 'ruler', lengthMm, endpoints } });
+
+  expect(computeBounds(result.contours).width / lengthMm).toBeCloseTo(1, 1);
 });

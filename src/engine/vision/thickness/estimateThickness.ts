@@ -14,6 +14,11 @@ const STATED_SIGMA_MM = 0.15;
 /** The middle of the common sheet thicknesses, and of those that leave no measurable wall. */
 const TYPICAL_THICKNESS_MM = 2;
 const THIN_THICKNESS_MM = 1;
+/**
+ * The most by which an assumed thickness may change the scale. It binds below a camera height of
+ * 100 mm, where a phone cannot focus: such a photo is cropped or magnified, and was taken from farther.
+ */
+const MAX_ASSUMED_SCALE_SHARE = 0.02;
 /** An unmeasured thickness is stated with two standard deviations that reach this value. */
 const MAX_COMMON_THICKNESS_MM = 6;
 /** Less is erased of an unmeasured wall, because erasing a wall that is not there dents the holes. */
@@ -54,16 +59,17 @@ function collectProfiles({ image, map }: PhotoAnalysis, camera: Camera): WallPro
 }
 
 /** A part that shows no wall is probably too thin to show one, but its wall may also lack contrast. */
-function assumeThickness(widthPxPerMm: number): Thickness {
-  const heightMm = clampValue(
+function assumeThickness(widthPxPerMm: number, camera: Camera): Thickness {
+  const likelyHeightMm = clampValue(
     MIN_MEASURABLE_WALL_PX / widthPxPerMm,
     THIN_THICKNESS_MM,
     TYPICAL_THICKNESS_MM,
   );
+  const heightMm = Math.min(likelyHeightMm, MAX_ASSUMED_SCALE_SHARE * camera.heightMm);
   return {
     heightMm,
     sigmaMm: (MAX_COMMON_THICKNESS_MM - heightMm) / 2,
-    wallHeightMm: ASSUMED_WALL_HEIGHT_MM,
+    wallHeightMm: Math.min(ASSUMED_WALL_HEIGHT_MM, heightMm),
   };
 }
 
@@ -77,7 +83,7 @@ export function estimateThickness(analysis: PhotoAnalysis, camera: Camera): Thic
     profiles.map((profile) => profile.widthPxPerMm),
     WIDTH_QUANTILE,
   );
-  const assumption = assumeThickness(widthPxPerMm);
+  const assumption = assumeThickness(widthPxPerMm, camera);
   const wall = measureWallHeight(profiles);
   if (!wall) {
     return assumption;
