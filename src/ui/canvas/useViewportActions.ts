@@ -5,7 +5,7 @@ import { centerViewOn, type Viewport } from './useViewport';
 import { getRectCenter } from './viewTransform';
 
 const ZOOM_FACTOR = 2;
-/** The share of the frame by which one action moves the view. */
+/** The share of the frame by which one action moves the drawing. */
 const PAN_FRACTION = 0.5;
 
 type ViewportActions = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
@@ -30,8 +30,8 @@ export function useViewportActions(viewport: Viewport): ViewportActions {
         const frame = viewport.fitFrame.get();
         const center = getRectCenter(frame);
         const target = {
-          x: center.x + action.x * PAN_FRACTION * frame.width,
-          y: center.y + action.y * PAN_FRACTION * frame.height,
+          x: center.x - action.x * PAN_FRACTION * frame.width,
+          y: center.y - action.y * PAN_FRACTION * frame.height,
         };
         centerViewOn(viewport, target, action.factor);
       }

@@ -71,8 +71,8 @@ test('the third double tap fits the content again', async () => {
 test.each([
   ['zoomIn', { scale: 2, x: 50, y: 50 }],
   ['zoomOut', { scale: 0.5, x: 50, y: 50 }],
-  ['panRight', { scale: 1, x: 100, y: 50 }],
-  ['panUp', { scale: 1, x: 50, y: 0 }],
+  ['panLeft', { scale: 1, x: 100, y: 50 }],
+  ['panDown', { scale: 1, x: 50, y: 0 }],
 ])('the accessibility action %s changes the view', async (actionName, expectedView) => {
   const readView = await renderCanvas();
 
