@@ -21,7 +21,10 @@ export const PANEL_DOCUMENT: VectorDocument = {
 };
 
 /** Opens the Vector Editor on a 500 × 300 mm panel with two holes and a chipped corner. */
-export async function openPanel({ vectorDocument = PANEL_DOCUMENT, units = 'mm' as LengthUnit } = {}) {
+export async function openPanel({
+  vectorDocument = PANEL_DOCUMENT,
+  units = 'mm' as LengthUnit,
+} = {}) {
   const services = await createTestServices();
   const { storage } = services;
   const projectId = await storeVectorProject(storage, { vectorDocument });
@@ -39,4 +42,3 @@ export async function openPanel({ vectorDocument = PANEL_DOCUMENT, units = 'mm' 
   }
   return { ...services, projectId, leaveEditor };
 }
-
