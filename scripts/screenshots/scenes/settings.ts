@@ -28,14 +28,14 @@ async function runKerf({ page, saveScreenshot }: SceneContext): Promise<void> {
   await pressButton(page, 'Settings');
   await pressButton(page, 'Default kerf');
   const field = page.getByRole('textbox', { name: 'Kerf width' });
-  await field.fill('0.2');
   await saveScreenshot('entry');
-  await setDiskFull(page, true);
-  await pressButton(page, 'Apply');
-  await saveScreenshot('storage-full');
   await field.fill('9');
   await pressButton(page, 'Apply');
   await saveScreenshot('invalid');
+  await field.fill('0.2');
+  await setDiskFull(page, true);
+  await pressButton(page, 'Apply');
+  await saveScreenshot('storage-full');
   await pressButton(page, 'Close');
   await chooseRadio(page, 'in');
   await saveScreenshot('units-storage-full');
