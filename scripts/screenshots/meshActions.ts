@@ -1,10 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import {
-  createTorusTriangles,
-  formatAsciiStl,
-  type Triangle,
-} from '../../test/support/meshFixtures';
+import { createTorusTriangles, formatAsciiStl } from '../../test/support/meshFixtures';
 import { pickGalleryPhoto, pressButton, waitForText } from './actions';
 
 const GAP_CENTERS = [
@@ -16,8 +12,10 @@ const GAP_RADIUS = 5;
 const PERSISTENCE_DELAY_MS = 2000;
 
 /** Above the STEP limit. */
-export const BROKEN_TORUS = createTorusTriangles(180, 60).filter(([[x, y, z]]) =>
-  GAP_CENTERS.every(([cx, cy, cz]) => Math.hypot(x - cx, y - cy, z - cz) > GAP_RADIUS),
+export const BROKEN_TORUS = formatAsciiStl(
+  createTorusTriangles(180, 60).filter(([[x, y, z]]) =>
+    GAP_CENTERS.every(([cx, cy, cz]) => Math.hypot(x - cx, y - cy, z - cz) > GAP_RADIUS),
+  ),
 );
 
 export const BLANK_PHOTO = 'test/fixtures/photos/blank.jpg';
@@ -40,13 +38,13 @@ export async function addView(page: Page, path: string, viewCount: number): Prom
 export async function pickStl(
   page: Page,
   buttonName: string,
-  content: string | readonly Triangle[],
+  content: string | Uint8Array,
 ): Promise<void> {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton(page, buttonName),
   ]);
-  const buffer = Buffer.from(typeof content === 'string' ? content : formatAsciiStl(content));
+  const buffer = Buffer.from(content);
   await fileChooser.setFiles({ name: 'Sealing ring.stl', mimeType: 'model/stl', buffer });
 }
 

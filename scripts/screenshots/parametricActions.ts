@@ -14,12 +14,17 @@ export async function selectTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
-/** Chooses a preset other than the current one, and waits for its model. */
-export async function choosePreset(page: Page, name: string): Promise<void> {
+/** Runs `action`, which must change the part's size, and waits for the rebuilt model. */
+export async function waitForRebuild(page: Page, action: () => Promise<void>): Promise<void> {
   const model = page.getByRole('img', { name: BUILT_MODEL_NAME });
   const previousLabel = await model.getAttribute('aria-label');
-  await page.getByRole('radio', { name }).click();
+  await action();
   await page.getByRole('img', { name: previousLabel ?? '' }).waitFor({ state: 'detached' });
+}
+
+/** Chooses a preset other than the current one, and waits for its model. */
+export function choosePreset(page: Page, name: string): Promise<void> {
+  return waitForRebuild(page, () => page.getByRole('radio', { name }).click());
 }
 
 export async function findSliderCenter(page: Page): Promise<{ x: number; y: number }> {

@@ -12,8 +12,8 @@ import { exportVector } from '../../src/engine/formats/exportVector';
 import { exportSolid } from '../../src/engine/formats/solid/exportSolid';
 import { createEngineHandlers } from '../../src/engine/handlers';
 import { SOLID_FORMATS } from '../../src/engine/protocol/solidApi';
+import { VECTOR_FORMATS } from '../../src/engine/protocol/vectorApi';
 
-const VECTOR_FORMATS = ['svg', 'dxf', 'pdf', 'png', 'jpg'];
 /** How JPEG, PNG and XMP announce metadata, and the text in the fixture's own tags. */
 const METADATA_PATTERN = /Exif\0|eXIf|GPSL|ns\.adobe\.com\/(exif|xap)|PRIVATE/;
 

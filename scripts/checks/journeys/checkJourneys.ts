@@ -4,10 +4,10 @@
  */
 import type { Browser } from 'playwright-core';
 
+import { runWithPreview } from '../../runWithPreview';
 import { launchBrowser } from '../../screenshots/launchBrowser';
 import { openPreview } from '../../screenshots/openPreview';
 import { JOURNEYS, type Journey } from './journeys';
-import { startPreviewServer } from './startPreviewServer';
 
 /** `data:` and `blob:` URLs have no host. */
 function isExternalUrl(requestUrl: string, previewUrl: string): boolean {
@@ -48,12 +48,4 @@ async function runJourneys(url: string): Promise<void> {
   }
 }
 
-async function checkJourneys(): Promise<void> {
-  if (process.env.PREVIEW_URL) {
-    return runJourneys(process.env.PREVIEW_URL);
-  }
-  const { url, stopServer } = await startPreviewServer();
-  await runJourneys(url).finally(stopServer);
-}
-
-void checkJourneys();
+void runWithPreview('development', runJourneys);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import type { FileChooser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import {
   chooseMenuItem,
@@ -9,6 +9,7 @@ import {
   setDiskFull,
   waitForText,
 } from '../actions';
+import { chooseBackup, openBackupScreen } from '../backupActions';
 import { runSql, setEngineFault } from '../faultActions';
 import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
@@ -16,27 +17,11 @@ import type { Scene, SceneContext } from '../Scene';
 const SAMPLE_NAME = 'Sample gasket';
 const TRUNCATED_BYTE_COUNT = 1000;
 
-async function chooseBackup(
-  page: Page,
-  file: Parameters<FileChooser['setFiles']>[0],
-): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose a backup'),
-  ]);
-  await fileChooser.setFiles(file);
-}
-
 async function createSampleProject(page: Page): Promise<void> {
   await openSampleCalibration(page);
   await pressButton(page, 'Continue');
   await waitForText(page, 'Threshold');
   await pressButton(page, 'Back');
-}
-
-async function openBackupScreen(page: Page): Promise<void> {
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Back up and restore');
 }
 
 async function waitForToastToEnd(page: Page): Promise<void> {

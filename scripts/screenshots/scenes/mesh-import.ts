@@ -1,4 +1,8 @@
-import { createCubeTriangles, type Triangle } from '../../../test/support/meshFixtures';
+import {
+  createCubeTriangles,
+  formatAsciiStl,
+  reverseTriangle,
+} from '../../../test/support/meshFixtures';
 import { pressButton, waitForText } from '../actions';
 import { runSql, setEngineFault } from '../faultActions';
 import { BROKEN_TORUS, openMeshCapture, pickStl, reopenProject } from '../meshActions';
@@ -6,8 +10,8 @@ import { selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
 const PROJECT_NAME = /^Sealing ring/;
-const FLAT_SHEET = createCubeTriangles(40).slice(4, 6);
-const INVERTED_CUBE = createCubeTriangles(40).map(([a, b, c]): Triangle => [c, b, a]);
+const FLAT_SHEET = formatAsciiStl(createCubeTriangles(40).slice(4, 6));
+const INVERTED_CUBE = formatAsciiStl(createCubeTriangles(40).map(reverseTriangle));
 
 async function showRepair({ page, saveScreenshot }: SceneContext): Promise<void> {
   await openMeshCapture(page);

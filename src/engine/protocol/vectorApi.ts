@@ -7,7 +7,8 @@ import type { DrawingUnit } from '../../core/units';
 import type { CutRequest, CutSettings } from '../../core/vector/cutRequest';
 import type { VectorPath } from '../../core/vector/vectorDocument';
 
-export type VectorFormat = 'svg' | 'dxf' | 'png' | 'jpg' | 'pdf';
+export const VECTOR_FORMATS = ['svg', 'dxf', 'pdf', 'png', 'jpg'] as const;
+export type VectorFormat = (typeof VECTOR_FORMATS)[number];
 
 export interface CutPath {
   /** An offset can split one path into several cut paths, which then share its id. */

@@ -6,6 +6,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 500;
 
+const BUNDLE_OPTIONS = { development: [], production: ['--no-dev', '--minify'] };
+
+type BundleKind = keyof typeof BUNDLE_OPTIONS;
+
 interface PreviewServer {
   readonly url: string;
   readonly stopServer: () => void;
@@ -26,11 +30,16 @@ function isResponding(url: string): Promise<boolean> {
   );
 }
 
-/** Serves the preview on a free port. The engine must be built. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+async function startPreviewServer(bundleKind: BundleKind): Promise<PreviewServer> {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  const parameters = ['start', '--web', '--offline', '--port', String(port)];
+  const parameters = [
+    'start',
+    '--web',
+    '--offline',
+    `--port=${port}`,
+    ...BUNDLE_OPTIONS[bundleKind],
+  ];
   const server = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...parameters], {
     cwd: 'dev',
     env: { ...process.env, BROWSER: 'none', CI: 'true', EXPO_NO_TELEMETRY: '1' },
@@ -47,4 +56,19 @@ export async function startPreviewServer(): Promise<PreviewServer> {
     await sleep(POLL_INTERVAL_MS);
   }
   return { url, stopServer };
+}
+
+/**
+ * Calls `runTask` with `PREVIEW_URL`, or else with a preview that is served on a free port until the
+ * task ends. The engine must be built.
+ */
+export async function runWithPreview(
+  bundleKind: BundleKind,
+  runTask: (url: string) => Promise<void>,
+): Promise<void> {
+  if (process.env.PREVIEW_URL) {
+    return runTask(process.env.PREVIEW_URL);
+  }
+  const { url, stopServer } = await startPreviewServer(bundleKind);
+  await runTask(url).finally(stopServer);
 }
