@@ -86,14 +86,17 @@ test('many holes on a coarse grid always extrude to a manifold mesh', async () =
   const point = fc.record({ x: fc.nat(4), y: fc.nat(4) });
   const shape = fc.array(point, { minLength: 3, maxLength: 5 });
   // The cells share their borders, so a shape can also touch those of its neighbours.
-  const placeShape = (points: { x: number; y: number }[], index: number): Contour =>
+  const translateToCell = (points: { x: number; y: number }[], index: number): Contour =>
     createPolygon(
       points.map(({ x, y }) => ({ x: x + 4 * (index % 8), y: y + 4 * Math.floor(index / 8) })),
     );
 
   await fc.assert(
     fc.asyncProperty(fc.array(shape, { minLength: 48, maxLength: 64 }), async (shapes) => {
-      const metrics = await measureExtrusion([createSquare(-1, -1, 34), ...shapes.map(placeShape)]);
+      const metrics = await measureExtrusion([
+        createSquare(-1, -1, 34),
+        ...shapes.map(translateToCell),
+      ]);
 
       expect(metrics.isManifold).toBe(true);
     }),
