@@ -1,6 +1,6 @@
 import { openSampleCalibration, pressButton, waitForText } from '../actions';
 import { LANDSCAPE_SIZE, SMALL_PHONE_SIZE } from '../openPreview';
-import { choosePreset, selectTab } from '../parametricActions';
+import { choosePreset, openNewPart, selectTab } from '../parametricActions';
 import type { Scene, SceneContext } from '../Scene';
 
 const PORTRAIT_TABLET_SIZE = { width: 820, height: 1180 };
@@ -44,20 +44,7 @@ async function showMainScreens({ page, saveScreenshot }: SceneContext): Promise<
 }
 
 async function showSmallPhone({ page, saveScreenshot }: SceneContext): Promise<void> {
-  await openSampleCalibration(page);
-  const corner = await page.getByLabel('Corner 1').boundingBox();
-  if (corner === null) {
-    throw new Error('The first calibration handle is not visible');
-  }
-  await page.mouse.click(corner.x + corner.width / 2, corner.y + corner.height / 2);
-  await saveScreenshot('tapped-handle');
-  await pressButton(page, 'Continue');
-  await waitForText(page, 'Threshold');
-  await saveScreenshot('vector-trace');
-  await pressButton(page, 'Back');
-
-  await pressButton(page, 'New');
-  await pressButton(page, 'Parametric');
+  await openNewPart(page);
   await choosePreset(page, 'Enclosure');
   await selectTab(page, 'Dimensions');
   // Unlike click(), dispatchEvent() leaves the scrolling to the app.
