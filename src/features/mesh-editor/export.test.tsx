@@ -37,6 +37,22 @@ test('a solid that was not rebuilt after its first calibration is exported in pi
   expect(await screen.findByText(/^Size in/)).toHaveTextContent('Size in pixels');
 });
 
+test('a solid without a scale is not called ready to print', async () => {
+  const services = await createTestServices();
+  const projectId = await storeExtrusion(services.storage, {
+    ...PLATE_DOCUMENT,
+    calibration: { reference: { method: 'none' }, thicknessMm: null },
+  });
+
+  await renderWithProviders(
+    <SolidExportScreen projectId={projectId} loadSolid={loadMeshSolid} onClose={jest.fn()} />,
+    services,
+  );
+
+  await screen.findByText('Manifold');
+  expect(screen.queryByText('Ready to print')).toBeNull();
+});
+
 test('Make 3D takes neither the router bit nor the fit clearance of the vector project', async () => {
   const { storage } = await createTestServices();
   const router = { bitDiameterMm: 6.35, hasDogbones: true };

@@ -61,7 +61,7 @@ export function SolidSummary({ source, unit }: SolidSummaryProps): ReactNode {
         </View>
         <View style={styles.status}>
           <ManifoldBadge result={source.metrics} />
-          {source.metrics.isManifold && (
+          {source.metrics.isManifold && unit !== 'px' && (
             <Text variant="label" weight={400} color="textSecondary">
               {t`Ready to print`}
             </Text>
